@@ -1,0 +1,24 @@
+import preset from 'jest-expo/ios/jest-preset.js';
+
+/** Packages that publish untranspiled or ES module code. */
+const TRANSFORMED_PACKAGES =
+  'sonner-native|lucide-react-native|@shopify/flash-list|@shopify/react-native-skia|@noble|immer';
+
+export default {
+  rootDir: import.meta.dirname,
+  testMatch: ['<rootDir>/apps/mobile/**/*.test.{ts,tsx}'],
+  testTimeout: 60_000,
+  preset: 'jest-expo/ios',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testEnvironment: '<rootDir>/apps/mobile/test/environment.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '@shopify/react-native-skia/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/apps/mobile/test/setup.js'],
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES}|`),
+  ),
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+};

@@ -1,0 +1,19 @@
+const sharedConfiguration = {
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'esnext' } }] },
+};
+
+// These run as ES modules. React Native's packages cannot, so the app's tests have their own configuration.
+export default {
+  testTimeout: 30_000,
+  projects: [
+    { ...sharedConfiguration, displayName: 'packages', testMatch: ['<rootDir>/packages/**/*.test.ts'] },
+    {
+      ...sharedConfiguration,
+      displayName: 'server',
+      testMatch: ['<rootDir>/{apps/server,dev}/**/*.test.ts'],
+      globalSetup: '<rootDir>/apps/server/test/globalSetup.js',
+      globalTeardown: '<rootDir>/apps/server/test/globalTeardown.js',
+    },
+  ],
+};
