@@ -1,0 +1,10 @@
+export const MAX_MEMO_DURATION_MS = 3 * 60_000;
+export const MAX_TRANSCRIPT_LENGTH = 10_000;
+export const MAX_SUMMARY_LENGTH = 800;
+export const MAX_BEAT_COUNT = 30;
+export const MAX_SCRIPT_WORD_COUNT = 1000;
+export const MAX_TAKE_DURATION_MS = 10 * 60_000;
+export const MAX_UPLOAD_BYTES = 500_000_000;
+export const MAX_STORED_BYTES_PER_USER = 10_000_000_000;
+export const MAX_SCHEDULE_DAYS = 90;
+export const MAX_JSON_BODY_BYTES = 128 * 1024;

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+export const nicheSchema = z.enum([
+  'fitness',
+  'food',
+  'beauty',
+  'fashion',
+  'travel',
+  'money',
+  'business',
+  'marketing',
+  'tech',
+  'gaming',
+  'parenting',
+  'wellness',
+  'dating',
+  'career',
+  'education',
+  'comedy',
+  'music',
+  'art',
+  'photo',
+  'books',
+  'home',
+  'property',
+  'cars',
+  'pets',
+  'sports',
+]);
+export type Niche = z.infer<typeof nicheSchema>;

@@ -1,0 +1,2 @@
+export * from './RenderPlan.ts';
+export type * from './types.ts';

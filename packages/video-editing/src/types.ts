@@ -1,0 +1,11 @@
+/** Integer milliseconds; `startMs` is inclusive and `endMs` exclusive. */
+export type TimeRange = { startMs: number; endMs: number };
+
+/** One spoken word, in the source time of its recording. */
+export type TimedWord = TimeRange & { text: string };
+
+/** `manual` is a removal by the user; the planner makes the others. */
+export type RemovalReason = 'pause' | 'filler' | 'retake' | 'manual';
+
+/** In source time. */
+export type RemovedRange = TimeRange & { reason: RemovalReason };
