@@ -1,0 +1,84 @@
+import type { KeyObject } from 'node:crypto';
+import { createRemoteJWKSet, errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { z } from 'zod';
+import type { AppleIdentityClient } from './AppleIdentityClient.ts';
+
+export const APPLE_ISSUER = 'https://appleid.apple.com';
+const REQUEST_TIMEOUT_MS = 10_000;
+
+/** The jose errors that describe the token. Any other error means that the key set was not loaded. */
+const INVALID_TOKEN_ERRORS = [
+  errors.JOSEAlgNotAllowed,
+  errors.JOSENotSupported,
+  errors.JWKSMultipleMatchingKeys,
+  errors.JWKSNoMatchingKey,
+  errors.JWSInvalid,
+  errors.JWSSignatureVerificationFailed,
+  errors.JWTClaimValidationFailed,
+  errors.JWTExpired,
+  errors.JWTInvalid,
+];
+
+const identityClaimsSchema = z.object({ sub: z.string(), nonce: z.string(), email: z.string().optional() });
+const tokenResponseSchema = z.union([z.object({ refresh_token: z.string() }), z.object({ error: z.string() })]);
+
+export type AppleIdentityOptions = {
+  baseUrl: string;
+  bundleId: string;
+  teamId: string;
+  keyId: string;
+  privateKey: KeyObject;
+};
+
+export function createAppleIdentityClient(options: AppleIdentityOptions): AppleIdentityClient {
+  // jose caches the key set, and fetches it again when a token names an unknown key.
+  const keySet = createRemoteJWKSet(new URL(`${options.baseUrl}/auth/keys`));
+
+  async function verifyToken(token: string): Promise<JWTPayload | null> {
+    try {
+      const { payload } = await jwtVerify(token, keySet, {
+        algorithms: ['RS256'],
+        issuer: APPLE_ISSUER,
+        audience: options.bundleId,
+      });
+      return payload;
+    } catch (error) {
+      if (INVALID_TOKEN_ERRORS.some((errorClass) => error instanceof errorClass)) return null;
+      throw error;
+    }
+  }
+
+  async function postClientForm(path: string, fields: Record<string, string>): Promise<Response> {
+    const clientSecret = await new SignJWT()
+      .setProtectedHeader({ alg: 'ES256', kid: options.keyId })
+      .setIssuer(options.teamId)
+      .setSubject(options.bundleId)
+      .setAudience(APPLE_ISSUER)
+      .setIssuedAt()
+      .setExpirationTime('5m')
+      .sign(options.privateKey);
+    return fetch(options.baseUrl + path, {
+      method: 'POST',
+      body: new URLSearchParams({ client_id: options.bundleId, client_secret: clientSecret, ...fields }),
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    });
+  }
+
+  return {
+    verifyIdentityToken: async (identityToken) => {
+      const { data: claims } = identityClaimsSchema.safeParse(await verifyToken(identityToken));
+      return claims ? { appleUserId: claims.sub, nonce: claims.nonce, email: claims.email ?? null } : null;
+    },
+
+    exchangeAuthorizationCode: async (authorizationCode) => {
+      const response = await postClientForm('/auth/token', {
+        grant_type: 'authorization_code',
+        code: authorizationCode,
+      });
+      const body = tokenResponseSchema.parse(await response.json());
+      if ('refresh_token' in body) return body.refresh_token;
+      if (body.error === 'invalid_grant') return null;
+      throw new Error(`Apple's token endpoint returned status ${response.status} with error "${body.error}"`);
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export type ErrorReporter = { reportError: (error: unknown) => void };

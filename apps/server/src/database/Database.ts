@@ -1,0 +1,10 @@
+import type { Kysely } from 'kysely';
+import type { AuthTables } from './tables/authTables.ts';
+import type { BillingTables } from './tables/billingTables.ts';
+import type { UsageTables } from './tables/usageTables.ts';
+
+/** Tables and columns are camelCase here and snake_case in PostgreSQL. */
+export type Tables = AuthTables & BillingTables & UsageTables;
+
+/** A connection pool or a transaction. */
+export type Database = Kysely<Tables>;

@@ -1,0 +1,21 @@
+import type { PaidTier } from '@creator/contracts/tiers';
+
+export type BillingTables = {
+  subscriptions: {
+    originalTransactionId: string;
+    /** Null after the account is deleted. The row stays, because paid usage is counted per subscription. */
+    userId: string | null;
+    environment: string;
+  };
+  appStoreTransactions: {
+    transactionId: string;
+    originalTransactionId: string;
+    tier: PaidTier;
+    purchasedAt: Date;
+    expiresAt: Date;
+    isRevoked: boolean;
+    isUpgraded: boolean;
+    /** When Apple signed this version of the transaction. An older version never replaces a newer one. */
+    signedAt: Date;
+  };
+};

@@ -1,0 +1,66 @@
+import type { Database } from '../../database/Database.ts';
+
+export async function insertNonce(database: Database, nonce: string, expiresAt: Date): Promise<void> {
+  await database.insertInto('signInNonces').values({ nonce, expiresAt }).execute();
+}
+
+/** Deletes the nonce, and returns whether it was present and unexpired. */
+export async function consumeNonce(database: Database, nonce: string, now: Date): Promise<boolean> {
+  const { numDeletedRows } = await database
+    .deleteFrom('signInNonces')
+    .where('nonce', '=', nonce)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
+
+type AppleUser = { appleUserId: string; email: string | null; encryptedAppleRefreshToken: string };
+
+/** Returns the user's id. A token without an email address leaves the stored one unchanged. */
+export async function upsertUser(database: Database, user: AppleUser): Promise<string> {
+  const { id } = await database
+    .insertInto('users')
+    .values(user)
+    .onConflict((conflict) =>
+      conflict.column('appleUserId').doUpdateSet({
+        email: user.email ?? undefined,
+        encryptedAppleRefreshToken: user.encryptedAppleRefreshToken,
+      }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function insertSession(
+  database: Database,
+  session: { tokenHash: Buffer; userId: string; expiresAt: Date },
+): Promise<void> {
+  await database.insertInto('sessions').values(session).execute();
+}
+
+export function findUnexpiredSession(
+  database: Database,
+  tokenHash: Buffer,
+  now: Date,
+): Promise<{ id: string; userId: string; expiresAt: Date } | undefined> {
+  return database
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+}
+
+export async function updateSessionExpiry(database: Database, sessionId: string, expiresAt: Date): Promise<void> {
+  await database.updateTable('sessions').set({ expiresAt }).where('id', '=', sessionId).execute();
+}
+
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteExpiredCredentials(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('signInNonces').where('expiresAt', '<=', now).execute();
+  await database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+}

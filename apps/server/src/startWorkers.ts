@@ -1,0 +1,9 @@
+import type { ServerDependencies } from './buildServer.ts';
+import { startAuthJobs } from './features/auth/authJobs.ts';
+import { startUsageJobs } from './features/usage/usageJobs.ts';
+
+/** Starts every feature's jobs. They run until the caller stops `dependencies.jobQueue`. */
+export async function startWorkers(dependencies: ServerDependencies): Promise<void> {
+  await startAuthJobs(dependencies);
+  await startUsageJobs(dependencies);
+}
