@@ -1,0 +1,88 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from './Icon.tsx';
+import { spacing } from './layout.ts';
+import { PressableScale } from './PressableScale.tsx';
+import { SelectionMark } from './SelectionMark.tsx';
+import { Text } from './Text.tsx';
+import type { Action } from './useActionRunner.ts';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconComponent;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  /** Makes a pressable row a radio option: it shows a selection mark instead of a chevron. */
+  isSelected?: boolean;
+  onPress?: Action;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  isDestructive,
+  isSelected,
+  onPress,
+}: ListRowProps): ReactNode {
+  const color = isDestructive ? 'danger' : 'textPrimary';
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={color} />}
+      {leading}
+      <View style={styles.labels}>
+        <Text color={color}>{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="footnote" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="callout" color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (isSelected === undefined) {
+    return (
+      <PressableScale onPress={onPress} style={styles.row}>
+        {content}
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} size={18} color="textTertiary" />
+        </View>
+      </PressableScale>
+    );
+  }
+  return (
+    <PressableScale role="radio" aria-checked={isSelected} haptic="selection" onPress={onPress} style={styles.row}>
+      {content}
+      <SelectionMark isSelected={isSelected} />
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 50,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  labels: { flex: 1 },
+  value: { maxWidth: '50%' },
+  chevron: { marginHorizontal: -spacing.xs },
+});

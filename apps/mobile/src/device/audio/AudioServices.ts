@@ -1,0 +1,55 @@
+import type { TimedWord } from '@creator/video-editing';
+
+export type AudioRecording = { audioUri: string; durationMs: number };
+
+export type AudioRecordingListener = {
+  /** Called about every 50 ms while recording. `level` runs from 0 (silence) to 1. */
+  onProgress: (progress: { durationMs: number; level: number }) => void;
+  /** The system stopped the recording, as for a phone call. `stopRecording` returns what was recorded. */
+  onInterruption: () => void;
+};
+
+export type AudioRecordingSession = {
+  pauseRecording: () => void;
+  resumeRecording: () => void;
+  stopRecording: () => Promise<AudioRecording>;
+};
+
+export type AudioRecorder = { startRecording: (listener: AudioRecordingListener) => Promise<AudioRecordingSession> };
+
+export type PlaybackState = { isPlaying: boolean; positionMs: number };
+export type AudioPlayback = {
+  play: () => void;
+  pause: () => void;
+  seekTo: (positionMs: number) => void;
+  release: () => void;
+};
+export type AudioPlayer = {
+  loadAudio: (audioUri: string, onStateChange: (state: PlaybackState) => void) => AudioPlayback;
+};
+
+export type SpeechModelStatus = 'unsupported' | 'downloadable' | 'installed';
+export type TranscriptionUnavailableReason = 'modelNotInstalled' | 'unsupportedLocale' | 'permissionDenied';
+export type TranscriptionResult =
+  { status: 'transcribed'; words: TimedWord[] } | { status: 'unavailable'; reason: TranscriptionUnavailableReason };
+
+export type TranscriptionRequest = {
+  /** A 16 kHz mono WAV from `extractAudio`. */
+  audioUri: string;
+  locale: string;
+  /** Uncommon words that the speaker is expected to say. */
+  expectedWords?: string[];
+};
+
+/** Always on the device: audio never reaches a server. */
+export type SpeechTranscriber = {
+  getSpeechModelStatus: (locale: string) => Promise<SpeechModelStatus>;
+  installSpeechModel: (locale: string) => Promise<void>;
+  transcribeFile: (request: TranscriptionRequest) => Promise<TranscriptionResult>;
+};
+
+export type AudioServices = {
+  audioRecorder: AudioRecorder;
+  audioPlayer: AudioPlayer;
+  speechTranscriber: SpeechTranscriber;
+};

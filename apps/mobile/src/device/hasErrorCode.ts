@@ -1,0 +1,4 @@
+/** Whether a native module rejected with `code`. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
+}

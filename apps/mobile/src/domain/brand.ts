@@ -1,0 +1,27 @@
+import { nicheSchema } from '@creator/contracts/niches';
+import { instantSchema } from '@creator/contracts/primitives';
+import { z } from 'zod';
+import { captionSettingsSchema } from './captionSettings.ts';
+import { voiceSignalSchema } from './voiceSignal.ts';
+import { weekPlanSchema } from './weekPlan.ts';
+
+const seriesSchema = z.object({ id: z.uuid(), name: z.string() });
+export type Series = z.infer<typeof seriesSchema>;
+
+/** A brand with its plans and signals. It is stored under one key. */
+export const brandSchema = z.object({
+  id: z.uuid(),
+  createdAt: instantSchema,
+  name: z.string(),
+  niche: nicheSchema,
+  /** Free text, as the user typed it. */
+  topics: z.string(),
+  voiceSamples: z.array(z.string()),
+  captionSettings: captionSettingsSchema,
+  series: z.array(seriesSchema),
+  /** Oldest first. */
+  weekPlans: z.array(weekPlanSchema),
+  /** Oldest first. */
+  voiceSignals: z.array(voiceSignalSchema),
+});
+export type Brand = z.infer<typeof brandSchema>;

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+export const captionSettingsSchema = z.object({
+  style: z.enum(['highlight', 'singleWord', 'underline', 'boxed']),
+  /** From the bottom of the 1080×1920 frame to the bottom of the captions, in pixels. */
+  bottomOffset: z.int().nonnegative(),
+});
+export type CaptionSettings = z.infer<typeof captionSettingsSchema>;
+
+export const DEFAULT_CAPTION_SETTINGS: CaptionSettings = { style: 'highlight', bottomOffset: 500 };

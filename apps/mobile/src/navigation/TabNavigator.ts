@@ -1,0 +1,12 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createElement } from 'react';
+import { IdeasScreen } from '../features/ideas/IdeasScreen.tsx';
+import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
+import { TodayScreen } from '../features/today/TodayScreen.tsx';
+import { TabBar } from './TabBar.tsx';
+
+export const TabNavigator = createBottomTabNavigator({
+  tabBar: (props) => createElement(TabBar, props),
+  screenOptions: { headerShown: false },
+  screens: { Today: TodayScreen, Ideas: IdeasScreen, Settings: SettingsScreen },
+});

@@ -1,0 +1,35 @@
+import { hasActiveSession } from '../domain/account.ts';
+import type { AppRuntime } from './AppRuntime.ts';
+import { submitTransaction } from './billing/syncBilling.ts';
+import { startPostPolling } from './publishing/startPostPolling.ts';
+import { syncServerState } from './syncServerState.ts';
+
+/** Starts the work that no screen owns. The returned function stops it. */
+export function startBackgroundTasks(runtime: AppRuntime): () => void {
+  const { store, requestQueue } = runtime;
+  const { network, appState, purchases, errorReporter } = runtime.services;
+
+  const { unreadableKeys } = store.getState();
+  if (unreadableKeys.length > 0)
+    errorReporter.reportError(new Error(`Unreadable storage keys: ${unreadableKeys.join(', ')}`));
+
+  const stopFunctions = [
+    // The first call of this listener is the sync at launch.
+    network.subscribeToConnectivity((isOnline) => {
+      store.setTransientState({ isOnline });
+      void syncServerState(runtime);
+    }),
+    appState.subscribeToForeground((isInForeground) => {
+      if (isInForeground) void syncServerState(runtime);
+    }),
+    purchases.subscribeToTransactions((transaction) => {
+      if (hasActiveSession(store.getState().account))
+        submitTransaction(runtime, transaction).catch(errorReporter.reportError);
+    }),
+    requestQueue.startSending(),
+    startPostPolling(runtime),
+  ];
+  return () => {
+    for (const stopTask of stopFunctions) stopTask();
+  };
+}

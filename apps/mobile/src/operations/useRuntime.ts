@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { AppRuntime } from './AppRuntime.ts';
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useRuntime(): AppRuntime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime requires a RuntimeContext provider');
+  return runtime;
+}

@@ -1,0 +1,89 @@
+import { produce, type Draft } from 'immer';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { KeyValueStorage } from '../device/storage/StorageServices.ts';
+import { loadState } from './loadState.ts';
+import { serializeEntry, type EntryName } from './storedEntry.ts';
+import type {
+  AppState,
+  CollectionName,
+  Collections,
+  Records,
+  TransientState,
+  ValueName,
+  Values,
+} from './storeSchema.ts';
+
+/** Mutates an Immer draft. Parts that it leaves unchanged keep their identity. */
+type Recipe<Value> = (draft: Draft<Value>) => void;
+
+/** Each write validates, stores one key, and then updates the state. A write that fails throws and changes nothing. */
+export type AppStore = Pick<StoreApi<AppState>, 'getState' | 'getInitialState' | 'subscribe'> & {
+  saveRecord: <Name extends CollectionName>(name: Name, record: Records[Name]) => void;
+  /** Does nothing when the record is missing, so a late reply cannot revive a deleted record. */
+  updateRecord: <Name extends CollectionName>(name: Name, id: string, recipe: Recipe<Records[Name]>) => void;
+  deleteRecord: (name: CollectionName, id: string) => void;
+  saveValue: <Name extends ValueName>(name: Name, value: Values[Name]) => void;
+  /** Does nothing when the value is null. */
+  updateValue: <Name extends ValueName>(name: Name, recipe: Recipe<NonNullable<Values[Name]>>) => void;
+  setTransientState: (state: Partial<TransientState>) => void;
+};
+
+export function createAppStore(storage: KeyValueStorage): AppStore {
+  const { getState, getInitialState, setState, subscribe } = createStore(() => loadState(storage));
+  const unreadableKeys = new Set(getState().unreadableKeys);
+
+  function writeEntry(entryName: EntryName, key: string, data: unknown): void {
+    const text = serializeEntry(entryName, data);
+    if (unreadableKeys.has(key)) {
+      storage.writeValue(`unreadable/${key}`, storage.readValue(key) ?? '');
+      unreadableKeys.delete(key);
+    }
+    storage.writeValue(key, text);
+  }
+
+  function getCollection<Name extends CollectionName>(name: Name): ReadonlyMap<string, Records[Name]> {
+    const collections: Collections = getState();
+    return collections[name];
+  }
+
+  const saveRecord: AppStore['saveRecord'] = (name, record) => {
+    writeEntry(name, `${name}/${record.id}`, record);
+    setState({ [name]: new Map(getCollection(name)).set(record.id, record) });
+  };
+
+  const saveValue: AppStore['saveValue'] = (name, value) => {
+    writeEntry(name, name, value);
+    setState({ [name]: value });
+  };
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    saveRecord,
+    saveValue,
+    setTransientState: setState,
+
+    updateRecord: (name, id, recipe) => {
+      const record = getCollection(name).get(id);
+      if (!record) return;
+      const updatedRecord = produce(record, recipe);
+      if (updatedRecord !== record) saveRecord(name, updatedRecord);
+    },
+
+    deleteRecord: (name, id) => {
+      const collection = new Map(getCollection(name));
+      if (!collection.delete(id)) return;
+      storage.deleteValue(`${name}/${id}`);
+      setState({ [name]: collection });
+    },
+
+    updateValue: (name, recipe) => {
+      const values: Values = getState();
+      const value = values[name];
+      if (value === null) return;
+      const updatedValue = produce(value, recipe);
+      if (updatedValue !== value) saveValue(name, updatedValue);
+    },
+  };
+}
