@@ -1,0 +1,135 @@
+/* Draws what iOS itself draws around the app: system bars, sheets and dialogs. */
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  color-scheme: light dark;
+  -webkit-font-smoothing: antialiased;
+}
+#root {
+  display: flex;
+}
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}
+
+/* A multiline text field grows with its text on iOS. */
+textarea {
+  field-sizing: content;
+}
+
+.system-bars {
+  position: fixed;
+  inset: 0;
+  z-index: 10;
+  color: white;
+  font: 17px Inter_600SemiBold;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+.system-bars time {
+  position: absolute;
+  top: 19px;
+  left: 54px;
+}
+.system-bars .battery {
+  position: absolute;
+  top: 23px;
+  right: 34px;
+  width: 25px;
+  height: 12px;
+  border-radius: 4px;
+  background: white;
+}
+.system-bars .home-indicator {
+  position: absolute;
+  bottom: 8px;
+  left: calc(50% - 70px);
+  width: 140px;
+  height: 5px;
+  border-radius: 3px;
+  background: white;
+}
+.dynamic-island {
+  position: fixed;
+  top: 11px;
+  left: calc(50% - 62px);
+  z-index: 10;
+  width: 124px;
+  height: 37px;
+  border-radius: 19px;
+  background: black;
+  pointer-events: none;
+}
+
+/* The browser's stack shows a sheet as a full screen and hides the screen behind it. */
+div:has(+ div [data-testid$='-sheet']):not([data-testid$='-sheet'] *) {
+  display: flex !important;
+}
+div:has([data-testid$='-sheet']) {
+  background-color: transparent !important;
+}
+div:has(> [data-testid$='-sheet']) {
+  justify-content: flex-end;
+  padding-top: 69px;
+  background-color: rgb(0 0 0 / 55%) !important;
+}
+[data-testid$='-sheet'] {
+  border-radius: 32px 32px 0 0 !important;
+}
+[data-testid='bottom-sheet'] {
+  padding-bottom: 30px !important;
+}
+
+.system-dialog {
+  width: 270px;
+  padding: 18px;
+  border: 0;
+  border-radius: 28px;
+  font: 15px Inter_400Regular;
+}
+.system-dialog::backdrop {
+  background: rgb(0 0 0 / 45%);
+}
+.system-dialog form {
+  display: grid;
+  gap: 8px;
+}
+.system-dialog h2 {
+  margin: 4px 6px 0;
+  font: 17px Inter_600SemiBold;
+}
+.system-dialog p {
+  margin: 0 6px 8px;
+  opacity: 0.75;
+  white-space: pre-line;
+}
+.system-dialog :is(button, input) {
+  min-height: 46px;
+  padding: 0 16px;
+  border: 0;
+  border-radius: 23px;
+  background: rgb(128 128 128 / 20%);
+  font: 16px Inter_500Medium;
+  outline: none;
+}
+.system-dialog .destructive {
+  color: #ff453a;
+}
+.system-date-picker {
+  align-self: center;
+  padding: 8px 10px;
+  border: 0;
+  border-radius: 12px;
+  background: rgb(128 128 128 / 20%);
+  font: 15px Inter_500Medium;
+}
