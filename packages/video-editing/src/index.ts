@@ -1,2 +1,5 @@
+export * from './audio/index.ts';
+export * from './planning/index.ts';
 export * from './RenderPlan.ts';
+export * from './timeline/index.ts';
 export type * from './types.ts';

@@ -9,3 +9,6 @@ export type RemovalReason = 'pause' | 'filler' | 'retake' | 'manual';
 
 /** In source time. */
 export type RemovedRange = TimeRange & { reason: RemovalReason };
+
+/** `beatIndex` is the script beat that the word belongs to, or null for an ad-lib between beats. */
+export type AlignedWord = TimedWord & { beatIndex: number | null };

@@ -1,0 +1,1 @@
+export { planFirstCut, type FirstCutInput, type FirstCutPlan } from './planFirstCut.ts';

@@ -1,0 +1,35 @@
+export type TaskOptions = {
+  /** Aborting rejects the task with an error whose `name` is `AbortError`. */
+  signal?: AbortSignal;
+  /** Receives non-decreasing values from 0 to 1. */
+  onProgress?: (progress: number) => void;
+};
+
+/** Awaited between two chunks of a long computation. `progress` runs from 0 to 1. */
+export type Checkpoint = (progress: number) => Promise<void>;
+
+const TIME_SLICE_MS = 16;
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw Object.assign(new Error('The task was aborted by its signal'), { name: 'AbortError' });
+}
+
+/** Once per time slice, the checkpoint reports progress and yields to the event loop. It always reports completion. */
+export function createCheckpoint({ signal, onProgress }: TaskOptions): Checkpoint {
+  let sliceStartMs = performance.now();
+  return async (progress) => {
+    const hasSliceElapsed = performance.now() - sliceStartMs >= TIME_SLICE_MS;
+    if (hasSliceElapsed) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = performance.now();
+    }
+    throwIfAborted(signal);
+    if (hasSliceElapsed || progress === 1) onProgress?.(progress);
+  };
+}
+
+/** Returns the checkpoint of one stage, whose own 0 to 1 maps to `startProgress` to `endProgress` of the task. */
+export function scaleCheckpoint(checkpoint: Checkpoint, startProgress: number, endProgress: number): Checkpoint {
+  return (progress) => checkpoint(Math.min(endProgress, startProgress + progress * (endProgress - startProgress)));
+}
