@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ApiRoute } from './apiRoute.ts';
 import { platformSchema } from './platforms.ts';
+import { tiktokPrivacyLevelSchema } from './postOptions.ts';
 import { createTextSchema, emptyResponseSchema, instantSchema } from './primitives.ts';
 
 /**
@@ -54,4 +55,29 @@ export const unlinkAccountRoute = {
   access: 'signedIn',
   params: z.object({ linkedAccountId: z.uuid() }),
   response: emptyResponseSchema,
+} as const satisfies ApiRoute;
+
+/** What TikTok currently allows a creator. Its guidelines require a fresh copy on the confirm screen. */
+export const creatorInfoSchema = z.discriminatedUnion('status', [
+  z.object({
+    status: z.literal('allowed'),
+    nickname: z.string(),
+    privacyLevelOptions: z.array(tiktokPrivacyLevelSchema),
+    isCommentDisabled: z.boolean(),
+    isDuetDisabled: z.boolean(),
+    isStitchDisabled: z.boolean(),
+    maxDurationMs: z.int(),
+  }),
+  /** The creator has reached a posting cap, or is banned from posting. */
+  z.object({ status: z.literal('blocked'), platformMessage: z.string() }),
+]);
+export type CreatorInfo = z.infer<typeof creatorInfoSchema>;
+
+/** `notFound` for a platform without creator info; `conflict` when the account must be relinked. */
+export const getCreatorInfoRoute = {
+  method: 'GET',
+  path: '/v1/linked-accounts/:linkedAccountId/creator-info',
+  access: 'pro',
+  params: z.object({ linkedAccountId: z.uuid() }),
+  response: creatorInfoSchema,
 } as const satisfies ApiRoute;
