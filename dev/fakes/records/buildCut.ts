@@ -1,5 +1,5 @@
 import { DEFAULT_CAPTION_SETTINGS } from '../../../apps/mobile/src/domain/captionSettings.ts';
-import type { Cut, CutExport } from '../../../apps/mobile/src/domain/cut.ts';
+import { copyCutEdit, type Cut, type CutExport } from '../../../apps/mobile/src/domain/cut.ts';
 import type { Idea } from '../../../apps/mobile/src/domain/idea.ts';
 import type { Take } from '../../../apps/mobile/src/domain/take.ts';
 import { buildFilmedIdea } from './buildTake.ts';
@@ -11,7 +11,11 @@ export function buildCut(take: Take, overrides: Partial<Cut> = {}): Cut {
     scriptId: take.scriptId,
     createdAt: '2027-01-20T10:35:00.000Z',
     clips: [{ takeId: take.id, sourceRange: { startMs: 0, endMs: take.durationMs }, removedRanges: [] }],
+    captionEdits: [],
     captionSettings: DEFAULT_CAPTION_SETTINGS,
+    isZoomEnabled: true,
+    isOverlayTextEnabled: true,
+    takeAnalyses: [],
     exports: [],
     ...overrides,
   };
@@ -27,6 +31,7 @@ export function buildExportedIdea(overrides: Partial<Idea> = {}): { idea: Idea; 
     thumbnailPath: SAMPLE_PATHS.portrait1,
     durationMs: 31_000,
     byteCount: 2_000_000,
+    edit: copyCutEdit(buildCut(take)),
   };
   const cut = buildCut(take, { exports: [cutExport] });
   return { idea: { ...idea, cuts: [cut] }, cut, cutExport };

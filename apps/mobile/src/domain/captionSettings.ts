@@ -8,3 +8,8 @@ export const captionSettingsSchema = z.object({
 export type CaptionSettings = z.infer<typeof captionSettingsSchema>;
 
 export const DEFAULT_CAPTION_SETTINGS: CaptionSettings = { style: 'highlight', bottomOffset: 500 };
+
+export type CaptionStyle = CaptionSettings['style'];
+
+/** Keeps captions above the platforms' own controls and below the on-screen text. */
+export const CAPTION_OFFSET_LIMITS = { min: 400, max: 1000 };

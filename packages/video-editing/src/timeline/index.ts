@@ -1,0 +1,10 @@
+export * from './buildCaptionCues.ts';
+export * from './buildRenderPlan.ts';
+export * from './buildSegments.ts';
+export type * from './Clip.ts';
+export * from './frameTime.ts';
+export * from './listBeatRanges.ts';
+export * from './listClipWords.ts';
+export * from './listOutputWords.ts';
+export * from './rangeEdits.ts';
+export * from './timeMapping.ts';
