@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const ART_NICHE: NicheDefinition = {
+  label: 'Art',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'howTo',
+    'challenge',
+    'mistake',
+    'story',
+    'list',
+    'contrarian',
+    'question',
+    'stat',
+  ],
+  topicSuggestions: ['Sketchbooks', 'Watercolor', 'Digital art', 'Character design', 'Ceramics', 'Selling prints'],
+  contentTypes: [
+    {
+      title: 'Reveal the finished piece',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which work looks nothing like its first marks?',
+    },
+    {
+      title: 'Break it into shapes',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'how do you block in something that scares beginners?',
+    },
+    {
+      title: 'Use only three colors',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'what can you make from a palette picked blind?',
+    },
+    {
+      title: 'Fix a flat drawing',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what’s missing when the work has no depth?',
+    },
+    {
+      title: 'Tell what a piece means',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what was going on in your life when you made it?',
+    },
+    {
+      title: 'Show your desk staples',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which supplies are worn down from use?',
+    },
+    {
+      title: 'Defend a so-called cheat',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which shortcut do working artists use without guilt?',
+    },
+    {
+      title: 'Ask if it’s finished',
+      videoHookType: 'question',
+      lengthSeconds: 15,
+      question: 'where are you tempted to add one more thing?',
+    },
+    {
+      title: 'Price a piece openly',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'how do hours and materials become the number on the tag?',
+    },
+    {
+      title: 'Redo an old work',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what do you see now that you couldn’t back then?',
+    },
+    {
+      title: 'Demo one texture',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'how do you suggest fur, glass or metal in a few strokes?',
+    },
+    {
+      title: 'Race the timer',
+      videoHookType: 'challenge',
+      lengthSeconds: 60,
+      question: 'what survives at ten minutes, one minute and ten seconds?',
+    },
+    {
+      title: 'Save a ruined piece',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which accident did you work into the design?',
+    },
+    {
+      title: 'Recount a commission',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what’s the most unusual thing you’ve been asked to make?',
+    },
+    {
+      title: 'Share art-block cures',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three exercises get your hand moving again?',
+    },
+    {
+      title: 'Dispute the talent myth',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which skill do people assume you were born with?',
+    },
+    {
+      title: 'Study a master',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'how does a work you love steer the eye?',
+    },
+    {
+      title: 'Stack up the attempts',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'how many studies came before the one you kept?',
+    },
+  ],
+};

@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const BEAUTY_NICHE: NicheDefinition = {
+  label: 'Beauty',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'mistake',
+    'howTo',
+    'contrarian',
+    'list',
+    'question',
+    'story',
+    'challenge',
+    'stat',
+  ],
+  topicSuggestions: ['Skincare routines', 'Drugstore finds', 'Curly hair', 'Everyday makeup', 'Sunscreen', 'Nails'],
+  contentTypes: [
+    {
+      title: 'Reveal the final look',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which look would you show before a single step?',
+    },
+    {
+      title: 'Fix an application slip',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what makes it crease, pill or fade by lunch?',
+    },
+    {
+      title: 'Get ready in 5 minutes',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'what do you still do when you’re running late?',
+    },
+    {
+      title: 'Skip a hyped product',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which viral favorite did nothing for you?',
+    },
+    {
+      title: 'Review your empties',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what did you finish, and what will you buy again?',
+    },
+    {
+      title: 'Test a dupe',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'does the cheaper one hold up side by side?',
+    },
+    {
+      title: 'Get ready with a story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'when did you first feel like yourself in the mirror?',
+    },
+    {
+      title: 'Use only 3 products',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'how far can you get with what fits in a pocket?',
+    },
+    {
+      title: 'Do an all-day wear test',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'how many hours did it last before a touch-up?',
+    },
+    {
+      title: 'Show it with no filter',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what changed after a month, in plain daylight?',
+    },
+    {
+      title: 'Correct the layer order',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which step do people do too early or too late?',
+    },
+    {
+      title: 'Slow down one technique',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what do your hands do that tutorials rush past?',
+    },
+    {
+      title: 'Drop a routine step',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what did you stop using that made things better?',
+    },
+    {
+      title: 'Build a starter kit',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which four things would you buy if you lost everything?',
+    },
+    {
+      title: 'Decode an ingredient',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'which word on the label confuses your followers?',
+    },
+    {
+      title: 'Relive a salon disaster',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which appointment or home experiment took months to undo?',
+    },
+    {
+      title: 'Try a half-face test',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'what happens with your old way on one side only?',
+    },
+    {
+      title: 'Total up your routine',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'what does it cost per use, all in?',
+    },
+  ],
+};

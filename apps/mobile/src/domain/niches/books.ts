@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const BOOKS_NICHE: NicheDefinition = {
+  label: 'Books',
+  defaultVideoHookTypeOrder: [
+    'list',
+    'question',
+    'contrarian',
+    'story',
+    'resultFirst',
+    'challenge',
+    'howTo',
+    'stat',
+    'mistake',
+  ],
+  topicSuggestions: ['Fantasy', 'Romance', 'Thrillers', 'Nonfiction', 'Classics', 'Writing a novel'],
+  contentTypes: [
+    {
+      title: 'Match 3 books to a mood',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what would you hand someone who wants to feel one exact thing?',
+    },
+    {
+      title: 'Pitch it as a what-if',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'which premise sells itself with no title or spoilers?',
+    },
+    {
+      title: 'Pan a bestseller',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which beloved book left you cold, and why?',
+    },
+    {
+      title: 'Tell a plot as gossip',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'how would it sound if it had happened to you?',
+    },
+    {
+      title: 'React to the last page',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which ending wrecked you?',
+    },
+    {
+      title: 'Let first lines decide',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'which opening sentence earns your next week?',
+    },
+    {
+      title: 'Escape a reading slump',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what do you pick up when nothing holds you?',
+    },
+    {
+      title: 'Wrap up your month',
+      videoHookType: 'stat',
+      lengthSeconds: 60,
+      question: 'how many did you finish, abandon and love?',
+    },
+    {
+      title: 'Fix where people start',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which book is the wrong way into a great author?',
+    },
+    {
+      title: 'Suggest what to read next',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what should fans of one big title try after it?',
+    },
+    {
+      title: 'Put a character on trial',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'were they right to do it?',
+    },
+    {
+      title: 'Say the film was better',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which adaptation improved on the page?',
+    },
+    {
+      title: 'Share the book that found you',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what did you read at exactly the right age?',
+    },
+    {
+      title: 'Show a book you acted on',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what’s different in your life because of one chapter?',
+    },
+    {
+      title: 'Tackle the unread pile',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'which book has waited longest, and will you start tonight?',
+    },
+    {
+      title: 'Show how you annotate',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what earns a tab or a note in the margin?',
+    },
+    {
+      title: 'Name the page it clicks',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'how far in does the slow one get good?',
+    },
+    {
+      title: 'Admit you misjudged one',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which cover or blurb nearly made you miss a favorite?',
+    },
+  ],
+};

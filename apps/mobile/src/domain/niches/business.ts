@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const BUSINESS_NICHE: NicheDefinition = {
+  label: 'Business',
+  defaultVideoHookTypeOrder: [
+    'story',
+    'stat',
+    'mistake',
+    'resultFirst',
+    'contrarian',
+    'howTo',
+    'list',
+    'question',
+    'challenge',
+  ],
+  topicSuggestions: ['First customers', 'Pricing', 'Hiring', 'Cash flow', 'Freelancing', 'Online stores'],
+  contentTypes: [
+    {
+      title: 'Tell your first sale',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'who paid you first, and how did they find you?',
+    },
+    {
+      title: 'Open the books',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what’s left from one sale after every cost?',
+    },
+    {
+      title: 'Own an expensive lesson',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what did you spend on long before you needed it?',
+    },
+    {
+      title: 'Show your best month',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which one decision moved revenue?',
+    },
+    {
+      title: 'Reject startup advice',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which founder mantra would have sunk you?',
+    },
+    {
+      title: 'Share one process',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'which task runs without you now, and how?',
+    },
+    {
+      title: 'Name the tools you pay for',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three would you keep if cash got tight?',
+    },
+    {
+      title: 'Answer a would-be founder',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'how do you know when it’s time to go all in?',
+    },
+    {
+      title: 'Test an idea in a day',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'how could someone get a paying yes by tonight?',
+    },
+    {
+      title: 'Recall nearly quitting',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what happened in the week you almost closed?',
+    },
+    {
+      title: 'Count an owner’s hours',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'where did your working week really go?',
+    },
+    {
+      title: 'Spot a bad-fit client',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which red flag did you ignore before signing?',
+    },
+    {
+      title: 'Reveal a price change',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what happened after you charged more?',
+    },
+    {
+      title: 'Argue for staying small',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which chance to grow are you glad you turned down?',
+    },
+    {
+      title: 'Follow one order',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'what happens between payment and delivery?',
+    },
+    {
+      title: 'Plan a restart from zero',
+      videoHookType: 'list',
+      lengthSeconds: 60,
+      question: 'what would you do in your first three weeks?',
+    },
+    {
+      title: 'Dissect a business model',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'how does a company everyone knows make its profit?',
+    },
+    {
+      title: 'Call five customers',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'which one question should every owner ask this week?',
+    },
+  ],
+};

@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const CAREER_NICHE: NicheDefinition = {
+  label: 'Career',
+  defaultVideoHookTypeOrder: [
+    'howTo',
+    'mistake',
+    'list',
+    'contrarian',
+    'resultFirst',
+    'story',
+    'question',
+    'stat',
+    'challenge',
+  ],
+  topicSuggestions: ['Interviews', 'Salary talks', 'Resumes', 'Career changes', 'Managing up', 'Remote work'],
+  contentTypes: [
+    {
+      title: 'Model an interview answer',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'how would you answer the question everyone dreads?',
+    },
+    {
+      title: 'Fix a resume line',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which phrase makes a recruiter stop reading?',
+    },
+    {
+      title: 'List questions to ask them',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three reveal what a team is really like?',
+    },
+    {
+      title: 'Challenge office wisdom',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which piece of career advice held you back?',
+    },
+    {
+      title: 'Show how you got the raise',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what did you bring to that meeting?',
+    },
+    {
+      title: 'Tell your quitting story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what was the last straw, and what came next?',
+    },
+    {
+      title: 'Translate manager-speak',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what does that vague feedback really mean?',
+    },
+    {
+      title: 'Chart your salary path',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what did each move add to your pay?',
+    },
+    {
+      title: 'Send one cold message',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'who should viewers write to today, and saying what?',
+    },
+    {
+      title: 'Say no professionally',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'how do you push back when your plate is full?',
+    },
+    {
+      title: 'Flag a new-hire misstep',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what do people get wrong in their first month?',
+    },
+    {
+      title: 'Read a job ad for red flags',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which phrases make you close the tab?',
+    },
+    {
+      title: 'Turn down a promotion',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'when is the step up the wrong move?',
+    },
+    {
+      title: 'Share the email that landed',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which note opened a door for you?',
+    },
+    {
+      title: 'Revisit a rejection',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which no turned out to be lucky?',
+    },
+    {
+      title: 'Explain what you do all day',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'what would surprise someone who wants your job?',
+    },
+    {
+      title: 'Count your applications',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'how many did it take to get one offer?',
+    },
+    {
+      title: 'Start a wins file',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'what did you achieve this week that you’ll forget by review time?',
+    },
+  ],
+};

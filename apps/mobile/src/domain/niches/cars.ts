@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const CARS_NICHE: NicheDefinition = {
+  label: 'Cars',
+  defaultVideoHookTypeOrder: [
+    'mistake',
+    'resultFirst',
+    'question',
+    'stat',
+    'list',
+    'howTo',
+    'contrarian',
+    'story',
+    'challenge',
+  ],
+  topicSuggestions: ['Used cars', 'Maintenance', 'Detailing', 'Electric cars', 'Project builds', 'Driving tips'],
+  contentTypes: [
+    {
+      title: 'Stop an engine-killing habit',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what do drivers do daily that ends in a repair bill?',
+    },
+    {
+      title: 'Reveal the finished car',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'how does it look and sound now the work is done?',
+    },
+    {
+      title: 'Diagnose that noise',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what does the squeal, click or warning light mean?',
+    },
+    {
+      title: 'Total a year of ownership',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what did fuel, insurance and repairs come to?',
+    },
+    {
+      title: 'Pick 3 cars on a budget',
+      videoHookType: 'list',
+      lengthSeconds: 60,
+      question: 'what would you buy with your own money?',
+    },
+    {
+      title: 'Do a driveway job',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'which fix is easier than the shop makes it sound?',
+    },
+    {
+      title: 'Defend an unloved model',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which car doesn’t deserve its reputation?',
+    },
+    {
+      title: 'Remember your first car',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what was wrong with it, and why did you love it?',
+    },
+    {
+      title: 'Play guess the engine',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'who can name it from the sound alone?',
+    },
+    {
+      title: 'Dodge a dealer add-on',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'where do buyers lose money after agreeing on the price?',
+    },
+    {
+      title: 'Show a half-cleaned panel',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what took off years of neglect?',
+    },
+    {
+      title: 'Give a test-drive verdict',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'what would annoy you after a month of commuting?',
+    },
+    {
+      title: 'Check the claimed range',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what did you get on real roads?',
+    },
+    {
+      title: 'Find hidden features',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which buttons and cubbies do owners never discover?',
+    },
+    {
+      title: 'Inspect before you buy',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'where do you look in your first five minutes with a car?',
+    },
+    {
+      title: 'Skip a popular mod',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which upgrade made it worse to drive?',
+    },
+    {
+      title: 'Tell a breakdown story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'where did it leave you, and how did you get home?',
+    },
+    {
+      title: 'Set a two-minute check',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'what should everyone look at before the next long drive?',
+    },
+  ],
+};

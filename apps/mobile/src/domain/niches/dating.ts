@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const DATING_NICHE: NicheDefinition = {
+  label: 'Dating',
+  defaultVideoHookTypeOrder: [
+    'story',
+    'question',
+    'contrarian',
+    'list',
+    'mistake',
+    'howTo',
+    'resultFirst',
+    'challenge',
+    'stat',
+  ],
+  topicSuggestions: ['First dates', 'Dating apps', 'Red flags', 'Breakups', 'Long distance', 'Communication'],
+  contentTypes: [
+    {
+      title: 'Recap a memorable date',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'at what moment did you know how the night would end?',
+    },
+    {
+      title: 'Decode a mixed signal',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what does that text most likely mean?',
+    },
+    {
+      title: 'Toss a dating rule',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which game do you refuse to play?',
+    },
+    {
+      title: 'List 3 green flags',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which small behaviors tell you someone is kind?',
+    },
+    {
+      title: 'Fix a dating profile',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which photo or line makes people swipe past?',
+    },
+    {
+      title: 'Script an awkward talk',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'how do you ask where this is going?',
+    },
+    {
+      title: 'Share the opener that worked',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which message turned into a real conversation?',
+    },
+    {
+      title: 'Dare a first move',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'what’s one low-stakes way to show interest this week?',
+    },
+    {
+      title: 'Do your dating recap',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'how many matches became dates, and how many got a second?',
+    },
+    {
+      title: 'Tell how you met',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what almost kept it from happening?',
+    },
+    {
+      title: 'Settle who pays',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what do you do when the check lands?',
+    },
+    {
+      title: 'Doubt the spark',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'when was a slow start the better sign?',
+    },
+    {
+      title: 'Plan dates beyond drinks',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three outings show you who someone is?',
+    },
+    {
+      title: 'Name your old pattern',
+      videoHookType: 'mistake',
+      lengthSeconds: 60,
+      question: 'what did you keep excusing, and what ended that?',
+    },
+    {
+      title: 'End it kindly',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what do you send instead of disappearing?',
+    },
+    {
+      title: 'Show a fight you solved',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which argument don’t you have anymore?',
+    },
+    {
+      title: 'Swap one deep question',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'what should couples ask each other tonight?',
+    },
+    {
+      title: 'Put a number on it',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'how many dates did it take you to be sure?',
+    },
+  ],
+};

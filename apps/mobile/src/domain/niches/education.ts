@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const EDUCATION_NICHE: NicheDefinition = {
+  label: 'Education',
+  defaultVideoHookTypeOrder: [
+    'question',
+    'howTo',
+    'mistake',
+    'stat',
+    'challenge',
+    'list',
+    'contrarian',
+    'story',
+    'resultFirst',
+  ],
+  topicSuggestions: ['Study methods', 'Languages', 'Everyday science', 'History', 'Math tricks', 'Exam prep'],
+  contentTypes: [
+    {
+      title: 'Answer a curious why',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'what does everyone notice but few can explain?',
+    },
+    {
+      title: 'Teach it with one object',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what on your desk could make the concept obvious?',
+    },
+    {
+      title: 'Correct a common error',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which wrong answer do students give most confidently?',
+    },
+    {
+      title: 'Put a big number to scale',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'which figure only makes sense next to something familiar?',
+    },
+    {
+      title: 'Pose a pop quiz',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'which problem looks easy and fools nearly everyone?',
+    },
+    {
+      title: 'Give 3 memory tricks',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which mnemonics do you still use?',
+    },
+    {
+      title: 'Unteach a school fact',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what did the textbook oversimplify?',
+    },
+    {
+      title: 'Tell a discovery story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'who figured it out, and what went wrong first?',
+    },
+    {
+      title: 'Start with the experiment',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which outcome looks impossible until you explain it?',
+    },
+    {
+      title: 'Untangle two terms',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'which pair does everyone mix up?',
+    },
+    {
+      title: 'Solve one step by step',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'what do you think at each line of the solution?',
+    },
+    {
+      title: 'Fix a study habit',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what feels productive but doesn’t stick?',
+    },
+    {
+      title: 'Map the hours to learn it',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'how much practice did each stage take you?',
+    },
+    {
+      title: 'Explain it with no jargon',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'could a seven-year-old follow your version?',
+    },
+    {
+      title: 'Draft a beginner syllabus',
+      videoHookType: 'list',
+      lengthSeconds: 60,
+      question: 'which resources would you use, in which order?',
+    },
+    {
+      title: 'Defend a boring subject',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'where does it secretly run everyday life?',
+    },
+    {
+      title: 'Thank a teacher',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which lesson changed how you think?',
+    },
+    {
+      title: 'Show a grade turnaround',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what changed between the two tests?',
+    },
+  ],
+};

@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const FASHION_NICHE: NicheDefinition = {
+  label: 'Fashion',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'list',
+    'howTo',
+    'mistake',
+    'contrarian',
+    'challenge',
+    'question',
+    'story',
+    'stat',
+  ],
+  topicSuggestions: ['Capsule wardrobes', 'Thrifting', 'Workwear', 'Denim', 'Petite fits', 'Accessories'],
+  contentTypes: [
+    {
+      title: 'Reveal the outfit first',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which outfit got you stopped on the street?',
+    },
+    {
+      title: 'Style one piece 3 ways',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which item works for the office, the weekend and a night out?',
+    },
+    {
+      title: 'Share an outfit formula',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what do you reach for when nothing looks right?',
+    },
+    {
+      title: 'Fix the proportions',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which hem, tuck or length throws a look off?',
+    },
+    {
+      title: 'Sit out a trend',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what’s everyone wearing that you won’t buy?',
+    },
+    {
+      title: 'Shop your own closet',
+      videoHookType: 'challenge',
+      lengthSeconds: 60,
+      question: 'what can you build from pieces you haven’t worn all year?',
+    },
+    {
+      title: 'Ask keep or return',
+      videoHookType: 'question',
+      lengthSeconds: 15,
+      question: 'which new piece are you torn about?',
+    },
+    {
+      title: 'Tell one garment’s story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which piece would you save first, and where is it from?',
+    },
+    {
+      title: 'Work out cost per wear',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'which splurge turned out to be your cheapest item?',
+    },
+    {
+      title: 'Show the tailor’s magic',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which small alteration transformed the fit?',
+    },
+    {
+      title: 'Name your closet basics',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which five pieces hold everything else together?',
+    },
+    {
+      title: 'Spot quality in a store',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'which seams, labels and fabrics do you check?',
+    },
+    {
+      title: 'Own a shopping regret',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what still has its tags on, and why did you buy it?',
+    },
+    {
+      title: 'Break a style rule',
+      videoHookType: 'contrarian',
+      lengthSeconds: 15,
+      question: 'what were you told never to wear together?',
+    },
+    {
+      title: 'Copy a look for less',
+      videoHookType: 'challenge',
+      lengthSeconds: 60,
+      question: 'which runway outfit can you rebuild secondhand?',
+    },
+    {
+      title: 'Decode a dress code',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what would you wear when the invitation is vague?',
+    },
+    {
+      title: 'Trace your style eras',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what did you wear before you knew what you liked?',
+    },
+    {
+      title: 'Audit your wardrobe',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'how many of your clothes did you wear last month?',
+    },
+  ],
+};

@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const FITNESS_NICHE: NicheDefinition = {
+  label: 'Fitness',
+  defaultVideoHookTypeOrder: [
+    'mistake',
+    'resultFirst',
+    'contrarian',
+    'howTo',
+    'story',
+    'question',
+    'challenge',
+    'list',
+    'stat',
+  ],
+  topicSuggestions: ['Form checks', 'Protein', 'Home gyms', 'Recovery', 'Mobility', 'First pull-up'],
+  contentTypes: [
+    {
+      title: 'Fix one form mistake',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what do you keep correcting on the gym floor?',
+    },
+    {
+      title: 'Show a client’s win',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'who made real progress, and what did they change?',
+    },
+    {
+      title: 'Bust a gym myth',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which locker-room rule do you ignore, and why?',
+    },
+    {
+      title: 'Teach your best cue',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'which few words make it click for a beginner?',
+    },
+    {
+      title: 'Tell your worst workout',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which session went wrong, and what did it teach you?',
+    },
+    {
+      title: 'Answer a gym question',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what do people ask you between sets?',
+    },
+    {
+      title: 'Set a 7-day challenge',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'what could anyone do daily for a week and feel?',
+    },
+    {
+      title: 'Pick your top 3 moves',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'if you kept only three exercises, which ones?',
+    },
+    {
+      title: 'Open your training log',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'which number in your log surprised you?',
+    },
+    {
+      title: 'Explain a plateau',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which habit keeps people stuck for months?',
+    },
+    {
+      title: 'Compare then and now',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'what can your body do today that it couldn’t last year?',
+    },
+    {
+      title: 'Retire an exercise',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what did you cut from your program and never miss?',
+    },
+    {
+      title: 'Build a short session',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'how would you train with only twenty minutes?',
+    },
+    {
+      title: 'Share your comeback',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'how did you restart after an injury or a long break?',
+    },
+    {
+      title: 'Settle a lifter debate',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'which two approaches do people argue over, and who’s right?',
+    },
+    {
+      title: 'Run a one-minute test',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'which quick test shows someone where they stand?',
+    },
+    {
+      title: 'Unpack your gym bag',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which gear earns its space, and which was a waste?',
+    },
+    {
+      title: 'Give a real timeline',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'how many weeks did it take before you saw a change?',
+    },
+  ],
+};

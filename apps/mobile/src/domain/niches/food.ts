@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const FOOD_NICHE: NicheDefinition = {
+  label: 'Food',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'howTo',
+    'mistake',
+    'list',
+    'contrarian',
+    'challenge',
+    'story',
+    'question',
+    'stat',
+  ],
+  topicSuggestions: ['Weeknight dinners', 'Meal prep', 'Baking', 'Budget meals', 'Knife skills', 'Street food'],
+  contentTypes: [
+    {
+      title: 'Start with the first bite',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which finished plate would make someone hungry right now?',
+    },
+    {
+      title: 'Cook it in one pan',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'what do you make when you can’t face the dishes?',
+    },
+    {
+      title: 'Rescue a bland dish',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'where do home cooks lose the flavor?',
+    },
+    {
+      title: 'Raid your pantry',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three staples do you never run out of?',
+    },
+    {
+      title: 'Break a recipe rule',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which step does every recipe include that you skip?',
+    },
+    {
+      title: 'Use five ingredients',
+      videoHookType: 'challenge',
+      lengthSeconds: 60,
+      question: 'what’s the best thing you can make with just five?',
+    },
+    {
+      title: 'Share a family recipe',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'who taught you the dish you still make their way?',
+    },
+    {
+      title: 'Run a taste test',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'can you tell the cheap version from the expensive one?',
+    },
+    {
+      title: 'Price one plate',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what does a serving really cost you to make?',
+    },
+    {
+      title: 'Remake the takeout',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which restaurant order do you now make better at home?',
+    },
+    {
+      title: 'Teach one prep trick',
+      videoHookType: 'howTo',
+      lengthSeconds: 15,
+      question: 'which bit of prep do you do twice as fast as your friends?',
+    },
+    {
+      title: 'Fix the texture',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'why does it turn out soggy, dry or tough?',
+    },
+    {
+      title: 'Stretch the leftovers',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what are three second lives for last night’s dinner?',
+    },
+    {
+      title: 'Toss a kitchen gadget',
+      videoHookType: 'contrarian',
+      lengthSeconds: 15,
+      question: 'which tool isn’t worth the drawer space?',
+    },
+    {
+      title: 'Race the delivery app',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'what can you get on the table before the driver arrives?',
+    },
+    {
+      title: 'Confess a dinner flop',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what went wrong the time you had guests waiting?',
+    },
+    {
+      title: 'Explain why it works',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what’s happening in the pan that nobody explains?',
+    },
+    {
+      title: 'Give the exact number',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'which time, ratio or temperature do you never guess?',
+    },
+  ],
+};

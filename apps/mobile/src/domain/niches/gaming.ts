@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const GAMING_NICHE: NicheDefinition = {
+  label: 'Gaming',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'challenge',
+    'howTo',
+    'list',
+    'mistake',
+    'contrarian',
+    'question',
+    'story',
+    'stat',
+  ],
+  topicSuggestions: ['Ranked tips', 'Indie games', 'Boss fights', 'Cozy games', 'Speedruns', 'Builds and loadouts'],
+  contentTypes: [
+    {
+      title: 'Lead with the clutch',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which play are you still replaying, and how did you set it up?',
+    },
+    {
+      title: 'Try a handicap run',
+      videoHookType: 'challenge',
+      lengthSeconds: 60,
+      question: 'can you win with the worst gear in the game?',
+    },
+    {
+      title: 'Teach one mechanic',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what does the tutorial never explain?',
+    },
+    {
+      title: 'Make a tier list',
+      videoHookType: 'list',
+      lengthSeconds: 60,
+      question: 'what’s at the top, and what’s at the bottom?',
+    },
+    {
+      title: 'Review a lost round',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which decision threw the game?',
+    },
+    {
+      title: 'Go against the meta',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which ignored pick keeps winning for you?',
+    },
+    {
+      title: 'Ask if it’s worth playing',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'who will love it, and who should wait for a sale?',
+    },
+    {
+      title: 'Tell a lobby legend',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what’s the wildest thing a random teammate ever did?',
+    },
+    {
+      title: 'Reveal your playtime',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'how many hours are you in, and what do you have to show?',
+    },
+    {
+      title: 'Show the finished build',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what does it do at full power?',
+    },
+    {
+      title: 'Post a time to beat',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'which score or split do you dare viewers to top?',
+    },
+    {
+      title: 'Share your settings',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'which sensitivity, binding or option changed how you play?',
+    },
+    {
+      title: 'Dig up 3 hidden gems',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what deserves far more players?',
+    },
+    {
+      title: 'Warn new players',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what did you waste early that you needed later?',
+    },
+    {
+      title: 'Defend a hated game',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what did the reviews get wrong?',
+    },
+    {
+      title: 'Chase a lore mystery',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'which background detail has never been explained?',
+    },
+    {
+      title: 'Recall an ending',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which credits left you staring at the screen?',
+    },
+    {
+      title: 'Test the drop rate',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'how many tries did it really take?',
+    },
+  ],
+};

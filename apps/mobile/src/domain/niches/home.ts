@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const HOME_NICHE: NicheDefinition = {
+  label: 'Home',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'howTo',
+    'list',
+    'mistake',
+    'stat',
+    'contrarian',
+    'challenge',
+    'story',
+    'question',
+  ],
+  topicSuggestions: ['Small spaces', 'DIY projects', 'Cleaning', 'Renter upgrades', 'Organizing', 'Houseplants'],
+  contentTypes: [
+    {
+      title: 'Reveal a room makeover',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which corner is unrecognizable now?',
+    },
+    {
+      title: 'Do a one-hour upgrade',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'what can someone finish today with basic tools?',
+    },
+    {
+      title: 'Pick 3 small swaps',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which cheap details make a room feel finished?',
+    },
+    {
+      title: 'Fix a layout mistake',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what do people hang too high or buy too small?',
+    },
+    {
+      title: 'Show the project receipts',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what did you budget, and what did you spend?',
+    },
+    {
+      title: 'Pass on a decor trend',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what looks great online and is awful to live with?',
+    },
+    {
+      title: 'Race a 10-minute reset',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'how much can you put right before the timer rings?',
+    },
+    {
+      title: 'Tell a renovation surprise',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what did you find once you’d started?',
+    },
+    {
+      title: 'Put two swatches to a vote',
+      videoHookType: 'question',
+      lengthSeconds: 15,
+      question: 'which color or finish are you stuck between?',
+    },
+    {
+      title: 'Flip a curbside find',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what did it look like when you dragged it home?',
+    },
+    {
+      title: 'Tame one messy spot',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'which system has stayed tidy for months?',
+    },
+    {
+      title: 'Stock a first toolbox',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what does every new place need on day one?',
+    },
+    {
+      title: 'Stop ruining a surface',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which product or shortcut does slow damage?',
+    },
+    {
+      title: 'Give the measurement',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'which height or gap makes it look right every time?',
+    },
+    {
+      title: 'Say no to more bins',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what solved the clutter when storage didn’t?',
+    },
+    {
+      title: 'Fill one donation bag',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'what can leave the house today without being missed?',
+    },
+    {
+      title: 'Tour your favorite object',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which thing at home has the best backstory?',
+    },
+    {
+      title: 'Ask DIY or hire',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'which job would you never do yourself again?',
+    },
+  ],
+};

@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const MARKETING_NICHE: NicheDefinition = {
+  label: 'Marketing',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'contrarian',
+    'mistake',
+    'stat',
+    'howTo',
+    'list',
+    'question',
+    'challenge',
+    'story',
+  ],
+  topicSuggestions: ['Copywriting', 'Email lists', 'Paid ads', 'Personal branding', 'SEO', 'Landing pages'],
+  contentTypes: [
+    {
+      title: 'Show a winning campaign',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what performed best, and which detail drove it?',
+    },
+    {
+      title: 'Call out a vanity metric',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which number do teams celebrate that sells nothing?',
+    },
+    {
+      title: 'Tear down a weak ad',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'where does it lose the reader?',
+    },
+    {
+      title: 'Share an A/B result',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'which version won, and by how much?',
+    },
+    {
+      title: 'Rewrite a headline live',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'how do you turn a vague line into a specific one?',
+    },
+    {
+      title: 'Open your swipe file',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three examples do you keep going back to?',
+    },
+    {
+      title: 'Ask why a brand works',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'why do people line up for something they could get anywhere?',
+    },
+    {
+      title: 'Run the 5-second test',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'could a stranger say what you sell after one glance?',
+    },
+    {
+      title: 'Unpack a failed launch',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what did you expect, and what did the audience do?',
+    },
+    {
+      title: 'Compare old and new copy',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which edit got people to click?',
+    },
+    {
+      title: 'Quit a channel',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'where did you stop showing up with no loss in sales?',
+    },
+    {
+      title: 'Find the funnel leak',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'at which step do interested people disappear?',
+    },
+    {
+      title: 'Cost out one customer',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what did you spend to win each buyer?',
+    },
+    {
+      title: 'Mine customer reviews',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'how do you find the words buyers already use?',
+    },
+    {
+      title: 'Market with no budget',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three free moves would you make first?',
+    },
+    {
+      title: 'Explain a buying trigger',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what makes someone choose the middle option?',
+    },
+    {
+      title: 'Sell a boring object',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'how would you pitch the dullest thing on your desk?',
+    },
+    {
+      title: 'Retell a client pitch',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which idea did you have to fight for?',
+    },
+  ],
+};

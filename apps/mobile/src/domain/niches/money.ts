@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const MONEY_NICHE: NicheDefinition = {
+  label: 'Money',
+  defaultVideoHookTypeOrder: [
+    'stat',
+    'mistake',
+    'howTo',
+    'contrarian',
+    'list',
+    'resultFirst',
+    'question',
+    'story',
+    'challenge',
+  ],
+  topicSuggestions: ['Budgeting', 'Paying off debt', 'Index funds', 'Credit scores', 'Side income', 'Emergency funds'],
+  contentTypes: [
+    {
+      title: 'Split a real paycheck',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'where does each part of your pay go?',
+    },
+    {
+      title: 'Expose a hidden fee',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what are people paying for without noticing?',
+    },
+    {
+      title: 'Set up a payday routine',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'which transfers happen before you can spend anything?',
+    },
+    {
+      title: 'Question a money rule',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which standard advice doesn’t fit real life?',
+    },
+    {
+      title: 'List what you quit buying',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three expenses did you cut and never miss?',
+    },
+    {
+      title: 'Share a balance milestone',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which goal did you reach, and what did the heavy lifting?',
+    },
+    {
+      title: 'Translate the jargon',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'which term were you once too embarrassed to ask about?',
+    },
+    {
+      title: 'Tell your broke story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what was the moment you finally opened the statements?',
+    },
+    {
+      title: 'Start a no-spend week',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'what are the rules, and what’s still allowed?',
+    },
+    {
+      title: 'Run the ten-year math',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what does one small monthly amount add up to?',
+    },
+    {
+      title: 'Price your worst decision',
+      videoHookType: 'mistake',
+      lengthSeconds: 60,
+      question: 'which choice cost you most, and what was the warning sign?',
+    },
+    {
+      title: 'Negotiate one bill',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what exactly do you say on the call?',
+    },
+    {
+      title: 'Defend a splurge',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what do you happily overspend on?',
+    },
+    {
+      title: 'Order the first steps',
+      videoHookType: 'list',
+      lengthSeconds: 60,
+      question: 'starting from zero, what comes first, second and third?',
+    },
+    {
+      title: 'Show a month’s savings',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what was left over, and which change made the difference?',
+    },
+    {
+      title: 'Weigh two options',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'how would you decide where a spare hundred goes?',
+    },
+    {
+      title: 'Unlearn a family belief',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what did you hear about money growing up?',
+    },
+    {
+      title: 'Audit the subscriptions',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'what could someone cancel in the next five minutes?',
+    },
+  ],
+};

@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const MUSIC_NICHE: NicheDefinition = {
+  label: 'Music',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'howTo',
+    'challenge',
+    'story',
+    'question',
+    'mistake',
+    'list',
+    'contrarian',
+    'stat',
+  ],
+  topicSuggestions: ['Songwriting', 'Home recording', 'Guitar', 'Vocals', 'Beat making', 'Music theory'],
+  contentTypes: [
+    {
+      title: 'Play the best 10 seconds',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which moment of your track should people hear first?',
+    },
+    {
+      title: 'Teach one riff',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'which phrase sounds hard and takes five minutes to learn?',
+    },
+    {
+      title: 'Flip a song’s genre',
+      videoHookType: 'challenge',
+      lengthSeconds: 60,
+      question: 'which hit would work in a completely wrong style?',
+    },
+    {
+      title: 'Tell the story of a lyric',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what happened the day you wrote that line?',
+    },
+    {
+      title: 'Ask why it gives chills',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'which chord or note does the emotional work?',
+    },
+    {
+      title: 'Fix a practice habit',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what do players repeat that locks in sloppiness?',
+    },
+    {
+      title: 'Name 3 songs that made you',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what did you borrow from each?',
+    },
+    {
+      title: 'Prove cheap gear works',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what can you get out of your least expensive instrument?',
+    },
+    {
+      title: 'Open your royalty statement',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what did those streams or that gig really pay?',
+    },
+    {
+      title: 'Play demo vs. final',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'how far did it travel from the voice note?',
+    },
+    {
+      title: 'Build it layer by layer',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'which part goes down first, and what does each one add?',
+    },
+    {
+      title: 'Leave an open verse',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'which eight bars would you hand to a stranger?',
+    },
+    {
+      title: 'Relive a rough gig',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what went wrong on stage, and how did you finish?',
+    },
+    {
+      title: 'Let listeners pick',
+      videoHookType: 'question',
+      lengthSeconds: 15,
+      question: 'which of two versions should make the record?',
+    },
+    {
+      title: 'Clean up a muddy sound',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what are beginners adding that they should take away?',
+    },
+    {
+      title: 'Share your warm-ups',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three drills do you do before every session?',
+    },
+    {
+      title: 'Break a theory rule',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which wrong note sounds exactly right?',
+    },
+    {
+      title: 'Count the takes',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'how many tries hide behind one clean pass?',
+    },
+  ],
+};

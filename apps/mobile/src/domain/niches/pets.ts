@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const PETS_NICHE: NicheDefinition = {
+  label: 'Pets',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'question',
+    'howTo',
+    'mistake',
+    'story',
+    'list',
+    'challenge',
+    'contrarian',
+    'stat',
+  ],
+  topicSuggestions: ['Puppy training', 'Cat behavior', 'Rescue stories', 'Enrichment', 'Grooming', 'Leash walking'],
+  contentTypes: [
+    {
+      title: 'Show off a new trick',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'what can they do now, and how did day one look?',
+    },
+    {
+      title: 'Decode a funny behavior',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what are they telling you when they do that?',
+    },
+    {
+      title: 'Train one cue',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'when exactly do you mark and reward?',
+    },
+    {
+      title: 'Fix an owner habit',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what do people reward by accident?',
+    },
+    {
+      title: 'Tell the adoption day',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'how did you know this was your animal?',
+    },
+    {
+      title: 'Rank the toys',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three survived, and which got ignored?',
+    },
+    {
+      title: 'Try a treat puzzle',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'how fast can your pet work it out?',
+    },
+    {
+      title: 'Bust a breed myth',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what do strangers assume that’s plain wrong?',
+    },
+    {
+      title: 'Add up a pet’s month',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what do food, care and the vet really cost?',
+    },
+    {
+      title: 'Show a confidence change',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what used to frighten them that doesn’t anymore?',
+    },
+    {
+      title: 'Let your pet choose',
+      videoHookType: 'question',
+      lengthSeconds: 15,
+      question: 'which of two options will they go for?',
+    },
+    {
+      title: 'Make care time calm',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'how do you get through nails, baths or the carrier?',
+    },
+    {
+      title: 'Spot a household hazard',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what did you have to move once you knew better?',
+    },
+    {
+      title: 'Report today’s mischief',
+      videoHookType: 'story',
+      lengthSeconds: 30,
+      question: 'what did they do while you weren’t looking?',
+    },
+    {
+      title: 'Prep for the first week',
+      videoHookType: 'list',
+      lengthSeconds: 60,
+      question: 'what should be ready before a new pet comes home?',
+    },
+    {
+      title: 'Let them lead the day',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'where do you end up when they make the decisions?',
+    },
+    {
+      title: 'Skip a pet-store staple',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which free alternative do they like more?',
+    },
+    {
+      title: 'Log a day of naps',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'how do their twenty-four hours break down?',
+    },
+  ],
+};

@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const PHOTO_NICHE: NicheDefinition = {
+  label: 'Photo',
+  defaultVideoHookTypeOrder: [
+    'resultFirst',
+    'howTo',
+    'mistake',
+    'contrarian',
+    'list',
+    'challenge',
+    'question',
+    'story',
+    'stat',
+  ],
+  topicSuggestions: ['Phone photography', 'Portraits', 'Editing', 'Film cameras', 'Street photos', 'Lighting'],
+  contentTypes: [
+    {
+      title: 'Show the shot, then the set',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which image came from the least glamorous spot?',
+    },
+    {
+      title: 'Light it with a window',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'where do you put the subject, and where do you stand?',
+    },
+    {
+      title: 'Fix a soft photo',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'why do people keep missing focus?',
+    },
+    {
+      title: 'Say the camera is fine',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what would improve their pictures more than new gear?',
+    },
+    {
+      title: 'Give 3 easy poses',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what do you tell someone who hates being photographed?',
+    },
+    {
+      title: 'Shoot a dull location',
+      videoHookType: 'challenge',
+      lengthSeconds: 60,
+      question: 'what can you find in a parking lot?',
+    },
+    {
+      title: 'Ask which frame wins',
+      videoHookType: 'question',
+      lengthSeconds: 15,
+      question: 'which two edits can’t you choose between?',
+    },
+    {
+      title: 'Tell one photo’s story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what happened just before you pressed the shutter?',
+    },
+    {
+      title: 'Share the exact settings',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'which shutter, aperture and ISO, and why those?',
+    },
+    {
+      title: 'Swipe from raw to edit',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which file looked hopeless out of the camera?',
+    },
+    {
+      title: 'Grade a photo live',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'which sliders do you touch, in which order?',
+    },
+    {
+      title: 'Spot an overedit',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what gives away a heavy hand?',
+    },
+    {
+      title: 'Ignore the rule of thirds',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'when is the wrong composition stronger?',
+    },
+    {
+      title: 'Empty your camera bag',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what comes to every shoot, and what stays home?',
+    },
+    {
+      title: 'Stick to one lens',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'what do you notice when you can’t zoom?',
+    },
+    {
+      title: 'Play phone or camera',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'can anyone tell which took which?',
+    },
+    {
+      title: 'Mourn the missed shot',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which picture got away, and what do you do differently now?',
+    },
+    {
+      title: 'Reveal your keeper rate',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'how many frames did you shoot for the few you delivered?',
+    },
+  ],
+};

@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const PROPERTY_NICHE: NicheDefinition = {
+  label: 'Property',
+  defaultVideoHookTypeOrder: [
+    'stat',
+    'resultFirst',
+    'mistake',
+    'question',
+    'list',
+    'howTo',
+    'contrarian',
+    'story',
+    'challenge',
+  ],
+  topicSuggestions: ['First-time buyers', 'House tours', 'Mortgages', 'Rental income', 'Staging', 'Neighborhoods'],
+  contentTypes: [
+    {
+      title: 'Show what a budget buys',
+      videoHookType: 'stat',
+      lengthSeconds: 60,
+      question: 'what does the same price get in two parts of town?',
+    },
+    {
+      title: 'Open on the best room',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which feature sells this place in one look?',
+    },
+    {
+      title: 'Warn a first-time buyer',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what do people do before closing that risks the deal?',
+    },
+    {
+      title: 'Weigh rent against buy',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'what would tip the decision for someone in your area?',
+    },
+    {
+      title: 'List viewing red flags',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three things do you check before admiring the kitchen?',
+    },
+    {
+      title: 'Write a stronger offer',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'what matters to a seller besides the price?',
+    },
+    {
+      title: 'Challenge market talk',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which headline doesn’t match what you see locally?',
+    },
+    {
+      title: 'Tell a deal that wobbled',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what nearly fell through, and how did it end?',
+    },
+    {
+      title: 'Play guess the price',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'which listing will viewers get most wrong?',
+    },
+    {
+      title: 'Total the monthly cost',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what’s the real figure after taxes, insurance and repairs?',
+    },
+    {
+      title: 'Show a sold result',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what did the owners change before it went on the market?',
+    },
+    {
+      title: 'Name a wasted upgrade',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which renovation do sellers never earn back?',
+    },
+    {
+      title: 'Explain a contract term',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'which clause do clients sign without understanding?',
+    },
+    {
+      title: 'Walk a neighborhood',
+      videoHookType: 'list',
+      lengthSeconds: 60,
+      question: 'which three spots tell you what living here is like?',
+    },
+    {
+      title: 'Read between the listing',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'how do you spot what the photos leave out?',
+    },
+    {
+      title: 'Make the ugly-house case',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which flaw scares buyers but is cheap to fix?',
+    },
+    {
+      title: 'Share a key handover',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'whose move-in day has stayed with you?',
+    },
+    {
+      title: 'Rehearse the payment',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'could viewers set aside the difference for three months?',
+    },
+  ],
+};

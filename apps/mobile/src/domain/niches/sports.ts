@@ -1,0 +1,122 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const SPORTS_NICHE: NicheDefinition = {
+  label: 'Sports',
+  defaultVideoHookTypeOrder: [
+    'contrarian',
+    'stat',
+    'resultFirst',
+    'question',
+    'howTo',
+    'list',
+    'challenge',
+    'story',
+    'mistake',
+  ],
+  topicSuggestions: ['Match analysis', 'Basketball', 'Soccer', 'Running', 'Youth coaching', 'Fantasy leagues'],
+  contentTypes: [
+    {
+      title: 'Give your boldest take',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which player or team does everyone have wrong?',
+    },
+    {
+      title: 'Find the telling stat',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'which number explains the result better than the score?',
+    },
+    {
+      title: 'Rewind the winning play',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what happened five seconds before the highlight?',
+    },
+    {
+      title: 'Debate a close call',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'what would you have ruled, and why?',
+    },
+    {
+      title: 'Teach one drill',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what can a player practice alone with no equipment?',
+    },
+    {
+      title: 'Rank your all-time five',
+      videoHookType: 'list',
+      lengthSeconds: 60,
+      question: 'who makes it, and who’s the painful cut?',
+    },
+    {
+      title: 'Attempt a pro’s skill',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'how many tries does it take a regular person?',
+    },
+    {
+      title: 'Tell an underdog story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'who was written off, and what did they do next?',
+    },
+    {
+      title: 'Fix the footwork',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what do amateurs do that the best never would?',
+    },
+    {
+      title: 'Rewrite one rule',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what would make the game better to watch?',
+    },
+    {
+      title: 'Put a record in context',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'how far ahead of everyone else is it?',
+    },
+    {
+      title: 'Show a season’s progress',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which part of your game improved most?',
+    },
+    {
+      title: 'Explain a tactic',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'why does that setup keep working?',
+    },
+    {
+      title: 'Watch like a coach',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'where should fans look when they’re following the action?',
+    },
+    { title: 'Name 3 to watch', videoHookType: 'list', lengthSeconds: 30, question: 'who’s about to break through?' },
+    {
+      title: 'Lock in a prediction',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'what’s your call this weekend, and who dares disagree?',
+    },
+    {
+      title: 'Relive a game you attended',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what did it feel like in the stands?',
+    },
+    {
+      title: 'Second-guess the bench',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which decision lost the game?',
+    },
+  ],
+};

@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const TECH_NICHE: NicheDefinition = {
+  label: 'Tech',
+  defaultVideoHookTypeOrder: [
+    'howTo',
+    'list',
+    'contrarian',
+    'resultFirst',
+    'question',
+    'mistake',
+    'stat',
+    'challenge',
+    'story',
+  ],
+  topicSuggestions: ['Phone tips', 'AI tools', 'Desk setups', 'Coding', 'Privacy', 'Smart homes'],
+  contentTypes: [
+    {
+      title: 'Reveal a hidden setting',
+      videoHookType: 'howTo',
+      lengthSeconds: 15,
+      question: 'which toggle do you change on every new device?',
+    },
+    {
+      title: 'Share 3 daily apps',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what do you install first, and why?',
+    },
+    {
+      title: 'Say skip the upgrade',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which older model is still the better buy?',
+    },
+    {
+      title: 'Demo an automation',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'which chore now happens by itself?',
+    },
+    {
+      title: 'Compare two rivals',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'which one should most people get, and who’s the exception?',
+    },
+    {
+      title: 'Close a security gap',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which everyday habit leaves accounts exposed?',
+    },
+    {
+      title: 'Test a spec claim',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'what did you measure against what the box promises?',
+    },
+    {
+      title: 'Switch sides for a week',
+      videoHookType: 'challenge',
+      lengthSeconds: 60,
+      question: 'could you live with the product you always dismiss?',
+    },
+    {
+      title: 'Tell a data-loss story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what crashed at the worst moment, and what saved you?',
+    },
+    {
+      title: 'Speed up an old device',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what do you try before replacing it?',
+    },
+    {
+      title: 'Pick cheap accessories',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which small add-ons do you use more than the main device?',
+    },
+    {
+      title: 'Deflate a buzzword',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which headline feature did you stop using in a week?',
+    },
+    {
+      title: 'Show a weekend build',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what did you get working, and what’s inside it?',
+    },
+    {
+      title: 'Explain it to a parent',
+      videoHookType: 'question',
+      lengthSeconds: 60,
+      question: 'what really happens after you tap the button?',
+    },
+    {
+      title: 'Stop a bad purchase',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'which spec do shoppers overpay for?',
+    },
+    {
+      title: 'Review it a year later',
+      videoHookType: 'stat',
+      lengthSeconds: 60,
+      question: 'how have the battery, speed and repair bills held up?',
+    },
+    {
+      title: 'Go keyboard-only',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'which shortcuts get you through an hour with no mouse?',
+    },
+    {
+      title: 'Revisit your first gadget',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'which machine got you hooked?',
+    },
+  ],
+};

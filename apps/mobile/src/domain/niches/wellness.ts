@@ -1,0 +1,127 @@
+import type { NicheDefinition } from './NicheDefinition.ts';
+
+export const WELLNESS_NICHE: NicheDefinition = {
+  label: 'Wellness',
+  defaultVideoHookTypeOrder: [
+    'howTo',
+    'question',
+    'challenge',
+    'story',
+    'contrarian',
+    'list',
+    'mistake',
+    'resultFirst',
+    'stat',
+  ],
+  topicSuggestions: ['Better sleep', 'Stress', 'Morning routines', 'Journaling', 'Burnout', 'Meditation'],
+  contentTypes: [
+    {
+      title: 'Guide a quick reset',
+      videoHookType: 'howTo',
+      lengthSeconds: 30,
+      question: 'what can someone do with you right now, in three breaths?',
+    },
+    {
+      title: 'Name a quiet signal',
+      videoHookType: 'question',
+      lengthSeconds: 30,
+      question: 'how does your body tell you it’s had enough?',
+    },
+    {
+      title: 'Invite one tiny habit',
+      videoHookType: 'challenge',
+      lengthSeconds: 15,
+      question: 'which two-minute practice is worth trying for a week?',
+    },
+    {
+      title: 'Share your turning point',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'when did you realize you couldn’t keep that pace?',
+    },
+    {
+      title: 'Let go of a wellness fad',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'which healthy ritual only made you more anxious?',
+    },
+    {
+      title: 'Make a low-energy list',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'which three things help on your flattest days?',
+    },
+    {
+      title: 'Spot fake rest',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'what feels like a break but leaves you more tired?',
+    },
+    {
+      title: 'Report after 30 days',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 30,
+      question: 'what feels different since you stuck with it?',
+    },
+    {
+      title: 'Share what you tracked',
+      videoHookType: 'stat',
+      lengthSeconds: 30,
+      question: 'which pattern showed up in a week of notes?',
+    },
+    {
+      title: 'Walk through a wind-down',
+      videoHookType: 'howTo',
+      lengthSeconds: 60,
+      question: 'what does your last hour before bed look like?',
+    },
+    {
+      title: 'Offer a journal question',
+      videoHookType: 'question',
+      lengthSeconds: 15,
+      question: 'which question got an honest answer out of you?',
+    },
+    {
+      title: 'Take a phone-free morning',
+      videoHookType: 'challenge',
+      lengthSeconds: 30,
+      question: 'what fills the first hour when you don’t scroll?',
+    },
+    {
+      title: 'Tell a boundary story',
+      videoHookType: 'story',
+      lengthSeconds: 60,
+      question: 'what happened the first time you said no?',
+    },
+    {
+      title: 'Make the case for less',
+      videoHookType: 'contrarian',
+      lengthSeconds: 30,
+      question: 'what improved when you stopped optimizing it?',
+    },
+    {
+      title: 'Swap in free self-care',
+      videoHookType: 'list',
+      lengthSeconds: 30,
+      question: 'what works as well as the things being sold to us?',
+    },
+    {
+      title: 'Explain why habits slip',
+      videoHookType: 'mistake',
+      lengthSeconds: 30,
+      question: 'where do people ask too much of themselves?',
+    },
+    {
+      title: 'Show your calm corner',
+      videoHookType: 'resultFirst',
+      lengthSeconds: 15,
+      question: 'which change to your space changed your mood?',
+    },
+    {
+      title: 'Find your minimum dose',
+      videoHookType: 'stat',
+      lengthSeconds: 15,
+      question: 'how few minutes still make a difference for you?',
+    },
+  ],
+};
