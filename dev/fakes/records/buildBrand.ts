@@ -1,6 +1,7 @@
 import type { Brand } from '../../../apps/mobile/src/domain/brand.ts';
 import { DEFAULT_CAPTION_SETTINGS } from '../../../apps/mobile/src/domain/captionSettings.ts';
 import type { Profile } from '../../../apps/mobile/src/domain/profile.ts';
+import { createSlotTime, type PostSlot } from '../../../apps/mobile/src/domain/weekPlan.ts';
 
 /** The brand that every other builder defaults to. */
 export const SAMPLE_BRAND_ID = '00000000-0000-4000-8000-000000000001';
@@ -17,6 +18,7 @@ export function buildBrand(overrides: Partial<Brand> = {}): Brand {
     series: [],
     weekPlans: [],
     voiceSignals: [],
+    dismissedActionKeys: [],
     ...overrides,
   };
 }
@@ -25,8 +27,23 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     activeBrandId: SAMPLE_BRAND_ID,
     postsPerWeek: 5,
+    postingDays: [0, 1, 3, 4, 5],
     platforms: ['tiktok', 'instagram', 'youtube', 'x'],
     blockedStage: 'editing',
+    ...overrides,
+  };
+}
+
+export function buildPostSlot(overrides: Partial<PostSlot> = {}): PostSlot {
+  return {
+    id: crypto.randomUUID(),
+    ...createSlotTime(new Date(overrides.scheduledAt ?? '2027-01-21T18:00:00.000Z')),
+    contentType: 'Bust a gym myth',
+    videoHookType: 'contrarian',
+    lengthSeconds: 30,
+    prompt: 'Barbell basics: which locker-room rule do you ignore, and why?',
+    ideaId: null,
+    isSkipped: false,
     ...overrides,
   };
 }

@@ -23,5 +23,7 @@ export const brandSchema = z.object({
   weekPlans: z.array(weekPlanSchema),
   /** Oldest first. */
   voiceSignals: z.array(voiceSignalSchema),
+  /** The `dismissalKeys` of the next actions that the user dismissed. */
+  dismissedActionKeys: z.array(z.string()),
 });
 export type Brand = z.infer<typeof brandSchema>;

@@ -1,0 +1,59 @@
+import { addDays, getLocalDate } from './localDate.ts';
+import type { Post } from './post.ts';
+import { listPostSlots, type PostSlot, type WeekPlan } from './weekPlan.ts';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+export type Streak = { current: number; best: number };
+
+/** A day that has neither a published post nor a post slot has no status. */
+export type DayStatus = 'published' | 'missed' | 'planned';
+
+export type PublishingHistory = { posts: readonly Post[]; weekPlans: readonly WeekPlan[]; today: string };
+
+/** A day with a published post adds one, a past planned day without one resets, and other days are ignored. */
+export function calculateStreak(history: PublishingHistory): Streak {
+  const dayStatuses = calculateDayStatuses(history);
+  const firstDate = [...dayStatuses.keys()].reduce((left, right) => (left < right ? left : right), history.today);
+  let current = 0;
+  let best = 0;
+  for (let date = firstDate; date <= history.today; date = addDays(date, 1)) {
+    const status = dayStatuses.get(date);
+    if (status === 'published') current += 1;
+    if (status === 'missed') current = 0;
+    best = Math.max(best, current);
+  }
+  return { current, best };
+}
+
+/** Statuses by local date. */
+export function calculateDayStatuses({ posts, weekPlans, today }: PublishingHistory): Map<string, DayStatus> {
+  const publishTimes = posts.flatMap(({ state, publishedAt }) =>
+    state === 'published' && publishedAt ? [publishedAt] : [],
+  );
+  const postSlots = listPostSlots(weekPlans).filter(({ isSkipped }) => !isSkipped);
+
+  const dayStatuses = new Map<string, DayStatus>();
+  for (const { scheduledAt } of excludeFulfilledSlots(postSlots, publishTimes)) {
+    const date = getLocalDate(scheduledAt);
+    dayStatuses.set(date, date < today ? 'missed' : 'planned');
+  }
+  for (const publishedAt of publishTimes) dayStatuses.set(getLocalDate(publishedAt), 'published');
+  return dayStatuses;
+}
+
+/**
+ * Compares days in the time zone in which each slot was planned. After travel, a slot and its post
+ * can fall on different local dates, and that must not reset the streak.
+ */
+function excludeFulfilledSlots(postSlots: PostSlot[], publishTimes: string[]): PostSlot[] {
+  const utcOffsets = [...new Set(postSlots.map((slot) => slot.utcOffsetMinutes))];
+  const publishedDayKeys = new Set(utcOffsets.flatMap((offset) => publishTimes.map((time) => getDayKey(time, offset))));
+  return postSlots.filter((slot) => !publishedDayKeys.has(getDayKey(slot.scheduledAt, slot.utcOffsetMinutes)));
+}
+
+function getDayKey(instant: string, utcOffsetMinutes: number): string {
+  const dayIndex = Math.floor((Date.parse(instant) + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
+  return `${utcOffsetMinutes}/${dayIndex}`;
+}
