@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { BlockedStageList } from '../../components/BlockedStageList.tsx';
+import { useOnboardingDraft } from './OnboardingDraft.tsx';
+import { QuestionScreen } from './QuestionScreen.tsx';
+
+export function BlockedStageScreen(): ReactNode {
+  const { draft, updateDraft } = useOnboardingDraft();
+  return (
+    <QuestionScreen
+      routeName="BlockedStage"
+      question={'Where do your\nideas get stuck?'}
+      buttonLabel="Build my week"
+      isAnswered={draft.blockedStage !== null}
+    >
+      <BlockedStageList selectedStage={draft.blockedStage} onSelect={(blockedStage) => updateDraft({ blockedStage })} />
+    </QuestionScreen>
+  );
+}
