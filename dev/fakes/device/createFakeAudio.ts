@@ -1,48 +1,125 @@
 import type {
+  AudioPlayer,
+  AudioRecorder,
+  AudioRecordingListener,
   AudioServices,
+  PlaybackState,
   SpeechModelStatus,
+  SpeechTranscriber,
   TranscriptionResult,
 } from '../../../apps/mobile/src/device/audio/AudioServices.ts';
 import type { FileStorage } from '../../../apps/mobile/src/device/storage/StorageServices.ts';
 
+const RECORDING_PATH = 'cache/recording.m4a';
+const WORD_DURATION_MS = 400;
+
 export type FakeAudioControls = {
   speechModelStatus: SpeechModelStatus;
+  /** When false, `installSpeechModel` rejects, as it does offline. */
+  canDownloadSpeechModel: boolean;
   transcriptionResult: TranscriptionResult;
+  /** Sets `transcriptionResult` to the evenly timed words of `text`. */
+  setSpokenText: (text: string) => void;
+  /** The duration that `stopRecording` reports. */
   recordingDurationMs: number;
+  recorderStatus: 'idle' | 'recording' | 'paused';
+  /** Sends one microphone level, and sets `recordingDurationMs`. It does nothing unless recording. */
+  emitProgress: (durationMs: number, level?: number) => void;
+  /** As a phone call does. */
+  interruptRecording: () => void;
+  /** Null while no audio is loaded. */
+  playbackState: PlaybackState | null;
 };
 
+function createFakePlayer(controls: FakeAudioControls): AudioPlayer {
+  return {
+    loadAudio: (_audioUri, onStateChange) => {
+      let state: PlaybackState = { isPlaying: false, positionMs: 0 };
+      controls.playbackState = state;
+      const updateState = (change: Partial<PlaybackState>): void => {
+        state = { ...state, ...change };
+        controls.playbackState = state;
+        onStateChange(state);
+      };
+      return {
+        play: async () => updateState({ isPlaying: true }),
+        pause: () => updateState({ isPlaying: false }),
+        seekTo: (positionMs) => updateState({ positionMs }),
+        release: () => {
+          controls.playbackState = null;
+        },
+      };
+    },
+  };
+}
+
+function createFakeTranscriber(controls: FakeAudioControls): SpeechTranscriber {
+  return {
+    getSpeechModelStatus: async () => controls.speechModelStatus,
+    installSpeechModel: async (locale) => {
+      if (controls.speechModelStatus !== 'downloadable') return;
+      if (!controls.canDownloadSpeechModel) throw new Error(`The speech model for locale "${locale}" did not download`);
+      controls.speechModelStatus = 'installed';
+    },
+    transcribeFile: async () =>
+      controls.speechModelStatus === 'installed'
+        ? controls.transcriptionResult
+        : { status: 'unavailable', reason: 'modelNotInstalled' },
+  };
+}
+
 export function createFakeAudio(files: FileStorage): { services: AudioServices; controls: FakeAudioControls } {
+  let activeListener: AudioRecordingListener | null = null;
+
   const controls: FakeAudioControls = {
     speechModelStatus: 'installed',
+    canDownloadSpeechModel: true,
     transcriptionResult: { status: 'transcribed', words: [] },
     recordingDurationMs: 20_000,
+    recorderStatus: 'idle',
+    playbackState: null,
+    setSpokenText: (spokenText) => {
+      const words = spokenText
+        .split(' ')
+        .map((text, index) => ({ text, startMs: index * WORD_DURATION_MS, endMs: (index + 1) * WORD_DURATION_MS }));
+      controls.transcriptionResult = { status: 'transcribed', words };
+    },
+    emitProgress: (durationMs, level = 0.5) => {
+      if (controls.recorderStatus !== 'recording') return;
+      controls.recordingDurationMs = durationMs;
+      activeListener?.onProgress({ durationMs, level });
+    },
+    interruptRecording: () => activeListener?.onInterruption(),
   };
-  const services: AudioServices = {
-    audioRecorder: {
-      startRecording: async () => ({
-        pauseRecording: () => undefined,
-        resumeRecording: () => undefined,
-        stopRecording: async () => {
-          await files.writeText('cache/recording.m4a', 'audio');
-          return { audioUri: files.getUri('cache/recording.m4a'), durationMs: controls.recordingDurationMs };
+
+  const audioRecorder: AudioRecorder = {
+    startRecording: async (listener) => {
+      if (activeListener) throw new Error('startRecording was called during another recording');
+      activeListener = listener;
+      controls.recorderStatus = 'recording';
+      return {
+        pauseRecording: () => {
+          controls.recorderStatus = 'paused';
         },
-      }),
-    },
-    audioPlayer: {
-      loadAudio: () => ({
-        play: () => undefined,
-        pause: () => undefined,
-        seekTo: () => undefined,
-        release: () => undefined,
-      }),
-    },
-    speechTranscriber: {
-      getSpeechModelStatus: async () => controls.speechModelStatus,
-      installSpeechModel: async () => {
-        controls.speechModelStatus = 'installed';
-      },
-      transcribeFile: async () => controls.transcriptionResult,
+        resumeRecording: () => {
+          controls.recorderStatus = 'recording';
+        },
+        stopRecording: async () => {
+          activeListener = null;
+          controls.recorderStatus = 'idle';
+          await files.writeText(RECORDING_PATH, 'audio');
+          return { audioUri: files.getUri(RECORDING_PATH), durationMs: controls.recordingDurationMs };
+        },
+      };
     },
   };
-  return { services, controls };
+
+  return {
+    services: {
+      audioRecorder,
+      audioPlayer: createFakePlayer(controls),
+      speechTranscriber: createFakeTranscriber(controls),
+    },
+    controls,
+  };
 }

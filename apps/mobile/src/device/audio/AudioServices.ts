@@ -18,8 +18,9 @@ export type AudioRecordingSession = {
 export type AudioRecorder = { startRecording: (listener: AudioRecordingListener) => Promise<AudioRecordingSession> };
 
 export type PlaybackState = { isPlaying: boolean; positionMs: number };
+/** At the end of the audio, it pauses and returns to the start. */
 export type AudioPlayback = {
-  play: () => void;
+  play: () => Promise<void>;
   pause: () => void;
   seekTo: (positionMs: number) => void;
   release: () => void;

@@ -1,0 +1,49 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity } from '../design-system/colors.ts';
+import { commonStyles } from '../design-system/commonStyles.ts';
+import { IconButton } from '../design-system/IconButton.tsx';
+import { radii, spacing } from '../design-system/layout.ts';
+import { Text } from '../design-system/Text.tsx';
+import { useTheme } from '../design-system/theme.tsx';
+import { startCapture } from '../operations/capture/startCapture.ts';
+import { useRuntime } from '../operations/useRuntime.ts';
+import { CaptureButton } from './CaptureButton.tsx';
+
+const HALO_WIDTH_RATIO = 0.135;
+const KEYBOARD_BUTTON_SIZE = 52;
+
+/** The large record dot with its halo, and a button for typing instead. `size` is the diameter of the dot. */
+export function CaptureLauncher({ caption, size = 104 }: { caption: string; size?: number }): ReactNode {
+  const runtime = useRuntime();
+  const { colors } = useTheme();
+  const haloStyle = { padding: Math.round(size * HALO_WIDTH_RATIO), borderRadius: radii.full };
+  return (
+    <View style={styles.container}>
+      <View style={commonStyles.centered}>
+        <View style={[haloStyle, { backgroundColor: applyOpacity(colors.accent, 0.08) }]}>
+          <View style={[haloStyle, { backgroundColor: applyOpacity(colors.accent, 0.12) }]}>
+            <CaptureButton size={size} panelAlignment="center" />
+          </View>
+        </View>
+        <View style={styles.keyboardButton}>
+          <IconButton
+            icon={Keyboard}
+            accessibilityLabel="Type an idea"
+            size={KEYBOARD_BUTTON_SIZE}
+            onPress={() => startCapture(runtime, { mode: 'text' })}
+          />
+        </View>
+      </View>
+      <Text variant="callout" color="textSecondary" align="center">
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: spacing.sm },
+  keyboardButton: { position: 'absolute', right: -(KEYBOARD_BUTTON_SIZE + spacing.xxl) },
+});

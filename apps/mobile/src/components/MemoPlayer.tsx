@@ -1,0 +1,100 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import { z } from 'zod';
+import { IconButton } from '../design-system/IconButton.tsx';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../design-system/layout.ts';
+import { Row } from '../design-system/Row.tsx';
+import { StatusBanner } from '../design-system/StatusBanner.tsx';
+import { Text } from '../design-system/Text.tsx';
+import { useTheme } from '../design-system/theme.tsx';
+import { useServices } from '../device/useServices.ts';
+import type { FilePath } from '../domain/filePath.ts';
+import { formatDuration } from '../domain/formatDuration.ts';
+import type { Memo } from '../domain/idea.ts';
+import { useMemoPlayback } from './useMemoPlayback.ts';
+import { Waveform } from './Waveform.tsx';
+
+const ACCESSIBILITY_STEP_MS = 5000;
+const levelsSchema = z.array(z.number());
+
+/** Empty while loading, and when the file is missing. */
+function useWaveformLevels(waveformPath: FilePath): number[] {
+  const { files, errorReporter } = useServices();
+  const [levels, setLevels] = useState<number[]>([]);
+  useEffect(() => {
+    if (files.getByteCount(waveformPath) === null) return;
+    files
+      .readText(waveformPath)
+      .then((text) => setLevels(levelsSchema.parse(JSON.parse(text))))
+      .catch(errorReporter.reportError);
+  }, [files, errorReporter, waveformPath]);
+  return levels;
+}
+
+/** Plays a memo. Tapping or dragging its waveform seeks. */
+export function MemoPlayer({ memo }: { memo: Memo }): ReactNode {
+  const { colors } = useTheme();
+  const { files } = useServices();
+  const { isPlaying, positionMs, togglePlayback, seekTo } = useMemoPlayback(memo.audioPath);
+  const levels = useWaveformLevels(memo.waveformPath);
+  const [waveformWidth, setWaveformWidth] = useState(1);
+  const isAudioMissing = useMemo(() => files.getByteCount(memo.audioPath) === null, [files, memo.audioPath]);
+  const hasStarted = isPlaying || positionMs > 0;
+
+  const seekWithinMemo = (targetMs: number): void => seekTo(Math.min(memo.durationMs, Math.max(0, targetMs)));
+  const seekToTouch = ({ x }: { x: number }): void => seekWithinMemo((x / waveformWidth) * memo.durationMs);
+  const seekGesture = useCompetingGestures(
+    usePanGesture({ runOnJS: true, activeOffsetX: [-spacing.sm, spacing.sm], onUpdate: seekToTouch }),
+    useTapGesture({ runOnJS: true, onActivate: seekToTouch }),
+  );
+
+  if (isAudioMissing)
+    return <StatusBanner severity="neutral" icon={VolumeX} title="This memo’s audio is no longer on this phone." />;
+
+  return (
+    <Row gap={spacing.md} style={[styles.player, { backgroundColor: colors.surface }]}>
+      <IconButton
+        icon={isPlaying ? Pause : Play}
+        accessibilityLabel={isPlaying ? 'Pause memo' : 'Play memo'}
+        variant="inverse"
+        size={48}
+        isIconFilled
+        onPress={togglePlayback}
+      />
+      <GestureDetector gesture={seekGesture}>
+        <View
+          accessible
+          role="slider"
+          aria-label="Memo position"
+          aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(memo.durationMs)}`}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            seekWithinMemo(positionMs + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_MS)
+          }
+          onLayout={(event) => setWaveformWidth(event.nativeEvent.layout.width)}
+          style={styles.scrubber}
+        >
+          <Waveform
+            levels={levels}
+            height={40}
+            progress={hasStarted ? positionMs / memo.durationMs : 1}
+            color={hasStarted ? 'textPrimary' : 'textTertiary'}
+          />
+        </View>
+      </GestureDetector>
+      <Text variant="footnote" color="textSecondary" style={styles.time}>
+        {formatDuration(hasStarted ? positionMs : memo.durationMs)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { padding: spacing.md, paddingRight: spacing.xl, borderRadius: radii.full },
+  scrubber: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  time: { fontVariant: ['tabular-nums'] },
+});

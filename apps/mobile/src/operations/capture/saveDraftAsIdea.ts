@@ -1,0 +1,39 @@
+import type { CaptureDraft } from '../../domain/captureDraft.ts';
+import { sanitizeTranscript } from '../../domain/ideaText.ts';
+import { summarizeTranscript } from '../../domain/summary/summarizeTranscript.ts';
+import { selectProfile } from '../../store/selectors.ts';
+import type { AppRuntime } from '../AppRuntime.ts';
+import { getSpeechLocale } from '../getSpeechLocale.ts';
+import { attachIdeaToSlot } from '../planning/attachIdeaToSlot.ts';
+
+/** The draft is deleted last, so a failed write loses nothing, and saving again counts the idea once. */
+export function saveDraftAsIdea(runtime: AppRuntime, { ideaId, postSlotId, text, memo }: CaptureDraft): void {
+  const { store, services } = runtime;
+  const savedIdea = store.getState().ideas.get(ideaId);
+  const locale = getSpeechLocale(runtime);
+  const transcript = sanitizeTranscript(text);
+
+  store.saveRecord('ideas', {
+    id: ideaId,
+    brandId: selectProfile(store.getState()).activeBrandId,
+    seriesId: null,
+    createdAt: services.clock.getCurrentTime().toISOString(),
+    videoHooks: [],
+    scripts: [],
+    takes: [],
+    cuts: [],
+    filmSlots: [],
+    ...savedIdea,
+    ...summarizeTranscript(transcript, locale),
+    locale,
+    transcript,
+    memo,
+  });
+  if (!savedIdea) {
+    store.updateValue('lifetimeCounts', (counts) => {
+      counts.ideaCount += 1;
+    });
+  }
+  if (postSlotId !== null) attachIdeaToSlot(runtime, postSlotId, ideaId);
+  store.saveValue('captureDraft', null);
+}
