@@ -1,16 +1,50 @@
+import { hasActiveSession } from '../../domain/account.ts';
+import type { Post } from '../../domain/post.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
-import { syncPublishing } from './syncPublishing.ts';
+import { syncLinkedAccounts, syncPosts } from './syncPublishing.ts';
 
 const POLLING_INTERVAL_MS = 2000;
+/** A platform can process or defer a post for hours, so polling slows down after `FAST_POLL_COUNT` polls in a row. */
+const SLOW_POLLING_INTERVAL_MS = 15_000;
+const FAST_POLL_COUNT = 60;
 
-/** Syncs posts while one is due or publishing, until the returned function is called. */
+function isDue({ state, scheduledAt }: Post, now: Date): boolean {
+  return state === 'publishing' || (state === 'scheduled' && scheduledAt !== null && scheduledAt <= now.toISOString());
+}
+
+function shouldPoll({ store, services }: AppRuntime): boolean {
+  const { account, isOnline, posts } = store.getState();
+  if (!isOnline || !hasActiveSession(account) || !services.appState.isInForeground()) return false;
+  const now = services.clock.getCurrentTime();
+  return [...posts.values()].some((post) => post.userId === account?.userId && isDue(post, now));
+}
+
+async function pollPosts(runtime: AppRuntime): Promise<void> {
+  await syncPosts(runtime);
+  // Publishing is when the server finds that a link has expired.
+  if (!shouldPoll(runtime)) await syncLinkedAccounts(runtime);
+}
+
+/** Syncs posts while one is due or publishing, one request at a time, until the returned function is called. */
 export function startPostPolling(runtime: AppRuntime): () => void {
-  const { store, services } = runtime;
-  const timer = setInterval(() => {
-    const isPublishing = [...store.getState().posts.values()].some((post) => post.state === 'publishing');
-    if (isPublishing) syncPublishing(runtime).catch(services.errorReporter.reportError);
-  }, POLLING_INTERVAL_MS);
+  let timer: ReturnType<typeof setTimeout>;
+  let isStopped = false;
+  let pollCount = 0;
+
+  async function runCheck(): Promise<void> {
+    pollCount = shouldPoll(runtime) ? pollCount + 1 : 0;
+    if (pollCount > 0) await pollPosts(runtime).catch(runtime.services.errorReporter.reportError);
+    if (!isStopped) scheduleCheck();
+  }
+
+  function scheduleCheck(): void {
+    const delayMs = pollCount < FAST_POLL_COUNT ? POLLING_INTERVAL_MS : SLOW_POLLING_INTERVAL_MS;
+    timer = setTimeout(() => void runCheck(), delayMs);
+  }
+
+  scheduleCheck();
   return () => {
-    clearInterval(timer);
+    isStopped = true;
+    clearTimeout(timer);
   };
 }

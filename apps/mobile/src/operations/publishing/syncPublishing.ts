@@ -1,10 +1,33 @@
 import { listLinkedAccountsRoute } from '@creator/contracts/linkedAccountsApi';
+import { listChangedPostsRoute } from '@creator/contracts/postsApi';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { applyServerPost } from './applyServerPost.ts';
 
-export async function syncPublishing({ api, store }: AppRuntime): Promise<void> {
+export async function syncLinkedAccounts({ api, store }: AppRuntime): Promise<void> {
+  const accountsBeforeRequest = store.getState().account?.linkedAccounts;
   const result = await api.sendRequest(listLinkedAccountsRoute, {});
-  if (result.status !== 'succeeded') return;
+  // A link or unlink that was stored meanwhile can be newer than this reply.
+  if (result.status !== 'succeeded' || store.getState().account?.linkedAccounts !== accountsBeforeRequest) return;
   store.updateValue('account', (account) => {
     Object.assign(account, result.data);
   });
+}
+
+/** Resolves to whether every change that the server has is now stored. */
+export async function syncPosts(runtime: AppRuntime): Promise<boolean> {
+  const { api, store } = runtime;
+  const query = { cursor: store.getState().account?.syncCursors.posts };
+  const result = await api.sendRequest(listChangedPostsRoute, { query });
+  if (result.status !== 'succeeded') return false;
+  const { posts, cursor, hasMore } = result.data;
+  // The cursor is stored last, so a page that fails to store is requested again.
+  for (const post of posts) applyServerPost(runtime, post);
+  store.updateValue('account', (account) => {
+    account.syncCursors.posts = cursor;
+  });
+  return hasMore ? syncPosts(runtime) : true;
+}
+
+export async function syncPublishing(runtime: AppRuntime): Promise<void> {
+  await Promise.all([syncLinkedAccounts(runtime), syncPosts(runtime)]);
 }

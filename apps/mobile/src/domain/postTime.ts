@@ -1,0 +1,49 @@
+import { MAX_SCHEDULE_DAYS } from '@creator/contracts/limits';
+import dayjs from 'dayjs';
+import type { WeekPlan } from './weekPlan.ts';
+
+/** A request that publishes is not sent later than this after its time. The user is asked again instead. */
+const MAX_SEND_DELAY_MS = 3_600_000;
+
+export function hasMissedSendDeadline(intendedAt: string, now: Date): boolean {
+  return now.getTime() - Date.parse(intendedAt) > MAX_SEND_DELAY_MS;
+}
+
+export function getLatestScheduleTime(now: Date): Date {
+  // Hours, because the server's limit does not move with daylight saving time.
+  return dayjs(now)
+    .add(MAX_SCHEDULE_DAYS * 24, 'hour')
+    .toDate();
+}
+
+/** The time of the idea's next week plan slot, else the first full hour that is at least 30 minutes away. */
+export function suggestPostTime(weekPlans: readonly WeekPlan[], ideaId: string, now: Date): string {
+  const [slotTime] = weekPlans
+    .flatMap((weekPlan) => weekPlan.postSlots)
+    .filter((slot) => slot.ideaId === ideaId && !slot.isSkipped && dayjs(slot.scheduledAt).isAfter(now))
+    .map((slot) => slot.scheduledAt)
+    .sort();
+  return slotTime ?? dayjs(now).add(90, 'minute').startOf('hour').toISOString();
+}
+
+/** Why the time cannot be scheduled, in the user's words. */
+export function findScheduleProblem(scheduledAt: string, now: Date): string | null {
+  if (!dayjs(scheduledAt).isAfter(now)) return 'That time has passed. Pick a later one.';
+  if (dayjs(scheduledAt).isAfter(getLatestScheduleTime(now)))
+    return `You can schedule up to ${MAX_SCHEDULE_DAYS} days ahead.`;
+  return null;
+}
+
+function formatPostDay(instant: string, now: Date): string {
+  const day = dayjs(instant);
+  const dayOffset = day.startOf('day').diff(dayjs(now).startOf('day'), 'day');
+  if (dayOffset === -1) return 'Yesterday';
+  if (dayOffset === 0) return 'Today';
+  if (dayOffset === 1) return 'Tomorrow';
+  return day.format(dayOffset > 1 && dayOffset < 7 ? 'ddd' : 'MMM D');
+}
+
+/** In the phone's time zone, such as "Today, 6:00 PM", "Fri, 6:00 PM" or "Mar 14, 9:00 AM". */
+export function formatPostTime(instant: string, now: Date): string {
+  return `${formatPostDay(instant, now)}, ${dayjs(instant).format('h:mm A')}`;
+}

@@ -1,0 +1,128 @@
+import { includesTier } from '@creator/contracts/tiers';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { Fragment, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../design-system/Button.tsx';
+import { IconButton } from '../../../design-system/IconButton.tsx';
+import { spacing } from '../../../design-system/layout.ts';
+import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
+import { Screen } from '../../../design-system/Screen.tsx';
+import { Separator } from '../../../design-system/Separator.tsx';
+import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
+import { findExportedVideo, type CutExportIds } from '../../../domain/exportedVideo.ts';
+import { formatCount } from '../../../domain/formatCount.ts';
+import { hasPostText, type Post } from '../../../domain/post.ts';
+import { requireSession } from '../../../operations/account/requireSession.ts';
+import { requireTier } from '../../../operations/billing/requireTier.ts';
+import { useTier } from '../../../operations/billing/useTier.ts';
+import { useGenerationStatus } from '../../../operations/generation/useGenerationStatus.ts';
+import { generatePostDrafts, isDraftGenerationForCut } from '../../../operations/publishing/generatePostDrafts.ts';
+import { selectCutPosts, selectEditableDrafts } from '../../../operations/publishing/postDrafts.ts';
+import { useRuntime } from '../../../operations/useRuntime.ts';
+import { useAppState } from '../../../store/useAppState.ts';
+import { AdaptHeading } from './AdaptHeading.tsx';
+import { DraftGenerationBanner } from './DraftGenerationBanner.tsx';
+import { PlatformChooser } from './PlatformChooser.tsx';
+import { PostDraftCard } from './PostDraftCard.tsx';
+import { PostSummaryRow } from './PostSummaryRow.tsx';
+
+export function AdaptScreen({ route: { params } }: StaticScreenProps<CutExportIds>): ReactNode {
+  const runtime = useRuntime();
+  const { navigation, services } = runtime;
+  const isLocked = !includesTier(useTier(), 'pro');
+  const video = useAppState((state) => findExportedVideo(state.ideas, params));
+  const posts = useAppState((state) => selectCutPosts(state, params.cutId));
+  const drafts = useAppState((state) => selectEditableDrafts(state, params.cutId));
+  const generationStatus = useGenerationStatus((payload) => isDraftGenerationForCut(payload, params.cutId));
+  const [selectedPostId, setSelectedPostId] = useState<string | null>(null);
+  if (!video) return null;
+
+  const isGenerating = generationStatus?.state === 'sending';
+  const defaultDraft = generationStatus && !drafts.some(hasPostText) ? undefined : drafts[0];
+  const openDraft = isLocked ? undefined : (drafts.find(({ id }) => id === selectedPostId) ?? defaultDraft);
+  const requirePro = (): Promise<boolean> => requireTier(runtime, 'pro', 'publishing');
+
+  async function openPost(post: Post): Promise<void> {
+    if (!drafts.includes(post)) navigation.navigate('PostDetails', { postId: post.id });
+    else if (await requirePro()) setSelectedPostId(post.id);
+  }
+
+  async function regenerateDrafts(): Promise<void> {
+    if (!(await requirePro())) return;
+    const isConfirmed =
+      !drafts.some(hasPostText) ||
+      (await services.dialogs.confirmAction({
+        title: `Rewrite ${formatCount(drafts.length, 'draft')}?`,
+        message: 'This replaces the text that’s there and uses 1 generation.',
+        confirmLabel: 'Rewrite',
+      }));
+    if (isConfirmed) await generatePostDrafts(runtime, params);
+  }
+
+  async function reviewDrafts(): Promise<void> {
+    if ((await requirePro()) && (await requireSession(runtime)))
+      navigation.navigate('PublishConfirm', { postIds: drafts.map(({ id }) => id) });
+  }
+
+  const isAllConfirmed = drafts.length === 0 && posts.length > 0;
+  return (
+    <Screen
+      contentStyle={styles.content}
+      header={
+        <NavigationBar
+          title="Adapt"
+          trailing={
+            <IconButton
+              icon={RefreshCw}
+              accessibilityLabel="Rewrite drafts"
+              isDisabled={drafts.length === 0 || (generationStatus !== null && generationStatus.state !== 'failed')}
+              onPress={regenerateDrafts}
+            />
+          }
+        />
+      }
+      footer={
+        isAllConfirmed ? (
+          <Button label="See what’s going out" variant="secondary" onPress={() => navigation.navigate('Outbox')} />
+        ) : (
+          <Button
+            label={drafts.length === 0 ? 'Pick a platform' : `Review ${formatCount(drafts.length, 'post')}`}
+            isDisabled={drafts.length === 0 || (isGenerating && !drafts.some(hasPostText))}
+            onPress={reviewDrafts}
+          />
+        )
+      }
+    >
+      <AdaptHeading posts={posts} />
+      {isLocked && (
+        <StatusBanner
+          severity="neutral"
+          icon={Lock}
+          title="Read-only on the free plan"
+          action={{ label: 'See plans', onPress: requirePro }}
+        />
+      )}
+      {generationStatus && <DraftGenerationBanner status={generationStatus} onRetry={regenerateDrafts} />}
+      {posts.map((post, index) => (
+        <Fragment key={post.id}>
+          {index > 0 && post !== openDraft && posts[index - 1] !== openDraft && <Separator />}
+          {post === openDraft ? (
+            <PostDraftCard post={post} />
+          ) : (
+            <PostSummaryRow
+              post={post}
+              cutExportId={params.cutExportId}
+              isGenerating={isGenerating}
+              onPress={() => openPost(post)}
+            />
+          )}
+        </Fragment>
+      ))}
+      {!isLocked && <PlatformChooser video={video} posts={posts} drafts={drafts} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md, paddingTop: spacing.xs } });

@@ -1,0 +1,6 @@
+import type { PostOptionChoices } from '../../../domain/postOptionChoices.ts';
+
+export type OptionControlsProps = {
+  choices: PostOptionChoices;
+  onChange: (changes: Partial<PostOptionChoices>) => void;
+};

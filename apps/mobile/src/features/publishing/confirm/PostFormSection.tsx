@@ -1,0 +1,112 @@
+import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../design-system/Card.tsx';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import { GroupedList } from '../../../design-system/GroupedList.tsx';
+import { spacing } from '../../../design-system/layout.ts';
+import { Row } from '../../../design-system/Row.tsx';
+import { Text } from '../../../design-system/Text.tsx';
+import type { CutExport } from '../../../domain/cut.ts';
+import { isLinkValidAt } from '../../../domain/linkedAccount.ts';
+import { AVATAR_INDENT, PlatformAvatar } from '../PlatformAvatar.tsx';
+import { PostTextEditor } from '../PostTextEditor.tsx';
+import { PostTextPreview } from '../PostTextPreview.tsx';
+import { PostTimePicker } from '../PostTimePicker.tsx';
+import { ProblemMessage } from '../ProblemMessage.tsx';
+import { CoverFrameRow } from './CoverFrameRow.tsx';
+import { DestinationControls } from './DestinationControls.tsx';
+import type { OptionControlsProps } from './OptionControlsProps.ts';
+import { TikTokControls } from './TikTokControls.tsx';
+import type { CreatorInfoQuery } from './useCreatorInfo.ts';
+import type { PostFormChanges, PostFormEntry } from './usePostForms.ts';
+import { YouTubeControls } from './YouTubeControls.tsx';
+
+const LINK_STATUS_TEXTS = { unlinked: 'Not linked', expired: 'Link expired', unavailable: 'Not available yet' };
+
+type PostFormSectionProps = {
+  entry: PostFormEntry;
+  problem: string | null;
+  cutExport: CutExport;
+  creatorInfoQuery: CreatorInfoQuery;
+  isTextEditable: boolean;
+  onChange: (changes: PostFormChanges) => void;
+};
+
+/** Where one post goes, when, with which text, and the platform's own controls. */
+export function PostFormSection({
+  entry,
+  problem,
+  cutExport,
+  creatorInfoQuery,
+  isTextEditable,
+  onChange,
+}: PostFormSectionProps): ReactNode {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { post, form, linkedAccount, linkStatus, isSelected } = entry;
+  const { platform } = post;
+  const optionProps: OptionControlsProps = {
+    choices: form.optionChoices,
+    onChange: (changes) => onChange({ optionChoices: { ...form.optionChoices, ...changes } }),
+  };
+
+  return (
+    <View style={styles.section}>
+      <Row gap={spacing.md}>
+        <PlatformAvatar platform={platform} />
+        <View accessible style={commonStyles.fill}>
+          <Text variant="headline">{PLATFORM_FEED_NAMES[platform]}</Text>
+          <Text variant="footnote" color={linkStatus === 'expired' ? 'warning' : 'textSecondary'}>
+            {linkStatus === 'active' ? linkedAccount?.handle : LINK_STATUS_TEXTS[linkStatus]}
+          </Text>
+        </View>
+        <DestinationControls
+          entry={entry}
+          cutExport={cutExport}
+          isPickerOpen={isPickerOpen}
+          onTogglePicker={() => setIsPickerOpen(!isPickerOpen)}
+          onToggleSelection={() => onChange({ isExcluded: isSelected })}
+        />
+      </Row>
+      {isSelected && (
+        <>
+          {isPickerOpen && (
+            <PostTimePicker
+              accessibilityLabel={`${PLATFORM_FEED_NAMES[platform]} date and time`}
+              scheduledAt={form.scheduledAt}
+              onChange={(scheduledAt) => onChange({ scheduledAt })}
+            />
+          )}
+          {isTextEditable ? (
+            <Card>
+              <PostTextEditor
+                platform={platform}
+                text={form.text}
+                onChange={(changes) => onChange({ text: { ...form.text, ...changes } })}
+              />
+            </Card>
+          ) : (
+            <View style={styles.indented}>
+              <PostTextPreview platform={platform} text={form.text} />
+            </View>
+          )}
+          {platform === 'tiktok' && (
+            <TikTokControls {...optionProps} cutExport={cutExport} creatorInfoQuery={creatorInfoQuery} />
+          )}
+          {platform === 'instagram' && (
+            <GroupedList>
+              <CoverFrameRow {...optionProps} cutExport={cutExport} />
+            </GroupedList>
+          )}
+          {platform === 'youtube' && <YouTubeControls {...optionProps} />}
+          {linkedAccount && !isLinkValidAt(linkedAccount, form.scheduledAt) && (
+            <ProblemMessage color="warning" message="This link expires before then. You’ll be asked to relink it." />
+          )}
+          {problem !== null && <ProblemMessage message={problem} />}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 10 }, indented: { marginLeft: AVATAR_INDENT } });

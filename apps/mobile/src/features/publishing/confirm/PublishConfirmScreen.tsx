@@ -1,0 +1,141 @@
+import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
+import { StackActions, useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { Fragment, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { toast } from 'sonner-native';
+import { Button } from '../../../design-system/Button.tsx';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import { PageSheet } from '../../../design-system/PageSheet.tsx';
+import { Row } from '../../../design-system/Row.tsx';
+import { Separator } from '../../../design-system/Separator.tsx';
+import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
+import { useActionRunner } from '../../../design-system/useActionRunner.ts';
+import { findExportedVideo, type ExportedVideo } from '../../../domain/exportedVideo.ts';
+import { formatCount } from '../../../domain/formatCount.ts';
+import type { Post } from '../../../domain/post.ts';
+import type { PublishMode } from '../../../domain/postForm.ts';
+import { syncLinkedAccounts } from '../../../operations/publishing/syncPublishing.ts';
+import { useRuntime } from '../../../operations/useRuntime.ts';
+import { useAppState } from '../../../store/useAppState.ts';
+import { PostFormSection } from './PostFormSection.tsx';
+import { PublishNotices } from './PublishNotices.tsx';
+import { usePostForms } from './usePostForms.ts';
+import { VideoSummary } from './VideoSummary.tsx';
+
+/** The posts share one export. `isEditing` makes their text editable, for posts that were confirmed before. */
+type PublishConfirmParams = { postIds: string[]; isEditing?: boolean };
+
+type PublishConfirmSheetProps = { posts: Post[]; video: ExportedVideo; isEditing: boolean };
+
+function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetProps): ReactNode {
+  const runtime = useRuntime();
+  const { dialogs, errorReporter, playHaptic } = runtime.services;
+  const navigation = useNavigation();
+  const runAction = useActionRunner();
+  const isOnline = useAppState((state) => state.isOnline);
+  const { entries, creatorInfoQuery, hasEditedText, findProblem, changeForm, confirmPosts } = usePostForms(
+    posts,
+    video,
+  );
+  const isConfirmedRef = useRef(false);
+  const selectedEntries = entries.filter(({ isSelected }) => isSelected);
+  const invalidEntry = entries.find((entry) => findProblem(entry) !== null);
+
+  useEffect(() => {
+    syncLinkedAccounts(runtime).catch(errorReporter.reportError);
+  }, [runtime, errorReporter]);
+
+  usePreventRemove(hasEditedText, ({ data }) => {
+    runAction(async () => {
+      const canLeave =
+        isConfirmedRef.current ||
+        (await dialogs.confirmAction({
+          title: 'Discard your changes?',
+          confirmLabel: 'Discard',
+          cancelLabel: 'Keep editing',
+          isDestructive: true,
+        }));
+      if (canLeave) navigation.dispatch(data.action);
+    });
+  });
+
+  function submitPosts(mode: PublishMode): void {
+    if (isConfirmedRef.current) return;
+    const postIds = confirmPosts(mode);
+    if (!postIds?.length) {
+      playHaptic('error');
+      if (postIds) toast.error('This post is already going out, so it can’t be changed.');
+      return;
+    }
+    isConfirmedRef.current = true;
+    if (isEditing) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('Published', { postIds }));
+  }
+
+  const isDisabled = selectedEntries.length === 0;
+  return (
+    <PageSheet
+      title={isEditing ? 'Edit post' : 'Ready to post?'}
+      contentStyle={styles.content}
+      footer={
+        <>
+          {invalidEntry && (
+            <StatusBanner
+              severity="danger"
+              icon={CircleAlert}
+              title={`Nothing was sent. Check ${PLATFORM_FEED_NAMES[invalidEntry.post.platform]} above.`}
+            />
+          )}
+          <Row>
+            <Button
+              label="Publish now"
+              variant="secondary"
+              isDisabled={isDisabled}
+              onPress={() => submitPosts('now')}
+            />
+            <Button
+              label={isDisabled ? 'Schedule' : `Schedule ${formatCount(selectedEntries.length, 'post')}`}
+              isDisabled={isDisabled}
+              onPress={() => submitPosts('schedule')}
+              style={commonStyles.fill}
+            />
+          </Row>
+        </>
+      }
+    >
+      {!isOnline && (
+        <StatusBanner
+          severity="warning"
+          icon={CloudOff}
+          title="You’re offline"
+          message="You can confirm now. Nothing is scheduled until you’re back."
+        />
+      )}
+      <VideoSummary video={video} />
+      {entries.map((entry, index) => (
+        <Fragment key={entry.post.id}>
+          {index > 0 && <Separator />}
+          <PostFormSection
+            entry={entry}
+            problem={findProblem(entry)}
+            cutExport={video.cutExport}
+            creatorInfoQuery={creatorInfoQuery}
+            isTextEditable={isEditing}
+            onChange={(changes) => changeForm(entry.post.id, changes)}
+          />
+        </Fragment>
+      ))}
+      <PublishNotices selectedEntries={selectedEntries} />
+    </PageSheet>
+  );
+}
+
+export function PublishConfirmScreen({ route: { params } }: StaticScreenProps<PublishConfirmParams>): ReactNode {
+  const posts = useAppState((state) => params.postIds.flatMap((postId) => state.posts.get(postId) ?? []));
+  const video = useAppState((state) => findExportedVideo(state.ideas, posts[0]?.source ?? null));
+  return video && <PublishConfirmSheet posts={posts} video={video} isEditing={params.isEditing ?? false} />;
+}
+
+const styles = StyleSheet.create({ content: { gap: 14 } });

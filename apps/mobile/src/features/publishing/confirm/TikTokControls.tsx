@@ -1,0 +1,105 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { GroupedList } from '../../../design-system/GroupedList.tsx';
+import { radii } from '../../../design-system/layout.ts';
+import { ListRow } from '../../../design-system/ListRow.tsx';
+import { Skeleton } from '../../../design-system/Skeleton.tsx';
+import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
+import { SwitchRow } from '../../../design-system/SwitchRow.tsx';
+import { useServices } from '../../../device/useServices.ts';
+import type { CutExport } from '../../../domain/cut.ts';
+import type { PostOptionChoices } from '../../../domain/postOptionChoices.ts';
+import { CoverFrameRow } from './CoverFrameRow.tsx';
+import type { OptionControlsProps } from './OptionControlsProps.ts';
+import type { CreatorInfoQuery } from './useCreatorInfo.ts';
+
+const PRIVACY_LABELS: Record<NonNullable<PostOptionChoices['privacyLevel']>, string> = {
+  PUBLIC_TO_EVERYONE: 'Everyone',
+  MUTUAL_FOLLOW_FRIENDS: 'Friends',
+  FOLLOWER_OF_CREATOR: 'Followers',
+  SELF_ONLY: 'Only me',
+};
+
+const INTERACTIONS = [
+  { title: 'Allow comments', choiceName: 'allowsComments', restrictionName: 'isCommentDisabled' },
+  { title: 'Allow Duet', choiceName: 'allowsDuet', restrictionName: 'isDuetDisabled' },
+  { title: 'Allow Stitch', choiceName: 'allowsStitch', restrictionName: 'isStitchDisabled' },
+] as const;
+
+type TikTokControlsProps = OptionControlsProps & { cutExport: CutExport; creatorInfoQuery: CreatorInfoQuery };
+
+function describeDisclosure({ isCommercialContent, isBrandedContent, promotesOwnBrand }: PostOptionChoices): string {
+  if (isCommercialContent && isBrandedContent) return 'Your video will be labeled as “Paid partnership”';
+  if (isCommercialContent && promotesOwnBrand) return 'Your video will be labeled as “Promotional content”';
+  return 'It promotes a brand, product or service';
+}
+
+/** The controls that TikTok's content sharing guidelines require before a post. */
+export function TikTokControls({ choices, onChange, cutExport, creatorInfoQuery }: TikTokControlsProps): ReactNode {
+  const { dialogs } = useServices();
+  const { creatorInfo, isLoading, reloadInfo } = creatorInfoQuery;
+  if (isLoading) return <Skeleton height={100} borderRadius={radii.card} />;
+  if (creatorInfo?.status !== 'allowed') {
+    return (
+      <StatusBanner
+        severity="warning"
+        icon={CircleAlert}
+        title={creatorInfo ? `TikTok said: “${creatorInfo.platformMessage}”` : 'Couldn’t load your TikTok settings'}
+        action={{ label: 'Reload', onPress: reloadInfo }}
+      />
+    );
+  }
+
+  const choosePrivacyLevel = async (): Promise<void> => {
+    const items = creatorInfo.privacyLevelOptions.map((privacyLevel) => ({
+      privacyLevel,
+      label: PRIVACY_LABELS[privacyLevel],
+    }));
+    const item = await dialogs.chooseMenuItem(items, 'Who can view this video');
+    if (item) onChange({ privacyLevel: item.privacyLevel });
+  };
+
+  return (
+    <GroupedList footnote={`Posting as ${creatorInfo.nickname}. TikTok can take a few minutes to process and show it.`}>
+      <ListRow
+        title="Who can view"
+        value={choices.privacyLevel ? PRIVACY_LABELS[choices.privacyLevel] : 'Choose'}
+        onPress={choosePrivacyLevel}
+      />
+      <CoverFrameRow choices={choices} onChange={onChange} cutExport={cutExport} />
+      {INTERACTIONS.map(({ title, choiceName, restrictionName }) => (
+        <SwitchRow
+          key={choiceName}
+          title={title}
+          subtitle={creatorInfo[restrictionName] ? 'Turned off in your TikTok settings' : undefined}
+          isOn={choices[choiceName] && !creatorInfo[restrictionName]}
+          isDisabled={creatorInfo[restrictionName]}
+          onChange={(isOn) => onChange({ [choiceName]: isOn })}
+        />
+      ))}
+      <SwitchRow
+        title="Commercial content"
+        subtitle={describeDisclosure(choices)}
+        isOn={choices.isCommercialContent}
+        onChange={(isCommercialContent) => onChange({ isCommercialContent })}
+      />
+      {choices.isCommercialContent && (
+        <SwitchRow
+          title="Your brand"
+          subtitle="You or your own business"
+          isOn={choices.promotesOwnBrand}
+          onChange={(promotesOwnBrand) => onChange({ promotesOwnBrand })}
+        />
+      )}
+      {choices.isCommercialContent && (
+        <SwitchRow
+          title="Branded content"
+          subtitle="Another brand. It can’t be private."
+          isOn={choices.isBrandedContent}
+          isDisabled={choices.privacyLevel === 'SELF_ONLY' && !choices.isBrandedContent}
+          onChange={(isBrandedContent) => onChange({ isBrandedContent })}
+        />
+      )}
+    </GroupedList>
+  );
+}

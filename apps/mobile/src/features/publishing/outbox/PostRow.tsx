@@ -1,0 +1,28 @@
+import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { getPostName, type Post } from '../../../domain/post.ts';
+import { formatPostTime } from '../../../domain/postTime.ts';
+import { selectPostStatus, selectUploadProgress } from '../../../operations/publishing/selectPostStatus.ts';
+import { useAppState } from '../../../store/useAppState.ts';
+import { POST_STATUS_STYLES } from '../postStatusStyles.ts';
+import { PostThumbnail } from '../PostThumbnail.tsx';
+import { OutboxRow, ROW_THUMBNAIL_SIZE } from './OutboxRow.tsx';
+import { getPostEventTime } from './outboxSelectors.ts';
+
+export function PostRow({ post, now, hasSeparator }: { post: Post; now: Date; hasSeparator: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const status = useAppState((state) => selectPostStatus(state, post));
+  const uploadProgress = useAppState((state) => selectUploadProgress(state, post));
+  return (
+    <OutboxRow
+      thumbnail={<PostThumbnail post={post} {...ROW_THUMBNAIL_SIZE} />}
+      title={getPostName(post)}
+      subtitle={`${PLATFORM_FEED_NAMES[post.platform]} · ${formatPostTime(getPostEventTime(post), now)}`}
+      status={POST_STATUS_STYLES[status]}
+      uploadProgress={status === 'uploading' ? uploadProgress : undefined}
+      hasSeparator={hasSeparator}
+      onPress={() => navigation.navigate('PostDetails', { postId: post.id })}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../../design-system/Button.tsx';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import type { QueuedRequest } from '../../../domain/queuedRequest.ts';
+import { useRuntime } from '../../../operations/useRuntime.ts';
+import { useAppState } from '../../../store/useAppState.ts';
+import { PostAlertCard } from './PostAlertCard.tsx';
+
+const HEADINGS = {
+  confirmPost: 'Change not saved',
+  cancelPost: 'Couldn’t cancel',
+  retryPost: 'Couldn’t retry',
+  markPostPublished: 'Answer not saved',
+};
+
+/** A request about a post that the server did not apply, such as a cancellation that came after publishing began. */
+export function RefusedChangeCard({ request: { id, payload, failure } }: { request: QueuedRequest }): ReactNode {
+  const { requestQueue, services } = useRuntime();
+  const post = useAppState((state) => ('postId' in payload ? state.posts.get(payload.postId) : undefined));
+  if (!post || !('postId' in payload)) return null;
+  const { permalink } = post;
+  return (
+    <PostAlertCard
+      post={post}
+      severity="warning"
+      heading={HEADINGS[payload.type]}
+      message={failure?.userMessage ?? 'The post is as it was before. Open it to try again.'}
+    >
+      {permalink !== null && (
+        <Button
+          label="View post"
+          variant="secondary"
+          onPress={() => services.openUrl(permalink)}
+          style={commonStyles.fill}
+        />
+      )}
+      <Button
+        label="Got it"
+        variant="secondary"
+        onPress={() => requestQueue.removeRequests((request) => request.id === id)}
+        style={commonStyles.fill}
+      />
+    </PostAlertCard>
+  );
+}

@@ -1,0 +1,153 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WeekStrip } from '../../../components/WeekStrip.tsx';
+import { Button } from '../../../design-system/Button.tsx';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import { spacing } from '../../../design-system/layout.ts';
+import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
+import { ProgressBar } from '../../../design-system/ProgressBar.tsx';
+import { Row } from '../../../design-system/Row.tsx';
+import { Screen } from '../../../design-system/Screen.tsx';
+import { Text } from '../../../design-system/Text.tsx';
+import { Title } from '../../../design-system/Title.tsx';
+import { useCurrentTime } from '../../../device/system/useCurrentTime.ts';
+import { isManuallyPublished, type Post } from '../../../domain/post.ts';
+import { formatPostTime } from '../../../domain/postTime.ts';
+import { useStreak } from '../../../operations/planning/useStreak.ts';
+import { unmarkPosted } from '../../../operations/publishing/markPosted.ts';
+import { selectUploadProgress } from '../../../operations/publishing/selectPostStatus.ts';
+import { useRuntime } from '../../../operations/useRuntime.ts';
+import { useAppState } from '../../../store/useAppState.ts';
+import { DeliveryDisc } from './DeliveryDisc.tsx';
+import { PostStatusChip } from './PostStatusChip.tsx';
+import { selectDeliveryPhase, type DeliveryPhase } from './selectDeliveryPhase.ts';
+
+const PHASE_TITLES: Record<DeliveryPhase, string> = {
+  uploading: 'Uploading…',
+  queued: 'Queued',
+  publishing: 'Posting…',
+  failed: 'Needs you',
+  scheduled: 'Scheduled',
+  published: 'Posted',
+};
+
+function describeSchedule(posts: Post[], now: Date): string {
+  const times = [
+    ...new Set(posts.flatMap((post) => (post.state === 'scheduled' ? (post.scheduledAt ?? []) : []))),
+  ].sort();
+  const timeTexts = times.map((time) => formatPostTime(time, now));
+  return `${timeTexts.join(' · ')}\nIt goes out even if your phone is off.`;
+}
+
+function describePhase(phase: DeliveryPhase, posts: Post[], streakDayCount: number, now: Date): string {
+  switch (phase) {
+    case 'uploading':
+      return 'Keep the app open until this finishes.';
+    case 'queued':
+      return 'Nothing is scheduled yet. It sends as soon as the app can reach us.';
+    case 'publishing':
+      return 'We’ll take it from here. You can close the app.';
+    case 'failed':
+      return 'A post ran into trouble. Going out says why, and what to do.';
+    case 'scheduled':
+      return describeSchedule(posts, now);
+    case 'published':
+      return streakDayCount > 0 ? `That’s day ${streakDayCount} of your streak.` : 'Post today to start a new streak.';
+  }
+}
+
+/** Follows the posts that were just confirmed, from their upload until they are scheduled or published. */
+export function PublishedScreen({ route: { params } }: StaticScreenProps<{ postIds: string[] }>): ReactNode {
+  const runtime = useRuntime();
+  const { keepScreenAwake, playHaptic } = runtime.services;
+  const navigation = useNavigation();
+  const now = useCurrentTime();
+  const { current: streakDayCount } = useStreak();
+  const posts = useAppState((state) => params.postIds.flatMap((postId) => state.posts.get(postId) ?? []));
+  const phase = useAppState((state) => selectDeliveryPhase(state, posts, now));
+  // Once the server has one of the posts, it has their video.
+  const uploadProgress = useAppState((state) =>
+    Math.max(0, ...posts.map((post) => (post.revision > 0 ? 1 : selectUploadProgress(state, post)))),
+  );
+
+  useEffect(() => {
+    if (phase === 'published' || phase === 'scheduled') playHaptic('success');
+    if (phase === 'failed') playHaptic('error');
+    return phase === 'uploading' ? keepScreenAwake() : undefined;
+  }, [phase, playHaptic, keepScreenAwake]);
+
+  const openToday = (): void => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
+  // Cancelling from a post's details can remove the last post, and a full-screen modal has no gesture to leave it.
+  useEffect(() => {
+    if (!phase) navigation.dispatch(StackActions.popToTop());
+  }, [phase, navigation]);
+  if (!phase) return null;
+
+  function openOutbox(): void {
+    openToday();
+    runtime.navigation.navigate('Outbox');
+  }
+
+  function undoMarkPosted(): void {
+    navigation.goBack();
+    for (const post of posts) unmarkPosted(runtime, post.id);
+  }
+
+  const streakText = phase === 'published' && streakDayCount > 0 ? String(streakDayCount) : null;
+  return (
+    <Screen
+      header={
+        <NavigationBar
+          isModal
+          onBack={openToday}
+          trailing={
+            posts.every(isManuallyPublished) && (
+              <Button label="Undo" size="small" variant="plain" onPress={undoMarkPosted} />
+            )
+          }
+        />
+      }
+      footer={
+        <Row>
+          {phase !== 'published' && (
+            <Button
+              label="Going out"
+              variant={phase === 'failed' ? 'primary' : 'secondary'}
+              onPress={openOutbox}
+              style={commonStyles.fill}
+            />
+          )}
+          <Button label="Done" variant="secondary" onPress={openToday} style={commonStyles.fill} />
+        </Row>
+      }
+      contentStyle={styles.content}
+    >
+      <View style={commonStyles.centered}>
+        <DeliveryDisc
+          phase={phase}
+          numeralText={phase === 'uploading' ? `${Math.round(uploadProgress * 100)}%` : streakText}
+        />
+      </View>
+      <View aria-live="polite" style={styles.labels}>
+        <Title variant="display" align="center">
+          {PHASE_TITLES[phase]}
+        </Title>
+        <Text color="textSecondary" align="center">
+          {describePhase(phase, posts, streakDayCount, now)}
+        </Text>
+      </View>
+      {phase === 'uploading' ? <ProgressBar progress={uploadProgress} accessibilityLabel="Upload" /> : <WeekStrip />}
+      <Row justify="center">
+        {posts.map((post) => (
+          <PostStatusChip key={post.id} post={post} />
+        ))}
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'space-evenly', gap: spacing.md, paddingTop: 0 },
+  labels: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

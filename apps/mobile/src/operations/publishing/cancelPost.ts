@@ -1,0 +1,58 @@
+import { PLATFORM_FEED_NAMES, PLATFORM_NAMES } from '@creator/contracts/platforms';
+import { cancelPostRoute } from '@creator/contracts/postsApi';
+import type { Post } from '../../domain/post.ts';
+import type { AppRuntime } from '../AppRuntime.ts';
+import type { RequestOutcome } from '../request-queue/createRequestQueue.ts';
+import type { AttemptOf } from '../request-queue/RequestHandlers.ts';
+import { applyCancellation, applyServerPost } from './applyServerPost.ts';
+import { removePostRequests, requirePostOwner, retryUnlessRefused } from './postRequests.ts';
+
+/**
+ * Drops the post's unsent requests with their upload, and queues its cancellation. That is sent even for
+ * a post that seems unsent, because a confirmation can reach the server without its reply, or late.
+ */
+export function cancelPost(runtime: AppRuntime, post: Post): void {
+  removePostRequests(runtime, post.id);
+  runtime.requestQueue.enqueueRequest(post.id, { type: 'cancelPost', postId: post.id });
+}
+
+/** Asks the user first. Resolves to whether the cancellation was queued. */
+export async function requestPostCancellation(runtime: AppRuntime, post: Post): Promise<boolean> {
+  if (!(await requirePostOwner(runtime, post))) return false;
+  const staysScheduled = post.state === 'scheduled' && !runtime.store.getState().isOnline;
+  const isConfirmed = await runtime.services.dialogs.confirmAction({
+    title: `Cancel this ${PLATFORM_FEED_NAMES[post.platform]} post?`,
+    message: staysScheduled
+      ? 'You’re offline. It stays scheduled, and can still go out, until this iPhone reconnects.'
+      : 'It won’t go out unless you confirm it again.',
+    confirmLabel: 'Cancel post',
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  });
+  if (isConfirmed) cancelPost(runtime, post);
+  return isConfirmed;
+}
+
+/** When publishing won the race, the request fails, which the outbox shows until the user dismisses it. */
+export async function sendCancellation(
+  runtime: AppRuntime,
+  { payload: { postId }, signal }: AttemptOf<'cancelPost'>,
+): Promise<RequestOutcome> {
+  const result = await runtime.api.sendRequest(cancelPostRoute, { params: { postId }, signal });
+  if (result.status !== 'succeeded') return retryUnlessRefused(result);
+  const { post } = result.data;
+  if (!post || post.state === 'cancelled') {
+    applyCancellation(runtime, postId);
+    return { status: 'succeeded' };
+  }
+  applyServerPost(runtime, post);
+  const platformName = PLATFORM_NAMES[post.platform];
+  return {
+    status: 'failed',
+    error: {
+      code: 'conflict',
+      message: `post.state was already "${post.state}"`,
+      userMessage: `It was already on its way to ${platformName}. To take it down, delete it in ${platformName}.`,
+    },
+  };
+}
