@@ -16,7 +16,14 @@ export const takeSchema = z.object({
   /** Of the upright picture. */
   width: z.int().positive(),
   height: z.int().positive(),
+  /** False for a video without an audio track, and for one whose track holds only silence. */
   hasAudio: z.boolean(),
+  /** A phone call or leaving the app ended the recording. */
   wasInterrupted: z.boolean(),
 });
 export type Take = z.infer<typeof takeSchema>;
+
+/** `takes` are those of one script. */
+export function getNextTakeNumber(takes: Take[]): number {
+  return Math.max(0, ...takes.map((take) => take.takeNumber)) + 1;
+}

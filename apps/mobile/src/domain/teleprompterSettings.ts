@@ -1,10 +1,14 @@
 import { DEFAULT_WORDS_PER_MINUTE } from '@creator/contracts/scripts';
 import { z } from 'zod';
 
+export const WORDS_PER_MINUTE_RANGE = { minimumValue: 80, maximumValue: 220, step: 5 };
+/** In points. */
+export const FONT_SIZE_RANGE = { minimumValue: 22, maximumValue: 48, step: 2 };
+
 export const teleprompterSettingsSchema = z.object({
   mode: z.enum(['script', 'cueNotes']),
-  wordsPerMinute: z.int().min(80).max(220),
-  fontSize: z.int().positive(),
+  wordsPerMinute: z.int().min(WORDS_PER_MINUTE_RANGE.minimumValue).max(WORDS_PER_MINUTE_RANGE.maximumValue),
+  fontSize: z.int().min(FONT_SIZE_RANGE.minimumValue).max(FONT_SIZE_RANGE.maximumValue),
 });
 export type TeleprompterSettings = z.infer<typeof teleprompterSettingsSchema>;
 

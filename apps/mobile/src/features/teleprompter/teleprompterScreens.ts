@@ -1,1 +1,11 @@
-export const teleprompterScreens = {};
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { TakesScreen } from './TakesScreen.tsx';
+import { TeleprompterScreen } from './TeleprompterScreen.tsx';
+
+/** It looks like a modal but is pushed, so that the screens after it are pushed too. A swipe must not end a recording. */
+const teleprompterOptions: NativeStackNavigationOptions = { animation: 'slide_from_bottom', gestureEnabled: false };
+
+export const teleprompterScreens = {
+  Teleprompter: { screen: TeleprompterScreen, options: teleprompterOptions },
+  Takes: TakesScreen,
+};

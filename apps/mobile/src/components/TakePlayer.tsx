@@ -1,0 +1,91 @@
+import { useFocusEffect } from '@react-navigation/native';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { commonStyles } from '../design-system/commonStyles.ts';
+import { IconButton } from '../design-system/IconButton.tsx';
+import { radii, spacing } from '../design-system/layout.ts';
+import { Slider } from '../design-system/Slider.tsx';
+import { Text } from '../design-system/Text.tsx';
+import { useTheme } from '../design-system/theme.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../design-system/typography.ts';
+import { VideoOverlaySurface } from '../design-system/VideoOverlaySurface.tsx';
+import type { PlayerHandle } from '../device/PlayerProps.ts';
+import { useServices } from '../device/useServices.ts';
+import type { FilePath } from '../domain/filePath.ts';
+import { formatDuration } from '../domain/formatDuration.ts';
+
+type TakePlayerProps = { videoPath: FilePath; durationMs: number; style?: StyleProp<ViewStyle> };
+
+/** A stored video with a play button and a scrubber. `style` sets its size. Give each video its own `key`. */
+export function TakePlayer({ videoPath, durationMs, style }: TakePlayerProps): ReactNode {
+  const { VideoPlayer, files, appState } = useServices();
+  const { colors } = useTheme();
+  const playerRef = useRef<PlayerHandle>(null);
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [positionMs, setPositionMs] = useState(0);
+  const togglePlayback = (): void => setIsPlaying(!isPlaying);
+
+  useFocusEffect(
+    useCallback(() => {
+      const unsubscribe = appState.subscribeToForeground(() => setIsPlaying(false));
+      return () => {
+        unsubscribe();
+        setIsPlaying(false);
+      };
+    }, [appState]),
+  );
+
+  return (
+    <View style={[styles.player, { backgroundColor: colors.surfaceRaised }, style]}>
+      <VideoPlayer
+        ref={playerRef}
+        videoUri={files.getUri(videoPath)}
+        isPlaying={isPlaying}
+        onTimeUpdate={setPositionMs}
+        onPlaybackEnd={() => setIsPlaying(false)}
+        style={StyleSheet.absoluteFill}
+      />
+      <Pressable accessible={false} onPress={togglePlayback} style={StyleSheet.absoluteFill} />
+      <VideoOverlaySurface style={styles.controls}>
+        <IconButton
+          icon={isPlaying ? Pause : Play}
+          accessibilityLabel={isPlaying ? 'Pause' : 'Play'}
+          variant="inverse"
+          isIconFilled
+          onPress={togglePlayback}
+        />
+        <Text variant="footnote" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.time}>
+          {formatDuration(positionMs)}
+        </Text>
+        <Slider
+          accessibilityLabel="Playback position"
+          valueText={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
+          value={positionMs}
+          minimumValue={0}
+          maximumValue={durationMs}
+          thumbSize={14}
+          onValueChange={(newPositionMs) => playerRef.current?.seekTo(newPositionMs)}
+          style={commonStyles.fill}
+        />
+        <Text variant="footnote" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.time}>
+          {formatDuration(durationMs)}
+        </Text>
+      </VideoOverlaySurface>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { justifyContent: 'flex-end', borderRadius: radii.sheet, overflow: 'hidden' },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    margin: spacing.sm,
+    padding: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  time: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
+import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { StepIndicator } from '../../design-system/StepIndicator.tsx';
+import { Text } from '../../design-system/Text.tsx';
+import { CONTROL_MAX_FONT_SCALE, typography, type TextVariant } from '../../design-system/typography.ts';
+import type { Beat } from '../../domain/script.ts';
+import { DEFAULT_TELEPROMPTER_SETTINGS } from '../../domain/teleprompterSettings.ts';
+import type { Prompter } from './usePrompter.ts';
+
+/** A cue with more characters is set smaller. */
+const MAX_DISPLAY_LENGTH = 36;
+
+/** A beat that the creator wrote may have no cue. */
+function getCueText({ cueText, spokenText }: Beat): string {
+  return cueText.trim() === '' ? spokenText : cueText;
+}
+
+/** One beat's cue at a time. A tap shows the next one. */
+export function CueNote({ prompter }: { prompter: Prompter }): ReactNode {
+  const { beats, beatIndex, settings, showBeat } = prompter;
+  const beat = beats[beatIndex];
+  const nextBeat = beats[beatIndex + 1];
+  if (!beat) return null;
+  const cueText = getCueText(beat);
+  const cueVariant = cueText.length > MAX_DISPLAY_LENGTH ? 'title1' : 'display';
+
+  function scaleFont(variant: TextVariant): TextStyle {
+    const fontSize = (typography[variant].fontSize * settings.fontSize) / DEFAULT_TELEPROMPTER_SETTINGS.fontSize;
+    return { fontSize, lineHeight: fontSize * 1.1 };
+  }
+
+  return (
+    <PressableScale
+      accessible={false}
+      role="none"
+      disabled={!nextBeat}
+      onPress={() => showBeat(beatIndex + 1)}
+      style={styles.note}
+    >
+      <StepIndicator stepCount={beats.length} currentIndex={beatIndex} />
+      <Text
+        role="heading"
+        variant={cueVariant}
+        align="center"
+        allowFontScaling={false}
+        numberOfLines={4}
+        style={[styles.spaced, scaleFont(cueVariant)]}
+      >
+        {cueText}
+      </Text>
+      {beat.overlayText !== '' && (
+        <Text
+          variant="title1"
+          color="textSecondary"
+          align="center"
+          allowFontScaling={false}
+          numberOfLines={2}
+          style={scaleFont('title1')}
+        >
+          {beat.overlayText}
+        </Text>
+      )}
+      <Text
+        variant="callout"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.spaced}
+      >
+        {nextBeat ? `Next: ${getCueText(nextBeat)}` : 'Last cue'}
+      </Text>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  spaced: { marginTop: spacing.sm },
+});

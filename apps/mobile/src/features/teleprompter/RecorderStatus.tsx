@@ -1,0 +1,75 @@
+import { MAX_TAKE_DURATION_MS } from '@creator/contracts/limits';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { commonStyles } from '../../design-system/commonStyles.ts';
+import { radii, spacing } from '../../design-system/layout.ts';
+import { StatusBanner } from '../../design-system/StatusBanner.tsx';
+import { Text } from '../../design-system/Text.tsx';
+import { useTheme } from '../../design-system/theme.tsx';
+import { VideoOverlaySurface } from '../../design-system/VideoOverlaySurface.tsx';
+import { formatDuration } from '../../domain/formatDuration.ts';
+import { TAKE_FAILURE_TEXTS, type TakeFailure } from './takeFailures.ts';
+import type { RecorderState } from './useTakeRecorder.ts';
+
+function getBannerProps(limitMs: number, failure: TakeFailure | null): ComponentProps<typeof StatusBanner> | null {
+  if (failure) return { severity: 'danger', icon: CircleAlert, ...TAKE_FAILURE_TEXTS[failure] };
+  if (limitMs >= MAX_TAKE_DURATION_MS) return null;
+  if (limitMs === 0) {
+    const message = 'Free some up in Settings › General › iPhone Storage, then come back.';
+    return { severity: 'danger', icon: HardDrive, title: 'No space for a take', message };
+  }
+  const message = `There’s room for a take of up to ${formatDuration(limitMs)}.`;
+  return { severity: 'warning', icon: HardDrive, title: 'Storage is running low', message };
+}
+
+function Countdown({ remainingSeconds }: { remainingSeconds: number }): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(String(remainingSeconds));
+  }, [remainingSeconds]);
+  return (
+    <VideoOverlaySurface style={[commonStyles.centered, styles.countdown]}>
+      <Animated.View key={remainingSeconds} entering={ZoomIn.duration(200)}>
+        <Text
+          aria-label={`Recording in ${remainingSeconds}`}
+          variant="numeral"
+          allowFontScaling={false}
+          style={styles.numeral}
+        >
+          {remainingSeconds}
+        </Text>
+      </Animated.View>
+    </VideoOverlaySurface>
+  );
+}
+
+/** Fills the space between the script and the controls with the countdown, the saving state or a problem. */
+export function RecorderStatus({ state }: { state: RecorderState }): ReactNode {
+  const { colors } = useTheme();
+  const bannerProps = state.status === 'idle' ? getBannerProps(state.limitMs, state.failure) : null;
+  return (
+    <View style={[commonStyles.fill, commonStyles.centered]}>
+      {state.status === 'countingDown' && <Countdown remainingSeconds={state.remainingSeconds} />}
+      {state.status === 'saving' && (
+        <VideoOverlaySurface accessible role="alert" style={styles.saving}>
+          <ActivityIndicator color={colors.textPrimary} />
+          <Text variant="headline">Saving your take…</Text>
+        </VideoOverlaySurface>
+      )}
+      {bannerProps && (
+        <View style={[styles.banner, { backgroundColor: colors.background }]}>
+          <StatusBanner {...bannerProps} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { width: 132, height: 132 },
+  numeral: { fontSize: 88, lineHeight: 100 },
+  saving: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  banner: { position: 'absolute', left: 0, right: 0, bottom: -spacing.sm, borderRadius: radii.card },
+});

@@ -1,0 +1,126 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
+import { Button } from '../../design-system/Button.tsx';
+import { commonStyles } from '../../design-system/commonStyles.ts';
+import { EmptyState } from '../../design-system/EmptyState.tsx';
+import { IconButton } from '../../design-system/IconButton.tsx';
+import { spacing } from '../../design-system/layout.ts';
+import { NavigationBar } from '../../design-system/NavigationBar.tsx';
+import { Row } from '../../design-system/Row.tsx';
+import { Screen } from '../../design-system/Screen.tsx';
+import { StatusBanner } from '../../design-system/StatusBanner.tsx';
+import type { Action } from '../../design-system/useActionRunner.ts';
+import type { MenuItem } from '../../device/system/SystemServices.ts';
+import type { Take } from '../../domain/take.ts';
+import { findCutOfTake } from '../../operations/first-cut/findCut.ts';
+import { openFirstCut } from '../../operations/first-cut/openFirstCut.ts';
+import { deleteTake } from '../../operations/takes/deleteTake.ts';
+import { selectTake } from '../../operations/takes/selectTake.ts';
+import { useRuntime } from '../../operations/useRuntime.ts';
+import { SelectedTake } from './SelectedTake.tsx';
+import { TakeProblemBanner } from './TakeProblemBanner.tsx';
+import { TakeRow } from './TakeRow.tsx';
+import { useScriptTakes, type ScriptParams, type ScriptTakes } from './useScriptTakes.ts';
+import { useTakeImport } from './useTakeImport.ts';
+
+type MenuAction = MenuItem & { action: Action };
+
+function Takes({ idea, script, takes }: ScriptTakes): ReactNode {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const { isImporting, importTake } = useTakeImport(idea.id, script);
+  const selectedTake = takes.find(({ id }) => id === script.selectedTakeId) ?? takes.at(-1);
+  const hasCut = (take: Take): boolean => Boolean(findCutOfTake(idea, take.id));
+  const openTeleprompter = (): void => navigation.navigate('Teleprompter', { ideaId: idea.id, scriptId: script.id });
+
+  async function showMenu(items: MenuAction[]): Promise<void> {
+    const item = await runtime.services.dialogs.chooseMenuItem(items);
+    await item?.action();
+  }
+
+  function createDeleteItem(take: Take): MenuAction {
+    return {
+      label: `Delete Take ${take.takeNumber}`,
+      isDestructive: true,
+      action: async () => {
+        if ((await deleteTake(runtime, idea, take)) !== 'hasPendingPost') return;
+        toast.error('A post still needs this take', { description: 'Cancel that post, or wait until it’s published.' });
+      },
+    };
+  }
+
+  if (!selectedTake) {
+    const emptyFooter = (
+      <>
+        <Button label="Film a take" icon={Video} onPress={openTeleprompter} />
+        <Button label="Import from Photos" variant="secondary" isLoading={isImporting} onPress={importTake} />
+      </>
+    );
+    return (
+      <Screen header={<NavigationBar title="Takes" />} footer={emptyFooter}>
+        <EmptyState
+          icon={Video}
+          title="No takes yet"
+          message="Stumble all you like. First Cut removes the pauses and retakes."
+        />
+      </Screen>
+    );
+  }
+
+  const menuItems = [{ label: 'Import from Photos', action: importTake }, createDeleteItem(selectedTake)];
+  const header = (
+    <>
+      <NavigationBar
+        title="Takes"
+        trailing={<IconButton icon={Ellipsis} accessibilityLabel="More" onPress={() => showMenu(menuItems)} />}
+      />
+      <SelectedTake take={selectedTake} />
+    </>
+  );
+  const footer = selectedTake.hasAudio ? (
+    <Row>
+      <Button label="New take" variant="secondary" onPress={openTeleprompter} />
+      <Button
+        label={hasCut(selectedTake) ? 'Open First Cut' : 'Make First Cut'}
+        icon={Scissors}
+        onPress={() => openFirstCut(runtime, idea.id, selectedTake.id)}
+        style={commonStyles.fill}
+      />
+    </Row>
+  ) : (
+    <Button label="New take" icon={Video} onPress={openTeleprompter} />
+  );
+
+  return (
+    <Screen header={header} footer={footer} contentStyle={styles.content}>
+      {isImporting && <StatusBanner severity="neutral" icon={ImagePlus} title="Importing your video…" />}
+      <TakeProblemBanner take={selectedTake} />
+      <View role="radiogroup" style={styles.list}>
+        {[...takes].reverse().map((take) => (
+          <TakeRow
+            key={take.id}
+            take={take}
+            isSelected={take.id === selectedTake.id}
+            hasCut={hasCut(take)}
+            isOutdated={take.scriptVersionId !== script.currentVersion.id}
+            onSelect={() => selectTake(runtime, idea.id, take)}
+            onOpenMenu={() => showMenu([createDeleteItem(take)])}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+export function TakesScreen({ route }: StaticScreenProps<ScriptParams>): ReactNode {
+  const scriptTakes = useScriptTakes(route.params);
+  return scriptTakes && <Takes {...scriptTakes} />;
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm }, list: { marginHorizontal: -spacing.md } });

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
+import { Screen } from '../../design-system/Screen.tsx';
+import type { Action } from '../../design-system/useActionRunner.ts';
+import type { CameraHandle, CameraProps } from '../../device/camera/CameraServices.ts';
+import { useServices } from '../../device/useServices.ts';
+import type { Script } from '../../domain/script.ts';
+import type { Take } from '../../domain/take.ts';
+import { CueNote } from './CueNote.tsx';
+import { PrompterControls } from './PrompterControls.tsx';
+import { RecorderStatus } from './RecorderStatus.tsx';
+import { RecordingBar } from './RecordingBar.tsx';
+import { Scrim } from './Scrim.tsx';
+import { ScrollingScript } from './ScrollingScript.tsx';
+import { usePrompter } from './usePrompter.ts';
+import { useTakeRecorder, type RecorderState } from './useTakeRecorder.ts';
+
+const TEXT_SCRIM_OPACITY = 0.76;
+
+type TeleprompterCameraProps = {
+  ideaId: string;
+  script: Script;
+  takes: Take[];
+  isImporting: boolean;
+  onImport: Action;
+  onOpenTakes: () => void;
+  onCameraError: (error: Error) => void;
+};
+
+export function TeleprompterCamera({
+  ideaId,
+  script,
+  takes,
+  isImporting,
+  onImport,
+  onOpenTakes,
+  onCameraError,
+}: TeleprompterCameraProps): ReactNode {
+  const { Camera, keepScreenAwake } = useServices();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [facing, setFacing] = useState<CameraProps['facing']>('front');
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const prompter = usePrompter(script.currentVersion.beats);
+  const recorder = useTakeRecorder({
+    cameraRef,
+    facing,
+    ideaId,
+    script,
+    onCountdownStart: () => {
+      prompter.setIsPlaying(false);
+      prompter.showBeat(0);
+    },
+    onRecordingChange: prompter.setIsPlaying,
+    onTakeSaved: onOpenTakes,
+  });
+  const state: RecorderState = isImporting ? { status: 'saving' } : recorder.state;
+
+  useEffect(() => keepScreenAwake(), [keepScreenAwake]);
+
+  const backdrop = (
+    <>
+      <Camera
+        ref={cameraRef}
+        facing={facing}
+        onReady={() => setIsCameraReady(true)}
+        onError={onCameraError}
+        style={StyleSheet.absoluteFill}
+      />
+      <Scrim bottom={0} height={320} topOpacity={0} bottomOpacity={0.85} />
+    </>
+  );
+
+  return (
+    <Screen isScrollable={false} backdrop={backdrop}>
+      <View style={styles.prompter}>
+        <Scrim top={-insets.top} bottom={0} topOpacity={0.92} bottomOpacity={TEXT_SCRIM_OPACITY} />
+        <Scrim top="100%" height={96} topOpacity={TEXT_SCRIM_OPACITY} bottomOpacity={0} />
+        {prompter.settings.mode === 'script' ? (
+          <ScrollingScript prompter={prompter} />
+        ) : (
+          <CueNote prompter={prompter} />
+        )}
+      </View>
+      <View style={styles.controls}>
+        <RecorderStatus state={state} />
+        <PrompterControls prompter={prompter} isRecording={state.status === 'recording'} />
+        <RecordingBar
+          state={state}
+          takes={takes}
+          facing={facing}
+          isCameraReady={isCameraReady}
+          onToggleRecording={recorder.toggleRecording}
+          onSwitchCamera={() => setFacing(facing === 'front' ? 'back' : 'front')}
+          onImport={onImport}
+          onOpenTakes={onOpenTakes}
+          onClose={() => navigation.goBack()}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompter: { paddingTop: spacing.xs },
+  controls: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: spacing.md,
+  },
+});
