@@ -35,7 +35,7 @@ export const ENGLISH_RULES: LanguageRules = {
     createFillerPattern('u+[hm]+', 'erm+', 'h+m+', 'mhm', 'basically', 'literally'),
     createFillerPattern(
       'is (?:this|it) (?:thing on|recording)\\??',
-      '(?:sorry,? )?(?:where was i|what was i (?:saying|going to say))(?:\\?|(?=,| (?:oh|right|so|yeah|okay) ))',
+      '(?:sorry,? )?(?:where was i|what was i (?:saying|(?:going to|gonna) say))(?:\\?|(?=,| (?:oh|right|so|yeah|okay) ))',
       '(?:hang|hold) on(?: a sec(?:ond)?| one sec(?:ond)?)',
       'if that makes sense',
       'you know what i mean\\??',
@@ -44,19 +44,21 @@ export const ENGLISH_RULES: LanguageRules = {
     ),
     createFillerPattern(
       '(?<=^|[,.?!] )(?:like|honestly|right|i guess|kind of|sort of)(?=,)',
-      `(?<=\\b(?:for|in|about|after|is|was|it's|takes|took|costs?|spends?|spent|had|have|got) )like(?= ${NUMBER})`,
+      `(?<=\\b(?:for|by|in|at|about|after|is|was|it's|takes|took|costs?|spends?|spent|had|have|got) )like(?= ${NUMBER})`,
       `(?<=\\b(?:and|but|so|because) )like(?= ${SUBJECT} )`,
     ),
   ],
   openerPattern: createPrefixPattern(
     'ok(?:ay)?|alright|all right|yeah|yep|oh|ah|hey|anyways?|honestly|and(?: also)?',
+    "you know what's (?:crazy|wild|funny|weird)(?: is)?\\??",
     'so(?! (?:many|much|far|few|little|often)\\b)',
     "(?:well|right|look|listen|sorry|wait|no wait|actually|also|like|i don't know)(?=,)",
     `(?:well|like|right|sorry|i don't know)(?= (?:so|maybe|${PRONOUN}) )`,
   ),
   closerPattern: createSuffixPattern(
     'or whatever|or something(?: like that)?|and stuff(?: like that)?|i guess|(?:so|but|and) yeah|yeah',
-    "(?<=, )(?:you know|right)\\??|(?<=, )(?:i don't know|anyway|so)",
+    '(?<!\\b(?:think|thought|say|said|do|did|doing|hope|guess|even|or|you|me|more|less) )so',
+    "(?<=, )(?:you know|right)\\??|(?<=, )(?:i don't know|anyway)",
     "(?:okay|anyway|so|yeah),? (?:that's (?:it|all|the (?:idea|video))|bye)",
   ),
   leadInPattern: createPrefixPattern(
@@ -68,7 +70,7 @@ export const ENGLISH_RULES: LanguageRules = {
     `(?:i|we) (?:really )?(?:want to|wanna|should|could|need to|have to|gotta) (?:(?:do|make|film) (?:a ${VIDEO}|one|something) (?:about|on)|talk about)`,
     "i(?:'ve been| was| keep|'m) (?:just )?thinking(?: (?:about(?: how)?|that))?(?! of )",
     'i (?:just )?reali[sz]ed(?: that)?',
-    '(?:but )?(?:(?:the|my) (?:whole |main )?)?(?:point|idea|takeaway|lesson|video|angle) (?:here )?(?:is|being)(?: that| about)?(?! (?:to|not) )',
+    '(?:but )?(?:(?:the|my) (?:whole |main )?)?(?:point|idea|thing|takeaway|lesson|video|angle) (?:here )?(?:is|being)(?: that| about)?(?! (?:to|not) )',
     "what i(?:'m trying to| want to) say is(?: that)?",
     "(?:but )?here's the (?:thing|idea)",
   ),
@@ -91,7 +93,7 @@ export const ENGLISH_RULES: LanguageRules = {
   ),
   sentenceBoundaryPattern: createBoundaryPattern(
     `(?<!\\b(?:and|but|okay|yeah|anyway) )(?:(?:and )?(?:so|then)|but) (?:${SUBJECT}|yeah|instead|just|don't|stop)`,
-    `and (?:${PRONOUN}|that's|now|nobody|every(?:one|body)|honestly|the ${POINT} is)`,
+    `and (?:${PRONOUN}|that's|now|nobody|every(?:one|body)|honestly|the ${POINT} is|(?:the|my) (?:\\S+ ){1,2}(?:said|told|asked|tried))`,
     "anyways? \\S+|oh and|okay (?:so|that's|bye)|remind me to|maybe (?:i|that|this)",
     `(?<!\\b${CLAUSE_INTRODUCER} )(?:the (?:whole )?${POINT} is|number (?:one|two|three|four|five)|turns out)`,
     `(?<!\\b${CLAUSE_INTRODUCER} )(?:(?:i|we|they|he|she)${CONTRACTION}|(?:it|that|there|here)'s|it (?:was|takes|took|costs?)|you (?:just|don't|can|should|need|have)|most people|nobody)`,

@@ -22,8 +22,20 @@ export type Sentence = {
   isAnnounced: boolean;
 };
 
+/** One of the commas around a filler stays where it separates clauses: "first, um, rest" but "about, um, rest". */
+function removeFillers(text: string, pattern: RegExp, rules: LanguageRules): string {
+  return text.replace(pattern, (filler: string, offset: number) => {
+    if (!filler.startsWith(',') || !filler.endsWith(',')) return '';
+    const [previousWord = ''] = listWords(text.slice(text.lastIndexOf(' ', offset) + 1, offset));
+    return rules.stopWords.has(previousWord) ? '' : ',';
+  });
+}
+
 function removeDisfluencies(line: string, rules: LanguageRules): string {
-  const withoutFillers = rules.fillerPatterns.reduce((text, pattern) => sanitizeText(text.replace(pattern, '')), line);
+  const withoutFillers = rules.fillerPatterns.reduce(
+    (text, pattern) => sanitizeText(removeFillers(text, pattern, rules)),
+    line,
+  );
   return withoutFillers
     .replace(BROKEN_WORD_PATTERN, '')
     .replace(REPETITION_PATTERN, (repetition, phrase: string) => {

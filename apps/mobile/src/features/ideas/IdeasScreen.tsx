@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
-import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
-import { Screen } from '../../design-system/Screen.tsx';
+import { selectBrandIdeas } from '../../store/selectors.ts';
+import { useAppState } from '../../store/useAppState.ts';
+import { EmptyLibrary } from './EmptyLibrary.tsx';
+import { IdeaLibrary } from './IdeaLibrary.tsx';
 
 export function IdeasScreen(): ReactNode {
-  return <Screen header={<LargeTitleHeader title="Ideas" />}>{null}</Screen>;
+  const hasIdeas = useAppState((state) => selectBrandIdeas(state).length > 0);
+  return hasIdeas ? <IdeaLibrary /> : <EmptyLibrary />;
 }

@@ -1,0 +1,119 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BottomSheet } from '../../design-system/BottomSheet.tsx';
+import { Button } from '../../design-system/Button.tsx';
+import { commonStyles } from '../../design-system/commonStyles.ts';
+import { GroupedList } from '../../design-system/GroupedList.tsx';
+import { IconButton } from '../../design-system/IconButton.tsx';
+import { spacing } from '../../design-system/layout.ts';
+import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { Row } from '../../design-system/Row.tsx';
+import { SelectionMark } from '../../design-system/SelectionMark.tsx';
+import { Text } from '../../design-system/Text.tsx';
+import { formatCount } from '../../domain/formatCount.ts';
+import { setIdeaSeries } from '../../operations/ideas/updateIdea.ts';
+import { useRuntime } from '../../operations/useRuntime.ts';
+import { selectActiveBrand, selectBrandIdeas } from '../../store/selectors.ts';
+import { useAppState } from '../../store/useAppState.ts';
+import { promptForNewSeries, showSeriesMenu } from './seriesDialogs.ts';
+
+type SeriesOptionProps = {
+  name: string;
+  detail?: string;
+  isSelected: boolean;
+  onSelect: () => void;
+  trailing?: ReactNode;
+};
+
+function SeriesOption({ name, detail, isSelected, onSelect, trailing }: SeriesOptionProps): ReactNode {
+  return (
+    <Row style={styles.row}>
+      <PressableScale
+        role="radio"
+        aria-checked={isSelected}
+        haptic="selection"
+        onPress={onSelect}
+        style={styles.option}
+      >
+        <SelectionMark isSelected={isSelected} />
+        <View style={commonStyles.fill}>
+          <Text>{name}</Text>
+          {detail !== undefined && (
+            <Text variant="footnote" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+      </PressableScale>
+      {trailing}
+    </Row>
+  );
+}
+
+export function IdeaSeriesScreen({ route }: StaticScreenProps<{ ideaId: string }>): ReactNode {
+  const { ideaId } = route.params;
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const ideas = useAppState(selectBrandIdeas);
+  const allSeries = useAppState((state) => selectActiveBrand(state).series);
+  const idea = ideas.find(({ id }) => id === ideaId);
+  if (!idea) return null;
+
+  function selectSeries(seriesId: string | null): void {
+    setIdeaSeries(runtime, ideaId, seriesId);
+    navigation.goBack();
+  }
+
+  async function createSeries(): Promise<void> {
+    const seriesId = await promptForNewSeries(runtime);
+    if (seriesId !== null) selectSeries(seriesId);
+  }
+
+  return (
+    <BottomSheet title="Series" subtitle="Keep ideas on one theme together.">
+      {allSeries.length > 0 && (
+        <GroupedList>
+          <SeriesOption name="No series" isSelected={idea.seriesId === null} onSelect={() => selectSeries(null)} />
+          {allSeries.map((series) => (
+            <SeriesOption
+              key={series.id}
+              name={series.name}
+              detail={formatCount(ideas.filter(({ seriesId }) => seriesId === series.id).length, 'idea')}
+              isSelected={series.id === idea.seriesId}
+              onSelect={() => selectSeries(series.id)}
+              trailing={
+                <IconButton
+                  icon={Ellipsis}
+                  accessibilityLabel={`Rename or delete ${series.name}`}
+                  onPress={() => showSeriesMenu(runtime, series)}
+                />
+              }
+            />
+          ))}
+        </GroupedList>
+      )}
+      <Button
+        label="New series"
+        icon={Plus}
+        variant={allSeries.length > 0 ? 'secondary' : 'primary'}
+        onPress={createSeries}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: spacing.sm },
+  option: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,46 @@
+import { useActionRunner } from '../../design-system/useActionRunner.ts';
+import { hasActiveSession } from '../../domain/account.ts';
+import type { Idea } from '../../domain/idea.ts';
+import { deleteIdea } from '../../operations/ideas/deleteIdea.ts';
+import { selectIdeaPosts } from '../../operations/ideas/selectIdeaPosts.ts';
+import { useRuntime } from '../../operations/useRuntime.ts';
+import { describeDeletion } from './describeDeletion.ts';
+
+/** Returns a function that shows the idea's action sheet. */
+export function useIdeaMenu(idea: Idea, onDeleted?: () => void): () => void {
+  const runtime = useRuntime();
+  const runAction = useActionRunner();
+  const { navigation, store } = runtime;
+  const { dialogs } = runtime.services;
+  const ideaId = idea.id;
+
+  async function confirmDeletion(): Promise<void> {
+    const state = store.getState();
+    const isConfirmed = await dialogs.confirmAction({
+      title: 'Delete this idea?',
+      message: describeDeletion(
+        idea,
+        selectIdeaPosts(state, ideaId),
+        state.isOnline && hasActiveSession(state.account),
+      ),
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteIdea(runtime, ideaId);
+    onDeleted?.();
+  }
+
+  const menuItems = [
+    { label: 'Edit idea', onSelect: () => navigation.navigate('EditIdea', { ideaId }) },
+    { label: 'Choose a series', onSelect: () => navigation.navigate('IdeaSeries', { ideaId }) },
+    { label: 'Write my own script', onSelect: () => navigation.navigate('WriteScript', { ideaId, videoHookId: null }) },
+    { label: 'Delete idea', isDestructive: true, onSelect: confirmDeletion },
+  ];
+
+  return () =>
+    runAction(async () => {
+      const menuItem = await dialogs.chooseMenuItem(menuItems, idea.title);
+      await menuItem?.onSelect();
+    });
+}

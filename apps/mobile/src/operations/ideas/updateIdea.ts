@@ -1,0 +1,32 @@
+import type { Idea } from '../../domain/idea.ts';
+import { sanitizeTranscript, type IdeaText } from '../../domain/ideaText.ts';
+import { sanitizeText } from '../../domain/sanitizeText.ts';
+import type { AppRuntime } from '../AppRuntime.ts';
+import { selectIdeaPosts } from './selectIdeaPosts.ts';
+
+/** Posts hold copies of their idea's title and series, which follow the idea while it exists. */
+function updateIdea({ store }: AppRuntime, ideaId: string, changes: Partial<Idea>): void {
+  const idea = store.getState().ideas.get(ideaId);
+  if (!idea) return;
+  const updatedIdea = { ...idea, ...changes };
+  store.saveRecord('ideas', updatedIdea);
+  for (const { id } of selectIdeaPosts(store.getState(), ideaId)) {
+    store.updateRecord('posts', id, ({ source }) => {
+      if (!source) return;
+      source.ideaTitle = updatedIdea.title;
+      source.seriesId = updatedIdea.seriesId;
+    });
+  }
+}
+
+export function setIdeaText(runtime: AppRuntime, ideaId: string, { title, summary, transcript }: IdeaText): void {
+  updateIdea(runtime, ideaId, {
+    title: sanitizeText(title),
+    summary: sanitizeText(summary),
+    transcript: sanitizeTranscript(transcript),
+  });
+}
+
+export function setIdeaSeries(runtime: AppRuntime, ideaId: string, seriesId: string | null): void {
+  updateIdea(runtime, ideaId, { seriesId });
+}
