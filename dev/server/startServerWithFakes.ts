@@ -1,14 +1,19 @@
 import { hash } from 'node:crypto';
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import getPort from 'get-port';
 import { createAppStoreVerifier } from '../../apps/server/src/adapters/app-store/createAppStoreVerifier.ts';
 import { createAppleIdentityClient } from '../../apps/server/src/adapters/apple-identity/createAppleIdentityClient.ts';
 import { createSecretCipher } from '../../apps/server/src/adapters/createSecretCipher.ts';
+import { createDiskMediaStorage } from '../../apps/server/src/adapters/media-storage/createDiskMediaStorage.ts';
 import { buildServer, type ServerDependencies } from '../../apps/server/src/buildServer.ts';
 import { createLogger } from '../../apps/server/src/createLogger.ts';
 import { createDatabase } from '../../apps/server/src/database/createDatabase.ts';
 import { migrateDatabase } from '../../apps/server/src/database/migrateDatabase.ts';
+import { sweepDuePosts } from '../../apps/server/src/features/publishing/publishingJobs.ts';
 import { startJobQueue } from '../../apps/server/src/jobs/startJobQueue.ts';
 import { startWorkers } from '../../apps/server/src/startWorkers.ts';
 import { createFakeGenerationProvider } from '../fakes/generation/createFakeGenerationProvider.ts';
@@ -24,6 +29,8 @@ export type ServerWithFakesOptions = {
   /** A free port by default, as is `outsideServicesPort`. */
   port?: number;
   outsideServicesPort?: number;
+  /** By default a temporary directory, which `stop` deletes. */
+  mediaDirectory?: string;
   shouldStartWorkers?: boolean;
   overrides?: Partial<ServerDependencies>;
 };
@@ -33,6 +40,8 @@ export type ServerWithFakes = {
   server: FastifyInstance;
   dependencies: ServerDependencies;
   outsideServices: OutsideServices;
+  /** Job delays run in real time, so a test that advances the clock calls this to start the posts that became due. */
+  sweepDuePosts: () => Promise<void>;
   stop: () => Promise<void>;
 };
 
@@ -46,12 +55,13 @@ export async function startServerWithFakes(options: ServerWithFakesOptions): Pro
     overrides = {},
   } = options;
   const { logger = createLogger('warn'), clock = { getCurrentTime: () => new Date() } } = overrides;
-  const outsideServices = await startOutsideServices({ host, port: outsideServicesPort, clock });
+  const mediaDirectory = options.mediaDirectory ?? (await fs.mkdtemp(path.join(os.tmpdir(), 'creator-media-')));
   const database = createDatabase(databaseUrl, logger);
   await migrateDatabase(database);
   const jobQueue = await startJobQueue(databaseUrl, logger);
   const port = options.port ?? (await getPort({ host }));
   const url = `http://${host}:${port}`;
+  const outsideServices = await startOutsideServices({ host, port: outsideServicesPort, clock, apiUrl: url });
 
   const dependencies: ServerDependencies = {
     logger,
@@ -71,6 +81,8 @@ export async function startServerWithFakes(options: ServerWithFakesOptions): Pro
       baseUrl: `${outsideServices.url}/apple`,
     }),
     appStoreVerifier: createAppStoreVerifier(outsideServices.appStore.verifierOptions),
+    mediaStorage: await createDiskMediaStorage(mediaDirectory),
+    platformClients: outsideServices.platforms.createClients(outsideServices.url),
     ...overrides,
   };
 
@@ -84,7 +96,8 @@ export async function startServerWithFakes(options: ServerWithFakesOptions): Pro
     await jobQueue.stop();
     await outsideServices.stop();
     await database.destroy();
+    if (options.mediaDirectory === undefined) await fs.rm(mediaDirectory, { recursive: true, force: true });
   }
 
-  return { url, server, dependencies, outsideServices, stop };
+  return { url, server, dependencies, outsideServices, sweepDuePosts: () => sweepDuePosts(dependencies), stop };
 }

@@ -10,11 +10,23 @@ import { registerBillingRoutes } from './features/billing/billingRoutes.ts';
 import { getEntitlement, type BillingDependencies } from './features/billing/billingService.ts';
 import { registerGenerationRoutes } from './features/generation/generationRoutes.ts';
 import type { GenerationDependencies } from './features/generation/generationService.ts';
+import {
+  registerLinkedAccountsRoutes,
+  registerOAuthCallbackRoute,
+} from './features/linked-accounts/linkedAccountsRoutes.ts';
+import { registerMediaFileRoutes, registerMediaRoutes } from './features/media/mediaRoutes.ts';
+import { registerPostsRoutes } from './features/publishing/postsRoutes.ts';
+import type { PublishingDependencies } from './features/publishing/postTransitions.ts';
+import { createPublishQueue } from './features/publishing/publishQueue.ts';
 import { registerUsageRoutes } from './features/usage/usageRoutes.ts';
 import { createRouteRegistrar } from './http/createRouteRegistrar.ts';
 import { registerErrorHandler } from './http/registerErrorHandler.ts';
 
-export type ServerDependencies = CoreDependencies & AuthDependencies & BillingDependencies & GenerationDependencies;
+export type ServerDependencies = CoreDependencies &
+  AuthDependencies &
+  BillingDependencies &
+  GenerationDependencies &
+  PublishingDependencies;
 
 /** Builds the HTTP API. The caller starts listening, and `startWorkers` runs the jobs. */
 export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
@@ -24,6 +36,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   server.setSerializerCompiler(serializerCompiler);
   registerErrorHandler(server, dependencies.errorReporter);
   await server.register(helmet);
+  await createPublishQueue(dependencies.jobQueue);
 
   const registerRoute = createRouteRegistrar(server, {
     findSession: (sessionToken) => findSession(dependencies, sessionToken),
@@ -33,5 +46,11 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   registerBillingRoutes(registerRoute, dependencies);
   registerUsageRoutes(registerRoute, dependencies);
   registerGenerationRoutes(registerRoute, dependencies);
+  registerLinkedAccountsRoutes(registerRoute, dependencies);
+  registerMediaRoutes(registerRoute, dependencies);
+  registerPostsRoutes(registerRoute, dependencies);
+
+  registerOAuthCallbackRoute(server);
+  registerMediaFileRoutes(server, dependencies);
   return server;
 }

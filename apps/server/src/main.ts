@@ -5,6 +5,8 @@ import { APPLE_ISSUER, createAppleIdentityClient } from './adapters/apple-identi
 import { createSecretCipher } from './adapters/createSecretCipher.ts';
 import { createSentryErrorReporter } from './adapters/error-reporting/createSentryErrorReporter.ts';
 import { createGenerationProvider } from './adapters/generation/createGenerationProvider.ts';
+import { createDiskMediaStorage } from './adapters/media-storage/createDiskMediaStorage.ts';
+import { createPlatformClients } from './adapters/platforms/createPlatformClients.ts';
 import { buildServer, type ServerDependencies } from './buildServer.ts';
 import { readSettingsOrExit } from './configuration/parseSettings.ts';
 import { serverSettingsSchema } from './configuration/serverSettings.ts';
@@ -29,6 +31,8 @@ const dependencies: ServerDependencies = {
   publicUrl: settings.PUBLIC_URL,
   aiProviderName: settings.AI_PROVIDER_NAME,
   generationProvider: createGenerationProvider(settings),
+  mediaStorage: await createDiskMediaStorage(settings.MEDIA_DIRECTORY),
+  platformClients: createPlatformClients(settings),
   appleIdentityClient: createAppleIdentityClient({
     baseUrl: APPLE_ISSUER,
     bundleId: settings.APPLE_BUNDLE_ID,

@@ -30,6 +30,7 @@ export async function setUpTestServer({ shouldStartWorkers = false, overrides = 
 
   beforeEach(() => {
     clock.setCurrentTime(new Date());
+    outsideServices.platforms.setFaults([]);
     logLines.length = 0;
     reportedErrors.length = 0;
   });

@@ -28,6 +28,8 @@ export const serverPostSchema = postTextSchema.extend({
   platform: platformSchema,
   linkedAccountId: z.uuid().nullable(),
   handle: z.string(),
+  /** Null once the server has deleted the video. */
+  mediaId: z.uuid().nullable(),
   options: postOptionsSchema,
   state: z.enum(['scheduled', 'publishing', 'published', 'failed', 'cancelled']),
   scheduledAt: instantSchema,
@@ -43,7 +45,8 @@ const expectedRevisionSchema = z.int32().nonnegative();
 /**
  * Confirms a post, or confirms it again with new text, video or time. The post id is a permanent
  * idempotency key. When `expectedRevision` (0 for a new post) is outdated, nothing changes and the
- * reply is the current post. A post that was cancelled before it arrived is a `conflict`.
+ * reply is the current post. A post that was cancelled before it arrived is a `conflict`; every other
+ * refusal has a `userMessage`. A post that arrives over an hour after `scheduledAt` is stored as `missed`.
  */
 export const confirmPostRoute = {
   method: 'PUT',

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { ApiError } from '../http/ApiError.ts';
+import type { Database } from './Database.ts';
+
+/** PostgreSQL ends the transaction after 20 idle seconds, so a suspended process cannot hold its locks. */
+export function runTransaction<Result>(
+  database: Database,
+  runQueries: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async (transaction) => {
+    await sql`set local idle_in_transaction_session_timeout = '20s'`.execute(transaction);
+    return runQueries(transaction);
+  });
+}
+
+/** The user was deleted after the request or job began. */
+export class UserDeletedError extends ApiError {
+  constructor(userId: string) {
+    super('unauthorized', `userId (${userId}) no longer exists`);
+    this.name = 'UserDeletedError';
+  }
+}
+
+/** Locks the user's row first, so one user's transactions commit in order and never overlap account deletion. */
+export function runUserTransaction<Result>(
+  database: Database,
+  userId: string,
+  runQueries: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(database, async (transaction) => {
+    const user = await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!user) throw new UserDeletedError(userId);
+    return runQueries(transaction);
+  });
+}

@@ -1,0 +1,157 @@
+import { PLATFORM_NAMES, type Platform } from '@creator/contracts/platforms';
+import dayjs from 'dayjs';
+import type {
+  AuthorizedAccount,
+  PlatformClient,
+  PlatformClients,
+  PlatformTokens,
+} from '../../adapters/platforms/PlatformClient.ts';
+import { isPlatformError, PlatformError } from '../../adapters/platforms/PlatformError.ts';
+import { runTransaction } from '../../database/runTransaction.ts';
+import type { CoreDependencies } from '../../dependencies.ts';
+import {
+  findAccount,
+  hasActiveLink,
+  listActiveAccountsExpiringBefore,
+  lockAccount,
+  markAccountExpired,
+  updateAccount,
+  type AccountRow,
+} from './linkedAccountsRepository.ts';
+
+/** An access token with less time left is refreshed before it is used. */
+const MIN_ACCESS_TOKEN_LIFETIME_MINUTES = 5;
+const LINK_RENEWAL_WINDOW_DAYS = 30;
+
+export type LinkedAccountsDependencies = Pick<
+  CoreDependencies,
+  'database' | 'clock' | 'logger' | 'secretCipher' | 'publicUrl'
+> & { platformClients: PlatformClients };
+
+type TokenColumns = Pick<AccountRow, 'encryptedAccessToken' | 'accessTokenExpiresAt'> &
+  Partial<Pick<AccountRow, 'encryptedRefreshToken' | 'expiresAt'>>;
+
+/** Throws a `transient` error for a platform without credentials, which an operator can restore. */
+export function getPlatformClient({ platformClients }: LinkedAccountsDependencies, platform: Platform): PlatformClient {
+  const client = platformClients[platform];
+  if (client) return client;
+  throw new PlatformError('transient', `platform (${platform}) has no credentials`, {
+    platformMessage: `Publishing to ${PLATFORM_NAMES[platform]} isn’t available right now.`,
+  });
+}
+
+/** Without a new refresh token the result omits its columns, so that the stored one is kept. */
+export async function encryptTokens(
+  { clock, secretCipher }: LinkedAccountsDependencies,
+  tokens: PlatformTokens,
+): Promise<TokenColumns> {
+  const { accessToken, accessTokenLifetimeSeconds, refreshToken, refreshTokenLifetimeSeconds } = tokens;
+  const now = dayjs(clock.getCurrentTime());
+  const accessTokenColumns = {
+    encryptedAccessToken: await secretCipher.encryptSecret(accessToken),
+    accessTokenExpiresAt: now.add(accessTokenLifetimeSeconds, 'second').toDate(),
+  };
+  if (!refreshToken) return accessTokenColumns;
+  return {
+    ...accessTokenColumns,
+    encryptedRefreshToken: await secretCipher.encryptSecret(refreshToken),
+    expiresAt: refreshTokenLifetimeSeconds === null ? null : now.add(refreshTokenLifetimeSeconds, 'second').toDate(),
+  };
+}
+
+function requireActiveAccount(account: AccountRow | undefined): AccountRow {
+  if (account?.status === 'active') return account;
+  throw new PlatformError('relinkRequired', `The account's status is ${account?.status ?? 'unlinked'}`);
+}
+
+/**
+ * Replaces the access token of `staleAccount`, and commits the result before anyone uses it. Refresh tokens can be
+ * single-use, so concurrent callers wait for the account's lock and then share the first caller's result.
+ */
+function refreshAccount(dependencies: LinkedAccountsDependencies, staleAccount: AccountRow): Promise<AccountRow> {
+  return runTransaction(dependencies.database, async (transaction) => {
+    const account = requireActiveAccount(await lockAccount(transaction, staleAccount.id));
+    if (account.encryptedAccessToken !== staleAccount.encryptedAccessToken) return account;
+    if (!account.encryptedRefreshToken) throw new PlatformError('relinkRequired', 'The account has no refresh token');
+    const refreshToken = await dependencies.secretCipher.decryptSecret(account.encryptedRefreshToken);
+    const tokens = await getPlatformClient(dependencies, account.platform).refreshTokens(refreshToken);
+    return updateAccount(transaction, account.id, await encryptTokens(dependencies, tokens));
+  });
+}
+
+async function decryptTokens(
+  { secretCipher }: LinkedAccountsDependencies,
+  { id, encryptedAccessToken, encryptedRefreshToken }: AccountRow,
+): Promise<{ accessToken: string; refreshToken: string | null }> {
+  if (!encryptedAccessToken) throw new Error(`The account with id (${id}) has no access token`);
+  return {
+    accessToken: await secretCipher.decryptSecret(encryptedAccessToken),
+    refreshToken: encryptedRefreshToken && (await secretCipher.decryptSecret(encryptedRefreshToken)),
+  };
+}
+
+/**
+ * Runs `sendRequests` with a valid access token, and once more with a new one if the platform refuses the first.
+ * When the authorization is gone, it marks the account expired and rejects with a `relinkRequired` error.
+ */
+export async function callPlatform<Result>(
+  dependencies: LinkedAccountsDependencies,
+  linkedAccountId: string,
+  sendRequests: (client: PlatformClient, account: AuthorizedAccount) => Promise<Result>,
+): Promise<Result> {
+  const { database, clock } = dependencies;
+
+  async function sendAs(account: AccountRow): Promise<Result> {
+    const { platform, remoteAccountId, handle } = account;
+    const { accessToken } = await decryptTokens(dependencies, account);
+    return sendRequests(getPlatformClient(dependencies, platform), { remoteAccountId, handle, accessToken });
+  }
+
+  let account = requireActiveAccount(await findAccount(database, linkedAccountId));
+  try {
+    const lifetimeMinutes = dayjs(account.accessTokenExpiresAt).diff(clock.getCurrentTime(), 'minute');
+    if (lifetimeMinutes < MIN_ACCESS_TOKEN_LIFETIME_MINUTES) account = await refreshAccount(dependencies, account);
+    try {
+      return await sendAs(account);
+    } catch (error) {
+      if (!isPlatformError(error, 'accessTokenRefused')) throw error;
+    }
+    account = await refreshAccount(dependencies, account);
+    return await sendAs(account);
+  } catch (error) {
+    if (!isPlatformError(error, 'accessTokenRefused') && !isPlatformError(error, 'relinkRequired')) throw error;
+    await markAccountExpired(database, account);
+    const currentAccount = await findAccount(database, linkedAccountId);
+    // The account is still active when a concurrent refresh or relink has replaced the refused tokens.
+    throw new PlatformError(currentAccount?.status === 'active' ? 'transient' : 'relinkRequired', error.message);
+  }
+}
+
+/** Revokes tokens that the database no longer holds. A failure is only logged, because it must not block unlinking. */
+export async function revokeAccountTokens(
+  dependencies: LinkedAccountsDependencies,
+  account: AccountRow,
+): Promise<void> {
+  const { database, logger, platformClients } = dependencies;
+  // A platform revokes the whole grant, which another brand's link to the same account shares.
+  if (await hasActiveLink(database, account)) return;
+  try {
+    await platformClients[account.platform]?.revokeTokens?.(await decryptTokens(dependencies, account));
+  } catch (error) {
+    logger.warn({ err: error, linkedAccountId: account.id }, 'Token revocation failed');
+  }
+}
+
+/** Refreshes the links that would otherwise expire from disuse. */
+export async function renewExpiringLinks(dependencies: LinkedAccountsDependencies): Promise<void> {
+  const { database, clock, logger } = dependencies;
+  const windowEnd = dayjs(clock.getCurrentTime()).add(LINK_RENEWAL_WINDOW_DAYS, 'day').toDate();
+  for (const account of await listActiveAccountsExpiringBefore(database, windowEnd)) {
+    try {
+      await refreshAccount(dependencies, account);
+    } catch (error) {
+      if (isPlatformError(error, 'relinkRequired')) await markAccountExpired(database, account);
+      logger.warn({ err: error, linkedAccountId: account.id }, 'Link renewal failed');
+    }
+  }
+}

@@ -1,0 +1,174 @@
+import { randomBytes } from 'node:crypto';
+import type { CreatorInfo, LinkedAccount } from '@creator/contracts/linkedAccountsApi';
+import { PLATFORM_NAMES, platformSchema, type Platform } from '@creator/contracts/platforms';
+import dayjs from 'dayjs';
+import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
+import type { Database } from '../../database/Database.ts';
+import { runUserTransaction } from '../../database/runTransaction.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import {
+  callPlatform,
+  encryptTokens,
+  getPlatformClient,
+  revokeAccountTokens,
+  type LinkedAccountsDependencies,
+} from './accountTokensService.ts';
+import {
+  consumeAuthorization,
+  findAccount,
+  insertAuthorization,
+  listUserAccounts,
+  lockAccount,
+  markAccountUnlinked,
+  upsertAccount,
+  type AccountRow,
+} from './linkedAccountsRepository.ts';
+
+/** The path of the redirect URI that is registered with every platform. */
+export const OAUTH_CALLBACK_PATH = '/v1/oauth/callback';
+const AUTHORIZATION_LIFETIME_MINUTES = 15;
+
+function toLinkedAccount(account: AccountRow, now: Date): LinkedAccount {
+  const { id, brandId, platform, handle } = account;
+  const expiresAt = account.encryptedRefreshToken ? account.expiresAt : account.accessTokenExpiresAt;
+  const isActive = account.status === 'active' && (expiresAt === null || expiresAt > now);
+  return {
+    id,
+    brandId,
+    platform,
+    handle,
+    status: isActive ? 'active' : 'expired',
+    expiresAt: expiresAt?.toISOString() ?? null,
+  };
+}
+
+/** Converts a `PlatformError` from `operation` into a refusal that the app can show. */
+async function mapPlatformErrors<Result>(
+  platform: Platform,
+  operation: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    if (!(error instanceof PlatformError)) throw error;
+    const { kind, message, platformMessage } = error;
+    const name = PLATFORM_NAMES[platform];
+    throw kind === 'transient'
+      ? new ApiError('unavailable', message, { userMessage: `${name} isn’t available right now. Try again later.` })
+      : new ApiError('conflict', message, { userMessage: platformMessage ?? `Link your ${name} account again.` });
+  }
+}
+
+export function listAvailablePlatforms({ platformClients }: LinkedAccountsDependencies): Platform[] {
+  return platformSchema.options.filter((platform) => platformClients[platform] !== undefined);
+}
+
+export async function listLinkedAccounts(
+  { database, clock }: LinkedAccountsDependencies,
+  userId: string,
+): Promise<LinkedAccount[]> {
+  const accounts = await listUserAccounts(database, userId);
+  return accounts.map((account) => toLinkedAccount(account, clock.getCurrentTime()));
+}
+
+/** Returns null for an account that is unlinked or belongs to another user. */
+export async function findLinkedAccount(
+  database: Database,
+  userId: string,
+  linkedAccountId: string,
+): Promise<Pick<LinkedAccount, 'brandId' | 'platform' | 'handle'> | null> {
+  const account = await findAccount(database, linkedAccountId);
+  if (account?.userId !== userId) return null;
+  return { brandId: account.brandId, platform: account.platform, handle: account.handle };
+}
+
+/** Returns the URL of the platform's consent page. */
+export async function startAccountLink(
+  dependencies: LinkedAccountsDependencies,
+  userId: string,
+  { brandId, platform }: { brandId: string; platform: Platform },
+): Promise<string> {
+  const { database, clock, secretCipher, publicUrl } = dependencies;
+  const client = await mapPlatformErrors(platform, () => getPlatformClient(dependencies, platform));
+  const state = randomBytes(32).toString('base64url');
+  const codeVerifier = randomBytes(32).toString('base64url');
+  await insertAuthorization(database, {
+    state,
+    userId,
+    brandId,
+    platform,
+    encryptedCodeVerifier: await secretCipher.encryptSecret(codeVerifier),
+    expiresAt: dayjs(clock.getCurrentTime()).add(AUTHORIZATION_LIFETIME_MINUTES, 'minute').toDate(),
+  });
+  return client.buildAuthorizationUrl({ redirectUri: publicUrl + OAUTH_CALLBACK_PATH, state, codeVerifier });
+}
+
+/** Linking another remote account unlinks the brand's previous one, whose posts stay pinned to it. */
+export async function completeAccountLink(
+  dependencies: LinkedAccountsDependencies,
+  userId: string,
+  { state, code }: { state: string; code: string },
+): Promise<LinkedAccount> {
+  const { database, clock, secretCipher, publicUrl } = dependencies;
+  const authorization = await consumeAuthorization(database, { userId, state }, clock.getCurrentTime());
+  if (!authorization) {
+    throw new ApiError('invalidRequest', "state is unknown, expired, already used or another user's", {
+      userMessage: 'That sign-in has expired. Link the account again.',
+    });
+  }
+  const { brandId, platform } = authorization;
+  const codeVerifier = await secretCipher.decryptSecret(authorization.encryptedCodeVerifier);
+  const redirectUri = publicUrl + OAUTH_CALLBACK_PATH;
+  const { tokens, remoteAccountId, handle } = await mapPlatformErrors(platform, () =>
+    getPlatformClient(dependencies, platform).exchangeCode({ redirectUri, code, codeVerifier }),
+  );
+  const columns = {
+    userId,
+    brandId,
+    platform,
+    remoteAccountId,
+    handle,
+    ...(await encryptTokens(dependencies, tokens)),
+  };
+
+  const { account, replacedAccount } = await runUserTransaction(database, userId, async (transaction) => {
+    const replacedAccount = (await listUserAccounts(transaction, userId)).find(
+      (other) => other.brandId === brandId && other.platform === platform && other.remoteAccountId !== remoteAccountId,
+    );
+    if (replacedAccount) await markAccountUnlinked(transaction, replacedAccount.id);
+    return { replacedAccount, account: await upsertAccount(transaction, { ...columns, status: 'active' }) };
+  });
+  if (replacedAccount) await revokeAccountTokens(dependencies, replacedAccount);
+  return toLinkedAccount(account, clock.getCurrentTime());
+}
+
+/** Does nothing for an account that is already unlinked, so the request can be repeated. */
+export async function unlinkAccount(
+  dependencies: LinkedAccountsDependencies,
+  userId: string,
+  linkedAccountId: string,
+): Promise<void> {
+  const unlinkedAccount = await runUserTransaction(dependencies.database, userId, async (transaction) => {
+    const account = await lockAccount(transaction, linkedAccountId);
+    if (account?.userId !== userId) return null;
+    await markAccountUnlinked(transaction, account.id);
+    return account;
+  });
+  if (unlinkedAccount) await revokeAccountTokens(dependencies, unlinkedAccount);
+}
+
+export async function getCreatorInfo(
+  dependencies: LinkedAccountsDependencies,
+  userId: string,
+  linkedAccountId: string,
+): Promise<CreatorInfo> {
+  const linkedAccount = await findLinkedAccount(dependencies.database, userId, linkedAccountId);
+  if (!linkedAccount) throw new ApiError('notFound', `linkedAccountId (${linkedAccountId}) is not linked`);
+  const { platform } = linkedAccount;
+  return mapPlatformErrors(platform, () =>
+    callPlatform(dependencies, linkedAccountId, (client, account) => {
+      if (!client.getCreatorInfo) throw new ApiError('notFound', `platform (${platform}) has no creator info`);
+      return client.getCreatorInfo(account);
+    }),
+  );
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import type { PostFailure } from '@creator/contracts/postsApi';
+import dayjs from 'dayjs';
+import { fromKysely, type PgBoss } from 'pg-boss';
+import type { Database } from '../../database/Database.ts';
+import { runUserTransaction } from '../../database/runTransaction.ts';
+import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
+import type { LinkedAccountsDependencies } from '../linked-accounts/accountTokensService.ts';
+import { releaseVideo, type MediaDependencies } from '../media/mediaService.ts';
+import { revisePost, type PostChanges, type PostRow } from './postsRepository.ts';
+import { PUBLISH_QUEUE_NAME, type PublishJobData } from './publishQueue.ts';
+
+export const FAILED_VIDEO_RETENTION_DAYS = 7;
+
+/** The columns of a post for which nothing exists on the platform. */
+export const INITIAL_PROGRESS = { checkpoint: null, publishRequestedAt: null, isResendAllowed: false };
+
+export type PublishingDependencies = JobDependencies & LinkedAccountsDependencies & MediaDependencies;
+
+/** `transaction` holds the lock of the post's user. */
+export type TransitionContext = { transaction: Database; jobQueue: PgBoss; now: Date };
+
+/** Every write to a post runs in here, so of two racing changes, the second sees the result of the first. */
+export function runTransition<Result>(
+  { database, jobQueue, clock }: PublishingDependencies,
+  userId: string,
+  applyTransition: (context: TransitionContext) => Promise<Result>,
+): Promise<Result> {
+  return runUserTransaction(database, userId, (transaction) =>
+    applyTransition({ transaction, jobQueue, now: clock.getCurrentTime() }),
+  );
+}
+
+/** Whether a request that publishes was begun, and neither the platform nor the user has said that it failed. */
+export function mayBePublished(post: PostRow): boolean {
+  return post.publishRequestedAt !== null && !post.isResendAllowed;
+}
+
+/** Sends a job inside the transaction. Storing the returned columns makes it the post's only valid job. */
+export async function enqueueAttempt(
+  { transaction, jobQueue, now }: TransitionContext,
+  post: PostRow,
+  nextAttemptAt: Date,
+): Promise<{ jobId: string; nextAttemptAt: Date }> {
+  const jobId = randomUUID();
+  const jobData: PublishJobData = { userId: post.userId, postId: post.id };
+  const delaySeconds = Math.max(0, dayjs(nextAttemptAt).diff(now) / 1000);
+  await jobQueue.send(PUBLISH_QUEUE_NAME, jobData, {
+    id: jobId,
+    startAfter: delaySeconds,
+    db: fromKysely(transaction),
+  });
+  return { jobId, nextAttemptAt };
+}
+
+export async function moveToScheduled(context: TransitionContext, post: PostRow, scheduledAt: Date): Promise<PostRow> {
+  const job = await enqueueAttempt(context, post, scheduledAt);
+  return revisePost(context.transaction, post.id, {
+    ...job,
+    state: 'scheduled',
+    scheduledAt,
+    failure: null,
+    errorCount: 0,
+  });
+}
+
+/** Also invalidates the post's job and any running attempt. */
+function stopPost({ transaction }: TransitionContext, post: PostRow, changes: PostChanges): Promise<PostRow> {
+  const attemptNumber = post.attemptNumber + 1;
+  return revisePost(transaction, post.id, { ...changes, jobId: null, nextAttemptAt: null, attemptNumber });
+}
+
+export async function moveToCancelled(context: TransitionContext, post: PostRow): Promise<PostRow> {
+  await releaseVideo(context.transaction, post.id, context.now);
+  return stopPost(context, post, { ...INITIAL_PROGRESS, state: 'cancelled', failure: null });
+}
+
+type PostResult =
+  | { state: 'published'; remotePostId: string | null; permalink: string | null }
+  | { state: 'failed'; failure: PostFailure };
+
+/**
+ * The only function that makes a post `published` or `failed`. Work that follows from a result belongs in a
+ * job that is sent here, inside the transaction, so that an error in that work cannot undo the result.
+ */
+export async function finishPost(context: TransitionContext, post: PostRow, result: PostResult): Promise<PostRow> {
+  const { transaction, now } = context;
+  const isPublished = result.state === 'published';
+  const retentionDays = isPublished ? 0 : FAILED_VIDEO_RETENTION_DAYS;
+  await releaseVideo(transaction, post.id, dayjs(now).add(retentionDays, 'day').toDate());
+  // A result can be learned long after the post went out.
+  const publishedAt = isPublished ? (post.publishRequestedAt ?? now) : null;
+  return stopPost(context, post, { failure: null, ...result, publishedAt });
+}
+
+/** The failure of a post that may have been published is always `unconfirmed`, whatever its cause. */
+export function failPost(
+  context: TransitionContext,
+  post: PostRow,
+  cause: PostFailure['failureKind'],
+  platformMessage: string | null = null,
+): Promise<PostRow> {
+  const failureKind = mayBePublished(post) ? 'unconfirmed' : cause;
+  return finishPost(context, post, { state: 'failed', failure: { failureKind, platformMessage } });
+}

@@ -1,0 +1,81 @@
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import type { Database, Tables } from '../../database/Database.ts';
+
+export type PostRow = Selectable<Tables['posts']>;
+export type PostChanges = Updateable<Tables['posts']>;
+
+export function findPost(database: Database, postId: string): Promise<PostRow | undefined> {
+  return database.selectFrom('posts').selectAll().where('id', '=', postId).executeTakeFirst();
+}
+
+/** The row has revision 0, so the same transaction must go on to revise it. */
+export function insertPost(transaction: Database, post: Insertable<Tables['posts']>): Promise<PostRow> {
+  return transaction.insertInto('posts').values(post).returningAll().executeTakeFirstOrThrow();
+}
+
+/**
+ * Makes a change that the app sees. `transaction` must hold the user's lock: that makes the user's change
+ * numbers commit in ascending order, so that a cursor never passes a change that is still uncommitted.
+ */
+export function revisePost(transaction: Database, postId: string, changes: PostChanges): Promise<PostRow> {
+  return transaction
+    .updateTable('posts')
+    .set({ ...changes, revision: sql`revision + 1`, changeNumber: sql`nextval('post_change_numbers')` })
+    .where('id', '=', postId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Changes columns that the app does not see. */
+export function updatePost(transaction: Database, postId: string, changes: PostChanges): Promise<PostRow> {
+  return transaction
+    .updateTable('posts')
+    .set(changes)
+    .where('id', '=', postId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function listPostsChangedAfter(
+  database: Database,
+  { userId, changeNumber, maxRowCount }: { userId: string; changeNumber: string; maxRowCount: number },
+): Promise<PostRow[]> {
+  return database
+    .selectFrom('posts')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('changeNumber', '>', changeNumber)
+    .orderBy('changeNumber')
+    .limit(maxRowCount)
+    .execute();
+}
+
+export function listDuePosts(
+  database: Database,
+  now: Date,
+): Promise<Pick<PostRow, 'id' | 'userId' | 'jobId' | 'attemptNumber'>[]> {
+  return database
+    .selectFrom('posts')
+    .select(['id', 'userId', 'jobId', 'attemptNumber'])
+    .where('nextAttemptAt', '<=', now)
+    .orderBy('nextAttemptAt')
+    .execute();
+}
+
+export async function insertTombstone(database: Database, userId: string, postId: string): Promise<void> {
+  await database
+    .insertInto('postTombstones')
+    .values({ userId, postId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function hasTombstone(database: Database, userId: string, postId: string): Promise<boolean> {
+  const tombstone = await database
+    .selectFrom('postTombstones')
+    .select('postId')
+    .where('userId', '=', userId)
+    .where('postId', '=', postId)
+    .executeTakeFirst();
+  return tombstone !== undefined;
+}

@@ -1,0 +1,87 @@
+import type { RouteResponse } from '@creator/contracts/apiRoute';
+import type { listChangedPostsRoute, ServerPost } from '@creator/contracts/postsApi';
+import type { Database } from '../../database/Database.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { retainVideo } from '../media/mediaService.ts';
+import { findPost, insertTombstone, listPostsChangedAfter, updatePost, type PostRow } from './postsRepository.ts';
+import {
+  FAILED_VIDEO_RETENTION_DAYS,
+  finishPost,
+  INITIAL_PROGRESS,
+  mayBePublished,
+  moveToCancelled,
+  moveToScheduled,
+  runTransition,
+  type PublishingDependencies,
+} from './postTransitions.ts';
+import { toServerPost } from './toServerPost.ts';
+
+export const CHANGED_POSTS_PAGE_SIZE = 100;
+
+type PostKey = { userId: string; postId: string };
+/** A command with an outdated `expectedRevision` changes nothing, and returns the current post. */
+type PostCommand = PostKey & { expectedRevision: number };
+
+async function getUserPost(database: Database, { userId, postId }: PostKey): Promise<PostRow> {
+  const post = await findPost(database, postId);
+  if (post?.userId !== userId) throw new ApiError('notFound', `postId (${postId}) does not exist`);
+  return post;
+}
+
+/** Cancelling wins until the request that publishes has begun, even while the video is being sent to the platform. */
+export function cancelPost(
+  dependencies: PublishingDependencies,
+  { userId, postId }: PostKey,
+): Promise<ServerPost | null> {
+  return runTransition(dependencies, userId, async (context) => {
+    const post = await findPost(context.transaction, postId);
+    if (post?.userId !== userId) {
+      await insertTombstone(context.transaction, userId, postId);
+      return null;
+    }
+    const isTooLate = post.state === 'published' || (post.state === 'publishing' && mayBePublished(post));
+    // Cancelling a cancelled post raises its revision, which refuses a new confirmation that is still in transit.
+    return toServerPost(isTooLate ? post : await moveToCancelled(context, post));
+  });
+}
+
+export function retryPost(dependencies: PublishingDependencies, command: PostCommand): Promise<ServerPost> {
+  return runTransition(dependencies, command.userId, async (context) => {
+    const { transaction, now } = context;
+    const post = await getUserPost(transaction, command);
+    if (post.revision !== command.expectedRevision || post.state !== 'failed') return toServerPost(post);
+    if (!post.mediaId) {
+      throw new ApiError('conflict', `The video of postId (${post.id}) has been deleted`, {
+        userMessage: `We keep a failed post’s video for ${FAILED_VIDEO_RETENTION_DAYS} days. Cancel this post, then publish it again.`,
+      });
+    }
+    await retainVideo(transaction, { ownerId: post.id, mediaId: post.mediaId }, now);
+    // The user can be mistaken, so the checkpoint of an unknown outcome stays, and is reconciled once more.
+    await updatePost(transaction, post.id, post.publishRequestedAt ? { isResendAllowed: true } : INITIAL_PROGRESS);
+    return toServerPost(await moveToScheduled(context, post, now));
+  });
+}
+
+export function markPostPublished(dependencies: PublishingDependencies, command: PostCommand): Promise<ServerPost> {
+  return runTransition(dependencies, command.userId, async (context) => {
+    const post = await getUserPost(context.transaction, command);
+    const isUnconfirmed = post.failure?.failureKind === 'unconfirmed';
+    if (post.revision !== command.expectedRevision || !isUnconfirmed) return toServerPost(post);
+    return toServerPost(await finishPost(context, post, { state: 'published', remotePostId: null, permalink: null }));
+  });
+}
+
+export async function listChangedPosts(
+  { database }: PublishingDependencies,
+  userId: string,
+  cursor = '0',
+): Promise<RouteResponse<typeof listChangedPostsRoute>> {
+  const maxRowCount = CHANGED_POSTS_PAGE_SIZE + 1;
+  const rows = await listPostsChangedAfter(database, { userId, changeNumber: cursor, maxRowCount });
+  const page = rows.slice(0, CHANGED_POSTS_PAGE_SIZE);
+  return {
+    posts: page.map(toServerPost),
+    cursor: page.at(-1)?.changeNumber ?? cursor,
+    hasMore: rows.length > page.length,
+  };
+}
