@@ -1,0 +1,3 @@
+import type { Tier } from '@creator/contracts/tiers';
+
+export const TIER_NAMES: Record<Tier, string> = { free: 'Free', pro: 'Pro', studio: 'Studio' };

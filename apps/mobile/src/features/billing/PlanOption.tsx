@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../design-system/Badge.tsx';
+import { commonStyles } from '../../design-system/commonStyles.ts';
+import { radii, spacing } from '../../design-system/layout.ts';
+import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { Row } from '../../design-system/Row.tsx';
+import { SelectionMark } from '../../design-system/SelectionMark.tsx';
+import { Text } from '../../design-system/Text.tsx';
+import { useTheme } from '../../design-system/theme.tsx';
+import { useServices } from '../../device/useServices.ts';
+import { calculateSavingPercentage, formatMonthlyEquivalent, type Plan } from './planPrices.ts';
+
+export const PLAN_OPTION_HEIGHT = 74;
+
+type PlanOptionProps = {
+  plan: Plan;
+  /** The same tier's monthly plan, against which an annual plan shows its saving. */
+  monthlyPlan: Plan | undefined;
+  isSelected: boolean;
+  onSelect: () => void;
+};
+
+export function PlanOption({ plan, monthlyPlan, isSelected, onSelect }: PlanOptionProps): ReactNode {
+  const { colors } = useTheme();
+  const { getDeviceLocale } = useServices();
+  const isAnnual = plan.billingPeriod === 'annual';
+  const savingPercentage = isAnnual && monthlyPlan ? calculateSavingPercentage(plan, monthlyPlan) : 0;
+  return (
+    <PressableScale
+      role="radio"
+      aria-checked={isSelected}
+      haptic="selection"
+      onPress={onSelect}
+      style={[
+        styles.option,
+        { backgroundColor: colors.surface, borderColor: isSelected ? colors.textPrimary : colors.surface },
+      ]}
+    >
+      <SelectionMark isSelected={isSelected} />
+      <View style={commonStyles.fill}>
+        <Row style={styles.name}>
+          <Text variant="headline">{isAnnual ? 'Yearly' : 'Monthly'}</Text>
+          {savingPercentage > 0 && <Badge label={`Save ${savingPercentage}%`} tint="success" />}
+        </Row>
+        <Text variant="footnote" color="textSecondary">
+          {isAnnual ? `${formatMonthlyEquivalent(plan, getDeviceLocale())} a month` : 'Billed each month'}
+        </Text>
+      </View>
+      <View>
+        <Text variant="title2" align="right">
+          {plan.displayPrice}
+        </Text>
+        <Text variant="footnote" color="textSecondary" align="right">
+          {isAnnual ? 'a year' : 'a month'}
+        </Text>
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: PLAN_OPTION_HEIGHT,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderWidth: 2,
+    borderRadius: radii.card,
+  },
+  name: { flexWrap: 'wrap' },
+});
