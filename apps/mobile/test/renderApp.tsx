@@ -1,5 +1,9 @@
 import { act, render, waitFor } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 import { App } from '../src/App.tsx';
+
+// Toasts are global, so one would otherwise still show in the next test.
+afterEach(() => act(async () => toast.dismiss()));
 
 /** Renders the whole app, and opens `screenName` when it is given. */
 export async function renderApp(runtime, screenName, params) {

@@ -7,7 +7,11 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');
 
-require('react-native-reanimated').setUpTests();
+const { setUpTests, configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
+setUpTests();
+// sonner-native passes dependency arrays, about which Reanimated warns at every toast.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+require('./stubSkiaFontAssets.js');
 configure({ asyncUtilTimeout: 10_000 });
 
 // React retries a render that throws, so assertions alone can miss it.

@@ -35,9 +35,11 @@ function createPreview(page, server, projectName) {
       .then(async (response) =>
         Promise.reject(new Error(`The preview failed to bundle: ${(await response.text()).slice(0, 1500)}`)),
       );
+    const startupFailure = page.waitForEvent('pageerror', { timeout: 0 }).then((error) => Promise.reject(error));
     await page.goto(`${workbenchUrl}&device`, { waitUntil: 'commit' });
     await Promise.race([
       bundleFailure,
+      startupFailure,
       page.waitForFunction(() => window.preview?.runtime.navigation.isReady(), null, { timeout: LOAD_TIMEOUT_MS }),
     ]);
     if (screenName) await openScreen(screenName, params);

@@ -10,7 +10,7 @@ export const queuedRequestSchema = z.object({
   /** The request is sent only while this user is signed in. */
   userId: z.uuid(),
   createdAt: instantSchema,
-  /** Requests with the same key, an idea or post id, are sent one at a time by `sequenceNumber`. */
+  /** Requests with the same key, an idea, cut export or post id, are sent one at a time by `sequenceNumber`. */
   orderingKey: z.string(),
   sequenceNumber: z.int(),
   payload: z.discriminatedUnion('type', [generationRequestSchema, publishingRequestSchema]),

@@ -19,8 +19,8 @@ export type RequestAttempt<Payload = RequestPayload> = Pick<QueuedRequest, 'id' 
 export type RequestOutcome = { status: 'succeeded' } | ApiFailure;
 
 export type RequestQueue = {
-  /** Persists the request for the signed-in user, and returns its id. */
-  enqueueRequest: (orderingKey: string, payload: RequestPayload) => string;
+  /** Persists the request for `userId`, by default the signed-in user, and returns its id. */
+  enqueueRequest: (orderingKey: string, payload: RequestPayload, userId?: string) => string;
   /** Sends a failed or delayed request again now, with the same idempotency key. */
   retryRequest: (requestId: string) => void;
   /** Drops the matching requests, and aborts those being sent. */
@@ -119,13 +119,13 @@ export function createRequestQueue({ services, store, handleRequest }: RequestQu
   }
 
   return {
-    enqueueRequest: (orderingKey, payload) => {
-      const { account, queuedRequests } = store.getState();
-      if (!account) throw new Error(`A "${payload.type}" request needs an account; call requireSession first`);
+    enqueueRequest: (orderingKey, payload, userId = store.getState().account?.userId) => {
+      const { queuedRequests } = store.getState();
+      if (!userId) throw new Error(`A "${payload.type}" request needs an account; call requireSession first`);
       const id = services.generateUuid();
       store.saveRecord('queuedRequests', {
         id,
-        userId: account.userId,
+        userId,
         createdAt: services.clock.getCurrentTime().toISOString(),
         orderingKey,
         sequenceNumber: Math.max(0, ...[...queuedRequests.values()].map((request) => request.sequenceNumber)) + 1,

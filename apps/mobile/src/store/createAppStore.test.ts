@@ -1,0 +1,75 @@
+import { createFakeDisk, createFakeStorage } from '../../../../dev/fakes/device/createFakeStorage.ts';
+import { buildIdea } from '../../../../dev/fakes/records/buildIdea.ts';
+import { buildScriptedIdea } from '../../../../dev/fakes/records/buildScript.ts';
+import { createAppStore } from './createAppStore.ts';
+
+function createStoreWithIdea() {
+  const disk = createFakeDisk();
+  const { keyValueStorage } = createFakeStorage(disk);
+  const store = createAppStore(keyValueStorage);
+  const { idea } = buildScriptedIdea();
+  store.saveRecord('ideas', idea);
+  const renameIdea = (title) => store.updateRecord('ideas', idea.id, (draft) => void (draft.title = title));
+  return { disk, keyValueStorage, store, idea, renameIdea, reopenStore: () => createAppStore(keyValueStorage) };
+}
+
+it('loads a saved record after a restart', () => {
+  const { idea, reopenStore } = createStoreWithIdea();
+  expect(reopenStore().getState().ideas.get(idea.id)).toEqual(idea);
+});
+
+it('writes only the key of an edited record', () => {
+  const { keyValueStorage, store, idea, renameIdea } = createStoreWithIdea();
+  store.saveRecord('ideas', buildIdea());
+  const writeValue = jest.spyOn(keyValueStorage, 'writeValue');
+  renameIdea('Renamed');
+  expect(writeValue.mock.calls.map(([key]) => key)).toEqual([`ideas/${idea.id}`]);
+});
+
+it('keeps the identity of the parts that an edit leaves unchanged', () => {
+  const { store, idea, renameIdea } = createStoreWithIdea();
+  renameIdea('Renamed');
+  expect(store.getState().ideas.get(idea.id).scripts).toBe(idea.scripts);
+});
+
+it('does not revive a deleted record on update', () => {
+  const { store, idea, renameIdea, reopenStore } = createStoreWithIdea();
+  store.deleteRecord('ideas', idea.id);
+  renameIdea('Renamed');
+  expect(reopenStore().getState().ideas.size).toBe(0);
+});
+
+it('refuses a record that violates its schema', () => {
+  const { idea, renameIdea, reopenStore } = createStoreWithIdea();
+  expect(() => renameIdea(null)).toThrow(/title/);
+  expect(reopenStore().getState().ideas.get(idea.id)).toEqual(idea);
+});
+
+it('leaves the state unchanged when the write fails', () => {
+  const { disk, store, idea, renameIdea } = createStoreWithIdea();
+  disk.availableByteCount = 0;
+  expect(() => renameIdea('Renamed')).toThrow(/available space/);
+  expect(store.getState().ideas.get(idea.id)).toBe(idea);
+});
+
+describe.each([
+  ['truncated JSON', '{"version":1,"da'],
+  ['a newer format version', '{"version":99,"data":{}}'],
+])('an entry with %s', (_description, text) => {
+  it('is reported, and the other records load', () => {
+    const { disk, idea, reopenStore } = createStoreWithIdea();
+    disk.values.set('ideas/corrupt', text);
+    const { ideas, unreadableKeys } = reopenStore().getState();
+    expect({ ideaIds: [...ideas.keys()], unreadableKeys }).toEqual({
+      ideaIds: [idea.id],
+      unreadableKeys: ['ideas/corrupt'],
+    });
+  });
+
+  it('is retained when its key is written again', () => {
+    const { disk, reopenStore } = createStoreWithIdea();
+    disk.values.set('lifetimeCounts', text);
+    reopenStore().saveValue('lifetimeCounts', { ideaCount: 1, firstCutCount: 0 });
+    expect(disk.values.get('unreadable/lifetimeCounts')).toBe(text);
+  });
+});
