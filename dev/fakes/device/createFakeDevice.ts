@@ -1,4 +1,5 @@
 import type { Services } from '../../../apps/mobile/src/device/Services.ts';
+import { EXAMPLE_LEGAL_URLS } from '../exampleLegalUrls.ts';
 import { createFakeAccount, type FakeAccountControls } from './createFakeAccount.ts';
 import { createFakeAudio, type FakeAudioControls } from './createFakeAudio.ts';
 import { createFakeCamera, type FakeCameraControls } from './createFakeCamera.tsx';
@@ -20,8 +21,6 @@ export type FakeDevice = {
 };
 
 type FakeDeviceOptions = { apiUrl: string; outsideServicesUrl: string; fetch: Services['fetch']; disk?: FakeDisk };
-
-export const EXAMPLE_LEGAL_URLS = { termsUrl: 'https://example.com/terms', privacyUrl: 'https://example.com/privacy' };
 
 export function createFakeDevice({
   apiUrl,

@@ -1,0 +1,10 @@
+// The production entry point.
+import Constants from 'expo-constants';
+import { createDeviceServices } from './src/device/createDeviceServices.ts';
+import { registerApp } from './registerApp.tsx';
+import type { AppConfiguration } from './src/device/Services.ts';
+
+// app.config.ts validates these values when the app is built.
+const configuration = Constants.expoConfig?.extra as AppConfiguration & { sentryDsn?: string };
+
+registerApp(createDeviceServices(configuration));
