@@ -1,5 +1,5 @@
 export type TaskOptions = {
-  /** Aborting rejects the task with an error whose `name` is `AbortError`. */
+  /** Aborting rejects the task with the signal's reason. */
   signal?: AbortSignal;
   /** Receives non-decreasing values from 0 to 1. */
   onProgress?: (progress: number) => void;
@@ -10,11 +10,6 @@ export type Checkpoint = (progress: number) => Promise<void>;
 
 const TIME_SLICE_MS = 16;
 
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-function throwIfAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw Object.assign(new Error('The task was aborted by its signal'), { name: 'AbortError' });
-}
-
 /** Once per time slice, the checkpoint reports progress and yields to the event loop. It always reports completion. */
 export function createCheckpoint({ signal, onProgress }: TaskOptions): Checkpoint {
   let sliceStartMs = performance.now();
@@ -24,7 +19,7 @@ export function createCheckpoint({ signal, onProgress }: TaskOptions): Checkpoin
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartMs = performance.now();
     }
-    throwIfAborted(signal);
+    signal?.throwIfAborted();
     if (hasSliceElapsed || progress === 1) onProgress?.(progress);
   };
 }
