@@ -10,5 +10,8 @@ export type RemovalReason = 'pause' | 'filler' | 'retake' | 'manual';
 /** In source time. */
 export type RemovedRange = TimeRange & { reason: RemovalReason };
 
-/** `beatIndex` is the script beat that the word belongs to, or null for an ad-lib between beats. */
+/** `beatIndex` is the script beat that the word belongs to, or null for a filler or an ad-lib between beats. */
 export type AlignedWord = TimedWord & { beatIndex: number | null };
+
+/** `samples` run from -1 to 1. */
+export type MonoAudio = { samples: Float32Array; sampleRate: number };

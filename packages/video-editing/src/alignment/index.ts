@@ -1,0 +1,1 @@
+export { alignScript, type ScriptAlignment } from './alignScript.ts';
