@@ -19,10 +19,12 @@ type FutureTimeFormProps = {
   /** The last local date that can be chosen. It must be at least six days after today. */
   lastDate: string;
   onSave: (time: Date) => void;
+  /** Shown before the save button. */
+  secondaryButton?: ReactNode;
 };
 
 /** The content of a sheet that chooses a day and a time after now. */
-export function FutureTimeForm({ initialTime, lastDate, onSave }: FutureTimeFormProps): ReactNode {
+export function FutureTimeForm({ initialTime, lastDate, onSave, secondaryButton }: FutureTimeFormProps): ReactNode {
   const { DateTimePicker, playHaptic } = useServices();
   const { colors, colorScheme } = useTheme();
   const now = useCurrentTime();
@@ -80,7 +82,10 @@ export function FutureTimeForm({ initialTime, lastDate, onSave }: FutureTimeForm
           {errorMessage}
         </Text>
       )}
-      <Button label="Save time" isDisabled={errorMessage !== null} onPress={saveTime} />
+      <Row>
+        {secondaryButton}
+        <Button label="Save time" isDisabled={errorMessage !== null} onPress={saveTime} style={commonStyles.fill} />
+      </Row>
     </>
   );
 }

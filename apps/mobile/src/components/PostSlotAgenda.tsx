@@ -15,16 +15,21 @@ const STAGGER_DELAY_MS = 60;
 const REDUCED_MOTION_FADE = FadeIn.duration(150).reduceMotion(ReduceMotion.Never);
 const DAY_LABEL_WIDTH = 50;
 
-type PostSlotAgendaProps = {
+type PostSlotAgendaProps<Slot> = {
   dates: readonly string[];
   today: string;
   /** Earliest first. Slots on other dates are left out. */
-  postSlots: readonly PostSlot[];
-  renderSlot: (postSlot: PostSlot) => ReactNode;
+  postSlots: readonly Slot[];
+  renderSlot: (postSlot: Slot) => ReactNode;
 };
 
 /** A row for each local date, with its post slots or a rest line. */
-export function PostSlotAgenda({ dates, today, postSlots, renderSlot }: PostSlotAgendaProps): ReactNode {
+export function PostSlotAgenda<Slot extends PostSlot>({
+  dates,
+  today,
+  postSlots,
+  renderSlot,
+}: PostSlotAgendaProps<Slot>): ReactNode {
   const isMotionReduced = useReducedMotion();
   const { fontScale } = useWindowDimensions();
   const labelWidth = DAY_LABEL_WIDTH * Math.min(fontScale, CONTROL_MAX_FONT_SCALE);
@@ -46,7 +51,7 @@ export function PostSlotAgenda({ dates, today, postSlots, renderSlot }: PostSlot
               variant="calloutStrong"
               color={date === today ? 'accentText' : labelColor}
               maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-              style={[{ width: labelWidth }, daySlots.length > 0 ? styles.slotDayLabel : styles.restDayLabel]}
+              style={[{ width: labelWidth }, daySlots.length > 1 ? styles.firstSlotLabel : styles.centeredLabel]}
             >
               {date === today ? 'Today' : dayjs(date).format('ddd')}
             </Text>
@@ -79,7 +84,7 @@ function RestLine(): ReactNode {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   day: { flexDirection: 'row' },
-  slotDayLabel: { marginTop: 30 },
-  restDayLabel: { alignSelf: 'center' },
+  firstSlotLabel: { marginTop: 30 },
+  centeredLabel: { alignSelf: 'center' },
   restLine: { minHeight: 30 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../design-system/layout.ts';
 import { Row } from '../design-system/Row.tsx';
+import { SelectionMark } from '../design-system/SelectionMark.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
 import type { PostSlot } from '../domain/weekPlan.ts';
@@ -17,9 +18,17 @@ type PostSlotCardProps = {
   detail?: string;
   /** Draws a slot that needs nothing more on a neutral surface. */
   isMuted?: boolean;
+  /** Replaces the glyph with a check mark. */
+  isPublished?: boolean;
 };
 
-export function PostSlotCard({ postSlot, title, detail, isMuted = false }: PostSlotCardProps): ReactNode {
+export function PostSlotCard({
+  postSlot,
+  title,
+  detail,
+  isMuted = false,
+  isPublished = false,
+}: PostSlotCardProps): ReactNode {
   const { colors } = useTheme();
   const { label, fill } = VIDEO_HOOK_TYPE_STYLES[postSlot.videoHookType];
   return (
@@ -32,7 +41,15 @@ export function PostSlotCard({ postSlot, title, detail, isMuted = false }: PostS
           {detail ?? `${label} · ${postSlot.lengthSeconds} sec · ${dayjs(postSlot.scheduledAt).format('h:mm A')}`}
         </Text>
       </View>
-      <VideoHookGlyph type={postSlot.videoHookType} size={44} color={isMuted ? colors.separator : colors.textOnFill} />
+      {isPublished ? (
+        <SelectionMark isSelected size={40} />
+      ) : (
+        <VideoHookGlyph
+          type={postSlot.videoHookType}
+          size={44}
+          color={isMuted ? colors.separator : colors.textOnFill}
+        />
+      )}
     </Row>
   );
 }

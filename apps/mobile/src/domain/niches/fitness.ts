@@ -40,7 +40,7 @@ export const FITNESS_NICHE: NicheDefinition = {
       question: 'which few words make it click for a beginner?',
     },
     {
-      title: 'Tell your worst workout',
+      title: 'Tell your worst lift',
       videoHookType: 'story',
       lengthSeconds: 60,
       question: 'which session went wrong, and what did it teach you?',

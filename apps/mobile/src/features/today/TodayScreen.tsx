@@ -1,7 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CaptureLauncher } from '../../components/CaptureLauncher.tsx';
 import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
+import { StatusBanner } from '../../design-system/StatusBanner.tsx';
+import { useAppState } from '../../store/useAppState.ts';
+import { NextActionCard } from './NextActionCard.tsx';
+import { OutboxLink } from './OutboxLink.tsx';
+import { selectOutboxSummary } from './selectOutboxSummary.ts';
+import { StreakSummary } from './StreakSummary.tsx';
+import { useIsCompactHeight } from './useIsCompactHeight.ts';
+import { useWeekPlanning } from './useWeekPlanning.ts';
 
 export function TodayScreen(): ReactNode {
-  return <Screen header={<LargeTitleHeader title="Today" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const isCompact = useIsCompactHeight();
+  const { failureMessage, pendingMessage } = useAppState(selectOutboxSummary);
+  const hasOutboxMessage = failureMessage !== null || pendingMessage !== null;
+  const openOutbox = (): void => navigation.navigate('Outbox');
+  useWeekPlanning();
+
+  return (
+    <Screen
+      header={<LargeTitleHeader title="Today" />}
+      footer={<CaptureLauncher caption="Got an idea? Say it." size={getRecordDotSize(isCompact, hasOutboxMessage)} />}
+      contentStyle={styles.content}
+    >
+      <StreakSummary isCompact={isCompact} />
+      {failureMessage !== null && (
+        <StatusBanner
+          severity="danger"
+          icon={CircleAlert}
+          title={failureMessage}
+          action={{ label: 'Review', onPress: openOutbox }}
+        />
+      )}
+      <NextActionCard isCompact={isCompact} />
+      {failureMessage === null && pendingMessage !== null && <OutboxLink label={pendingMessage} onPress={openOutbox} />}
+    </Screen>
+  );
 }
+
+/** The dot stays on the screen, so it gives up height to the content above it. */
+function getRecordDotSize(isCompact: boolean, hasOutboxMessage: boolean): number {
+  if (isCompact) return 60;
+  return hasOutboxMessage ? 76 : 104;
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 0, paddingBottom: 0 } });

@@ -1,0 +1,101 @@
+import type { Tier } from '@creator/contracts/tiers';
+import dayjs from 'dayjs';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Send from 'lucide-react-native/icons/send';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Video from 'lucide-react-native/icons/video';
+import type { IconComponent } from '../../design-system/Icon.tsx';
+import { calculateSpokenDurationMs } from '../../domain/calculateSpokenDurationMs.ts';
+import type { FilmSlot } from '../../domain/filmSlot.ts';
+import { formatCount } from '../../domain/formatCount.ts';
+import { formatDuration } from '../../domain/formatDuration.ts';
+import type { Idea } from '../../domain/idea.ts';
+import { getLocalDate } from '../../domain/localDate.ts';
+import type { IdeaAction } from '../../domain/selectNextAction.ts';
+import type { VideoHook } from '../../domain/videoHook.ts';
+
+type ActionDescription = { icon: IconComponent; label: string; status: string; detail: string; buttonLabel: string };
+
+/** The words and icon with which Today offers an action. */
+export function describeIdeaAction(action: IdeaAction, tier: Tier, now: Date): ActionDescription {
+  const description = describeStep(action, tier);
+  return action.filmSlot ? { ...description, icon: Video, label: describeFilmSlot(action.filmSlot, now) } : description;
+}
+
+function describeFilmSlot({ scheduledAt }: FilmSlot, now: Date): string {
+  const time = dayjs(scheduledAt);
+  const timeText = time.format(getLocalDate(scheduledAt) === getLocalDate(now) ? 'h:mm A' : 'MMM D');
+  return time.isAfter(now) ? `Film next, ${timeText}` : `Was due ${timeText}`;
+}
+
+function describeStep({ idea, step }: IdeaAction, tier: Tier): ActionDescription {
+  switch (step.kind) {
+    case 'buildVideoHooks':
+      return {
+        icon: Sparkles,
+        label: 'Hook next',
+        status: 'Idea is saved',
+        detail: 'Needs a hook',
+        buttonLabel: 'Build hooks',
+      };
+    case 'reviewVideoHooks':
+      return {
+        icon: Sparkles,
+        label: 'Hook next',
+        status: 'Hooks are ready',
+        detail: `${countVideoHooks(idea, 'new')} to swipe`,
+        buttonLabel: 'Pick a hook',
+      };
+    case 'chooseVideoHook':
+    case 'writeScript':
+      return {
+        icon: PenLine,
+        label: 'Script next',
+        status: `${formatCount(countVideoHooks(idea, 'kept'), 'hook')} kept`,
+        detail: 'No script yet',
+        buttonLabel: 'Script it',
+      };
+    case 'film':
+      return {
+        icon: Video,
+        label: 'Film next',
+        status: 'Script is ready',
+        detail: describeScript(idea, step.scriptId),
+        buttonLabel: 'Film it',
+      };
+    case 'createCut':
+      return {
+        icon: Scissors,
+        label: 'Edit next',
+        status: 'Take is ready',
+        detail: formatCount(idea.takes.length, 'take'),
+        buttonLabel: 'Cut it',
+      };
+    case 'exportCut':
+      return {
+        icon: Send,
+        label: 'Post next',
+        status: 'Cut is ready',
+        detail: 'Not exported yet',
+        buttonLabel: 'Export it',
+      };
+    case 'publish':
+      return {
+        icon: Send,
+        label: 'Post next',
+        status: 'Video is ready',
+        detail: tier === 'free' ? 'Not posted yet' : 'Not scheduled yet',
+        buttonLabel: 'Post it',
+      };
+  }
+}
+
+function countVideoHooks({ videoHooks }: Idea, state: VideoHook['state']): number {
+  return videoHooks.filter((videoHook) => videoHook.state === state).length;
+}
+
+function describeScript({ scripts }: Idea, scriptId: string): string {
+  const beats = scripts.find(({ id }) => id === scriptId)?.currentVersion.beats ?? [];
+  return `${formatCount(beats.length, 'beat')} · ${formatDuration(calculateSpokenDurationMs(beats))}`;
+}

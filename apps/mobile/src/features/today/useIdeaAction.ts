@@ -1,0 +1,44 @@
+import { toast } from 'sonner-native';
+import { useActionRunner } from '../../design-system/useActionRunner.ts';
+import { useCurrentTime } from '../../device/system/useCurrentTime.ts';
+import type { IdeaAction } from '../../domain/selectNextAction.ts';
+import { useTier } from '../../operations/billing/useTier.ts';
+import { continueIdea } from '../../operations/ideas/continueIdea.ts';
+import { dismissAction, restoreAction } from '../../operations/planning/dismissAction.ts';
+import { startFilming } from '../../operations/takes/startFilming.ts';
+import { useRuntime } from '../../operations/useRuntime.ts';
+import { describeIdeaAction } from './describeIdeaAction.ts';
+
+type IdeaActionControls = {
+  description: ReturnType<typeof describeIdeaAction>;
+  startAction: () => Promise<void>;
+  dismissWithUndo: () => void;
+};
+
+export function useIdeaAction(action: IdeaAction): IdeaActionControls {
+  const runtime = useRuntime();
+  const runAction = useActionRunner();
+  const description = describeIdeaAction(action, useTier(), useCurrentTime());
+  const { idea, step } = action;
+
+  async function startAction(): Promise<void> {
+    // A film slot can belong to an idea that already has a take, and whose own next step is therefore later.
+    if (step.kind === 'film') await startFilming(runtime, idea.id, step.scriptId);
+    else await continueIdea(runtime, idea.id);
+  }
+
+  function dismissWithUndo(): void {
+    dismissAction(runtime, action);
+    const toastId = toast('Dismissed. It’s still in Ideas.', {
+      action: {
+        label: 'Undo',
+        onClick: () => {
+          toast.dismiss(toastId);
+          runAction(() => restoreAction(runtime, action));
+        },
+      },
+    });
+  }
+
+  return { description, startAction, dismissWithUndo };
+}
