@@ -1,7 +1,17 @@
-import { OUTPUT_FRAME_RATE, OUTPUT_HEIGHT, OUTPUT_WIDTH, type RenderPlan, type RenderSegment } from '../RenderPlan.ts';
+import type { AudioSegment } from '../audio/index.ts';
+import {
+  OUTPUT_FRAME_RATE,
+  OUTPUT_HEIGHT,
+  OUTPUT_SAMPLE_RATE,
+  OUTPUT_WIDTH,
+  type RenderPlan,
+  type RenderSegment,
+} from '../RenderPlan.ts';
 import type { CutSegment } from './buildSegments.ts';
 import { calculateCropRect } from './calculateCropRect.ts';
 import type { OutputFrameRange } from './frameTime.ts';
+
+const SAMPLES_PER_FRAME = OUTPUT_SAMPLE_RATE / OUTPUT_FRAME_RATE;
 
 /** `width` and `height` are those of the upright picture. */
 export type VideoSource = { sourceUri: string; width: number; height: number };
@@ -21,6 +31,19 @@ export function buildRenderSegments(
     const cropRect = calculateCropRect(source, index % 2 === 1 ? zoomScale : 1);
     return { sourceUri: source.sourceUri, sourceStartFrame, frameCount, cropRect };
   });
+}
+
+/** The same frames as the video, counted in samples. */
+export function buildAudioSegments(
+  segments: readonly CutSegment[],
+  readTakeSamples: (takeId: string, startSample: number, sampleCount: number) => Promise<Int16Array>,
+): AudioSegment[] {
+  return segments.map(({ takeId, sourceStartFrame, frameCount }) => ({
+    sourceId: takeId,
+    startSample: sourceStartFrame * SAMPLES_PER_FRAME,
+    sampleCount: frameCount * SAMPLES_PER_FRAME,
+    readSamples: (startSample, sampleCount) => readTakeSamples(takeId, startSample, sampleCount),
+  }));
 }
 
 type RenderPlanInput = Pick<RenderPlan, 'segments' | 'audioUri' | 'outputUri'> & { overlayImages: OverlayImage[] };

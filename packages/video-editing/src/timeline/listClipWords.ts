@@ -1,8 +1,8 @@
-import type { TimeRange } from '../types.ts';
-import type { Clip, TakeWord } from './Clip.ts';
+import type { AlignedWord, TimeRange } from '../types.ts';
+import type { Clip } from './Clip.ts';
 import { findPartitionIndex } from './findPartitionIndex.ts';
 
-export type ClipWord = TakeWord & {
+export type ClipWord = AlignedWord & {
   /** The index in the take's words. */
   wordIndex: number;
   /** The index in `removedRanges` of the range that removes the word; null for a word that is heard. */
@@ -33,7 +33,7 @@ function findRemovingRangeIndex({ removedRanges }: Clip, word: TimeRange): numbe
 }
 
 /** The take's words that are inside the clip, whether heard or removed. */
-export function listClipWords(clip: Clip, takeWords: readonly TakeWord[]): ClipWord[] {
+export function listClipWords(clip: Clip, takeWords: readonly AlignedWord[]): ClipWord[] {
   return takeWords.flatMap((word, wordIndex) => {
     const middleMs = (word.startMs + word.endMs) / 2;
     const isInClip = middleMs >= clip.sourceRange.startMs && middleMs < clip.sourceRange.endMs;

@@ -1,5 +1,6 @@
 import type { RemovalReason, TimeRange } from '../types.ts';
 import type { Clip, ClipRange } from './Clip.ts';
+import type { ClipWord } from './listClipWords.ts';
 
 const MIN_RANGE_DURATION_MS = 100;
 /** How much of the silence on each side of a word is removed with it. */
@@ -41,7 +42,7 @@ function subtractRange(range: ClipRange, subtrahend: TimeRange): ClipRange[] {
 }
 
 /** Adds a manual removal. It replaces the restored ranges under it, and leaves existing removals as they are. */
-export function removeSourceRange(clip: Clip, sourceRange: TimeRange): Clip {
+function removeSourceRange(clip: Clip, sourceRange: TimeRange): Clip {
   const startMs = Math.max(sourceRange.startMs, clip.sourceRange.startMs);
   const endMs = Math.min(sourceRange.endMs, clip.sourceRange.endMs);
   if (startMs >= endMs) return clip;
@@ -59,14 +60,27 @@ export function removeSourceRange(clip: Clip, sourceRange: TimeRange): Clip {
   };
 }
 
-/** Removes a word with up to half of the gap on each side, so that removing adjacent words leaves nothing between them. */
-export function removeWord(clip: Clip, words: readonly TimeRange[], wordIndex: number): Clip {
+/** A word with up to half of the gap on each side, so that removing adjacent words leaves nothing between them. */
+function getPaddedWordRange(words: readonly TimeRange[], wordIndex: number): TimeRange {
   const word = words[wordIndex];
   if (!word) throw new RangeError(`wordIndex (${wordIndex}) must be less than words.length (${words.length})`);
   const previousEndMs = words[wordIndex - 1]?.endMs ?? -Infinity;
   const nextStartMs = words[wordIndex + 1]?.startMs ?? Infinity;
-  return removeSourceRange(clip, {
+  return {
     startMs: Math.max(word.startMs - WORD_PADDING_MS, Math.round((previousEndMs + word.startMs) / 2)),
     endMs: Math.min(word.endMs + WORD_PADDING_MS, Math.round((word.endMs + nextStartMs) / 2)),
-  });
+  };
+}
+
+export function removeWord(clip: Clip, words: readonly TimeRange[], wordIndex: number): Clip {
+  return removeSourceRange(clip, getPaddedWordRange(words, wordIndex));
+}
+
+/** Takes one word out of the range that removes it. The rest of that range stays removed. */
+export function restoreWord(clip: Clip, words: readonly TimeRange[], { wordIndex, rangeIndex }: ClipWord): Clip {
+  const wordRange = getPaddedWordRange(words, wordIndex);
+  const removedRanges = clip.removedRanges.flatMap((range, index) =>
+    index === rangeIndex ? subtractRange(range, wordRange) : [range],
+  );
+  return { ...clip, removedRanges };
 }

@@ -1,1 +1,17 @@
-export const firstCutScreens = {};
+import { CutCaptionsScreen } from './CutCaptionsScreen.tsx';
+import { CutExportScreen } from './CutExportScreen.tsx';
+import { CutWordsScreen } from './CutWordsScreen.tsx';
+import { DarkLayout } from './DarkLayout.tsx';
+import { FirstCutProcessingScreen } from './FirstCutProcessingScreen.tsx';
+import { FirstCutScreen } from './FirstCutScreen.tsx';
+
+// From iOS 26 a swipe anywhere goes back, which would compete with scrubbing. The edge swipe remains.
+const screenConfig = { layout: DarkLayout, options: { fullScreenGestureEnabled: false } };
+
+export const firstCutScreens = {
+  FirstCutProcessing: { ...screenConfig, screen: FirstCutProcessingScreen },
+  FirstCut: { ...screenConfig, screen: FirstCutScreen },
+  CutWords: { ...screenConfig, screen: CutWordsScreen },
+  CutCaptions: { ...screenConfig, screen: CutCaptionsScreen },
+  CutExport: { ...screenConfig, screen: CutExportScreen },
+};

@@ -1,5 +1,6 @@
 import type { Cut, CutReference } from '../../domain/cut.ts';
 import type { Idea } from '../../domain/idea.ts';
+import type { Take } from '../../domain/take.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 
 export type IdeaCut = { idea: Idea; cut: Cut };
@@ -12,4 +13,16 @@ export function findCut({ ideas }: AppState, { ideaId, cutId }: CutReference): I
 
 export function findCutOfTake(idea: Idea, takeId: string): Cut | undefined {
   return idea.cuts.find((cut) => cut.clips.some((clip) => clip.takeId === takeId));
+}
+
+/** A take is never deleted while a cut uses it, so a missing one is a defect. */
+export function getTake(idea: Idea, takeId: string): Take {
+  const take = idea.takes.find(({ id }) => id === takeId);
+  if (!take) throw new RangeError(`takeId (${takeId}) is not a take of idea ${idea.id}`);
+  return take;
+}
+
+/** Each take once, in the order of its first clip. */
+export function listCutTakes({ idea, cut }: IdeaCut): Take[] {
+  return [...new Set(cut.clips.map(({ takeId }) => takeId))].map((takeId) => getTake(idea, takeId));
 }

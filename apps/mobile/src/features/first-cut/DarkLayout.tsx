@@ -1,0 +1,7 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ThemeProvider } from '../../design-system/theme.tsx';
+
+/** First Cut stays dark in both themes. */
+export function DarkLayout({ children }: { children: ReactNode }): ReactElement {
+  return <ThemeProvider colorScheme="dark">{children}</ThemeProvider>;
+}

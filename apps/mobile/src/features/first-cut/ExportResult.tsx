@@ -1,0 +1,122 @@
+import { OUTPUT_HEIGHT, OUTPUT_WIDTH } from '@creator/video-editing';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Download from 'lucide-react-native/icons/download';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TakePlayer } from '../../components/TakePlayer.tsx';
+import { Button } from '../../design-system/Button.tsx';
+import { commonStyles } from '../../design-system/commonStyles.ts';
+import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
+import { NavigationBar } from '../../design-system/NavigationBar.tsx';
+import { Row } from '../../design-system/Row.tsx';
+import { Screen } from '../../design-system/Screen.tsx';
+import { StatusBanner } from '../../design-system/StatusBanner.tsx';
+import { Text } from '../../design-system/Text.tsx';
+import { Title } from '../../design-system/Title.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
+import { useServices } from '../../device/useServices.ts';
+import { buildShareCaption } from '../../domain/buildShareCaption.ts';
+import type { CutExport } from '../../domain/cut.ts';
+import { formatDuration } from '../../domain/formatDuration.ts';
+import type { IdeaCut } from '../../operations/first-cut/findCut.ts';
+import { saveExportToPhotos, shareExport } from '../../operations/first-cut/shareExport.ts';
+
+type DeliveryOutcome = 'saved' | 'denied' | 'shared';
+
+function DeliveryBanner({ outcome }: { outcome: DeliveryOutcome }): ReactNode {
+  const { permissions } = useServices();
+  switch (outcome) {
+    case 'saved':
+      return <StatusBanner severity="success" icon={CircleCheck} title="Saved to your camera roll" />;
+    case 'shared':
+      return <StatusBanner severity="success" icon={ClipboardCheck} title="Caption copied, ready to paste" />;
+    case 'denied':
+      return (
+        <StatusBanner
+          severity="warning"
+          icon={ImageOff}
+          title="Photos access is off"
+          message="Turn it on, or use Share."
+          action={{ label: 'Open Settings', onPress: permissions.openSettings }}
+        />
+      );
+  }
+}
+
+/** The finished video, and the ways to get it to a platform by hand. */
+export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: CutExport }): ReactNode {
+  const services = useServices();
+  const navigation = useNavigation();
+  const [outcome, setOutcome] = useState<DeliveryOutcome | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+  const isDelivered = outcome === 'saved' || outcome === 'shared';
+  const megabyteCount = Math.max(1, Math.round(cutExport.byteCount / 1_000_000));
+
+  async function saveToPhotos(): Promise<void> {
+    setIsSaving(true);
+    setOutcome(await saveExportToPhotos(services, cutExport).finally(() => setIsSaving(false)));
+  }
+
+  async function shareVideo(): Promise<void> {
+    await shareExport(services, cutExport, buildShareCaption(idea, cut));
+    setOutcome('shared');
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<NavigationBar title="Export" isModal />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <Row>
+            <Button
+              label="Share"
+              icon={Share}
+              variant={outcome === 'denied' ? 'primary' : 'secondary'}
+              onPress={shareVideo}
+            />
+            <Button
+              label="Save to Photos"
+              icon={Download}
+              variant={outcome === null ? 'primary' : 'secondary'}
+              isLoading={isSaving}
+              onPress={saveToPhotos}
+              style={commonStyles.fill}
+            />
+          </Row>
+          <Button
+            label="I posted this"
+            icon={Check}
+            variant={isDelivered ? 'primary' : 'plain'}
+            onPress={() =>
+              navigation.navigate('MarkPosted', { ideaId: idea.id, cutId: cut.id, cutExportId: cutExport.id })
+            }
+          />
+        </>
+      }
+    >
+      <Row justify="center" style={commonStyles.fill}>
+        <TakePlayer videoPath={cutExport.videoPath} durationMs={cutExport.durationMs} style={styles.player} />
+      </Row>
+      <View style={styles.labels}>
+        <Title align="center">Ready to post</Title>
+        <Text variant="callout" color="textSecondary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+          {`${formatDuration(cutExport.durationMs)} · ${OUTPUT_WIDTH}p · ${megabyteCount} MB`}
+        </Text>
+      </View>
+      {outcome && <DeliveryBanner outcome={outcome} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
+  player: { height: '100%', minWidth: 190, aspectRatio: OUTPUT_WIDTH / OUTPUT_HEIGHT },
+  labels: { gap: spacing.xs, paddingTop: spacing.xs },
+});

@@ -1,0 +1,78 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import type { ReactNode } from 'react';
+import { Button } from '../../design-system/Button.tsx';
+import { EmptyState } from '../../design-system/EmptyState.tsx';
+import { NavigationBar } from '../../design-system/NavigationBar.tsx';
+import { Screen } from '../../design-system/Screen.tsx';
+import type { Cut } from '../../domain/cut.ts';
+import type { Idea } from '../../domain/idea.ts';
+import type { Take } from '../../domain/take.ts';
+import { processTake, type ProcessingProgress, type ProcessingStep } from '../../operations/first-cut/processTake.ts';
+import { useRuntime } from '../../operations/useRuntime.ts';
+import { useAppState } from '../../store/useAppState.ts';
+import { TaskFailure } from './tasks/TaskFailure.tsx';
+import { TaskProgress, type TaskStep } from './tasks/TaskProgress.tsx';
+import { useMediaTask } from './tasks/useMediaTask.ts';
+
+const TITLE = 'First Cut';
+const STEPS: TaskStep<ProcessingStep>[] = [
+  { step: 'reading', label: 'Listening to your take', color: 'cutPause' },
+  { step: 'transcribing', label: 'Writing the captions', color: 'cutFiller' },
+  { step: 'planning', label: 'Cutting pauses, fillers and retakes', color: 'cutRetake' },
+];
+
+function TakeProcessing({ idea, take }: { idea: Idea; take: Take }): ReactNode {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const { state, retryTask } = useMediaTask<ProcessingProgress, Cut>({
+    runTask: (options) => processTake(runtime, idea, take, options),
+    onSuccess: (cut) => navigation.dispatch(StackActions.replace('FirstCut', { ideaId: idea.id, cutId: cut.id })),
+  });
+
+  if (state.status !== 'running' && state.status !== 'succeeded') {
+    return (
+      <TaskFailure
+        navigationTitle={TITLE}
+        title="Your First Cut didn’t come through"
+        failure={state.status}
+        onRetry={retryTask}
+      />
+    );
+  }
+  return (
+    <TaskProgress
+      navigationTitle={TITLE}
+      title="Tightening it up"
+      thumbnailPath={take.thumbnailPath}
+      steps={STEPS}
+      current={state.status === 'running' ? state.progress : { step: 'planning', progress: 1 }}
+      footnote="Your take stays on this phone"
+    />
+  );
+}
+
+export function FirstCutProcessingScreen({ route }: StaticScreenProps<{ ideaId: string; takeId: string }>): ReactNode {
+  const navigation = useNavigation();
+  const idea = useAppState((state) => state.ideas.get(route.params.ideaId));
+  const take = idea?.takes.find(({ id }) => id === route.params.takeId);
+  if (!idea || !take) return null;
+  if (take.hasAudio) return <TakeProcessing key={take.id} idea={idea} take={take} />;
+  return (
+    <Screen
+      header={<NavigationBar title={TITLE} isModal />}
+      footer={
+        <Button
+          label="Choose another take"
+          onPress={() => navigation.dispatch(StackActions.popTo('Takes', { ideaId: idea.id, scriptId: take.scriptId }))}
+        />
+      }
+    >
+      <EmptyState
+        icon={MicOff}
+        title="This take has no sound"
+        message="First Cut works from your voice. Film it again, or choose another take."
+      />
+    </Screen>
+  );
+}

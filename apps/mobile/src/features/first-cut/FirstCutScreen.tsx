@@ -1,0 +1,116 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Captions from 'lucide-react-native/icons/captions';
+import Eye from 'lucide-react-native/icons/eye';
+import Scissors from 'lucide-react-native/icons/scissors';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStyles } from '../../design-system/commonStyles.ts';
+import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
+import { NavigationBar } from '../../design-system/NavigationBar.tsx';
+import { Row } from '../../design-system/Row.tsx';
+import { Screen } from '../../design-system/Screen.tsx';
+import { hasTranscript, type CutReference } from '../../domain/cut.ts';
+import { clearUndoHistory } from '../../operations/first-cut/editCut.ts';
+import { MissingCaptionsBanner } from './captions/MissingCaptionsBanner.tsx';
+import { CutEditorProvider } from './editor/CutEditorProvider.tsx';
+import { UndoButton } from './editor/UndoButton.tsx';
+import { useCutEditor } from './editor/useCutEditor.ts';
+import { ExportActions } from './ExportActions.tsx';
+import { CutPreview } from './preview/CutPreview.tsx';
+import { DurationSummary } from './preview/DurationSummary.tsx';
+import { ToolButton } from './preview/ToolButton.tsx';
+import { useCutPlayback } from './preview/useCutPlayback.ts';
+import { RangeActions } from './timeline/RangeActions.tsx';
+import { RangeEditor } from './timeline/RangeEditor.tsx';
+import { findNearestEntryIndex, getPrerollPosition, listRangeEntries } from './timeline/rangeSelection.ts';
+import { RemovalChips } from './timeline/RemovalChips.tsx';
+import { TimelineTrack } from './timeline/TimelineTrack.tsx';
+
+const TITLE = 'First Cut';
+
+function FirstCutEditor(): ReactNode {
+  const navigation = useNavigation();
+  const { cut, reference } = useCutEditor();
+  const playback = useCutPlayback({ shouldAutoplay: true });
+  const [isOriginal, setIsOriginal] = useState(false);
+  const [entryIndex, setEntryIndex] = useState<number | null>(null);
+  const entries = listRangeEntries(cut.clips);
+  const entry = entryIndex === null ? undefined : entries[entryIndex];
+
+  useEffect(() => () => clearUndoHistory(cut.id), [cut.id]);
+
+  function selectEntry(newIndex: number | null): void {
+    setEntryIndex(newIndex);
+    const newEntry = newIndex === null ? undefined : entries[newIndex];
+    if (!newEntry) return;
+    setIsOriginal(false);
+    playback.pause();
+    playback.seekTo(getPrerollPosition(newEntry));
+  }
+
+  function toggleRangeEditor(): void {
+    selectEntry(entry ? null : findNearestEntryIndex(entries, playback.store.getState().position, Infinity));
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<NavigationBar title={TITLE} trailing={<UndoButton />} />}
+      footer={entry ? <RangeActions entry={entry} onDone={() => selectEntry(null)} /> : <ExportActions />}
+      contentStyle={styles.content}
+    >
+      <Row align="flex-end" justify="space-between" gap={0} style={commonStyles.fill}>
+        <View style={styles.tools}>
+          {entries.length > 0 && (
+            <ToolButton label="Trim" icon={Scissors} isSelected={entry !== undefined} onPress={toggleRangeEditor} />
+          )}
+          <ToolButton label="Original" icon={Eye} isSelected={isOriginal} onPress={() => setIsOriginal(!isOriginal)} />
+        </View>
+        <CutPreview playback={playback} isOriginal={isOriginal} />
+        <View style={styles.tools}>
+          <ToolButton label="Captions" icon={Captions} onPress={() => navigation.navigate('CutCaptions', reference)} />
+          {hasTranscript(cut) && (
+            <ToolButton
+              label="Words"
+              icon={TextCursorInput}
+              onPress={() => navigation.navigate('CutWords', reference)}
+            />
+          )}
+        </View>
+      </Row>
+      {!entry && <MissingCaptionsBanner />}
+      <View style={styles.controls}>
+        {entry ? (
+          <RangeEditor
+            playback={playback}
+            entry={entry}
+            entryIndex={entries.indexOf(entry)}
+            entryCount={entries.length}
+            onSelectEntry={selectEntry}
+          />
+        ) : (
+          <>
+            <DurationSummary playback={playback} isOriginal={isOriginal} />
+            <TimelineTrack playback={playback} onSelectEntry={selectEntry} />
+            <RemovalChips />
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+export function FirstCutScreen({ route }: StaticScreenProps<CutReference>): ReactNode {
+  return (
+    <CutEditorProvider key={route.params.cutId} reference={route.params} title={TITLE}>
+      <FirstCutEditor />
+    </CutEditorProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+  tools: { minWidth: 48, gap: spacing.lg },
+  controls: { gap: spacing.lg },
+});

@@ -1,0 +1,87 @@
+import { OUTPUT_WIDTH } from '@creator/video-editing';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Thumbnail } from '../../../components/Thumbnail.tsx';
+import { radii, spacing } from '../../../design-system/layout.ts';
+import { PressableScale } from '../../../design-system/PressableScale.tsx';
+import { Row } from '../../../design-system/Row.tsx';
+import { Text } from '../../../design-system/Text.tsx';
+import { useTheme } from '../../../design-system/theme.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
+import { DEFAULT_CAPTION_SETTINGS, type CaptionStyle } from '../../../domain/captionSettings.ts';
+import { applyEdit } from '../../../domain/scriptVersions.ts';
+import { listCutTakes } from '../../../operations/first-cut/findCut.ts';
+import { SAFE_ZONE_WIDTH, type Overlay } from '../../../operations/first-cut/overlays/Overlay.ts';
+import { useCutEditor } from '../editor/useCutEditor.ts';
+import { OverlayCanvas } from '../preview/OverlayCanvas.tsx';
+
+const STYLE_OPTIONS: { style: CaptionStyle; label: string }[] = [
+  { style: 'highlight', label: 'Pop' },
+  { style: 'singleWord', label: 'Loud' },
+  { style: 'underline', label: 'Clean' },
+  { style: 'boxed', label: 'Boxed' },
+];
+/** A tile is 3:4 and shows only the safe zone, with the default caption position near its bottom. */
+const TILE_VIEWPORT = { left: (OUTPUT_WIDTH - SAFE_ZONE_WIDTH) / 2, top: 480, width: SAFE_ZONE_WIDTH };
+const RING_INSET = 4;
+
+type StyleSampleProps = { style: CaptionStyle; firstWord: string; secondWord: string | undefined };
+
+function StyleSample({ style, firstWord, secondWord }: StyleSampleProps): ReactNode {
+  const overlays = useMemo((): Overlay[] => {
+    const trailingText = style === 'singleWord' || secondWord === undefined ? '' : `\n${secondWord}`;
+    const text = { leadingText: '', spokenText: firstWord, trailingText };
+    return [{ kind: 'caption', text, settings: { ...DEFAULT_CAPTION_SETTINGS, style } }];
+  }, [style, firstWord, secondWord]);
+  return <OverlayCanvas overlays={overlays} viewport={TILE_VIEWPORT} />;
+}
+
+/** Shows each style on the creator's own picture and opening words. */
+export function CaptionStylePicker(): ReactNode {
+  const { colors } = useTheme();
+  const editor = useCutEditor();
+  const { cut, timeline, applyEdit } = editor;
+  const [tileSize, setTileSize] = useState({ width: 0, height: 0 });
+  const [firstCue, secondCue] = timeline.captionCues;
+  const thumbnailPath = listCutTakes(editor)[0]?.thumbnailPath ?? null;
+
+  return (
+    <Row role="radiogroup" aria-label="Caption style" gap={spacing.md}>
+      {STYLE_OPTIONS.map(({ style, label }) => {
+        const isSelected = style === cut.captionSettings.style;
+        return (
+          <PressableScale
+            key={style}
+            role="radio"
+            aria-label={label}
+            aria-checked={isSelected}
+            onPress={() => applyEdit({ captionSettings: { ...cut.captionSettings, style } })}
+            style={styles.option}
+          >
+            <View onLayout={(event) => setTileSize(event.nativeEvent.layout)} style={styles.tile}>
+              <View style={StyleSheet.absoluteFill}>
+                <Thumbnail path={thumbnailPath} width={tileSize.width} height={tileSize.height} />
+              </View>
+              <StyleSample style={style} firstWord={firstCue?.spokenText ?? label} secondWord={secondCue?.spokenText} />
+              {isSelected && <View style={[styles.ring, { borderColor: colors.textPrimary }]} />}
+            </View>
+            <Text
+              variant={isSelected ? 'footnoteStrong' : 'footnote'}
+              color={isSelected ? 'textPrimary' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            >
+              {label}
+            </Text>
+          </PressableScale>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flex: 1, gap: spacing.sm },
+  tile: { aspectRatio: 3 / 4 },
+  ring: { position: 'absolute', inset: -RING_INSET, borderWidth: 2, borderRadius: radii.thumbnail + RING_INSET },
+});

@@ -1,0 +1,87 @@
+import { buildOriginalSegments } from '@creator/video-editing';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useMemo, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { toast } from 'sonner-native';
+import { Button } from '../../../design-system/Button.tsx';
+import { SCREEN_COLORS } from '../../../design-system/colors.ts';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import { EmptyState } from '../../../design-system/EmptyState.tsx';
+import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
+import { Screen } from '../../../design-system/Screen.tsx';
+import { buildCutTimeline } from '../../../domain/buildCutTimeline.ts';
+import type { CutEdit, CutReference } from '../../../domain/cut.ts';
+import { editCut } from '../../../operations/first-cut/editCut.ts';
+import { findCut, type IdeaCut } from '../../../operations/first-cut/findCut.ts';
+import { useRuntime } from '../../../operations/useRuntime.ts';
+import { useAppState } from '../../../store/useAppState.ts';
+import { rebuildCut } from './rebuildCut.ts';
+import { CutEditorContext, type CutEditor } from './useCutEditor.ts';
+import { useEditorResources, type EditorResources } from './useEditorResources.ts';
+
+type LoadedProviderProps = IdeaCut & { resources: EditorResources; children: ReactNode };
+
+function LoadedProvider({ idea, cut, resources, children }: LoadedProviderProps): ReactNode {
+  const { store, services } = useRuntime();
+  const editor = useMemo((): CutEditor => {
+    const reference = { ideaId: idea.id, cutId: cut.id };
+
+    function applyEdit(changes: Partial<CutEdit>): void {
+      const outcome = editCut(store, reference, changes);
+      services.playHaptic(outcome === 'wouldBeEmpty' ? 'error' : 'selection');
+      if (outcome === 'wouldBeEmpty') toast.error('That would leave nothing in your video.');
+    }
+
+    return {
+      ...resources,
+      idea,
+      cut,
+      reference,
+      timeline: buildCutTimeline(idea, cut, resources.wordsByTakeId),
+      originalSegments: buildOriginalSegments(cut.clips),
+      applyEdit,
+      replaceClip: (clipIndex, newClip) =>
+        applyEdit({ clips: cut.clips.map((clip, index) => (index === clipIndex ? newClip : clip)) }),
+    };
+  }, [store, services, idea, cut, resources]);
+
+  return <CutEditorContext value={editor}>{children}</CutEditorContext>;
+}
+
+type CutEditorProviderProps = { reference: CutReference; title: string; children: ReactNode };
+
+/** The root of each editing screen. It shows the loading and failure states, and then provides `useCutEditor`. */
+export function CutEditorProvider({ reference, title, children }: CutEditorProviderProps): ReactNode {
+  const runtime = useRuntime();
+  const ideaCut = useAppState((state) => findCut(state, reference));
+  const resources = useEditorResources(ideaCut?.cut.takeAnalyses);
+  if (!ideaCut) return null;
+
+  if (resources === 'loading') {
+    return (
+      <Screen header={<NavigationBar title={title} />} contentStyle={commonStyles.centered}>
+        <ActivityIndicator aria-label="Opening your cut" color={SCREEN_COLORS.dark.textTertiary} />
+      </Screen>
+    );
+  }
+  if (resources === 'failed') {
+    return (
+      <Screen
+        header={<NavigationBar title={title} />}
+        footer={<Button label="Make it again" icon={RotateCw} onPress={() => rebuildCut(runtime, ideaCut)} />}
+      >
+        <EmptyState
+          icon={CircleAlert}
+          title="This cut didn’t open"
+          message="Your take is safe. Make the First Cut again to keep going."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <LoadedProvider {...ideaCut} resources={resources}>
+      {children}
+    </LoadedProvider>
+  );
+}

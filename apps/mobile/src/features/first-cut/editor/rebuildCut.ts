@@ -1,0 +1,15 @@
+import { StackActions } from '@react-navigation/native';
+import type { AppRuntime } from '../../../operations/AppRuntime.ts';
+import type { IdeaCut } from '../../../operations/first-cut/findCut.ts';
+
+/** After a confirmation, replaces the editing screens with the processing of the cut's first take. */
+export async function rebuildCut({ services, navigation }: AppRuntime, { idea, cut }: IdeaCut): Promise<void> {
+  const isConfirmed = await services.dialogs.confirmAction({
+    title: 'Make this First Cut again?',
+    message: 'Your changes to this cut are reset. Your take and your exports stay.',
+    confirmLabel: 'Make it again',
+  });
+  if (!isConfirmed) return;
+  navigation.dispatch(StackActions.popTo('FirstCut', { ideaId: idea.id, cutId: cut.id }));
+  navigation.dispatch(StackActions.replace('FirstCutProcessing', { ideaId: idea.id, takeId: cut.clips[0]?.takeId }));
+}

@@ -1,0 +1,67 @@
+import { calculateOutputDurationMs, mapSourceToOutput } from '@creator/video-editing';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import { spacing } from '../../../design-system/layout.ts';
+import { Row } from '../../../design-system/Row.tsx';
+import { Text } from '../../../design-system/Text.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
+import type { Cut } from '../../../domain/cut.ts';
+import { formatDuration } from '../../../domain/formatDuration.ts';
+import { useCutEditor } from '../editor/useCutEditor.ts';
+import { PlayButton } from './PlayButton.tsx';
+import type { CutPlayback } from './useCutPlayback.ts';
+
+const COUNTDOWN_STEP_COUNT = 15;
+const COUNTDOWN_STEP_MS = 40;
+
+/** Runs once from 0 to 1. It is 1 from the start with Reduce Motion. */
+function useCountdownProgress(): number {
+  const isMotionReduced = useReducedMotion();
+  const [stepIndex, setStepIndex] = useState(isMotionReduced ? COUNTDOWN_STEP_COUNT : 0);
+  useEffect(() => {
+    if (stepIndex === COUNTDOWN_STEP_COUNT) return;
+    const timer = setTimeout(() => setStepIndex(stepIndex + 1), COUNTDOWN_STEP_MS);
+    return () => clearTimeout(timer);
+  }, [stepIndex]);
+  return stepIndex / COUNTDOWN_STEP_COUNT;
+}
+
+/** The length before and after the cut, the elapsed time and the play button. */
+export function DurationSummary({ playback, isOriginal }: { playback: CutPlayback; isOriginal: boolean }): ReactNode {
+  const { timeline, originalSegments } = useCutEditor();
+  const originalMs = calculateOutputDurationMs(originalSegments);
+  const cutMs = calculateOutputDurationMs(timeline.segments);
+  const displayedMs = originalMs + (cutMs - originalMs) * useCountdownProgress();
+  const elapsedText = useStore(playback.store, ({ position }) =>
+    formatDuration(mapSourceToOutput(isOriginal ? originalSegments : timeline.segments, position)),
+  );
+
+  return (
+    <Row gap={spacing.md}>
+      <Text
+        variant="largeTitle"
+        aria-label={`Cut from ${formatDuration(originalMs)} to ${formatDuration(cutMs)}`}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={commonStyles.fill}
+      >
+        <Text variant="largeTitle" color="textTertiary">
+          {formatDuration(originalMs)}
+        </Text>
+        <Text variant="title2" color="textTertiary">
+          {'  to  '}
+        </Text>
+        {formatDuration(displayedMs)}
+      </Text>
+      <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.time}>
+        {elapsedText}
+      </Text>
+      <PlayButton playback={playback} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'] } });
