@@ -54,6 +54,7 @@ export function buildScript(overrides: Partial<Script> = {}): Script {
     selectedTakeId: null,
     currentVersion: buildScriptVersion(),
     previousVersions: [],
+    offeredVersionId: null,
     ...overrides,
   };
 }

@@ -4,6 +4,8 @@ import { videoHookTypeSchema } from '@creator/contracts/videoHookTypes';
 import { z } from 'zod';
 
 export const voiceSignalSchema = z.object({
+  /** A keep or skip has the id of its video hook, and an edit that of its edit session, so each counts once. */
+  id: z.uuid(),
   kind: z.enum(['keep', 'skip', 'edit']),
   createdAt: instantSchema,
   ideaId: z.uuid(),

@@ -1,0 +1,60 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../design-system/Button.tsx';
+import { spacing } from '../../design-system/layout.ts';
+import { PageSheet } from '../../design-system/PageSheet.tsx';
+import type { ScriptReference } from '../../domain/script.ts';
+import { listScriptVersions } from '../../domain/scriptVersions.ts';
+import { restoreScriptVersion } from '../../operations/scripts/updateScript.ts';
+import { useRuntime } from '../../operations/useRuntime.ts';
+import { selectScript } from '../../store/scriptSelectors.ts';
+import { useAppState } from '../../store/useAppState.ts';
+import { VersionCard } from './VersionCard.tsx';
+
+export function ScriptHistoryScreen({ route }: StaticScreenProps<ScriptReference>): ReactNode {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const script = useAppState((state) => selectScript(state, route.params));
+  const takes = useAppState((state) => state.ideas.get(route.params.ideaId)?.takes ?? []);
+  const [chosenVersionId, setChosenVersionId] = useState<string | null>(null);
+  if (!script) return null;
+  const currentVersionId = script.currentVersion.id;
+  const selectedVersionId = chosenVersionId ?? currentVersionId;
+
+  function restoreAndClose(): void {
+    restoreScriptVersion(runtime, route.params, selectedVersionId);
+    runtime.services.playHaptic('selection');
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <PageSheet
+      title="Version history"
+      subtitle="Restoring is free, and keeps the others."
+      contentStyle={styles.list}
+      footer={
+        <Button
+          label="Restore this version"
+          isDisabled={selectedVersionId === currentVersionId}
+          onPress={restoreAndClose}
+        />
+      }
+    >
+      {listScriptVersions(script)
+        .reverse()
+        .map((version) => (
+          <VersionCard
+            key={version.id}
+            version={version}
+            takeCount={takes.filter((take) => take.scriptVersionId === version.id).length}
+            isCurrent={version.id === currentVersionId}
+            isSelected={version.id === selectedVersionId}
+            onSelect={() => setChosenVersionId(version.id)}
+          />
+        ))}
+    </PageSheet>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.sm } });

@@ -1,0 +1,82 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../design-system/Badge.tsx';
+import { radii, spacing } from '../../design-system/layout.ts';
+import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { Row } from '../../design-system/Row.tsx';
+import { SelectionMark } from '../../design-system/SelectionMark.tsx';
+import { Text } from '../../design-system/Text.tsx';
+import { useTheme } from '../../design-system/theme.tsx';
+import type { Action } from '../../design-system/useActionRunner.ts';
+import { calculateSpokenDurationMs } from '../../domain/calculateSpokenDurationMs.ts';
+import { formatCount } from '../../domain/formatCount.ts';
+import { formatDuration } from '../../domain/formatDuration.ts';
+import type { ScriptVersion } from '../../domain/script.ts';
+import { TONE_STYLES } from './toneStyles.ts';
+
+const ORIGIN_LABELS: Record<ScriptVersion['origin'], string> = {
+  generated: 'First draft',
+  written: 'Written by you',
+  edited: 'Your edits',
+  reshape: 'Reshaped',
+  revoice: 'Revoiced',
+  rebuild: 'Rebuilt',
+};
+
+type VersionCardProps = {
+  version: ScriptVersion;
+  takeCount: number;
+  isCurrent: boolean;
+  isSelected: boolean;
+  onSelect: Action;
+};
+
+/** Shows the start of the version's text, and all of it while selected. */
+export function VersionCard({ version, takeCount, isCurrent, isSelected, onSelect }: VersionCardProps): ReactNode {
+  const { colors } = useTheme();
+  const details = [
+    dayjs(version.createdAt).format('MMM D, h:mm A'),
+    TONE_STYLES[version.tone].label,
+    formatDuration(calculateSpokenDurationMs(version.beats)),
+  ];
+  return (
+    <PressableScale
+      role="radio"
+      aria-checked={isSelected}
+      haptic="selection"
+      onPress={onSelect}
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface, borderColor: isSelected ? colors.textPrimary : colors.surface },
+      ]}
+    >
+      <Row>
+        <View style={styles.labels}>
+          <Row style={styles.title}>
+            <Text variant="headline">{ORIGIN_LABELS[version.origin]}</Text>
+            {isCurrent && <Badge label="Current" tint="success" />}
+            {takeCount > 0 && <Badge label={formatCount(takeCount, 'take')} tint="textSecondary" />}
+          </Row>
+          <Text variant="footnote" color="textTertiary">
+            {details.join(' · ')}
+          </Text>
+        </View>
+        <SelectionMark isSelected={isSelected} />
+      </Row>
+      <Text
+        variant="callout"
+        color={isSelected ? 'textPrimary' : 'textSecondary'}
+        numberOfLines={isSelected ? undefined : 2}
+      >
+        {version.beats.map((beat) => beat.spokenText).join(' ')}
+      </Text>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: 14, borderWidth: 2, borderRadius: radii.card },
+  labels: { flex: 1, gap: 2 },
+  title: { flexWrap: 'wrap' },
+});

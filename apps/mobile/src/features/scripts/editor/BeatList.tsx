@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import { spacing } from '../../../design-system/layout.ts';
+import { useActionRunner } from '../../../design-system/useActionRunner.ts';
+import { useServices } from '../../../device/useServices.ts';
+import { BeatRow } from './BeatRow.tsx';
+import { useBeats, useScriptEditor } from './useScriptEditor.ts';
+
+/** The beat toolbar, plus room for the on-screen text below the caret. */
+const CARET_CLEARANCE = 120;
+
+const renderBeat: SortableGridRenderItem<string> = ({ item, index }) => <BeatRow beatId={item} index={index} />;
+
+type BeatListProps = { header: ReactNode; footer: ReactNode };
+
+export function BeatList({ header, footer }: BeatListProps): ReactNode {
+  const editor = useScriptEditor();
+  const { playHaptic } = useServices();
+  const runAction = useActionRunner();
+  const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const beatIds = useBeats((beats) => beats.map(({ id }) => id));
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={CARET_CLEARANCE}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      style={commonStyles.fill}
+      contentContainerStyle={styles.content}
+    >
+      <View style={commonStyles.screenMargins}>{header}</View>
+      <View style={styles.beats}>
+        <Sortable.Grid
+          data={beatIds}
+          renderItem={renderBeat}
+          customHandle
+          scrollableRef={scrollViewRef}
+          overDrag="vertical"
+          rowGap={2}
+          activeItemScale={1.02}
+          dragActivationDelay={80}
+          enableActiveItemSnap={false}
+          itemEntering={null}
+          itemExiting={null}
+          itemsLayoutTransitionMode="reorder"
+          onDragStart={() => playHaptic('selection')}
+          onOrderChange={() => playHaptic('selection')}
+          onDragEnd={({ fromIndex, toIndex }) => runAction(() => editor.moveBeat(fromIndex, toIndex))}
+        />
+      </View>
+      <View style={commonStyles.screenMargins}>{footer}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  beats: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
+});

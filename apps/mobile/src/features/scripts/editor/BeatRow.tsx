@@ -1,0 +1,108 @@
+import { findPlaceholder } from '@creator/contracts/placeholders';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import TypeIcon from 'lucide-react-native/icons/type';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../design-system/Icon.tsx';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../../design-system/layout.ts';
+import { Row } from '../../../design-system/Row.tsx';
+import { Text } from '../../../design-system/Text.tsx';
+import { TextField } from '../../../design-system/TextField.tsx';
+import { useTheme } from '../../../design-system/theme.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
+import { calculateSpokenDurationMs } from '../../../domain/calculateSpokenDurationMs.ts';
+import type { Beat } from '../../../domain/script.ts';
+import { BeatHandle } from './BeatHandle.tsx';
+import { SpokenTextField } from './SpokenTextField.tsx';
+import { useBeats, useEditorState, useScriptEditor } from './useScriptEditor.ts';
+
+/** These fields wrap, but Return closes the keyboard. */
+const SHORT_FIELD_PROPS = { returnKeyType: 'done', submitBehavior: 'blurAndSubmit' } as const;
+
+type BeatRowProps = { beatId: string; index: number };
+
+export const BeatRow = memo(function BeatRow({ beatId, index }: BeatRowProps): ReactNode {
+  const editor = useScriptEditor();
+  const { colors } = useTheme();
+  const beat = useBeats((beats) => beats.find(({ id }) => id === beatId));
+  const isActive = useEditorState((state) => state.activeBeatId === beatId);
+  if (!beat) return null;
+
+  const beatName = `Beat ${index + 1}`;
+  const fieldProps = { multiline: true, scrollEnabled: false, onFocus: () => editor.startEditSession(beatId) };
+
+  return (
+    <Row gap={0} style={[styles.row, { backgroundColor: isActive ? colors.surface : colors.background }]}>
+      <View accessible style={styles.timing}>
+        <Text
+          variant="title2"
+          color={isActive ? 'accentText' : 'textPrimary'}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        >
+          {index + 1}
+        </Text>
+        <Text variant="footnote" color="textTertiary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+          {Math.round(calculateSpokenDurationMs([beat]) / 1000)}s
+        </Text>
+      </View>
+      <View style={styles.fields}>
+        <Row gap={6}>
+          <Icon icon={Clapperboard} size={14} color="textSecondary" />
+          <TextField
+            {...fieldProps}
+            {...SHORT_FIELD_PROPS}
+            accessibilityLabel={`${beatName} cue`}
+            placeholder="Add a cue"
+            variant="footnote"
+            color="textSecondary"
+            value={beat.cueText}
+            onChangeText={(cueText) => editor.editBeat(beatId, { cueText })}
+            style={styles.cueField}
+          />
+        </Row>
+        <SpokenTextField
+          {...fieldProps}
+          accessibilityLabel={`${beatName} text`}
+          placeholder="What do you say?"
+          variant={index === 0 ? 'headline' : 'body'}
+          autoFocus={isActive && beat.spokenText === ''}
+          value={beat.spokenText}
+          onChangeText={(spokenText) => editor.editBeat(beatId, { spokenText })}
+        />
+        {(isActive || beat.overlayText !== '') && (
+          <Row gap={6} style={[styles.overlayTag, { backgroundColor: colors.surfaceRaised }]}>
+            <Icon icon={TypeIcon} size={13} color="textSecondary" />
+            <TextField
+              {...fieldProps}
+              {...SHORT_FIELD_PROPS}
+              accessibilityLabel={`${beatName} on-screen text`}
+              placeholder="On-screen text"
+              variant="footnoteStrong"
+              color={findPlaceholder(beat.overlayText) === null ? 'textPrimary' : 'warning'}
+              value={beat.overlayText}
+              onChangeText={(overlayText) => editor.editBeat(beatId, { overlayText })}
+              style={styles.overlayField}
+            />
+          </Row>
+        )}
+      </View>
+      <BeatHandle beatId={beatId} index={index} />
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingTop: 10, paddingBottom: spacing.md, borderRadius: radii.card },
+  timing: { alignSelf: 'flex-start', alignItems: 'center', gap: 3, width: MIN_TOUCH_SIZE },
+  // The text may run under the empty part of the handle's touch area.
+  fields: { flex: 1, marginRight: -spacing.md },
+  cueField: { flex: 1, paddingTop: 3, paddingBottom: 3 },
+  overlayTag: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: spacing.sm,
+    paddingHorizontal: 10,
+    borderRadius: radii.tag,
+  },
+  overlayField: { flexShrink: 1, paddingTop: spacing.xs, paddingBottom: spacing.xs },
+});

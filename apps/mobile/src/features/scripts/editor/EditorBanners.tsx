@@ -1,0 +1,97 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { RequestStatusBanner } from '../../../components/RequestStatusBanner.tsx';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import { IconButton } from '../../../design-system/IconButton.tsx';
+import { SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
+import { Row } from '../../../design-system/Row.tsx';
+import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
+import type { Action } from '../../../design-system/useActionRunner.ts';
+import { findScriptProblem } from '../../../domain/findScriptProblem.ts';
+import { cancelGeneration, retryGeneration } from '../../../operations/generation/requestGeneration.ts';
+import type { RequestStatus } from '../../../operations/request-queue/useRequestStatus.ts';
+import { declineOfferedVersion, restoreScriptVersion } from '../../../operations/scripts/updateScript.ts';
+import { useRuntime } from '../../../operations/useRuntime.ts';
+import { selectScript } from '../../../store/scriptSelectors.ts';
+import { useAppState } from '../../../store/useAppState.ts';
+import { useBeats, useScriptEditor } from './useScriptEditor.ts';
+
+/** The state of a rewrite, and whatever stops the script from being filmed. */
+export function EditorBanners({ status }: { status: RequestStatus | null }): ReactNode {
+  const runtime = useRuntime();
+  const { reference } = useScriptEditor();
+  const problem = useBeats(findScriptProblem);
+  const offeredVersionId = useAppState((state) => selectScript(state, reference)?.offeredVersionId ?? null);
+  if (status === null && offeredVersionId === null && problem === null) return null;
+
+  return (
+    <View style={styles.banners}>
+      {status && (
+        <Dismissible dismissLabel="Cancel rewrite" onDismiss={() => cancelGeneration(runtime, status.requestId)}>
+          <RewriteStatusBanner status={status} />
+        </Dismissible>
+      )}
+      {offeredVersionId !== null && (
+        <Dismissible dismissLabel="Keep my edits" onDismiss={() => declineOfferedVersion(runtime, reference)}>
+          <StatusBanner
+            severity="success"
+            icon={Sparkles}
+            title="Rewrite is ready"
+            message="We kept your newer edits."
+            action={{ label: 'Use it', onPress: () => restoreScriptVersion(runtime, reference, offeredVersionId) }}
+          />
+        </Dismissible>
+      )}
+      {problem !== null && <StatusBanner severity="danger" icon={CircleAlert} title={problem} />}
+    </View>
+  );
+}
+
+function RewriteStatusBanner({ status }: { status: RequestStatus }): ReactNode {
+  const runtime = useRuntime();
+  if (status.state === 'sending')
+    return <StatusBanner severity="neutral" icon={Spinner} title="Rewriting your script…" />;
+  if (status.state !== 'failed')
+    return <RequestStatusBanner status={status} queuedMessage="We’ll rewrite it when you’re back." />;
+  const isQuotaExceeded = status.error.code === 'quotaExceeded';
+  return (
+    <StatusBanner
+      severity={isQuotaExceeded ? 'warning' : 'danger'}
+      icon={CircleAlert}
+      title={isQuotaExceeded ? 'No generations' : 'Rewrite failed'}
+      message={isQuotaExceeded ? 'Editing is still free.' : 'No generation used.'}
+      action={{
+        label: isQuotaExceeded ? 'Get more' : 'Try again',
+        onPress: () => retryGeneration(runtime, status.requestId),
+      }}
+    />
+  );
+}
+
+function Spinner({ color }: { color: string }): ReactNode {
+  return <ActivityIndicator color={color} />;
+}
+
+function Dismissible({
+  dismissLabel,
+  onDismiss,
+  children,
+}: {
+  dismissLabel: string;
+  onDismiss: Action;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Row>
+      <View style={commonStyles.fill}>{children}</View>
+      <IconButton icon={X} accessibilityLabel={dismissLabel} size={36} onPress={onDismiss} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,76 @@
+import type { Tone } from '@creator/contracts/scripts';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { VideoHookTile } from '../../../components/VideoHookTile.tsx';
+import { VIDEO_HOOK_TYPE_STYLES } from '../../../components/videoHookTypeStyles.ts';
+import { Chip } from '../../../design-system/Chip.tsx';
+import type { ColorName } from '../../../design-system/colors.ts';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import { SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
+import { Row } from '../../../design-system/Row.tsx';
+import { Text } from '../../../design-system/Text.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
+import type { Action } from '../../../design-system/useActionRunner.ts';
+import { calculateSpokenDurationMs } from '../../../domain/calculateSpokenDurationMs.ts';
+import { formatDuration } from '../../../domain/formatDuration.ts';
+import { selectScript, selectVideoHook } from '../../../store/scriptSelectors.ts';
+import { useAppState } from '../../../store/useAppState.ts';
+import { TONE_STYLES } from '../toneStyles.ts';
+import { DurationMeter } from './DurationMeter.tsx';
+import { useActiveBeatIndex, useScriptEditor } from './useScriptEditor.ts';
+
+function describeDeviation(excessSeconds: number): { text: string; color: ColorName } {
+  if (excessSeconds > 0) return { text: `${excessSeconds}s over`, color: 'warning' };
+  if (excessSeconds < 0) return { text: `${-excessSeconds}s under`, color: 'textPrimary' };
+  return { text: 'On target', color: 'success' };
+}
+
+/** The running time against the target, the tone and the video hook type. */
+export function ScriptSummary({ onPressTone }: { onPressTone: Action }): ReactNode {
+  const { reference } = useScriptEditor();
+  const activeIndex = useActiveBeatIndex();
+  const script = useAppState((state) => selectScript(state, reference));
+  const videoHook = useAppState((state) =>
+    selectVideoHook(state, { ideaId: reference.ideaId, videoHookId: script?.videoHookId ?? null }),
+  );
+  if (!script) return null;
+
+  const { beats, tone, lengthSeconds } = script.currentVersion;
+  const durationMs = calculateSpokenDurationMs(beats);
+  const deviation = describeDeviation(Math.round(durationMs / 1000) - lengthSeconds);
+  const toneLabel = TONE_STYLES[tone].label;
+
+  return (
+    <View style={styles.summary}>
+      <Row>
+        <Row accessible gap={spacing.md} style={styles.duration}>
+          <Text variant="display" allowFontScaling={false}>
+            {formatDuration(durationMs)}
+          </Text>
+          <View>
+            <Text variant="footnote" color={deviation.color} maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+              {deviation.text}
+            </Text>
+            <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+              Target {formatDuration(lengthSeconds * 1000)}
+            </Text>
+          </View>
+        </Row>
+        <View style={commonStyles.shrink}>
+          <Chip label={toneLabel} accessibilityLabel={`Tone: ${toneLabel}`} onPress={onPressTone} />
+        </View>
+        {videoHook && (
+          <View accessible role="img" aria-label={`${VIDEO_HOOK_TYPE_STYLES[videoHook.type].label} hook`}>
+            <VideoHookTile type={videoHook.type} width={36} />
+          </View>
+        )}
+      </Row>
+      <DurationMeter beats={beats} targetMs={lengthSeconds * 1000} activeIndex={activeIndex} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
+  duration: { flexGrow: 1 },
+});

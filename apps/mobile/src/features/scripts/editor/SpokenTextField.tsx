@@ -1,0 +1,44 @@
+import { findPlaceholder } from '@creator/contracts/placeholders';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { PlaceholderText } from '../../../components/PlaceholderText.tsx';
+import { usePlaceholderSelection } from '../../../components/usePlaceholderSelection.ts';
+import { PressableScale } from '../../../design-system/PressableScale.tsx';
+import { TextField } from '../../../design-system/TextField.tsx';
+
+type SpokenTextFieldProps = ComponentProps<typeof TextField> & { value: string; onFocus: () => void };
+
+/** A text field that highlights its placeholders while it is not focused. Tapping it then selects the first one. */
+export function SpokenTextField(fieldProps: SpokenTextFieldProps): ReactNode {
+  const { value, variant, accessibilityLabel, onFocus } = fieldProps;
+  const [mode, setMode] = useState<'idle' | 'editing' | 'fillingPlaceholder'>('idle');
+  const placeholder = findPlaceholder(value);
+  const resetMode = (): void => setMode('idle');
+
+  if (mode === 'fillingPlaceholder') return <PlaceholderField {...fieldProps} onBlur={resetMode} />;
+  if (mode === 'idle' && placeholder !== null) {
+    return (
+      <PressableScale
+        aria-label={`${accessibilityLabel}: ${value}`}
+        accessibilityHint={`Fill in ${placeholder}`}
+        onPress={() => setMode('fillingPlaceholder')}
+      >
+        <PlaceholderText variant={variant}>{value}</PlaceholderText>
+      </PressableScale>
+    );
+  }
+  return (
+    <TextField
+      {...fieldProps}
+      onFocus={() => {
+        setMode('editing');
+        onFocus();
+      }}
+      onBlur={resetMode}
+    />
+  );
+}
+
+function PlaceholderField(fieldProps: SpokenTextFieldProps): ReactNode {
+  const selectionProps = usePlaceholderSelection(fieldProps.value);
+  return <TextField {...fieldProps} {...selectionProps} autoFocus />;
+}

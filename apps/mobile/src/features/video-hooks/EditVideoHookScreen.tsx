@@ -1,0 +1,96 @@
+import { findPlaceholder } from '@creator/contracts/placeholders';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDiscardPrompt } from '../../components/useDiscardPrompt.ts';
+import { usePlaceholderSelection } from '../../components/usePlaceholderSelection.ts';
+import { VideoHookGlyph } from '../../components/VideoHookGlyph.tsx';
+import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
+import { Button } from '../../design-system/Button.tsx';
+import { radii, spacing } from '../../design-system/layout.ts';
+import { PageSheet } from '../../design-system/PageSheet.tsx';
+import { Row } from '../../design-system/Row.tsx';
+import { Text } from '../../design-system/Text.tsx';
+import { TextField } from '../../design-system/TextField.tsx';
+import { useTheme } from '../../design-system/theme.tsx';
+import { useActionRunner } from '../../design-system/useActionRunner.ts';
+import { sanitizeText } from '../../domain/sanitizeText.ts';
+import type { VideoHookReference } from '../../domain/videoHook.ts';
+import { useRuntime } from '../../operations/useRuntime.ts';
+import { editVideoHook, findVideoHookProblem } from '../../operations/video-hooks/updateVideoHook.ts';
+import { selectVideoHook } from '../../store/scriptSelectors.ts';
+import { useAppState } from '../../store/useAppState.ts';
+
+export function EditVideoHookScreen({ route }: StaticScreenProps<VideoHookReference>): ReactNode {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const runAction = useActionRunner();
+  const { colors } = useTheme();
+  const videoHook = useAppState((state) => selectVideoHook(state, route.params));
+  const [text, setText] = useState(videoHook?.text ?? '');
+  const selectionProps = usePlaceholderSelection(text);
+  const markSaved = useDiscardPrompt(
+    videoHook !== undefined && sanitizeText(text) !== videoHook.text,
+    'Discard your edit?',
+  );
+  if (!videoHook) return null;
+
+  const { label, fill } = VIDEO_HOOK_TYPE_STYLES[videoHook.type];
+  const problem = findVideoHookProblem(text);
+  const placeholder = findPlaceholder(text);
+  const hint =
+    placeholder === null
+      ? 'Edits are free, and they teach the app your voice.'
+      : `Swap ${placeholder} for the real thing.`;
+
+  function saveAndClose(): void {
+    if (problem !== null || !navigation.isFocused()) return;
+    editVideoHook(runtime, route.params, text);
+    markSaved();
+    navigation.goBack();
+  }
+
+  return (
+    <PageSheet
+      title="Say it your way"
+      footer={<Button label="Save hook" isDisabled={problem !== null} onPress={saveAndClose} />}
+    >
+      <View style={[styles.card, { backgroundColor: fill }]}>
+        <Row justify="space-between">
+          <Text variant="headline" color="textOnFill">
+            {label}
+          </Text>
+          <VideoHookGlyph type={videoHook.type} size={28} />
+        </Row>
+        <TextField
+          {...selectionProps}
+          accessibilityLabel="Hook"
+          variant="title1"
+          color="textOnFill"
+          selectionColor={colors.textOnFill}
+          autoFocus
+          multiline
+          scrollEnabled={false}
+          returnKeyType="done"
+          submitBehavior="submit"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => runAction(saveAndClose)}
+          style={styles.field}
+        />
+      </View>
+      <Text
+        role={problem === null ? undefined : 'alert'}
+        variant="callout"
+        color={problem === null ? 'textSecondary' : 'danger'}
+      >
+        {problem ?? hint}
+      </Text>
+    </PageSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.xxl, borderRadius: radii.sheet },
+  field: { minHeight: 96 },
+});

@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import Heart from 'lucide-react-native/icons/heart';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
+import { Icon } from '../../design-system/Icon.tsx';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../design-system/layout.ts';
+import { NavigationBar } from '../../design-system/NavigationBar.tsx';
+import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { Screen } from '../../design-system/Screen.tsx';
+import { Text } from '../../design-system/Text.tsx';
+import { useTheme } from '../../design-system/theme.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
+import type { Action } from '../../design-system/useActionRunner.ts';
+import type { VideoHook, VideoHookDecision } from '../../domain/videoHook.ts';
+import { useRuntime } from '../../operations/useRuntime.ts';
+import { setVideoHookState } from '../../operations/video-hooks/updateVideoHook.ts';
+import { CardArea } from './CardArea.tsx';
+import { DeckControls } from './DeckControls.tsx';
+import { DeckProgress } from './DeckProgress.tsx';
+import { ScriptShortcut } from './ScriptShortcut.tsx';
+import { SwipeCard } from './SwipeCard.tsx';
+import type { CardSize } from './VideoHookCard.tsx';
+
+/** Cards further than this from the front card, in either direction, are not rendered. */
+const MAX_RENDERED_DEPTH = 2;
+
+type SwipeDeckProps = {
+  ideaId: string;
+  deck: VideoHook[];
+  frontVideoHook: VideoHook;
+  /** Of all the idea's decks. */
+  keptVideoHooks: VideoHook[];
+  canUndo: boolean;
+  onUndo: Action;
+};
+
+export function SwipeDeck({
+  ideaId,
+  deck,
+  frontVideoHook,
+  keptVideoHooks,
+  canUndo,
+  onUndo,
+}: SwipeDeckProps): ReactNode {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const frontIndex = deck.indexOf(frontVideoHook);
+  const lastKeptVideoHook = keptVideoHooks.at(-1);
+
+  // VoiceOver's focus stays on the Keep or Skip button while the front card changes.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(frontVideoHook.text);
+  }, [frontVideoHook.text]);
+
+  function decideVideoHook(videoHookId: string, decision: VideoHookDecision): void {
+    setVideoHookState(runtime, { ideaId, videoHookId }, decision);
+    runtime.services.playHaptic('light');
+  }
+
+  function getSegmentColor({ type, state }: VideoHook, index: number): string | null {
+    if (state === 'skipped') return colors.textTertiary;
+    return index <= frontIndex ? VIDEO_HOOK_TYPE_STYLES[type].fill : null;
+  }
+
+  const renderCards = (size: CardSize): ReactNode =>
+    deck
+      .map((videoHook, index) => ({ videoHook, depth: index - frontIndex }))
+      .filter(({ depth }) => Math.abs(depth) <= MAX_RENDERED_DEPTH)
+      .reverse()
+      .map(({ videoHook, depth }) => (
+        <SwipeCard
+          key={videoHook.id}
+          videoHook={videoHook}
+          depth={depth}
+          size={size}
+          onDecide={(decision) => decideVideoHook(videoHook.id, decision)}
+          onEdit={() => navigation.navigate('EditVideoHook', { ideaId, videoHookId: videoHook.id })}
+        />
+      ));
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <NavigationBar
+          title={`${frontIndex + 1} of ${deck.length}`}
+          trailing={
+            <PressableScale
+              onPress={() => navigation.navigate('KeptVideoHooks', { ideaId })}
+              style={[styles.keptButton, { backgroundColor: colors.surface }]}
+            >
+              <Icon icon={Heart} size={15} isFilled={keptVideoHooks.length > 0} />
+              <Text variant="callout" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+                {keptVideoHooks.length} kept
+              </Text>
+            </PressableScale>
+          }
+        />
+      }
+    >
+      <DeckProgress segmentColors={deck.map(getSegmentColor)} currentIndex={frontIndex} />
+      <CardArea renderCards={renderCards} />
+      <View style={styles.shortcutArea}>
+        {lastKeptVideoHook ? (
+          <ScriptShortcut ideaId={ideaId} videoHook={lastKeptVideoHook} />
+        ) : (
+          <Text variant="footnote" color="textTertiary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+            Swipe right to keep, left to skip
+          </Text>
+        )}
+      </View>
+      <DeckControls
+        canUndo={canUndo}
+        onDecide={(decision) => decideVideoHook(frontVideoHook.id, decision)}
+        onUndo={onUndo}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  keptButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    height: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: radii.full,
+  },
+  shortcutArea: {
+    justifyContent: 'center',
+    height: MIN_TOUCH_SIZE,
+    marginHorizontal: spacing.xxxl,
+    marginVertical: spacing.xs,
+  },
+});

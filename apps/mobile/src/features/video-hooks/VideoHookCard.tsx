@@ -1,0 +1,81 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PlaceholderText } from '../../components/PlaceholderText.tsx';
+import { VideoHookGlyph } from '../../components/VideoHookGlyph.tsx';
+import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
+import { applyOpacity } from '../../design-system/colors.ts';
+import { commonStyles } from '../../design-system/commonStyles.ts';
+import { radii, spacing } from '../../design-system/layout.ts';
+import { Row } from '../../design-system/Row.tsx';
+import { Text } from '../../design-system/Text.tsx';
+import { useTheme } from '../../design-system/theme.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
+import type { Action } from '../../design-system/useActionRunner.ts';
+import type { VideoHook } from '../../domain/videoHook.ts';
+import { CardIconButton } from './CardIconButton.tsx';
+
+export type CardSize = { width: number; height: number };
+
+const MAX_FONT_SIZE = 42;
+const MIN_FONT_SIZE = 15;
+const HEADER_HEIGHT = 40;
+const LINE_HEIGHT_RATIO = 1.06;
+/** The area of one character with its share of ragged line ends, in units of the font size squared. */
+const CHARACTER_AREA = 0.76;
+
+/** The largest size at which `text` is expected to fit in the area. */
+function estimateFontSize(text: string, { width, height }: CardSize): number {
+  const fittingSize = Math.sqrt((width * height) / (text.length * CHARACTER_AREA));
+  return Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, Math.floor(fittingSize)));
+}
+
+type VideoHookCardProps = { videoHook: VideoHook; size: CardSize; onEdit: Action };
+
+/** The face of a deck card. Its text is as large as the card allows, whatever the Dynamic Type size. */
+export function VideoHookCard({ videoHook, size, onEdit }: VideoHookCardProps): ReactNode {
+  const { colors } = useTheme();
+  const { label, fill } = VIDEO_HOOK_TYPE_STYLES[videoHook.type];
+  const glyphSize = Math.round(size.height * 0.28);
+  const textArea = {
+    width: size.width - 2 * spacing.xxl,
+    height: size.height - 2 * spacing.xxl - HEADER_HEIGHT - glyphSize,
+  };
+  const fontSize = estimateFontSize(videoHook.text, textArea);
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+
+  return (
+    <View
+      style={[
+        styles.card,
+        size,
+        { backgroundColor: fill, boxShadow: `0 6px 20px ${applyOpacity(colors.textOnFill, 0.22)}` },
+      ]}
+    >
+      <View accessible style={commonStyles.fill}>
+        <Text variant="headline" color="textOnFill" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.label}>
+          {label}
+        </Text>
+        <PlaceholderText
+          variant="title1"
+          color="textOnFill"
+          adjustsFontSizeToFit
+          allowFontScaling={false}
+          numberOfLines={Math.floor(textArea.height / lineHeight)}
+          style={{ fontSize, lineHeight, letterSpacing: -fontSize / 44 }}
+        >
+          {videoHook.text}
+        </PlaceholderText>
+      </View>
+      <Row align="flex-end" justify="space-between">
+        <VideoHookGlyph type={videoHook.type} size={glyphSize} />
+        <CardIconButton icon={Pencil} accessibilityLabel="Edit hook" onPress={onEdit} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xxl, borderRadius: radii.sheet },
+  label: { height: HEADER_HEIGHT },
+});

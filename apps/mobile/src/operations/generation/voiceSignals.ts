@@ -1,0 +1,30 @@
+import type { VoiceSignal } from '../../domain/voiceSignal.ts';
+import type { AppRuntime } from '../AppRuntime.ts';
+
+/** Twice what the voice summary reads, so that undoing recent signals uncovers older ones. */
+export const MAX_VOICE_SIGNAL_COUNT = 100;
+
+/** Adds the signal to the brand of its idea, replacing a signal with the same id. */
+export function recordVoiceSignal({ store, services }: AppRuntime, signal: Omit<VoiceSignal, 'createdAt'>): void {
+  const idea = store.getState().ideas.get(signal.ideaId);
+  if (!idea) return;
+  const createdAt = services.clock.getCurrentTime().toISOString();
+  store.updateRecord('brands', idea.brandId, (brand) => {
+    const otherSignals = brand.voiceSignals.filter(({ id }) => id !== signal.id);
+    brand.voiceSignals = [...otherSignals, { ...signal, createdAt }].slice(-MAX_VOICE_SIGNAL_COUNT);
+  });
+}
+
+export function removeVoiceSignal({ store }: AppRuntime, ideaId: string, signalId: string): void {
+  const idea = store.getState().ideas.get(ideaId);
+  if (!idea) return;
+  store.updateRecord('brands', idea.brandId, (brand) => {
+    brand.voiceSignals = brand.voiceSignals.filter(({ id }) => id !== signalId);
+  });
+}
+
+export function clearVoiceSignals({ store }: AppRuntime, brandId: string): void {
+  store.updateRecord('brands', brandId, (brand) => {
+    brand.voiceSignals = [];
+  });
+}

@@ -1,0 +1,156 @@
+import { expect } from '@playwright/test';
+import { buildAccount } from '../../dev/fakes/records/buildAccount.ts';
+import { buildBrand } from '../../dev/fakes/records/buildBrand.ts';
+import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
+import { buildVideoHook, SAMPLE_BEATS } from '../../dev/fakes/records/buildScript.ts';
+import { buildFilmedIdea } from '../../dev/fakes/records/buildTake.ts';
+import { buildVoiceSignal } from '../../dev/fakes/records/buildVideoHookDeck.ts';
+import { test } from '../browser/support/previewTest.ts';
+
+const FAILED_RESPONSE = { status: 502, json: { code: 'generationFailed', message: 'No reply' } };
+
+const setOnline = (page, isOnline) =>
+  page.evaluate((value) => window.preview.device.system.isOnline.setValue(value), isOnline);
+
+/** Leaves the next script request unanswered, and returns a function that fails it. */
+async function holdNextRequest(page) {
+  const heldRoute = Promise.withResolvers();
+  await page.route('**/v1/generations/scripts', heldRoute.resolve, { times: 1 });
+  return async () => (await heldRoute.promise).fulfill(FAILED_RESPONSE);
+}
+
+async function openScriptSetup(preview) {
+  const videoHook = buildVideoHook();
+  const idea = buildIdea({ videoHooks: [videoHook] });
+  const params = { ideaId: idea.id, videoHookId: videoHook.id };
+  await preview.openApp({ seed: { ideas: [idea] }, screenName: 'ScriptSetup', params });
+}
+
+test('generating and rewriting a script', async ({ page, preview }) => {
+  await openScriptSetup(preview);
+  await preview.signIn();
+  await page.getByRole('radio', { name: 'Teacher' }).click();
+  await preview.saveScreenshot('script-setup');
+
+  const failScriptRequest = await holdNextRequest(page);
+  await setOnline(page, false);
+  await preview.pressButton('Write my script');
+  await preview.saveScreenshot('script-offline');
+  await setOnline(page, true);
+  await preview.saveScreenshot('script-writing');
+  await failScriptRequest();
+  await preview.saveScreenshot('script-failed');
+  await preview.pressButton('Try again');
+  await expect(page.getByRole('button', { name: 'Film it' })).toBeVisible();
+  await preview.saveScreenshot('script-editor');
+
+  await preview.pressButton('Reshape');
+  await preview.saveScreenshot('script-reshape');
+  await preview.pressButton('Close');
+  await preview.pressButton('Revoice');
+  await page.getByRole('radio', { name: 'Controversial' }).click();
+  await preview.saveScreenshot('script-revoice');
+  const failRewriteRequest = await holdNextRequest(page);
+  await preview.pressButton('Revoice as Controversial');
+  await preview.saveScreenshot('script-rewriting');
+  await failRewriteRequest();
+  await preview.saveScreenshot('script-rewrite-failed');
+  await setOnline(page, false);
+  await preview.pressButton('Try again');
+  await preview.saveScreenshot('script-rewrite-offline');
+
+  await page.getByLabel('Beat 1 text').fill('Quit stretching before you lift.');
+  await preview.pressButton('Done');
+  await setOnline(page, true);
+  await expect(page.getByText('Rewrite is ready')).toBeVisible();
+  await preview.saveScreenshot('script-rewrite-offered');
+  await preview.pressButton('Use it');
+  await page.getByRole('button', { name: 'Copy script' }).scrollIntoViewIfNeeded();
+  await preview.saveScreenshot('script-editor-end');
+  await page.getByRole('button', { name: 'Version history' }).click();
+  await page.getByRole('radio', { name: 'Your edits' }).click();
+  await preview.saveScreenshot('script-history');
+});
+
+test('editing a filmed script without generations', async ({ page, preview }) => {
+  const filmSlots = [{ id: crypto.randomUUID(), scheduledAt: '2027-01-21T10:30:00.000Z', isCompleted: false }];
+  const { idea, script } = buildFilmedIdea({ filmSlots });
+  const account = buildAccount({ generationUsage: { generationCount: 10, generationLimit: 10, resetsAt: null } });
+  const params = { ideaId: idea.id, scriptId: script.id };
+  await preview.openApp({ seed: { ideas: [idea], account }, screenName: 'ScriptEditor', params });
+
+  await page.getByLabel('Reorder beat 1').hover();
+  await page.mouse.down();
+  await page.waitForTimeout(400);
+  const { x, y } = await page.getByLabel('Reorder beat 2').boundingBox();
+  await page.mouse.move(x + 22, y + 10, { steps: 10 });
+  await preview.saveScreenshot('script-editor-dragging');
+  await page.mouse.up();
+  await expect(page.getByLabel('Beat 2 text')).toHaveValue(SAMPLE_BEATS[0].spokenText);
+  await preview.pressButton('Undo');
+
+  await page
+    .getByLabel('Beat 2 text')
+    .fill(`I stretched for [your number] years. ${`${SAMPLE_BEATS[1].spokenText} `.repeat(3)}`);
+  await preview.saveScreenshot('script-editor-editing');
+  await preview.pressButton('Add beat');
+  await expect(page.getByLabel('Beat 3 text')).toBeFocused();
+  await preview.saveScreenshot('script-editor-new-beat');
+  await preview.pressButton('Delete beat');
+  await page.getByText('[your number]', { exact: true }).click();
+  await page.keyboard.type('six');
+  await expect(page.getByLabel('Beat 2 text')).toHaveValue(/^I stretched for six years/);
+  await preview.pressButton('Done');
+
+  await preview.pressButton('Rebuild');
+  await preview.saveScreenshot('generation-limit');
+  const generationUsage = { generationCount: 1000, generationLimit: 1000, resetsAt: '2100-02-04T12:00:00.000Z' };
+  await page.evaluate(
+    (studioAccount) => window.preview.runtime.store.saveValue('account', studioAccount),
+    buildAccount({ tier: 'studio', generationUsage }),
+  );
+  await preview.saveScreenshot('generation-limit-studio');
+  await preview.pressButton('Got it');
+
+  await page.getByLabel('Beat 2 text').fill('Lift more weight. '.repeat(330));
+  await preview.pressButton('Done');
+  await preview.saveScreenshot('script-editor-too-long');
+});
+
+test('writing a script', async ({ page, preview }) => {
+  await openScriptSetup(preview);
+  await preview.pressButton('Use my own');
+  const scriptField = page.getByRole('textbox', { name: 'Script' });
+  await scriptField.fill('Lift more weight. '.repeat(340));
+  await preview.saveScreenshot('script-write-too-long');
+  await scriptField.fill(SAMPLE_BEATS.map((beat) => beat.spokenText).join('\n\n'));
+  await preview.saveScreenshot('script-write');
+  await preview.pressButton('Save script');
+  await preview.saveScreenshot('script-editor-written');
+});
+
+test('your voice', async ({ page, preview }) => {
+  const voiceSignals = [
+    ...['contrarian', 'contrarian', 'story', 'story', 'mistake'].map((videoHookType) =>
+      buildVoiceSignal({ videoHookType }),
+    ),
+    ...['story', 'mistake', 'mistake', 'list'].map((videoHookType) =>
+      buildVoiceSignal({ kind: 'skip', videoHookType }),
+    ),
+    buildVoiceSignal({ kind: 'edit', videoHookType: null, tone: 'teacher' }),
+  ];
+  const voiceSamples = ['Honestly, do you need it? Look, it is simple. Look, I honestly don’t stretch.'];
+  await preview.openApp({ seed: { account: buildAccount() }, screenName: 'Voice' });
+  await preview.saveScreenshot('voice-empty');
+
+  await page.evaluate(
+    ({ brand, idea }) => {
+      window.preview.runtime.store.saveRecord('brands', brand);
+      window.preview.runtime.store.saveRecord('ideas', idea);
+    },
+    { brand: buildBrand({ voiceSignals, voiceSamples }), idea: buildIdea() },
+  );
+  await preview.saveScreenshot('voice');
+  await preview.pressButton('Show the exact voice summary');
+  await preview.saveScreenshot('voice-sent-data');
+});
