@@ -1,4 +1,5 @@
 import type { LinkedAccount } from '@creator/contracts/linkedAccountsApi';
+import type { PostFailure } from '@creator/contracts/postsApi';
 import type { Post } from '../../../apps/mobile/src/domain/post.ts';
 import { buildAccount } from './buildAccount.ts';
 import { SAMPLE_BRAND_ID } from './buildBrand.ts';
@@ -30,6 +31,7 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
     userId: null,
     linkedAccountId: null,
     handle: null,
+    mediaId: null,
     state: 'draft',
     revision: 0,
     scheduledAt: null,
@@ -49,9 +51,14 @@ export function buildScheduledPost(overrides: Partial<Post> = {}): Post {
     userId: buildAccount().userId,
     linkedAccountId: linkedAccount.id,
     handle: linkedAccount.handle,
+    mediaId: '00000000-0000-4000-8000-000000000005',
     state: 'scheduled',
     revision: 1,
     scheduledAt: '2027-01-22T18:00:00.000Z',
     ...overrides,
   });
+}
+
+export function buildFailedPost(failure: PostFailure, overrides: Partial<Post> = {}): Post {
+  return buildScheduledPost({ state: 'failed', revision: 3, failure, ...overrides });
 }

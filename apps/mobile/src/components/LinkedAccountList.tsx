@@ -12,9 +12,9 @@ import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../design-system/typography.ts';
 import {
-  countPostsNeedingRelink,
   findLinkedAccount,
   isPlatformAvailable,
+  listPostsNeedingRelink,
   type LinkTarget,
 } from '../domain/linkedAccount.ts';
 import { unlinkAccount } from '../operations/publishing/unlinkAccount.ts';
@@ -40,8 +40,10 @@ function LinkedAccountRow({ target, subtitle }: { target: LinkTarget; subtitle?:
   const { isLinking, startLinking } = useAccountLinking(target);
   const linkedAccount = useAppState((state) => findLinkedAccount(state.account, target));
   const isAvailable = useAppState((state) => isPlatformAvailable(state.account, target.platform));
-  const willFailPost = useAppState(
-    (state) => linkedAccount !== undefined && countPostsNeedingRelink(linkedAccount, state.posts.values()) > 0,
+  const willFailPost = useAppState((state) =>
+    listPostsNeedingRelink(state.account, state.posts.values()).some(
+      (post) => post.linkedAccountId === linkedAccount?.id,
+    ),
   );
   const title = PLATFORM_NAMES[target.platform];
   const rowProps = { title, subtitle, leading: <PlatformIcon platform={target.platform} size={20} /> };

@@ -1,4 +1,3 @@
-import type { LinkedAccount } from '@creator/contracts/linkedAccountsApi';
 import { PLATFORM_NAMES } from '@creator/contracts/platforms';
 import { useState } from 'react';
 import { toast } from 'sonner-native';
@@ -8,8 +7,7 @@ import { useRuntime } from '../operations/useRuntime.ts';
 
 type AccountLinking = {
   isLinking: boolean;
-  /** Resolves to null when no account was linked. */
-  startLinking: () => Promise<LinkedAccount | null>;
+  startLinking: () => Promise<void>;
 };
 
 function describeLinkFailure(outcome: LinkOutcome, platformName: string): string {
@@ -24,19 +22,18 @@ export function useAccountLinking(target: LinkTarget): AccountLinking {
   const [isLinking, setIsLinking] = useState(false);
   const platformName = PLATFORM_NAMES[target.platform];
 
-  async function startLinking(): Promise<LinkedAccount | null> {
-    if (isLinking) return null;
+  async function startLinking(): Promise<void> {
+    if (isLinking) return;
     setIsLinking(true);
     const outcome = await linkAccount(runtime, target).finally(() => setIsLinking(false));
-    if (outcome.status === 'cancelled') return null;
+    if (outcome.status === 'cancelled') return;
     if (outcome.status !== 'linked') {
       runtime.services.playHaptic('error');
       toast.error(describeLinkFailure(outcome, platformName));
-      return null;
+      return;
     }
     runtime.services.playHaptic('success');
     toast.success(`Linked ${outcome.linkedAccount.handle} on ${platformName}`);
-    return outcome.linkedAccount;
   }
 
   return { isLinking, startLinking };

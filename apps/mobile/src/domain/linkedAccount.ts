@@ -20,16 +20,15 @@ export function isLinkValidAt({ status, expiresAt }: LinkedAccount, instant: str
   return status === 'active' && (expiresAt === null || expiresAt > instant);
 }
 
-/** Earliest first. */
-export function listScheduledPosts(linkedAccount: LinkedAccount, posts: Iterable<Post>): Post[] {
-  return [...posts]
-    .filter((post) => post.state === 'scheduled' && post.linkedAccountId === linkedAccount.id)
-    .sort((left, right) => (left.scheduledAt ?? '').localeCompare(right.scheduledAt ?? ''));
+/** Whether a scheduled post will fail, because its account was unlinked, has expired or expires before its time. */
+export function needsRelink(account: Account | null, post: Post): boolean {
+  // `availablePlatforms` is null until the linked accounts have synced once.
+  if (!account?.availablePlatforms || post.userId !== account.userId) return false;
+  if (post.state !== 'scheduled' || post.scheduledAt === null) return false;
+  const linkedAccount = account.linkedAccounts.find(({ id }) => id === post.linkedAccountId);
+  return !linkedAccount || !isLinkValidAt(linkedAccount, post.scheduledAt);
 }
 
-/** The number of scheduled posts that will fail unless the account is relinked before their time. */
-export function countPostsNeedingRelink(linkedAccount: LinkedAccount, posts: Iterable<Post>): number {
-  return listScheduledPosts(linkedAccount, posts).filter(
-    ({ scheduledAt }) => scheduledAt !== null && !isLinkValidAt(linkedAccount, scheduledAt),
-  ).length;
+export function listPostsNeedingRelink(account: Account | null, posts: Iterable<Post>): Post[] {
+  return [...posts].filter((post) => needsRelink(account, post));
 }

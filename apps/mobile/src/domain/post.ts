@@ -33,6 +33,8 @@ export const postSchema = z.object({
   linkedAccountId: z.uuid().nullable(),
   /** The destination that was confirmed. */
   handle: z.string().nullable(),
+  /** The server's copy of the video, while it has one. */
+  mediaId: z.uuid().nullable(),
   state: z.enum(['draft', 'scheduled', 'publishing', 'published', 'failed']),
   /** The server's revision; 0 while the server has never had the post. */
   revision: z.int().nonnegative(),
@@ -61,6 +63,7 @@ export function createPostDraft({ id, brandId, createdAt, source, platform }: Po
     userId: null,
     linkedAccountId: null,
     handle: null,
+    mediaId: null,
     state: 'draft',
     revision: 0,
     scheduledAt: null,

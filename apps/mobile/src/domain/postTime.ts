@@ -1,6 +1,6 @@
 import { MAX_SCHEDULE_DAYS } from '@creator/contracts/limits';
 import dayjs from 'dayjs';
-import type { WeekPlan } from './weekPlan.ts';
+import { listPostSlots, type WeekPlan } from './weekPlan.ts';
 
 /** A request that publishes is not sent later than this after its time. The user is asked again instead. */
 const MAX_SEND_DELAY_MS = 3_600_000;
@@ -10,20 +10,15 @@ export function hasMissedSendDeadline(intendedAt: string, now: Date): boolean {
 }
 
 export function getLatestScheduleTime(now: Date): Date {
-  // Hours, because the server's limit does not move with daylight saving time.
-  return dayjs(now)
-    .add(MAX_SCHEDULE_DAYS * 24, 'hour')
-    .toDate();
+  return dayjs(now).add(MAX_SCHEDULE_DAYS, 'day').toDate();
 }
 
 /** The time of the idea's next week plan slot, else the first full hour that is at least 30 minutes away. */
 export function suggestPostTime(weekPlans: readonly WeekPlan[], ideaId: string, now: Date): string {
-  const [slotTime] = weekPlans
-    .flatMap((weekPlan) => weekPlan.postSlots)
-    .filter((slot) => slot.ideaId === ideaId && !slot.isSkipped && dayjs(slot.scheduledAt).isAfter(now))
-    .map((slot) => slot.scheduledAt)
-    .sort();
-  return slotTime ?? dayjs(now).add(90, 'minute').startOf('hour').toISOString();
+  const nextSlot = listPostSlots(weekPlans).find(
+    (slot) => slot.ideaId === ideaId && !slot.isSkipped && dayjs(slot.scheduledAt).isAfter(now),
+  );
+  return nextSlot?.scheduledAt ?? dayjs(now).add(90, 'minute').startOf('hour').toISOString();
 }
 
 /** Why the time cannot be scheduled, in the user's words. */

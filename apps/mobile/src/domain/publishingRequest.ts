@@ -28,7 +28,8 @@ export const publishingRequestSchema = z.discriminatedUnion('type', [
   }),
   postChangeSchema.extend({
     type: z.literal('confirmPost'),
-    videoPath: filePathSchema,
+    /** A file to upload, or a video that the server already holds. */
+    video: z.union([z.object({ path: filePathSchema }), z.object({ mediaId: z.uuid() })]),
     confirmation: postConfirmationSchema,
   }),
   postChangeSchema.extend({ type: z.literal('retryPost') }),

@@ -12,7 +12,8 @@ export async function uploadFile({ fileUri, uploadUrl, onProgress, signal }: Upl
       sessionType: 'background',
       signal,
       onProgress: ({ bytesSent, totalBytes }) => {
-        onProgress(bytesSent / totalBytes);
+        // iOS reports an unknown size as -1.
+        onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0);
       },
     });
     return { status: 'responded', statusCode: status, body };

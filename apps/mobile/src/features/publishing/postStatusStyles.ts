@@ -19,6 +19,7 @@ export const POST_STATUS_STYLES: Record<PostStatus, StatusStyle> = {
   queued: { label: 'Queued', icon: Clock, color: 'warning' },
   uploading: { label: 'Uploading', icon: CloudUpload, color: 'textSecondary' },
   scheduled: { label: 'Scheduled', icon: CalendarCheck, color: 'success' },
+  relinkNeeded: { label: 'Needs relink', icon: TriangleAlert, color: 'warning' },
   updating: { label: 'Sending', icon: RefreshCw, color: 'textSecondary' },
   changeQueued: { label: 'Change queued', icon: Clock, color: 'warning' },
   publishing: { label: 'Posting', icon: Send, color: 'accentText' },

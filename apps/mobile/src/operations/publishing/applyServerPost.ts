@@ -1,9 +1,11 @@
 import type { ServerPost } from '@creator/contracts/postsApi';
 import { createPostDraft, getPostText } from '../../domain/post.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { deletePost } from './postRequests.ts';
 
-/** The server refuses a cancelled id for good, so the text moves to a draft with a new id. */
-export function applyCancellation({ store, services }: AppRuntime, postId: string): void {
+/** The server can refuse a cancelled id permanently, so the text moves to a draft with a new id. */
+export function applyCancellation(runtime: AppRuntime, postId: string): void {
+  const { store, services } = runtime;
   const { posts, ideas } = store.getState();
   const post = posts.get(postId);
   if (!post) return;
@@ -16,7 +18,7 @@ export function applyCancellation({ store, services }: AppRuntime, postId: strin
       cancelledAt: services.clock.getCurrentTime().toISOString(),
     });
   }
-  store.deleteRecord('posts', postId);
+  deletePost(runtime, postId);
 }
 
 /** Stores the server's copy of a post. Replies can arrive out of order, so an older revision is ignored. */

@@ -13,18 +13,24 @@ import { removePostRequests, requirePostOwner, retryUnlessRefused } from './post
  */
 export function cancelPost(runtime: AppRuntime, post: Post): void {
   removePostRequests(runtime, post.id);
-  runtime.requestQueue.enqueueRequest(post.id, { type: 'cancelPost', postId: post.id });
+  runtime.requestQueue.enqueueRequest(post.id, { type: 'cancelPost', postId: post.id }, post.userId ?? undefined);
+}
+
+function describeCancellation({ state, failure, platform }: Post, isOnline: boolean): string {
+  if (failure?.failureKind === 'unconfirmed')
+    return `It may already be on ${PLATFORM_NAMES[platform]}. Cancelling doesn’t take it down.`;
+  if (state === 'publishing') return 'It’s already on its way. We’ll stop it if we still can, and show you the result.';
+  if (state === 'scheduled' && !isOnline)
+    return 'You’re offline. It stays scheduled, and can still go out, until this iPhone reconnects.';
+  return 'It won’t go out unless you confirm it again.';
 }
 
 /** Asks the user first. Resolves to whether the cancellation was queued. */
 export async function requestPostCancellation(runtime: AppRuntime, post: Post): Promise<boolean> {
   if (!(await requirePostOwner(runtime, post))) return false;
-  const staysScheduled = post.state === 'scheduled' && !runtime.store.getState().isOnline;
   const isConfirmed = await runtime.services.dialogs.confirmAction({
     title: `Cancel this ${PLATFORM_FEED_NAMES[post.platform]} post?`,
-    message: staysScheduled
-      ? 'You’re offline. It stays scheduled, and can still go out, until this iPhone reconnects.'
-      : 'It won’t go out unless you confirm it again.',
+    message: describeCancellation(post, runtime.store.getState().isOnline),
     confirmLabel: 'Cancel post',
     cancelLabel: 'Keep it',
     isDestructive: true,

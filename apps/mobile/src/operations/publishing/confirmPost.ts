@@ -56,7 +56,7 @@ export function confirmPost(runtime: AppRuntime, postId: string, choices: PostCh
     type: 'confirmPost',
     postId,
     expectedRevision: post.revision,
-    videoPath: video.cutExport.videoPath,
+    video: { path: video.cutExport.videoPath },
     confirmation,
   });
   return true;

@@ -9,7 +9,7 @@ import type { LinkTarget } from '../../domain/linkedAccount.ts';
 import { requireSession } from '../account/requireSession.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { requireTier } from '../billing/requireTier.ts';
-import { syncPublishing } from './syncPublishing.ts';
+import { syncLinkedAccounts } from './syncPublishing.ts';
 
 export type LinkOutcome =
   | { status: 'linked'; linkedAccount: LinkedAccount }
@@ -35,15 +35,16 @@ export async function linkAccount(runtime: AppRuntime, { brandId, platform }: Li
   if (!state || !code) return { status: 'denied' };
 
   const result = await api.sendRequest(completeAccountLinkRoute, { body: { state, code } });
-  if (result.status === 'succeeded') {
-    store.updateValue('account', (account) => {
-      const otherAccounts = account.linkedAccounts.filter(
-        (linkedAccount) => linkedAccount.brandId !== brandId || linkedAccount.platform !== platform,
-      );
-      account.linkedAccounts = [...otherAccounts, result.data];
-    });
+  if (result.status !== 'succeeded') {
+    // The link can succeed without its reply.
+    await syncLinkedAccounts(runtime);
+    return result;
   }
-  // The link can succeed without its reply, and linking another handle fails the posts of the previous one.
-  await syncPublishing(runtime);
-  return result.status === 'succeeded' ? { status: 'linked', linkedAccount: result.data } : result;
+  store.updateValue('account', (account) => {
+    const otherAccounts = account.linkedAccounts.filter(
+      (linkedAccount) => linkedAccount.brandId !== brandId || linkedAccount.platform !== platform,
+    );
+    account.linkedAccounts = [...otherAccounts, result.data];
+  });
+  return { status: 'linked', linkedAccount: result.data };
 }

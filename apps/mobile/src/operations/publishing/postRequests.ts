@@ -28,6 +28,12 @@ export function removePostRequests({ requestQueue }: AppRuntime, postId: string)
   requestQueue.removeRequests((request) => isRequestForPost(request, postId));
 }
 
+/** Deletes the post from this phone, with the failed requests that the outbox shows for it. */
+export function deletePost({ store, requestQueue }: AppRuntime, postId: string): void {
+  requestQueue.removeRequests((request) => request.failure !== null && isRequestForPost(request, postId));
+  store.deleteRecord('posts', postId);
+}
+
 /** Shows the sign-in sheet when needed. Resolves to whether the user who confirmed the post is signed in. */
 export async function requirePostOwner(runtime: AppRuntime, post: Post): Promise<boolean> {
   return (await requireSession(runtime)) && runtime.store.getState().account?.userId === post.userId;

@@ -1,6 +1,6 @@
 import type { AppRuntime } from '../AppRuntime.ts';
 import { cancelPost } from './cancelPost.ts';
-import { removePostRequests } from './postRequests.ts';
+import { deletePost } from './postRequests.ts';
 import { selectIsEditableDraft } from './selectPostStatus.ts';
 
 /**
@@ -13,11 +13,7 @@ export function removeIdeaPosts(runtime: AppRuntime, ideaId: string): void {
   const state = store.getState();
   for (const post of state.posts.values()) {
     if (post.source?.ideaId !== ideaId || post.state === 'published') continue;
-    if (selectIsEditableDraft(state, post)) {
-      removePostRequests(runtime, post.id);
-      store.deleteRecord('posts', post.id);
-    } else if (post.userId === state.account?.userId) {
-      cancelPost(runtime, post);
-    }
+    if (selectIsEditableDraft(state, post)) deletePost(runtime, post.id);
+    else cancelPost(runtime, post);
   }
 }

@@ -1,8 +1,7 @@
-import type { Post } from '../../domain/post.ts';
+import { getPostText, type Post } from '../../domain/post.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { requireTier } from '../billing/requireTier.ts';
-import { confirmPost } from './confirmPost.ts';
-import { requirePostOwner } from './postRequests.ts';
+import { removePostRequests, requirePostOwner, selectPendingRequest } from './postRequests.ts';
 
 /** Opens the sheet in which the user picks a new time for a scheduled post. */
 export async function startReschedule(runtime: AppRuntime, post: Post): Promise<void> {
@@ -12,9 +11,19 @@ export async function startReschedule(runtime: AppRuntime, post: Post): Promise<
 
 /** Confirms a scheduled post again with only its time changed. Returns whether the change was queued. */
 export function reschedulePost(runtime: AppRuntime, postId: string, scheduledAt: string): boolean {
-  const { posts, account } = runtime.store.getState();
-  const post = posts.get(postId);
-  const linkedAccount = account?.linkedAccounts.find(({ id }) => id === post?.linkedAccountId);
-  if (post?.state !== 'scheduled' || !post.options || !linkedAccount) return false;
-  return confirmPost(runtime, postId, { text: post, options: post.options, linkedAccount, scheduledAt });
+  const state = runtime.store.getState();
+  const post = state.posts.get(postId);
+  if (post?.state !== 'scheduled' || selectPendingRequest(state, postId)) return false;
+  const { brandId, linkedAccountId, mediaId, options } = post;
+  if (!linkedAccountId || !mediaId || !options) return false;
+
+  removePostRequests(runtime, postId);
+  runtime.requestQueue.enqueueRequest(postId, {
+    type: 'confirmPost',
+    postId,
+    expectedRevision: post.revision,
+    video: { mediaId },
+    confirmation: { ...getPostText(post), brandId, linkedAccountId, options, scheduledAt },
+  });
+  return true;
 }

@@ -1,3 +1,4 @@
+import { needsRelink } from '../../domain/linkedAccount.ts';
 import type { Post } from '../../domain/post.ts';
 import type { QueuedRequest } from '../../domain/queuedRequest.ts';
 import type { AppState } from '../../store/storeSchema.ts';
@@ -7,6 +8,8 @@ import { selectPendingRequest } from './postRequests.ts';
 export type PostStatus =
   | Post['state']
   | 'cancelled'
+  /** It is scheduled, and will fail unless its account is linked again first. */
+  | 'relinkNeeded'
   /** A confirmation or retry is waiting for the connection, and nothing is scheduled. */
   | 'queued'
   | 'uploading'
@@ -29,14 +32,16 @@ function selectSendProgress(state: AppState, request: QueuedRequest): number | n
 
 export function selectPostStatus(state: AppState, post: Post): PostStatus {
   const request = selectPendingRequest(state, post.id);
-  if (post.state === 'publishing' || post.state === 'published') return post.state;
+  if (post.state === 'published') return post.state;
+  if (!request && needsRelink(state.account, post)) return 'relinkNeeded';
   if (!request) return post.cancelledAt === null ? post.state : 'cancelled';
 
   const isSending = selectSendProgress(state, request) !== null;
   if (request.payload.type === 'cancelPost') {
     if (isSending) return 'cancelling';
-    return post.state === 'scheduled' ? 'stillScheduled' : 'cancelQueued';
+    return post.state === 'scheduled' || post.state === 'publishing' ? 'stillScheduled' : 'cancelQueued';
   }
+  if (post.state === 'publishing') return post.state;
   if (!isSending) return post.state === 'scheduled' ? 'changeQueued' : 'queued';
   return post.state === 'draft' ? 'uploading' : 'updating';
 }

@@ -25,11 +25,14 @@ const OUTDATED_REVISION_ERROR: ApiErrorBody = {
 
 async function uploadAndConfirm(runtime: AppRuntime, attempt: AttemptOf<'confirmPost'>): Promise<RequestOutcome> {
   const { api, services } = runtime;
-  const { postId, expectedRevision, videoPath, confirmation } = attempt.payload;
+  const { postId, expectedRevision, video, confirmation } = attempt.payload;
   const isLate = (): boolean => hasMissedSendDeadline(confirmation.scheduledAt, services.clock.getCurrentTime());
 
   if (isLate()) return { status: 'failed', error: DEADLINE_ERROR };
-  const upload = await uploadVideo(runtime, videoPath, attempt);
+  const upload =
+    'mediaId' in video
+      ? ({ status: 'succeeded', data: video } as const)
+      : await uploadVideo(runtime, video.path, attempt);
   if (upload.status !== 'succeeded') return retryUnlessRefused(upload);
   // The app can be suspended for days while the upload runs in the background.
   if (isLate()) return { status: 'failed', error: DEADLINE_ERROR };

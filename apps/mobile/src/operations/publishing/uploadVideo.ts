@@ -16,7 +16,10 @@ const MISSING_VIDEO_FAILURE: ApiFailure = {
 
 function parseUploadFailure(responseBody: string): ApiFailure {
   try {
-    return { status: 'failed', error: apiErrorBodySchema.parse(JSON.parse(responseBody)) };
+    const error = apiErrorBodySchema.parse(JSON.parse(responseBody));
+    // The upload URL has expired, and the next attempt requests a new one.
+    if (error.code === 'notFound') return { status: 'unreachable' };
+    return { status: 'failed', error };
   } catch {
     // A proxy or captive portal answered instead of the server.
     return { status: 'unreachable' };

@@ -10,6 +10,7 @@ import { Text } from '../../../design-system/Text.tsx';
 import type { ExportedVideo } from '../../../domain/exportedVideo.ts';
 import { hasPostText, type Post } from '../../../domain/post.ts';
 import { addPostDraft } from '../../../operations/publishing/postDrafts.ts';
+import { deletePost } from '../../../operations/publishing/postRequests.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 
 type PlatformChooserProps = { video: ExportedVideo; posts: Post[]; drafts: Post[] };
@@ -42,7 +43,7 @@ export function PlatformChooser({ video, posts, drafts }: PlatformChooserProps):
         confirmLabel: 'Delete draft',
         isDestructive: true,
       }));
-    if (isConfirmed) runtime.store.deleteRecord('posts', draft.id);
+    if (isConfirmed) deletePost(runtime, draft.id);
   }
 
   if (platforms.length === 0) return null;

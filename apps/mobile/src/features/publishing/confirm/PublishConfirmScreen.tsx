@@ -1,17 +1,17 @@
 import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
-import { StackActions, useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Fragment, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
+import { useDiscardPrompt } from '../../../components/useDiscardPrompt.ts';
 import { Button } from '../../../design-system/Button.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { PageSheet } from '../../../design-system/PageSheet.tsx';
 import { Row } from '../../../design-system/Row.tsx';
 import { Separator } from '../../../design-system/Separator.tsx';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
-import { useActionRunner } from '../../../design-system/useActionRunner.ts';
 import { findExportedVideo, type ExportedVideo } from '../../../domain/exportedVideo.ts';
 import { formatCount } from '../../../domain/formatCount.ts';
 import type { Post } from '../../../domain/post.ts';
@@ -33,12 +33,12 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
   const runtime = useRuntime();
   const { dialogs, errorReporter, playHaptic } = runtime.services;
   const navigation = useNavigation();
-  const runAction = useActionRunner();
   const isOnline = useAppState((state) => state.isOnline);
   const { entries, creatorInfoQuery, hasEditedText, findProblem, changeForm, confirmPosts } = usePostForms(
     posts,
     video,
   );
+  const markTextSaved = useDiscardPrompt(hasEditedText, 'Discard your changes?');
   const isConfirmedRef = useRef(false);
   const selectedEntries = entries.filter(({ isSelected }) => isSelected);
   const invalidEntry = entries.find((entry) => findProblem(entry) !== null);
@@ -46,20 +46,6 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
   useEffect(() => {
     syncLinkedAccounts(runtime).catch(errorReporter.reportError);
   }, [runtime, errorReporter]);
-
-  usePreventRemove(hasEditedText, ({ data }) => {
-    runAction(async () => {
-      const canLeave =
-        isConfirmedRef.current ||
-        (await dialogs.confirmAction({
-          title: 'Discard your changes?',
-          confirmLabel: 'Discard',
-          cancelLabel: 'Keep editing',
-          isDestructive: true,
-        }));
-      if (canLeave) navigation.dispatch(data.action);
-    });
-  });
 
   function submitPosts(mode: PublishMode): void {
     if (isConfirmedRef.current) return;
@@ -70,6 +56,7 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
       return;
     }
     isConfirmedRef.current = true;
+    markTextSaved();
     if (isEditing) navigation.goBack();
     else navigation.dispatch(StackActions.replace('Published', { postIds }));
   }

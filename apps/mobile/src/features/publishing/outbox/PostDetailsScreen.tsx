@@ -34,14 +34,22 @@ import { describePostFailure } from './describePostFailure.ts';
 import { ROW_THUMBNAIL_SIZE } from './OutboxRow.tsx';
 import { getPostEventTime } from './outboxSelectors.ts';
 
-const CANCELLABLE_STATUSES: PostStatus[] = ['queued', 'uploading', 'scheduled', 'updating', 'changeQueued', 'failed'];
+const UNCANCELLABLE_STATUSES: PostStatus[] = [
+  'draft',
+  'published',
+  'cancelled',
+  'cancelling',
+  'cancelQueued',
+  'stillScheduled',
+];
 
 const STATUS_EXPLANATIONS: Partial<Record<PostStatus, string>> = {
   queued: 'Not scheduled yet. It sends as soon as the app can reach us.',
   uploading: 'Not scheduled yet. Keep the app open until the upload finishes.',
   scheduled: 'It goes out exactly like this, even if your phone is off.',
   changeQueued: 'Your change hasn’t reached us. Until it does, the post goes out as shown here.',
-  publishing: 'It’s on its way, and can’t be changed now.',
+  relinkNeeded: 'Link this account again before then, or edit the post to send it to another one.',
+  publishing: 'It’s on its way, and can’t be edited now.',
   stillScheduled: 'Your cancellation hasn’t reached us. The post goes out unless this iPhone reconnects first.',
   cancelQueued: 'This iPhone won’t send it. We’ll confirm the cancellation when you’re back.',
   cancelled: 'It won’t go out.',
@@ -93,7 +101,7 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
             onPress={() => runtime.services.openUrl(permalink)}
           />
         )}
-        {canEdit && status === 'scheduled' && (
+        {(status === 'scheduled' || status === 'relinkNeeded') && (
           <ListRow icon={CalendarClock} title="Reschedule" onPress={() => startReschedule(runtime, post)} />
         )}
         {canEdit && post.state !== 'draft' && (
@@ -102,7 +110,7 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
         {canEdit && source && status === 'cancelled' && (
           <ListRow icon={Pencil} title="Open the draft" onPress={() => openDraft(source)} />
         )}
-        {CANCELLABLE_STATUSES.includes(status) && (
+        {!UNCANCELLABLE_STATUSES.includes(status) && (
           <ListRow icon={Ban} title="Cancel post" isDestructive onPress={cancelPost} />
         )}
         {isManuallyPublished(post) && (

@@ -1,0 +1,131 @@
+import {
+  completeAccountLinkRoute,
+  getCreatorInfoRoute,
+  startAccountLinkRoute,
+} from '@creator/contracts/linkedAccountsApi';
+import { confirmPostRoute } from '@creator/contracts/postsApi';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildAccount } from '../../../../../../dev/fakes/records/buildAccount.ts';
+import { buildLinkedAccount, buildPost, buildScheduledPost } from '../../../../../../dev/fakes/records/buildPost.ts';
+import { createPublishingContext, SOURCE, VIDEO } from '../../../../test/createPublishingContext.ts';
+import { pressButton } from '../../../../test/pressButton.ts';
+import { renderApp } from '../../../../test/renderApp.tsx';
+
+const draft = buildPost({ source: SOURCE });
+const xDraft = buildPost({ source: SOURCE, platform: 'x' });
+
+function buildLinkedUser(platforms) {
+  const linkedAccounts = platforms.map((platform) => buildLinkedAccount({ id: crypto.randomUUID(), platform }));
+  return buildAccount({ tier: 'pro', linkedAccounts });
+}
+
+async function openConfirm({ posts = [draft], isEditing, ...seed } = {}) {
+  const context = createPublishingContext({ posts, ...seed });
+  await renderApp(context.runtime, 'PublishConfirm', { postIds: posts.map(({ id }) => id), isEditing });
+  return context;
+}
+
+async function linkYouTube(finalUrl) {
+  const { api } = await openConfirm({ account: buildLinkedUser([]) });
+  api.stubResponse(startAccountLinkRoute, { authorizationUrl: 'http://outside.test/consent' });
+  api.stubResponse({ method: 'POST', path: '/device/authorizations' }, { finalUrl });
+  api.stubResponse(completeAccountLinkRoute, buildLinkedAccount());
+  await pressButton('Link YouTube');
+}
+
+it('schedules the post with the chosen time and controls', async () => {
+  const { api } = await openConfirm();
+  await pressButton(/Change the Shorts time/);
+  await fireEvent.changeText(await screen.findByLabelText('Shorts date and time'), '2027-01-23T14:55:20+05:30');
+  await fireEvent.press(screen.getByRole('tab', { name: 'Unlisted' }));
+  await pressButton('Not made for kids');
+  await pressButton('Schedule 1 post');
+  await screen.findByRole('heading', { name: 'Scheduled' });
+  expect(api.listRequests(confirmPostRoute)).toMatchObject([
+    { body: { scheduledAt: '2027-01-23T09:25:00.000Z', options: { privacyStatus: 'unlisted', isMadeForKids: false } } },
+  ]);
+});
+
+it('shows the progress of the upload', async () => {
+  const { uploadFile } = await openConfirm();
+  uploadFile.mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.42)));
+  await pressButton('Not made for kids');
+  await pressButton('Publish now');
+  expect(await screen.findByRole('progressbar', { value: { now: 42 } })).toBeOnTheScreen();
+});
+
+it('shows the streak once the post is published', async () => {
+  const { stubChangedPosts, device } = await openConfirm();
+  await pressButton('Not made for kids');
+  await pressButton('Publish now');
+  await screen.findByRole('heading', { name: 'Posting…' });
+  const publishedAt = device.system.clock.getCurrentTime().toISOString();
+  stubChangedPosts([buildScheduledPost({ id: draft.id, state: 'published', revision: 3, publishedAt })]);
+  expect(await screen.findByText('That’s day 1 of your streak.')).toBeOnTheScreen();
+});
+
+it('queues no post while one of them has a problem', async () => {
+  const { listPosts } = await openConfirm({ posts: [xDraft, draft], account: buildLinkedUser(['youtube', 'x']) });
+  await pressButton('Publish now');
+  await screen.findByText('Tell YouTube whether this video is made for kids.');
+  expect(listPosts()).toEqual([xDraft, draft]);
+});
+
+it('leaves an unchecked platform as a draft', async () => {
+  const { listPosts } = await openConfirm({ posts: [xDraft, draft], account: buildLinkedUser(['youtube', 'x']) });
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Include Shorts' }));
+  await pressButton('Schedule 1 post');
+  await waitFor(() => expect(listPosts().map(({ state }) => state)).toEqual(['scheduled', 'draft']));
+});
+
+it('shows the handle after linking in place', async () => {
+  await linkYouTube('creatorpipeline://oauth?state=state&code=code');
+  expect(await screen.findByText('@mayalifts')).toBeOnTheScreen();
+});
+
+it('says so when the user denies access', async () => {
+  await linkYouTube('creatorpipeline://oauth?state=state&error=access_denied');
+  expect(await screen.findByText('YouTube wasn’t linked, because access wasn’t allowed.')).toBeOnTheScreen();
+});
+
+it('shares the video with its caption copied for an unavailable platform', async () => {
+  const { device } = await openConfirm({ posts: [xDraft] });
+  await pressButton('Share to X yourself');
+  await waitFor(() => expect(device.sharing.sharedFilePaths).toEqual([VIDEO.cutExport.videoPath]));
+  expect(device.sharing.clipboardText).toBe('Three ramp-up sets, no mat.\n\n#shorts');
+});
+
+it("shows TikTok's message for a capped creator", async () => {
+  const posts = [buildPost({ source: SOURCE, platform: 'tiktok' })];
+  const { api } = await openConfirm({ posts, account: buildLinkedUser(['tiktok']) });
+  api.stubResponse(getCreatorInfoRoute, { status: 'blocked', platformMessage: 'Daily limit reached.' });
+  await pressButton('Reload');
+  expect(await screen.findByText('TikTok said: “Daily limit reached.”')).toBeOnTheScreen();
+});
+
+describe('editing a scheduled post', () => {
+  const post = buildScheduledPost({ source: SOURCE });
+
+  async function editCaption() {
+    const context = await openConfirm({ posts: [post], isEditing: true });
+    await fireEvent.changeText(screen.getByLabelText('Shorts caption'), 'New caption');
+    return context;
+  }
+
+  it('changes nothing before it is confirmed', async () => {
+    const { getPost } = await editCaption();
+    expect(getPost(post.id)).toEqual(post);
+  });
+
+  it('confirms the new text at the same time', async () => {
+    const { getPost } = await editCaption();
+    await pressButton('Schedule 1 post');
+    await waitFor(() => expect(getPost(post.id)).toEqual({ ...post, caption: 'New caption', revision: 2 }));
+  });
+
+  it('asks before discarding the text', async () => {
+    const { device } = await editCaption();
+    await pressButton('Close');
+    expect(device.system.shownDialogs).toMatchObject([{ title: 'Discard your changes?' }]);
+  });
+});

@@ -1,0 +1,78 @@
+import { cancelPostRoute, confirmPostRoute } from '@creator/contracts/postsApi';
+import { buildPost, buildScheduledPost } from '../../../../../dev/fakes/records/buildPost.ts';
+import { createPublishingContext, CURRENT_TIME, SOURCE } from '../../../test/createPublishingContext.ts';
+import { cancelPost } from './cancelPost.ts';
+import { describeSignOutEffect } from './describeSignOutEffect.ts';
+import { removeIdeaPosts } from './removeIdeaPosts.ts';
+
+const post = buildScheduledPost({ source: SOURCE });
+
+it('reads "Still scheduled" until the server answers', () => {
+  const { runtime, getPostStatus } = createPublishingContext({ posts: [post] });
+  cancelPost(runtime, post);
+  expect(getPostStatus(post.id)).toBe('stillScheduled');
+});
+
+it('moves the text to a draft with a new id when cancelling wins', async () => {
+  const { runtime, api, drainQueue, getPost, listPosts } = createPublishingContext({ posts: [post] });
+  api.stubResponse(cancelPostRoute, { post: { ...post, state: 'cancelled', revision: 2 } });
+  cancelPost(runtime, post);
+  await drainQueue();
+  expect(getPost(post.id)).toBeUndefined();
+  expect(listPosts()).toMatchObject([{ state: 'draft', revision: 0, caption: post.caption }]);
+});
+
+it('reports that publishing won', async () => {
+  const { runtime, api, drainQueue, getPostStatus, listQueuedRequests } = createPublishingContext({ posts: [post] });
+  api.stubResponse(cancelPostRoute, { post: { ...post, state: 'published', revision: 3 } });
+  cancelPost(runtime, post);
+  await drainQueue();
+  expect(getPostStatus(post.id)).toBe('published');
+  expect(listQueuedRequests()[0].failure.userMessage).toMatch(/already on its way to YouTube/);
+});
+
+it('sends only the cancellation after an offline "Publish now" and Cancel', async () => {
+  const draft = buildPost({ source: SOURCE });
+  const { runtime, api, confirmPost, drainQueue, uploadFile } = createPublishingContext({ posts: [draft] });
+  api.stubResponse(cancelPostRoute, { post: null });
+  confirmPost(draft, { scheduledAt: CURRENT_TIME });
+  cancelPost(runtime, draft);
+  await drainQueue();
+  expect(uploadFile).not.toHaveBeenCalled();
+  expect(api.listRequests(confirmPostRoute)).toEqual([]);
+  expect(api.listRequests(cancelPostRoute)).toMatchObject([{ params: { postId: draft.id } }]);
+});
+
+it('warns at sign-out that a post with an unsent cancellation still publishes', () => {
+  const { runtime, store } = createPublishingContext({ posts: [post] });
+  cancelPost(runtime, post);
+  expect(describeSignOutEffect(store.getState(), new Date(CURRENT_TIME))).toContain(
+    `1 scheduled post will still go out, because your cancellation hasn’t reached us:\n${SOURCE.ideaTitle}`,
+  );
+});
+
+describe('removeIdeaPosts', () => {
+  it('deletes drafts and keeps published posts', () => {
+    const publishedPost = buildPost({ source: SOURCE, state: 'published' });
+    const { runtime, listPosts } = createPublishingContext({ posts: [buildPost({ source: SOURCE }), publishedPost] });
+    removeIdeaPosts(runtime, SOURCE.ideaId);
+    expect(listPosts()).toEqual([publishedPost]);
+  });
+
+  it("queues a cancellation for the post's owner while signed out", () => {
+    const { runtime, listQueuedRequests } = createPublishingContext({ posts: [post], account: null });
+    removeIdeaPosts(runtime, SOURCE.ideaId);
+    expect(listQueuedRequests()).toMatchObject([
+      { userId: post.userId, payload: { type: 'cancelPost', postId: post.id } },
+    ]);
+  });
+
+  it('leaves no draft after the cancellation of a deleted idea', async () => {
+    const { runtime, store, api, drainQueue, listPosts } = createPublishingContext({ posts: [post] });
+    api.stubResponse(cancelPostRoute, { post: { ...post, state: 'cancelled', revision: 2 } });
+    removeIdeaPosts(runtime, SOURCE.ideaId);
+    store.deleteRecord('ideas', SOURCE.ideaId);
+    await drainQueue();
+    expect(listPosts()).toEqual([]);
+  });
+});
