@@ -44,6 +44,7 @@ function toLinkedAccount(account: AccountRow, now: Date): LinkedAccount {
 
 /** Converts a `PlatformError` from `operation` into a refusal that the app can show. */
 async function mapPlatformErrors<Result>(
+  { logger }: LinkedAccountsDependencies,
   platform: Platform,
   operation: () => Result | Promise<Result>,
 ): Promise<Result> {
@@ -52,6 +53,7 @@ async function mapPlatformErrors<Result>(
   } catch (error) {
     if (!(error instanceof PlatformError)) throw error;
     const { kind, message, platformMessage } = error;
+    logger.warn({ platform, kind }, `Platform request failed: ${message}`);
     const name = PLATFORM_NAMES[platform];
     throw kind === 'transient'
       ? new ApiError('unavailable', message, { userMessage: `${name} isn’t available right now. Try again later.` })
@@ -89,7 +91,7 @@ export async function startAccountLink(
   { brandId, platform }: { brandId: string; platform: Platform },
 ): Promise<string> {
   const { database, clock, secretCipher, publicUrl } = dependencies;
-  const client = await mapPlatformErrors(platform, () => getPlatformClient(dependencies, platform));
+  const client = await mapPlatformErrors(dependencies, platform, () => getPlatformClient(dependencies, platform));
   const state = randomBytes(32).toString('base64url');
   const codeVerifier = randomBytes(32).toString('base64url');
   await insertAuthorization(database, {
@@ -119,7 +121,7 @@ export async function completeAccountLink(
   const { brandId, platform } = authorization;
   const codeVerifier = await secretCipher.decryptSecret(authorization.encryptedCodeVerifier);
   const redirectUri = publicUrl + OAUTH_CALLBACK_PATH;
-  const { tokens, remoteAccountId, handle } = await mapPlatformErrors(platform, () =>
+  const { tokens, remoteAccountId, handle } = await mapPlatformErrors(dependencies, platform, () =>
     getPlatformClient(dependencies, platform).exchangeCode({ redirectUri, code, codeVerifier }),
   );
   const columns = {
@@ -165,7 +167,7 @@ export async function getCreatorInfo(
   const linkedAccount = await findLinkedAccount(dependencies.database, userId, linkedAccountId);
   if (!linkedAccount) throw new ApiError('notFound', `linkedAccountId (${linkedAccountId}) is not linked`);
   const { platform } = linkedAccount;
-  return mapPlatformErrors(platform, () =>
+  return mapPlatformErrors(dependencies, platform, () =>
     callPlatform(dependencies, linkedAccountId, (client, account) => {
       if (!client.getCreatorInfo) throw new ApiError('notFound', `platform (${platform}) has no creator info`);
       return client.getCreatorInfo(account);

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { CustomSource, Input, MP4 } from 'mediabunny';
+import { CustomSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 import type { MediaStorage } from '../../adapters/media-storage/MediaStorage.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { generatePartialFileName, getVideoFileName } from './mediaFileNames.ts';
@@ -31,7 +31,7 @@ async function* verifyChunks(chunks: AsyncIterable<Uint8Array>, media: MediaRow)
   }
 }
 
-/** Returns null unless the file is an MP4 container with a video track. */
+/** Returns null unless the file is an MP4 container with a complete video track. */
 async function readDurationMs(mediaStorage: MediaStorage, fileName: string, byteCount: number): Promise<number | null> {
   const source = new CustomSource({
     getSize: () => byteCount,
@@ -40,7 +40,9 @@ async function readDurationMs(mediaStorage: MediaStorage, fileName: string, byte
   const input = new Input({ source, formats: [MP4] });
   try {
     const videoTrack = await input.getPrimaryVideoTrack();
-    const durationMs = videoTrack ? Math.round((await videoTrack.computeDuration()) * 1000) : 0;
+    // A truncated file lacks the data of its last frame.
+    const lastPacket = videoTrack && (await new EncodedPacketSink(videoTrack).getPacket(Infinity));
+    const durationMs = lastPacket ? Math.round((lastPacket.timestamp + lastPacket.duration) * 1000) : 0;
     return durationMs > 0 && durationMs <= MAX_DURATION_MS ? durationMs : null;
   } catch {
     // The parser reports a malformed container with plain errors.
