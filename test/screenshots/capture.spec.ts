@@ -64,12 +64,14 @@ test('recordings that end early or have no transcript', async ({ page, preview }
   });
   await preview.pressButton('Try again');
   await preview.saveScreenshot('capture-downloading');
-  await redoRecording(page, preview);
-  await preview.pressButton('Stop recording');
-  await preview.saveScreenshot('capture-transcribing');
+  await page.waitForFunction(() => window.finishTranscription !== undefined);
   await page.evaluate(() => window.finishTranscription({ status: 'transcribed', words: [] }));
   await expect(page.getByText('We didn’t hear any words')).toBeVisible();
   await preview.saveScreenshot('capture-no-speech');
+
+  await redoRecording(page, preview);
+  await preview.pressButton('Stop recording');
+  await preview.saveScreenshot('capture-transcribing');
 
   await page.evaluate(() => (window.preview.device.disk.availableByteCount = 1_000_000));
   await preview.pressButton('Redo');

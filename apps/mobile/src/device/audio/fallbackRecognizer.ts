@@ -19,10 +19,11 @@ const UNAVAILABLE_REASONS: Partial<Record<ExpoSpeechRecognitionErrorCode, Transc
 export async function findOnDeviceLocale(locale: string): Promise<string | undefined> {
   const [language = '', ...subtags] = locale.split('-');
   const { locales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
-  const candidates = locales
-    .filter((tag) => tag.startsWith(`${language}-`) && speechTranscriberModule.supportsOnDeviceRecognition(tag))
-    .sort();
-  return candidates.find((tag) => subtags.some((subtag) => tag === `${language}-${subtag}`)) ?? candidates[0];
+  const sameLanguageTags = locales.filter((tag) => tag.startsWith(`${language}-`));
+  const sameRegionTags = sameLanguageTags.filter((tag) => subtags.some((subtag) => tag === `${language}-${subtag}`));
+  return [...sameRegionTags, ...sameLanguageTags].find((tag) =>
+    speechTranscriberModule.supportsOnDeviceRecognition(tag),
+  );
 }
 
 /**

@@ -26,6 +26,7 @@ const CONTRACTION = "(?:'(?:m|s|re|ve|d|ll))?";
 const PRONOUN = `(?:i|you|we|they|he|she|it)${CONTRACTION}`;
 const SUBJECT = `(?:${PRONOUN}|(?:that|there|here)${CONTRACTION}|the|my|this|people|most|every(?:one|body)|nobody|if|when|what|now)`;
 const VIDEO = '(?:video|reel|short|tiktok|post|content|series)';
+const INTENTION = '(?:i|we) (?:really )?(?:want to|wanna|should|could|need to|have to|gotta)';
 const POINT = '(?:point|thing|trick|problem|truth|key|lesson|fix|secret|takeaway|answer|rule|mistake|reason|idea)';
 /** A word that a clause can follow within one sentence, as in "the mistake I made" or "she realized it's late". */
 const CLAUSE_INTRODUCER = `(?:${[...STOP_WORDS].filter((word) => !['it', 'them', 'up', 'out'].includes(word)).join('|')}|${POINT}s?|time|day|advice|question|everything|anything|once|thought|thinks|says|swears?|means?|feels?|wish|guess|sure|reali[sz]ed?|noticed?|learned|assumes?|(?:the|every) \\S+)`;
@@ -39,7 +40,7 @@ export const ENGLISH_RULES: LanguageRules = {
       '(?:hang|hold) on(?: a sec(?:ond)?| one sec(?:ond)?)',
       'if that makes sense',
       'you know what i mean\\??',
-      "(?<!\\b(?:do|did|don't|didn't|if|as|that|when|once|until|before|now|how|what|than|let|everything|everyone|someone|people|things) )you know(?! (?:how|what|why|when|where|who|that|about|your|it) )(?![.?!])",
+      "(?<!\\b(?:do|did|don't|didn't|if|as|that|when|once|until|before|now|how|what|than|let|everything|everyone|someone|people|things) )you know(?! (?:how|what|what's|why|when|where|who|that|about|your|it) )(?![.?!])",
       '(?<!\\b(?:what|do|and) )i mean(?! (?:it|that|by)\\b)',
     ),
     createFillerPattern(
@@ -49,10 +50,11 @@ export const ENGLISH_RULES: LanguageRules = {
     ),
   ],
   openerPattern: createPrefixPattern(
-    'ok(?:ay)?|alright|all right|yeah|yep|oh|ah|hey|anyways?|honestly|and(?: also)?',
+    'ok(?:ay)?|alright|all right|yeah|yep|oh|ah|hey|(?:hello|testing)(?=,? (?:hello|testing|okay|so)\\b)|anyways?|honestly|and(?: also)?',
     "you know what's (?:crazy|wild|funny|weird)(?: is)?\\??",
+    'sorry(?=,(?: \\S+){3})',
     'so(?! (?:many|much|far|few|little|often)\\b)',
-    "(?:well|right|look|listen|sorry|wait|no wait|actually|also|like|i don't know)(?=,)",
+    "(?:well|right|look|listen|wait|no wait|actually|also|like|i don't know)(?=,)",
     `(?:well|like|right|sorry|i don't know)(?= (?:so|maybe|${PRONOUN}) )`,
   ),
   closerPattern: createSuffixPattern(
@@ -66,21 +68,24 @@ export const ENGLISH_RULES: LanguageRules = {
     `(?:(?:quick|new|another|random) )?${VIDEO} idea(?: (?:about|is))?`,
     '(?:quick|new|another|random) (?:idea|thought|one)',
     `(?:i (?:just )?(?:had|have|got) (?:an|this) )?idea for (?:a|the next) ${VIDEO}(?: (?:about|on))?`,
-    'idea(?=[,:.])|i (?:just )?(?:had|have|got) (?:an|a|this) (?:idea|thought)(?! (?:to|for|of|that|about) )',
-    `(?:i|we) (?:really )?(?:want to|wanna|should|could|need to|have to|gotta) (?:(?:do|make|film) (?:a ${VIDEO}|one|something) (?:about|on)|talk about)`,
+    '(?:idea|thought)(?=[,:.])|i (?:just )?(?:had|have|got) (?:an|a|this) (?:idea|thought)(?! (?:to|for|of|that|about) )',
+    `(?:${INTENTION} )?(?:do|make|film) (?:a ${VIDEO}|the thing) (?:about|on)`,
+    `${INTENTION} (?:(?:make|film) (?:one|something)|do one|talk) about`,
     "i(?:'ve been| was| keep|'m) (?:just )?thinking(?: (?:about(?: how)?|that))?(?! of )",
     'i (?:just )?reali[sz]ed(?: that)?',
     '(?:but )?(?:(?:the|my) (?:whole |main )?)?(?:point|idea|thing|takeaway|lesson|video|angle) (?:here )?(?:is|being)(?: that| about)?(?! (?:to|not) )',
-    "what i(?:'m trying to| want to) say is(?: that)?",
+    "what i(?:'m trying| was trying| want(?:ed)?) to say (?:is|was)(?: that)?",
+    '(?:the other day |today |yesterday )?(?:someone|somebody|people|a \\S+) (?:asked|keeps? asking)(?: me)?(?= (?:why|how) )',
     "(?:but )?here's the (?:thing|idea)",
   ),
   asidePattern: createPhrasePattern(
     "^(?:testing.{0,24}|hang on|hold on|one sec(?:ond)?|let me think|let's see|i don't know|never mind|whatever|sorry|right|wait|bye|cool|what else)[.!?…]*$",
-    `^(?:i think )?that's (?:it|all|about it|pretty much it|the (?:idea|${VIDEO}))(?: for now)?[.!]?$`,
+    `^(?:i think )?(?:that's (?:it|all|about it|pretty much it|the (?:idea|take|${VIDEO}))(?: for now)?[,.!]? ?)+$`,
+    '^(?:(?:wait,? )?this is (?:good|a good one)|something (?:about|like) that)[.!]?$',
     "^i(?:'m| am) (?:just )?(?:driving|walking (?:the dog|home|back|to)|(?:sitting )?in (?:the|my) car|on (?:my way|the (?:bus|train)))(?:(?! and ).){0,40}$",
     '^(?:remind me to|i (?:also |still )?(?:need|have) to (?:pick up|call|remember to|go now)|gotta go|let me start (?:over|again))',
     `^(?:maybe |i think )?(?:(?:that|this|it) )?(?:could|might|would) (?:be|make) (?:something|(?:a )?(?:good|fun|cool|great)(?: (?:one|${VIDEO}))?|a ${VIDEO})[.!]?$`,
-    '^(?:hang|hold) on,.{0,40}$|^(?:sorry )?about the (?:noise|wind)',
+    '^(?:hang|hold) on,.{0,40}$|^sorry,? (?:about the \\S+|\\S+ \\S+)$',
   ),
   claimPattern: createPhrasePattern(
     `the (?:\\S+ )?${POINT} (?:is|was|i|people|that)`,
@@ -90,6 +95,7 @@ export const ENGLISH_RULES: LanguageRules = {
   dependentStartPattern: createPrefixPattern(
     `(?:it|they|he|she|that|this|those|these)${CONTRACTION}`,
     'then|because|which|if|when|after|before|every time|or|plus|now|first|second|third|number \\S+',
+    'i (?:was|just got) (?:at|in|on|out|back|home)',
   ),
   sentenceBoundaryPattern: createBoundaryPattern(
     `(?<!\\b(?:and|but|okay|yeah|anyway) )(?:(?:and )?(?:so|then)|but) (?:${SUBJECT}|yeah|instead|just|don't|stop)`,

@@ -31,19 +31,21 @@ function removeFillers(text: string, pattern: RegExp, rules: LanguageRules): str
   });
 }
 
+function removeRepetitions(text: string, rules: LanguageRules): string {
+  const result = text.replace(REPETITION_PATTERN, (repetition, phrase: string) => {
+    // "Fifty fifty" and "Bora Bora" are meant; a stutter starts on a function word.
+    const [firstWord = ''] = listWords(phrase);
+    return rules.stopWords.has(firstWord) ? phrase : repetition;
+  });
+  return result === text ? text : removeRepetitions(result, rules);
+}
+
 function removeDisfluencies(line: string, rules: LanguageRules): string {
   const withoutFillers = rules.fillerPatterns.reduce(
     (text, pattern) => sanitizeText(removeFillers(text, pattern, rules)),
     line,
   );
-  return withoutFillers
-    .replace(BROKEN_WORD_PATTERN, '')
-    .replace(REPETITION_PATTERN, (repetition, phrase: string) => {
-      // "Fifty fifty" and "Bora Bora" are meant; a stutter starts on a function word.
-      const [firstWord = ''] = listWords(phrase);
-      return rules.stopWords.has(firstWord) ? phrase : repetition;
-    })
-    .replace(/ (?=[,.](?: |$))/g, '');
+  return removeRepetitions(withoutFillers.replace(BROKEN_WORD_PATTERN, ''), rules).replace(/ (?=[,.](?: |$))/g, '');
 }
 
 function splitRunOnSentence(sentence: string, rules: LanguageRules): string[] {

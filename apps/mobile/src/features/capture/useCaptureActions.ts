@@ -32,7 +32,7 @@ export function useCaptureActions(session: CaptureSession): CaptureActions {
   async function discardRecording(title: string, confirmLabel: string): Promise<boolean> {
     if (hasRecording) {
       recorder.setPaused(true);
-      const message = 'This recording will be deleted.';
+      const message = `This recording ${draft?.memo && draft.text ? 'and its text ' : ''}will be deleted.`;
       if (!(await dialogs.confirmAction({ title, message, confirmLabel, isDestructive: true }))) return false;
     }
     await recorder.stopRecording('discarded');

@@ -20,7 +20,7 @@ import { getIdeaStatus } from '../../domain/ideaStatus.ts';
 import { selectIdeaPosts } from '../../operations/ideas/selectIdeaPosts.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { formatIdeaTime } from './formatIdeaDate.ts';
-import { IdeaTextSections } from './IdeaTextSections.tsx';
+import { IdeaTextSection } from './IdeaTextSection.tsx';
 import { IdeaWorkList } from './IdeaWorkList.tsx';
 import { NextStepFooter } from './NextStepFooter.tsx';
 import { PipelineProgress } from './PipelineProgress.tsx';
@@ -56,7 +56,7 @@ function IdeaDetail({ idea }: { idea: Idea }): ReactNode {
       </View>
       {idea.memo && <MemoPlayer memo={idea.memo} />}
       <IdeaWorkList idea={idea} posts={posts} now={now} />
-      <IdeaTextSections idea={idea} />
+      <IdeaTextSection idea={idea} />
       <GroupedList>
         <ListRow
           icon={Layers}
