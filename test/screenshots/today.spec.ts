@@ -2,7 +2,7 @@ import { buildAccount } from '../../dev/fakes/records/buildAccount.ts';
 import { buildBrand, buildPostSlot } from '../../dev/fakes/records/buildBrand.ts';
 import { buildExportedIdea } from '../../dev/fakes/records/buildCut.ts';
 import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
-import { buildFilmSlot } from '../../dev/fakes/records/buildPlanning.ts';
+import { buildFilmSlot } from '../../dev/fakes/records/buildFilmSlot.ts';
 import { buildPost, buildScheduledPost } from '../../dev/fakes/records/buildPost.ts';
 import { buildScriptedIdea, buildVideoHook } from '../../dev/fakes/records/buildScript.ts';
 import { buildFilmedIdea } from '../../dev/fakes/records/buildTake.ts';

@@ -13,7 +13,7 @@ import type { PostSlot } from '../domain/weekPlan.ts';
 
 const STAGGER_DELAY_MS = 60;
 const REDUCED_MOTION_FADE = FadeIn.duration(150).reduceMotion(ReduceMotion.Never);
-const DAY_LABEL_WIDTH = 50;
+const DAY_LABEL_WIDTH = 52;
 
 type PostSlotAgendaProps<Slot> = {
   dates: readonly string[];

@@ -34,7 +34,7 @@ export function PostSlotCard({
   return (
     <Row gap={spacing.md} style={[styles.card, { backgroundColor: isMuted ? colors.surface : fill }]}>
       <View style={styles.labels}>
-        <Text variant="title2" color={isMuted ? 'textSecondary' : 'textOnFill'} numberOfLines={3}>
+        <Text variant="title2" color={isMuted ? 'textSecondary' : 'textOnFill'} numberOfLines={2}>
           {title ?? postSlot.contentType}
         </Text>
         <Text variant="footnote" color={isMuted ? 'textTertiary' : 'textOnFill'}>

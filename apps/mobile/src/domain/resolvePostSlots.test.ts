@@ -1,14 +1,15 @@
 import { buildPostSlot } from '../../../../dev/fakes/records/buildBrand.ts';
-import { buildIdea } from '../../../../dev/fakes/records/buildIdea.ts';
-import { buildPostSource } from '../../../../dev/fakes/records/buildPlanning.ts';
+import { buildExportedIdea } from '../../../../dev/fakes/records/buildCut.ts';
 import { buildPost } from '../../../../dev/fakes/records/buildPost.ts';
 import { parseLocalTime } from '../../test/parseLocalTime.ts';
+import { buildPostSource } from './exportedVideo.ts';
 import { resolvePostSlots } from './resolvePostSlots.ts';
 
 const SLOT_TIME = parseLocalTime('2027-01-21T18:00');
-const idea = buildIdea();
+const exportedVideo = buildExportedIdea();
+const { idea } = exportedVideo;
 const buildPublishedPost = () =>
-  buildPost({ state: 'published', publishedAt: SLOT_TIME, source: buildPostSource(idea) });
+  buildPost({ state: 'published', publishedAt: SLOT_TIME, source: buildPostSource(exportedVideo) });
 
 function resolveSlots(ideaIds, { posts = [], today = '2027-01-21' } = {}) {
   const postSlots = ideaIds.map((ideaId) => buildPostSlot({ scheduledAt: SLOT_TIME, ideaId }));
@@ -23,7 +24,7 @@ it('marks a slot as missed after its day', () => {
 });
 
 it('marks a slot as scheduled when a post of its idea is', () => {
-  const posts = [buildPost({ state: 'scheduled', source: buildPostSource(idea) })];
+  const posts = [buildPost({ state: 'scheduled', source: buildPostSource(exportedVideo) })];
   expect(resolveSlots([idea.id], { posts })).toMatchObject([{ status: 'scheduled' }]);
 });
 

@@ -1,6 +1,6 @@
 import type { PublishingHistory } from './calculateStreak.ts';
 import type { Idea } from './idea.ts';
-import { getLocalDate } from './localDate.ts';
+import { addDays, DAYS_PER_WEEK, getLocalDate, getWeekStartDate } from './localDate.ts';
 import { listPostSlots, type PostSlot } from './weekPlan.ts';
 
 export type PostSlotStatus = 'open' | 'scheduled' | 'published' | 'missed' | 'skipped';
@@ -8,12 +8,17 @@ export type PostSlotStatus = 'open' | 'scheduled' | 'published' | 'missed' | 'sk
 /** `idea` is null also when the attached idea was deleted. */
 export type ResolvedPostSlot = PostSlot & { idea: Idea | null; status: PostSlotStatus };
 
-/** Every slot with its idea and status, earliest first. A video that has no slot fills an empty one on its day. */
+/**
+ * The slots from last week on, each with its idea and status, earliest first. A published video that has
+ * no slot fills an empty one on its day.
+ */
 export function resolvePostSlots(
   { posts, weekPlans, today }: PublishingHistory,
   ideas: ReadonlyMap<string, Idea>,
 ): ResolvedPostSlot[] {
-  const postSlots = listPostSlots(weekPlans);
+  // After a time zone change, a slot of last week's plan can fall in this week.
+  const firstDate = addDays(getWeekStartDate(today), -DAYS_PER_WEEK);
+  const postSlots = listPostSlots(weekPlans.filter(({ startDate }) => startDate >= firstDate));
   const attachedIdeaIds = new Set(postSlots.filter(({ isSkipped }) => !isSkipped).map(({ ideaId }) => ideaId));
   const publishedIdeaIds = new Set<string | null>();
   const scheduledIdeaIds = new Set<string | null>();
@@ -25,9 +30,9 @@ export function resolvePostSlots(
     if (state === 'scheduled' || state === 'publishing') scheduledIdeaIds.add(ideaId);
     if (state !== 'published' || !publishedAt || publishedIdeaIds.has(ideaId)) continue;
     publishedIdeaIds.add(ideaId);
+    if (attachedIdeaIds.has(ideaId) || publishedAt < firstDate) continue;
     const date = getLocalDate(publishedAt);
-    if (!attachedIdeaIds.has(ideaId))
-      unattachedIdeaIdsByDate.set(date, [...(unattachedIdeaIdsByDate.get(date) ?? []), ideaId]);
+    unattachedIdeaIdsByDate.set(date, [...(unattachedIdeaIdsByDate.get(date) ?? []), ideaId]);
   }
 
   function getStatus(ideaId: string | null, date: string): PostSlotStatus {

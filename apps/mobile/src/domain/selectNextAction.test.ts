@@ -1,10 +1,11 @@
 import { buildExportedIdea } from '../../../../dev/fakes/records/buildCut.ts';
 import { buildIdea } from '../../../../dev/fakes/records/buildIdea.ts';
-import { buildFilmSlot, buildPostSource } from '../../../../dev/fakes/records/buildPlanning.ts';
+import { buildFilmSlot } from '../../../../dev/fakes/records/buildFilmSlot.ts';
 import { buildPost } from '../../../../dev/fakes/records/buildPost.ts';
 import { buildScriptedIdea, buildVideoHook } from '../../../../dev/fakes/records/buildScript.ts';
 import { buildFilmedIdea } from '../../../../dev/fakes/records/buildTake.ts';
 import { parseLocalTime } from '../../test/parseLocalTime.ts';
+import { buildPostSource } from './exportedVideo.ts';
 import { selectNextAction } from './selectNextAction.ts';
 
 const buildIdeaToFilm = (localTime, overrides) =>
@@ -14,7 +15,8 @@ const capturedIdea = buildIdea();
 const keptIdea = buildIdea({ videoHooks: [buildVideoHook()] });
 const scriptedIdea = buildScriptedIdea().idea;
 const filmedIdea = buildFilmedIdea().idea;
-const cutIdea = buildExportedIdea().idea;
+const exportedVideo = buildExportedIdea();
+const cutIdea = exportedVideo.idea;
 const overdueIdea = buildIdeaToFilm('2027-01-21T09:00');
 const CAPTURE_ONLY = { kind: 'capture', continuation: null };
 
@@ -43,13 +45,15 @@ describe('order', () => {
   });
 
   it.each(['scheduled', 'publishing', 'published', 'failed'])('ignores a cut that has a %s post', (state) => {
-    expect(selectAction([cutIdea], { posts: [buildPost({ state, source: buildPostSource(cutIdea) })] })).toEqual(
+    expect(selectAction([cutIdea], { posts: [buildPost({ state, source: buildPostSource(exportedVideo) })] })).toEqual(
       CAPTURE_ONLY,
     );
   });
 
   it('selects a cut that has only a draft', () => {
-    expect(selectAction([cutIdea], { posts: [buildPost({ source: buildPostSource(cutIdea) })] }).kind).toBe('readyCut');
+    expect(selectAction([cutIdea], { posts: [buildPost({ source: buildPostSource(exportedVideo) })] }).kind).toBe(
+      'readyCut',
+    );
   });
 
   it('ignores a second kept video hook once its idea has a script', () => {

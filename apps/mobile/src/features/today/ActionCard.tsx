@@ -8,15 +8,17 @@ import { Icon, type IconComponent } from '../../design-system/Icon.tsx';
 import { radii, spacing } from '../../design-system/layout.ts';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
+import type { TextVariant } from '../../design-system/typography.ts';
 import { DismissButton } from './DismissButton.tsx';
 
 /** The most neutral of the fills, for a card that has no video hook type. */
 const DEFAULT_FILL = VIDEO_HOOK_TYPE_STYLES.list.fill;
-/** About two lines of `largeTitle`. */
+/** About two lines of the largest title variant, and three lines of the next. */
 const MAX_SHORT_TITLE_LENGTH = 34;
+const MAX_MEDIUM_TITLE_LENGTH = 58;
 const LAYOUTS = {
-  regular: { padding: spacing.xxl, gap: spacing.lg, glyphSize: 40, shortTitle: 'largeTitle', longTitle: 'title1' },
-  compact: { padding: spacing.xl, gap: spacing.sm, glyphSize: 30, shortTitle: 'title1', longTitle: 'title2' },
+  regular: { padding: spacing.xxl, gap: spacing.lg, glyphSize: 40 },
+  compact: { padding: spacing.xl, gap: spacing.sm, glyphSize: 30 },
 } as const;
 
 type ActionCardProps = {
@@ -39,7 +41,7 @@ export function ActionCard({
   onDismiss,
   children,
 }: ActionCardProps): ReactNode {
-  const { padding, gap, glyphSize, shortTitle, longTitle } = LAYOUTS[isCompact ? 'compact' : 'regular'];
+  const { padding, gap, glyphSize } = LAYOUTS[isCompact ? 'compact' : 'regular'];
   const backgroundColor = videoHookType ? VIDEO_HOOK_TYPE_STYLES[videoHookType].fill : DEFAULT_FILL;
   return (
     <View
@@ -55,15 +57,20 @@ export function ActionCard({
       </Row>
       <Text
         role="heading"
-        variant={title.length <= MAX_SHORT_TITLE_LENGTH ? shortTitle : longTitle}
+        variant={getTitleVariant(title, isCompact)}
         color="textOnFill"
-        numberOfLines={3}
+        numberOfLines={isCompact ? 3 : 4}
       >
         {title}
       </Text>
       <Row gap={spacing.md}>{children}</Row>
     </View>
   );
+}
+
+function getTitleVariant(title: string, isCompact: boolean): TextVariant {
+  if (title.length <= MAX_SHORT_TITLE_LENGTH) return isCompact ? 'title1' : 'largeTitle';
+  return !isCompact && title.length <= MAX_MEDIUM_TITLE_LENGTH ? 'title1' : 'title2';
 }
 
 export function ActionLabel({ children }: { children: string }): ReactNode {

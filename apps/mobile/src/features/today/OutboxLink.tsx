@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,
-    marginTop: -spacing.md,
+    marginTop: -spacing.xs,
   },
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PostSlotCard } from '../../components/PostSlotCard.tsx';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { findLeadingVideoHook } from '../../domain/findLeadingVideoHook.ts';
 import { getIdeaStatus, IDEA_STATUS_LABELS } from '../../domain/ideaStatus.ts';
 import { getLocalDate } from '../../domain/localDate.ts';
 import type { PostSlotStatus, ResolvedPostSlot } from '../../domain/resolvePostSlots.ts';
@@ -19,9 +20,10 @@ const STATUS_LABELS: Record<Exclude<PostSlotStatus, 'open'>, string> = {
 export function PostSlotButton({ postSlot, today }: { postSlot: ResolvedPostSlot; today: string }): ReactNode {
   const navigation = useNavigation();
   const { id, idea, status, scheduledAt } = postSlot;
+  const videoHookType = (idea && findLeadingVideoHook(idea)?.type) ?? postSlot.videoHookType;
   const card = (
     <PostSlotCard
-      postSlot={postSlot}
+      postSlot={{ ...postSlot, videoHookType }}
       title={idea?.title}
       detail={describeSlot(postSlot)}
       isMuted={status !== 'open' && status !== 'scheduled'}

@@ -47,7 +47,7 @@ export function PostSlotScreen({ route }: StaticScreenProps<{ postSlotId: string
       {isSkipped ? (
         <>
           <Text variant="callout" color="textSecondary">
-            You skipped this one, so it won’t break your streak.
+            Skipped. It won’t break your streak.
           </Text>
           <Button label="Put it back" icon={Undo2} onPress={() => updatePostSlot(runtime, id, { isSkipped: false })} />
         </>

@@ -31,7 +31,7 @@ export function PostingDaysScreen(): ReactNode {
   }
 
   return (
-    <BottomSheet title="Posting days" subtitle="Other days never break your streak.">
+    <BottomSheet title="Posting days" subtitle="Rest days never break your streak.">
       <Row gap={0} justify="space-between">
         {weekDates.map((date, dayIndex) => (
           <DayButton

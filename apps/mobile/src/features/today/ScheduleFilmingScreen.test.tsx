@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildFilmSlot } from '../../../../../dev/fakes/records/buildPlanning.ts';
+import { buildFilmSlot } from '../../../../../dev/fakes/records/buildFilmSlot.ts';
 import { buildScriptedIdea } from '../../../../../dev/fakes/records/buildScript.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { parseLocalTime } from '../../../test/parseLocalTime.ts';

@@ -2,13 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildExportedIdea } from '../../../../../dev/fakes/records/buildCut.ts';
 import { buildIdea } from '../../../../../dev/fakes/records/buildIdea.ts';
-import { buildFilmSlot, buildPostSource } from '../../../../../dev/fakes/records/buildPlanning.ts';
+import { buildFilmSlot } from '../../../../../dev/fakes/records/buildFilmSlot.ts';
 import { buildLinkedAccount, buildPost, buildScheduledPost } from '../../../../../dev/fakes/records/buildPost.ts';
 import { buildScriptedIdea, buildVideoHook } from '../../../../../dev/fakes/records/buildScript.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { parseLocalTime } from '../../../test/parseLocalTime.ts';
 import { pressButton } from '../../../test/pressButton.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
+import { buildPostSource } from '../../domain/exportedVideo.ts';
 import { confirmPost } from '../../operations/publishing/confirmPost.ts';
 import { selectActiveBrand } from '../../store/selectors.ts';
 
@@ -22,6 +23,12 @@ async function openToday(seed) {
 const expectRoute = (runtime, route) =>
   waitFor(() => expect(runtime.navigation.getCurrentRoute()).toMatchObject(route));
 const buildKeptIdea = () => buildIdea({ videoHooks: [buildVideoHook()] });
+
+it('returns to onboarding when the profile is deleted', async () => {
+  const { store } = await openToday();
+  store.saveValue('profile', null);
+  expect(await screen.findByText('Get started')).toBeOnTheScreen();
+});
 
 describe('streak', () => {
   const posts = ['18', '19'].map((day) =>
@@ -89,10 +96,10 @@ describe('next action', () => {
     await expectRoute(runtime, { name: 'Adapt' });
   });
 
-  it('leads a free user from an exported cut to "I posted this"', async () => {
-    await openToday({ ideas: [buildExportedIdea().idea] });
+  it('opens the cut for export, and no paywall, for a free user', async () => {
+    const { runtime } = await openToday({ ideas: [buildExportedIdea().idea] });
     await pressButton('Post it');
-    expect(await screen.findByRole('button', { name: /I posted this/ })).toBeOnTheScreen();
+    await expectRoute(runtime, { name: 'FirstCut' });
   });
 
   it('continues an unfinished idea from the capture card', async () => {
@@ -133,10 +140,10 @@ describe('outbox', () => {
   });
 
   it('replaces the action of a cut whose confirmation is queued', async () => {
-    const { idea } = buildExportedIdea();
-    const post = buildPost({ source: buildPostSource(idea) });
+    const video = buildExportedIdea();
+    const post = buildPost({ source: buildPostSource(video) });
     const { options, scheduledAt } = buildScheduledPost();
-    const { runtime, device } = await openToday({ account, ideas: [idea], posts: [post] });
+    const { runtime, device } = await openToday({ account, ideas: [video.idea], posts: [post] });
     device.system.isOnline.setValue(false);
     confirmPost(runtime, post.id, { text: post, options, scheduledAt, linkedAccount: buildLinkedAccount() });
     await screen.findByText('1 queued');

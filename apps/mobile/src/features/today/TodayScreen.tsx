@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CaptureLauncher } from '../../components/CaptureLauncher.tsx';
 import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
+import { spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { useAppState } from '../../store/useAppState.ts';
@@ -26,19 +27,23 @@ export function TodayScreen(): ReactNode {
     <Screen
       header={<LargeTitleHeader title="Today" />}
       footer={<CaptureLauncher caption="Got an idea? Say it." size={getRecordDotSize(isCompact, hasOutboxMessage)} />}
-      contentStyle={styles.content}
+      contentStyle={isCompact ? styles.compactContent : styles.content}
     >
       <StreakSummary isCompact={isCompact} />
-      {failureMessage !== null && (
-        <StatusBanner
-          severity="danger"
-          icon={CircleAlert}
-          title={failureMessage}
-          action={{ label: 'Review', onPress: openOutbox }}
-        />
-      )}
-      <NextActionCard isCompact={isCompact} />
-      {failureMessage === null && pendingMessage !== null && <OutboxLink label={pendingMessage} onPress={openOutbox} />}
+      <View style={styles.actions}>
+        {failureMessage !== null && (
+          <StatusBanner
+            severity="danger"
+            icon={CircleAlert}
+            title={failureMessage}
+            action={{ label: 'Review', onPress: openOutbox }}
+          />
+        )}
+        <NextActionCard isCompact={isCompact} />
+        {failureMessage === null && pendingMessage !== null && (
+          <OutboxLink label={pendingMessage} onPress={openOutbox} />
+        )}
+      </View>
     </Screen>
   );
 }
@@ -46,7 +51,11 @@ export function TodayScreen(): ReactNode {
 /** The dot stays on the screen, so it gives up height to the content above it. */
 function getRecordDotSize(isCompact: boolean, hasOutboxMessage: boolean): number {
   if (isCompact) return 60;
-  return hasOutboxMessage ? 76 : 104;
+  return hasOutboxMessage ? 80 : 104;
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: 0, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.xxl, paddingTop: spacing.xs, paddingBottom: 0 },
+  compactContent: { gap: spacing.md, paddingTop: 0, paddingBottom: 0 },
+  actions: { gap: spacing.sm },
+});

@@ -1,5 +1,4 @@
-import { toast } from 'sonner-native';
-import { useActionRunner } from '../../design-system/useActionRunner.ts';
+import { showUndoToast } from '../../design-system/UndoToast.tsx';
 import { useCurrentTime } from '../../device/system/useCurrentTime.ts';
 import type { IdeaAction } from '../../domain/selectNextAction.ts';
 import { useTier } from '../../operations/billing/useTier.ts';
@@ -17,7 +16,6 @@ type IdeaActionControls = {
 
 export function useIdeaAction(action: IdeaAction): IdeaActionControls {
   const runtime = useRuntime();
-  const runAction = useActionRunner();
   const description = describeIdeaAction(action, useTier(), useCurrentTime());
   const { idea, step } = action;
 
@@ -29,15 +27,7 @@ export function useIdeaAction(action: IdeaAction): IdeaActionControls {
 
   function dismissWithUndo(): void {
     dismissAction(runtime, action);
-    const toastId = toast('Dismissed. It’s still in Ideas.', {
-      action: {
-        label: 'Undo',
-        onClick: () => {
-          toast.dismiss(toastId);
-          runAction(() => restoreAction(runtime, action));
-        },
-      },
-    });
+    showUndoToast('Dismissed. It’s still in Ideas.', () => restoreAction(runtime, action));
   }
 
   return { description, startAction, dismissWithUndo };
