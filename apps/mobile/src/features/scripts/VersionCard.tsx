@@ -2,12 +2,11 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../design-system/Badge.tsx';
-import { radii, spacing } from '../../design-system/layout.ts';
-import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { spacing } from '../../design-system/layout.ts';
+import { OptionCard } from '../../design-system/OptionCard.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { SelectionMark } from '../../design-system/SelectionMark.tsx';
 import { Text } from '../../design-system/Text.tsx';
-import { useTheme } from '../../design-system/theme.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
 import { calculateSpokenDurationMs } from '../../domain/calculateSpokenDurationMs.ts';
 import { formatCount } from '../../domain/formatCount.ts';
@@ -34,23 +33,13 @@ type VersionCardProps = {
 
 /** Shows the start of the version's text, and all of it while selected. */
 export function VersionCard({ version, takeCount, isCurrent, isSelected, onSelect }: VersionCardProps): ReactNode {
-  const { colors } = useTheme();
   const details = [
     dayjs(version.createdAt).format('MMM D, h:mm A'),
     TONE_STYLES[version.tone].label,
     formatDuration(calculateSpokenDurationMs(version.beats)),
   ];
   return (
-    <PressableScale
-      role="radio"
-      aria-checked={isSelected}
-      haptic="selection"
-      onPress={onSelect}
-      style={[
-        styles.card,
-        { backgroundColor: colors.surface, borderColor: isSelected ? colors.textPrimary : colors.surface },
-      ]}
-    >
+    <OptionCard role="radio" isSelected={isSelected} onPress={onSelect} style={styles.card}>
       <Row>
         <View style={styles.labels}>
           <Row style={styles.title}>
@@ -71,12 +60,12 @@ export function VersionCard({ version, takeCount, isCurrent, isSelected, onSelec
       >
         {version.beats.map((beat) => beat.spokenText).join(' ')}
       </Text>
-    </PressableScale>
+    </OptionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: 14, borderWidth: 2, borderRadius: radii.card },
+  card: { gap: spacing.sm },
   labels: { flex: 1, gap: 2 },
   title: { flexWrap: 'wrap' },
 });

@@ -74,7 +74,7 @@ export function KeptVideoHookList({ ideaId, videoHooks, headerAction }: KeptVide
           message={
             skippedCount > 0 && undecidedCount === 0
               ? 'Your skips shape the next nine. Or take a second look at these.'
-              : 'Keep a hook and it lands here, ready to script.'
+              : 'Hooks you keep land here.'
           }
         />
       )}

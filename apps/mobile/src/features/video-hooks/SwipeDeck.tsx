@@ -83,6 +83,7 @@ export function SwipeDeck({
   return (
     <Screen
       isScrollable={false}
+      contentStyle={styles.content}
       header={
         <NavigationBar
           title={`${frontIndex + 1} of ${deck.length}`}
@@ -121,6 +122,8 @@ export function SwipeDeck({
 }
 
 const styles = StyleSheet.create({
+  // A card that has left the screen must not cover a neighbouring screen during a transition.
+  content: { overflow: 'hidden' },
   keptButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -59,6 +59,7 @@ export function VideoHookCard({ videoHook, size, onEdit }: VideoHookCardProps): 
         <PlaceholderText
           variant="title1"
           color="textOnFill"
+          selectable={false}
           adjustsFontSizeToFit
           allowFontScaling={false}
           numberOfLines={Math.floor(textArea.height / lineHeight)}

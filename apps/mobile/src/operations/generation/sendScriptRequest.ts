@@ -1,8 +1,10 @@
 import type { RouteInput } from '@creator/contracts/apiRoute';
-import { generateScriptRoute } from '@creator/contracts/generationApi';
+import { generateScriptRoute, videoHookTextSchema } from '@creator/contracts/generationApi';
+import { findFilledText } from '../../domain/findFilledText.ts';
 import { sanitizeText } from '../../domain/sanitizeText.ts';
 import { createScript, findScriptVersion, type ScriptVersion } from '../../domain/script.ts';
 import { applyRewrite } from '../../domain/scriptVersions.ts';
+import type { VideoHook } from '../../domain/videoHook.ts';
 import { selectScript } from '../../store/scriptSelectors.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import type { RequestOutcome } from '../request-queue/createRequestQueue.ts';
@@ -13,6 +15,18 @@ import { saveGenerationUsage } from './saveGenerationUsage.ts';
 
 type ScriptAttempt = AttemptOf<'generateScript' | 'rewriteScript'>;
 type ScriptRequestBody = RouteInput<typeof generateScriptRoute>['body'];
+
+/** A placeholder that the creator filled in the script stays filled in a rewrite. */
+function buildVideoHookText(
+  { type, text }: VideoHook,
+  payload: ScriptAttempt['payload'],
+): ScriptRequestBody['videoHook'] {
+  const beats = payload.type === 'rewriteScript' ? payload.baseBeats : [];
+  const candidates = beats
+    .map((beat) => sanitizeText(beat.spokenText))
+    .filter((spokenText) => videoHookTextSchema.shape.text.safeParse(spokenText).success);
+  return { type, text: findFilledText(text, candidates) };
+}
 
 function buildRewrite(payload: ScriptAttempt['payload']): ScriptRequestBody['rewrite'] {
   if (payload.type === 'generateScript' || payload.kind === 'rebuild') return null;
@@ -45,7 +59,7 @@ export async function sendScriptRequest(
   const videoHook = idea.videoHooks.find(({ id }) => id === videoHookId);
   const body: ScriptRequestBody = {
     ...buildGenerationContext(runtime, idea, versionId),
-    videoHook: videoHook ? { type: videoHook.type, text: videoHook.text } : null,
+    videoHook: videoHook ? buildVideoHookText(videoHook, payload) : null,
     tone,
     lengthSeconds,
     rewrite: buildRewrite(payload),

@@ -3,6 +3,8 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import TypeIcon from 'lucide-react-native/icons/type';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useItemContext } from 'react-native-sortables';
 import { Icon } from '../../../design-system/Icon.tsx';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
@@ -26,13 +28,18 @@ export const BeatRow = memo(function BeatRow({ beatId, index }: BeatRowProps): R
   const { colors } = useTheme();
   const beat = useBeats((beats) => beats.find(({ id }) => id === beatId));
   const isActive = useEditorState((state) => state.activeBeatId === beatId);
+  const { activationAnimationProgress: dragProgress } = useItemContext();
+  const highlightStyle = useAnimatedStyle(() => ({ opacity: isActive ? 1 : dragProgress.get() }));
   if (!beat) return null;
 
   const beatName = `Beat ${index + 1}`;
   const fieldProps = { multiline: true, scrollEnabled: false, onFocus: () => editor.startEditSession(beatId) };
 
   return (
-    <Row gap={0} style={[styles.row, { backgroundColor: isActive ? colors.surface : colors.background }]}>
+    <Row gap={0} style={styles.row}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.highlight, { backgroundColor: colors.surface }, highlightStyle]}
+      />
       <View accessible style={styles.timing}>
         <Text
           variant="title2"
@@ -92,7 +99,8 @@ export const BeatRow = memo(function BeatRow({ beatId, index }: BeatRowProps): R
 });
 
 const styles = StyleSheet.create({
-  row: { paddingTop: 10, paddingBottom: spacing.md, borderRadius: radii.card },
+  row: { paddingTop: 10, paddingBottom: spacing.md },
+  highlight: { borderRadius: radii.card },
   timing: { alignSelf: 'flex-start', alignItems: 'center', gap: 3, width: MIN_TOUCH_SIZE },
   // The text may run under the empty part of the handle's touch area.
   fields: { flex: 1, marginRight: -spacing.md },

@@ -20,8 +20,10 @@ import { DurationMeter } from './DurationMeter.tsx';
 import { useActiveBeatIndex, useScriptEditor } from './useScriptEditor.ts';
 
 function describeDeviation(excessSeconds: number): { text: string; color: ColorName } {
-  if (excessSeconds > 0) return { text: `${excessSeconds}s over`, color: 'warning' };
-  if (excessSeconds < 0) return { text: `${-excessSeconds}s under`, color: 'textPrimary' };
+  const seconds = Math.abs(excessSeconds);
+  const amount = seconds < 60 ? `${seconds}s` : formatDuration(seconds * 1000);
+  if (excessSeconds > 0) return { text: `${amount} over`, color: 'warning' };
+  if (excessSeconds < 0) return { text: `${amount} under`, color: 'textPrimary' };
   return { text: 'On target', color: 'success' };
 }
 

@@ -24,7 +24,7 @@ export function SentDataCard({ voiceSummary }: { voiceSummary: VoiceSummary }): 
         <ListRow
           icon={Smartphone}
           title="Never sent for writing"
-          subtitle="Your memos, transcripts, voice samples and video."
+          subtitle="Memos, transcripts, voice samples, video."
         />
       </GroupedList>
       <Button
