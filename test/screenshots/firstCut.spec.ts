@@ -56,7 +56,7 @@ test('processing, and a cut without captions', async ({ page, preview }) => {
   const startProcessing = await openAppWithTake(preview);
   await page.evaluate(() => (window.preview.device.disk.availableByteCount = 100_000));
   await startProcessing();
-  await expect(page.getByText('Your iPhone is out of space')).toBeVisible();
+  await expect(page.getByText('Your iPhone is full')).toBeVisible();
   await preview.saveScreenshot('first-cut-disk-full');
 
   await page.evaluate(() => {

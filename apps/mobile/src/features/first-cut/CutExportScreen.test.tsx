@@ -50,7 +50,7 @@ it('exports on a retry after space is freed', async () => {
   const { device } = await openEditor();
   device.disk.availableByteCount = 1_000_000;
   await pressButton('Export');
-  await screen.findByText('Your iPhone is out of space');
+  await screen.findByText('Your iPhone is full');
   device.disk.availableByteCount = 1e9;
   await pressButton('Try again');
   expect(await screen.findByRole('heading', { name: 'Ready to post' })).toBeOnTheScreen();

@@ -105,6 +105,23 @@ it('restarts when the app returns to the foreground, and counts once', async () 
   ]);
 });
 
+it('restarts when reading the sound fails in the background', async () => {
+  const { runExport, runtime, device } = await setUpExport();
+  jest.spyOn(runtime.services.mediaReader, 'extractAudio').mockImplementationOnce(async () => {
+    device.system.isInForeground.setValue(false);
+    setTimeout(() => device.system.isInForeground.setValue(true));
+    throw new Error('reader interrupted');
+  });
+  expect((await runExport()).status).toBe('succeeded');
+});
+
+it('deletes the partial file of an export that ended with the app', async () => {
+  const { runExport, runtime, device } = await setUpExport();
+  await runtime.services.files.writeText('cache/first-cut-tasks/earlier/output.mp4', 'partial');
+  await runExport();
+  expect(device.disk.files.has('cache/first-cut-tasks/earlier/output.mp4')).toBe(false);
+});
+
 it.each([
   ['the disk is already full', 'diskFull', ({ device }) => (device.disk.availableByteCount = 1_000_000)],
   ['the disk fills during the render', 'diskFull', ({ device }) => (device.composition.renderOutcome = 'diskFull')],

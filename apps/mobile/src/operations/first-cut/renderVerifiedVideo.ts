@@ -2,26 +2,12 @@ import { convertFrameToMs, type RenderPlan } from '@creator/video-editing';
 import type { Services } from '../../device/Services.ts';
 import type { FilePath } from '../../domain/filePath.ts';
 import { DiskFullError, throwIfAborted, type MediaTask } from './runMediaTask.ts';
+import { waitForForeground } from './waitForForeground.ts';
 
 /** The AAC encoder pads the sound track by a few dozen milliseconds. */
 const DURATION_TOLERANCE_MS = 150;
 /** Ends the retries when iOS keeps interrupting, as it does while another app holds the encoder. */
 const MAX_ATTEMPT_COUNT = 10;
-
-/** Also resolves when `signal` is aborted. */
-function waitForForeground(appState: Services['appState'], signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const resolveWhenReady = (): void => {
-      if (!appState.isInForeground() && !signal.aborted) return;
-      unsubscribe();
-      signal.removeEventListener('abort', resolveWhenReady);
-      resolve();
-    };
-    const unsubscribe = appState.subscribeToForeground(resolveWhenReady);
-    signal.addEventListener('abort', resolveWhenReady);
-    resolveWhenReady();
-  });
-}
 
 async function verifyVideo({ files, mediaReader }: Services, plan: RenderPlan, videoPath: FilePath): Promise<void> {
   const metadata = await mediaReader.readVideoMetadata(files.getUri(videoPath));

@@ -1,5 +1,6 @@
 import type { Services } from '../../device/Services.ts';
 import type { FilePath } from '../../domain/filePath.ts';
+import { waitForForeground } from './waitForForeground.ts';
 
 const TASKS_DIRECTORY = 'cache/first-cut-tasks';
 /** A failure with less free space than this is attributed to the disk. */
@@ -18,11 +19,33 @@ export type MediaTask = {
 export type MediaTaskFailure = 'cancelled' | 'diskFull' | 'failed';
 export type MediaTaskResult<Value> = { status: 'succeeded'; value: Value } | { status: MediaTaskFailure };
 
+let runningTaskCount = 0;
+
 export class DiskFullError extends Error {}
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('The task was aborted by its signal');
+}
+
+/** iOS also stops media readers in the background, so an attempt that fails after the app was there runs again. */
+async function retryAfterBackground<Value>(
+  appState: Services['appState'],
+  signal: AbortSignal,
+  runAttempt: () => Promise<Value>,
+): Promise<Value> {
+  const foregroundStates: boolean[] = [];
+  const unsubscribe = appState.subscribeToForeground((isInForeground) => foregroundStates.push(isInForeground));
+  try {
+    return await runAttempt();
+  } catch (error) {
+    if (!foregroundStates.includes(false) || error instanceof DiskFullError) throw error;
+  } finally {
+    unsubscribe();
+  }
+  await waitForForeground(appState, signal);
+  throwIfAborted(signal);
+  return retryAfterBackground(appState, signal, runAttempt);
 }
 
 /** Runs `execute` with the screen awake and a temporary directory, and converts what it throws to a result. */
@@ -32,11 +55,17 @@ export async function runMediaTask<Value>(
   execute: (temporaryDirectory: FilePath) => Promise<Value>,
 ): Promise<MediaTaskResult<Value>> {
   const { files } = services;
+  // A task that was running when iOS ended the app has left its files.
+  if (runningTaskCount === 0) files.deletePath(TASKS_DIRECTORY);
   if (files.getAvailableByteCount() < requiredByteCount) return { status: 'diskFull' };
   const temporaryDirectory: FilePath = `${TASKS_DIRECTORY}/${services.generateUuid()}`;
   const allowScreenSleep = services.keepScreenAwake();
+  runningTaskCount += 1;
   try {
-    return { status: 'succeeded', value: await execute(temporaryDirectory) };
+    return {
+      status: 'succeeded',
+      value: await retryAfterBackground(services.appState, signal, () => execute(temporaryDirectory)),
+    };
   } catch (error) {
     if (signal.aborted) return { status: 'cancelled' };
     if (error instanceof DiskFullError || files.getAvailableByteCount() < LOW_STORAGE_BYTES)
@@ -44,6 +73,7 @@ export async function runMediaTask<Value>(
     services.errorReporter.reportError(error);
     return { status: 'failed' };
   } finally {
+    runningTaskCount -= 1;
     allowScreenSleep();
     files.deletePath(temporaryDirectory);
   }

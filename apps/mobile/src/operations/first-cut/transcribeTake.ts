@@ -20,8 +20,10 @@ export async function transcribeTake(
   { services, store }: Pick<AppRuntime, 'services' | 'store'>,
   { audioUri, locale, beats }: { audioUri: string; locale: string; beats: Beat[] },
 ): Promise<TakeTranscript> {
-  const { speechTranscriber, errorReporter } = services;
+  const { speechTranscriber, permissions, errorReporter } = services;
   try {
+    // Only the older recognizer needs it, and `transcribeFile` reports a refusal.
+    await permissions.requestPermission('speechRecognition');
     if (store.getState().isOnline && (await speechTranscriber.getSpeechModelStatus(locale)) === 'downloadable') {
       // After a failed download, `transcribeFile` uses the other recognizer or reports `modelNotInstalled`.
       await speechTranscriber.installSpeechModel(locale).catch(errorReporter.reportError);

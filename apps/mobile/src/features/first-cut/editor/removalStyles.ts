@@ -1,4 +1,4 @@
-import type { RemovalReason } from '@creator/video-editing';
+import type { ClipRange, RemovalReason } from '@creator/video-editing';
 import type { ColorName } from '../../../design-system/colors.ts';
 
 export const REMOVAL_STYLES: Record<RemovalReason, { label: string; noun: string; color: ColorName }> = {
@@ -11,4 +11,9 @@ export const REMOVAL_STYLES: Record<RemovalReason, { label: string; noun: string
 /** To a tenth of a second below ten seconds, such as "1.5s", "3s" or "24s". */
 export function formatSeconds(durationMs: number): string {
   return `${Number((durationMs / 1000).toFixed(durationMs < 10_000 ? 1 : 0))}s`;
+}
+
+/** Such as "Restore pause" or "Cut filler". */
+export function formatToggleLabel({ reason, isRestored }: ClipRange): string {
+  return `${isRestored ? 'Cut' : 'Restore'} ${REMOVAL_STYLES[reason].noun}`;
 }

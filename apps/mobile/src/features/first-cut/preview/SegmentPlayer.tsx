@@ -1,5 +1,5 @@
 import { mapOutputToSource, mapSourceToOutput, type CutSegment } from '@creator/video-editing';
-import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { PlayerHandle } from '../../../device/PlayerProps.ts';
@@ -22,8 +22,10 @@ export function SegmentPlayer({ playback, segments, isZoomEnabled }: SegmentPlay
     [files, idea.takes, segments, isZoomEnabled],
   );
 
-  useLayoutEffect(() => {
-    playerRef.current?.seekTo(mapSourceToOutput(segments, playback.store.getState().position));
+  useEffect(() => {
+    const outputMs = mapSourceToOutput(segments, playback.store.getState().position);
+    // A new player is already at its start, and its native view may not exist yet.
+    if (outputMs > 0 || seekCount > 0) playerRef.current?.seekTo(outputMs);
   }, [playback, segments, seekCount]);
 
   function updatePosition(outputMs: number): void {

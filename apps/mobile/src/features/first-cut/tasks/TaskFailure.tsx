@@ -19,8 +19,8 @@ export function TaskFailure({ navigationTitle, title, failure, onRetry }: TaskFa
       {failure === 'diskFull' ? (
         <EmptyState
           icon={HardDrive}
-          title="Your iPhone is out of space"
-          message="Free some up, then try again. Your work is safe, and that didn’t use a First Cut."
+          title="Your iPhone is full"
+          message="Free up some space, then try again. Your work is safe, and that didn’t use a First Cut."
         />
       ) : (
         <EmptyState icon={CircleAlert} title={title} message="Your work is safe, and that didn’t use a First Cut." />

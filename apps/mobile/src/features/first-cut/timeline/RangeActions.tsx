@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../design-system/Button.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { Row } from '../../../design-system/Row.tsx';
-import { REMOVAL_STYLES } from '../editor/removalStyles.ts';
+import { formatToggleLabel } from '../editor/removalStyles.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';
 import type { RangeEntry } from './rangeSelection.ts';
 
@@ -15,7 +15,7 @@ export function RangeActions({ entry, onDone }: { entry: RangeEntry; onDone: () 
   return (
     <Row>
       <Button
-        label={`${range.isRestored ? 'Cut' : 'Restore'} ${REMOVAL_STYLES[range.reason].noun}`}
+        label={formatToggleLabel(range)}
         icon={range.isRestored ? Scissors : Undo2}
         variant="secondary"
         onPress={() => replaceClip(clipIndex, setRangeRestored(clip, rangeIndex, !range.isRestored))}

@@ -72,7 +72,7 @@ export function RemovalChips(): ReactNode {
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
-      contentContainerStyle={styles.listContent}
+      contentContainerStyle={[styles.listContent, summaries.length > 1 && styles.stretched]}
     >
       {summaries.map((summary) => (
         <RemovalChip key={summary.reason} {...summary} />
@@ -83,7 +83,8 @@ export function RemovalChips(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
-  listContent: { flexGrow: 1, gap: 6, paddingHorizontal: SCREEN_MARGIN },
+  listContent: { minWidth: '45%', gap: 6, paddingHorizontal: SCREEN_MARGIN },
+  stretched: { flexGrow: 1 },
   chip: {
     flexGrow: 1,
     flexDirection: 'row',

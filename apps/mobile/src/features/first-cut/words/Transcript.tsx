@@ -1,5 +1,7 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
 import { applyCaptionEdits } from '../../../domain/buildCutTimeline.ts';
@@ -22,8 +24,22 @@ export function Transcript({ playback, selectedKey, onSelect }: TranscriptProps)
     [cut.clips, cut.captionEdits, wordsByTakeId],
   );
 
+  const listRef = useRef<FlatList<TranscriptToken[]>>(null);
+  const isMotionReduced = useReducedMotion();
+  const playingIndex = useStore(playback.store, ({ isPlaying, position }) =>
+    isPlaying ? findParagraphIndex(paragraphs, position) : -1,
+  );
+  useEffect(() => {
+    if (playingIndex >= 0)
+      listRef.current?.scrollToIndex({ index: playingIndex, viewPosition: 0.5, animated: !isMotionReduced });
+  }, [playingIndex, isMotionReduced]);
+
   return (
     <FlatList
+      ref={listRef}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+      }
       data={paragraphs}
       extraData={selectedKey}
       initialNumToRender={6}

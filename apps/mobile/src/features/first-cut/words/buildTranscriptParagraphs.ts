@@ -1,4 +1,11 @@
-import { listClipWords, type Clip, type ClipWord, type TimeRange, type WordsByTakeId } from '@creator/video-editing';
+import {
+  listClipWords,
+  type Clip,
+  type ClipWord,
+  type SourcePosition,
+  type TimeRange,
+  type WordsByTakeId,
+} from '@creator/video-editing';
 import type { RangeEntry } from '../timeline/rangeSelection.ts';
 
 /** A paragraph ends at the first sentence end after the minimum, or at the maximum. */
@@ -57,4 +64,13 @@ export function buildTranscriptParagraphs(clips: Clip[], wordsByTakeId: WordsByT
     if (token.word) hasSentenceEnded = SENTENCE_END_PATTERN.test(token.word.text);
   }
   return paragraphs;
+}
+
+/** Returns -1 after the last token. */
+export function findParagraphIndex(paragraphs: TranscriptToken[][], { clipIndex, sourceMs }: SourcePosition): number {
+  return paragraphs.findIndex((tokens) => {
+    const lastToken = tokens.at(-1);
+    if (!lastToken) return false;
+    return lastToken.clipIndex === clipIndex ? lastToken.endMs > sourceMs : lastToken.clipIndex > clipIndex;
+  });
 }

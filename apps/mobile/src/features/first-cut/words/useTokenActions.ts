@@ -6,7 +6,7 @@ import type { IconComponent } from '../../../design-system/Icon.tsx';
 import type { Action } from '../../../design-system/useActionRunner.ts';
 import { useServices } from '../../../device/useServices.ts';
 import { applyEdit } from '../../../domain/scriptVersions.ts';
-import { REMOVAL_STYLES } from '../editor/removalStyles.ts';
+import { formatToggleLabel } from '../editor/removalStyles.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';
 import type { RangeEntry } from '../timeline/rangeSelection.ts';
 import type { TranscriptToken } from './buildTranscriptParagraphs.ts';
@@ -37,7 +37,7 @@ export function useTokenActions(): (token: TranscriptToken) => TokenAction[] {
 
   function buildRangeAction({ clip, clipIndex, range, rangeIndex }: RangeEntry): TokenAction {
     return {
-      label: `${range.isRestored ? 'Cut' : 'Restore'} ${REMOVAL_STYLES[range.reason].noun}`,
+      label: formatToggleLabel(range),
       icon: range.isRestored ? Scissors : Undo2,
       run: () => replaceClip(clipIndex, setRangeRestored(clip, rangeIndex, !range.isRestored)),
     };

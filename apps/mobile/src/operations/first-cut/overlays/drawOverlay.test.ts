@@ -53,6 +53,15 @@ it('fits two lines of wide, accented letters into the safe zone', async () => {
   );
 });
 
+// CanvasKit has no system fonts to fall back to, so this checks the layout of these scripts and not their glyphs.
+it.each([
+  ['emoji', '💪🔥'.repeat(8)],
+  ['Chinese', '举重之前不要拉伸肌肉请先热身'],
+  ['Arabic', 'توقف عن التمدد قبل الرفع'],
+])('fits a line of %s into the safe zone', async (_script, spokenText) => {
+  expectToFillSafeZone(await measureOverlay(buildCaption('boxed', { spokenText })));
+});
+
 it('fits a long title below the top of the safe zone', async () => {
   const bounds = await measureOverlay({
     kind: 'title',
