@@ -118,7 +118,8 @@ test('holding the record dot', async ({ page, preview }) => {
       speechRecognition: 'granted',
     }),
   );
-  await page.getByRole('button', { name: 'Record an idea' }).hover();
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await page.getByRole('button', { name: 'Record an idea', exact: true }).last().hover();
   await page.mouse.down();
   await waitForDuration(page, 3500);
   await preview.saveScreenshot('capture-holding');

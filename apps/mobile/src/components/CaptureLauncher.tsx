@@ -2,9 +2,9 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity } from '../design-system/colors.ts';
-import { commonStyles } from '../design-system/commonStyles.ts';
 import { IconButton } from '../design-system/IconButton.tsx';
 import { radii, spacing } from '../design-system/layout.ts';
+import { Row } from '../design-system/Row.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
 import { startCapture } from '../operations/capture/startCapture.ts';
@@ -21,21 +21,19 @@ export function CaptureLauncher({ caption, size = 104 }: { caption: string; size
   const haloStyle = { padding: Math.round(size * HALO_WIDTH_RATIO), borderRadius: radii.full };
   return (
     <View style={styles.container}>
-      <View style={commonStyles.centered}>
+      <Row gap={spacing.xxl} style={styles.buttons}>
         <View style={[haloStyle, { backgroundColor: applyOpacity(colors.accent, 0.08) }]}>
           <View style={[haloStyle, { backgroundColor: applyOpacity(colors.accent, 0.12) }]}>
             <CaptureButton size={size} panelAlignment="center" />
           </View>
         </View>
-        <View style={styles.keyboardButton}>
-          <IconButton
-            icon={Keyboard}
-            accessibilityLabel="Type an idea"
-            size={KEYBOARD_BUTTON_SIZE}
-            onPress={() => startCapture(runtime, { mode: 'text' })}
-          />
-        </View>
-      </View>
+        <IconButton
+          icon={Keyboard}
+          accessibilityLabel="Type an idea"
+          size={KEYBOARD_BUTTON_SIZE}
+          onPress={() => startCapture(runtime, { mode: 'text' })}
+        />
+      </Row>
       <Text variant="callout" color="textSecondary" align="center">
         {caption}
       </Text>
@@ -45,5 +43,6 @@ export function CaptureLauncher({ caption, size = 104 }: { caption: string; size
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.sm },
-  keyboardButton: { position: 'absolute', right: -(KEYBOARD_BUTTON_SIZE + spacing.xxl) },
+  // The padding mirrors the keyboard button, which keeps the dot centred.
+  buttons: { paddingLeft: KEYBOARD_BUTTON_SIZE + spacing.xxl },
 });

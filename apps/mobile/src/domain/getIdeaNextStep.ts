@@ -1,3 +1,4 @@
+import type { Cut } from './cut.ts';
 import type { Idea } from './idea.ts';
 import type { Post } from './post.ts';
 
@@ -8,8 +9,8 @@ export type IdeaNextStep =
   | { kind: 'writeScript'; videoHookId: string }
   | { kind: 'film'; scriptId: string }
   | { kind: 'createCut'; takeId: string }
-  | { kind: 'exportCut'; cutId: string }
-  | { kind: 'publish'; cutId: string; cutExportId: string }
+  | { kind: 'exportCut'; cut: Cut }
+  | { kind: 'publish'; cut: Cut }
   | { kind: 'viewOutbox' };
 
 function getScriptingStep({ videoHooks }: Idea): IdeaNextStep {
@@ -25,9 +26,7 @@ export function getIdeaNextStep(idea: Idea, posts: readonly Pick<Post, 'state'>[
   if (posts.some(({ state }) => state === 'published')) return null;
 
   const cut = idea.cuts.at(-1);
-  const cutExport = cut?.exports.at(-1);
-  if (cut && cutExport) return { kind: 'publish', cutId: cut.id, cutExportId: cutExport.id };
-  if (cut) return { kind: 'exportCut', cutId: cut.id };
+  if (cut) return { kind: cut.exports.length > 0 ? 'publish' : 'exportCut', cut };
 
   const take = idea.takes.at(-1);
   if (take) {

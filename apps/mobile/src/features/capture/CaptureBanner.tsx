@@ -1,23 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Mic from 'lucide-react-native/icons/mic';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ComponentProps, ReactNode } from 'react';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import type { RecordingOutcome } from '../../operations/capture/startMemoRecording.ts';
+import { RestoredDraftBanner } from './RestoredDraftBanner.tsx';
 import type { CaptureSession } from './useCaptureSession.ts';
 
 type BannerKind = RecordingOutcome | 'restored';
 
-const BANNERS: Partial<Record<BannerKind, ComponentProps<typeof StatusBanner>>> = {
-  restored: {
-    severity: 'neutral',
-    icon: PencilLine,
-    title: 'Your unsaved idea',
-    message: 'Save or discard it, then start the next one.',
-  },
+const BANNERS: Partial<Record<RecordingOutcome, ComponentProps<typeof StatusBanner>>> = {
   interrupted: {
     severity: 'warning',
     icon: PhoneMissed,
@@ -60,6 +54,7 @@ function getBannerKind({ draft, isDraftRestored, recordingOutcome, mode }: Captu
 /** Says how the recording ended when the user did not end it, or that the draft is from an earlier visit. */
 export function CaptureBanner({ session }: { session: CaptureSession }): ReactNode {
   const kind = getBannerKind(session);
+  if (kind === 'restored') return <RestoredDraftBanner session={session} />;
   const bannerProps = kind && BANNERS[kind];
   return bannerProps ? <StatusBanner {...bannerProps} /> : null;
 }

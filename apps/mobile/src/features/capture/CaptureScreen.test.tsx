@@ -9,6 +9,7 @@ import { startCapture } from '../../operations/capture/startCapture.ts';
 import { selectActiveBrand } from '../../store/selectors.ts';
 
 const SPOKEN_TEXT = 'Um, skip the mat and load the bar.';
+const TYPED_DRAFT = { ...createCaptureDraft(crypto.randomUUID(), null), text: 'Skip the mat' };
 const USED_FREE_IDEAS = { ideaCount: 5, firstCutCount: 0 };
 
 function createContext(seed) {
@@ -109,6 +110,14 @@ describe('recording', () => {
     expect(await screen.findByDisplayValue(SPOKEN_TEXT)).toBeOnTheScreen();
   });
 
+  it('starts after the user discards an earlier draft', async () => {
+    const context = createContext({ captureDraft: TYPED_DRAFT });
+    await openCapture(context);
+    await pressButton('Start new');
+    await waitForRecorder(context, 'recording');
+    expect(context.store.getState().captureDraft).toBeNull();
+  });
+
   it('says that the disk is full instead of recording', async () => {
     const context = createContext();
     context.device.disk.availableByteCount = 1_000_000;
@@ -196,8 +205,7 @@ describe('the free limit', () => {
   });
 
   it('does not block a draft that was started earlier', async () => {
-    const captureDraft = { ...createCaptureDraft(crypto.randomUUID(), null), text: 'Skip the mat' };
-    const context = createContext({ lifetimeCounts: USED_FREE_IDEAS, captureDraft });
+    const context = createContext({ lifetimeCounts: USED_FREE_IDEAS, captureDraft: TYPED_DRAFT });
     await openCapture(context);
     await pressButton('Save idea');
     expect(listIdeas(context)).toHaveLength(1);

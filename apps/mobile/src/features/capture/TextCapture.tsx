@@ -33,7 +33,7 @@ export function TextCapture({ header, session, onSave }: TextCaptureProps): Reac
       <DraftTextField
         session={session}
         accessibilityLabel="Your idea"
-        placeholder="What’s the idea?"
+        placeholder={postSlot ? 'Your answer' : 'What’s the idea?'}
         autoFocus={deniedPermission === null}
         style={[styles.field, { minHeight: isTallWindow ? 248 : 140, backgroundColor: colors.surface }]}
       />

@@ -30,7 +30,7 @@ export function TranscriptionBanner({ transcription }: { transcription: DraftTra
       severity: 'warning',
       icon: Download,
       title: 'One download first',
-      message: 'Your memo is safe. The speech model turns it into text on this phone.',
+      message: 'Your memo is safe. Get the speech model to see the text.',
       action: { label: 'Download', onPress: downloadModel },
     },
     downloading: {

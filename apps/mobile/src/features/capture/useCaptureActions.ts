@@ -1,9 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useServices } from '../../device/useServices.ts';
-import { requireTier } from '../../operations/billing/requireTier.ts';
 import { discardDraft } from '../../operations/capture/captureDraft.ts';
 import { saveDraftAsIdea } from '../../operations/capture/saveDraftAsIdea.ts';
-import { hasReachedIdeaLimit, type CaptureMode } from '../../operations/capture/startCapture.ts';
+import { requireIdeaQuota, type CaptureMode } from '../../operations/capture/startCapture.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import type { CaptureSession } from './useCaptureSession.ts';
 
@@ -23,7 +21,7 @@ type CaptureActions = {
 /** The actions that end a recording or a draft. Each asks before it deletes the user's work. */
 export function useCaptureActions(session: CaptureSession): CaptureActions {
   const runtime = useRuntime();
-  const { dialogs, playHaptic } = useServices();
+  const { dialogs, playHaptic } = runtime.services;
   const navigation = useNavigation();
   const { recorder, draft } = session;
   const hasRecording = Boolean(draft?.memo) || recorder.durationMs >= MIN_CONFIRMED_DURATION_MS;
@@ -48,7 +46,7 @@ export function useCaptureActions(session: CaptureSession): CaptureActions {
     },
 
     redoRecording: async () => {
-      if (hasReachedIdeaLimit(runtime) && !(await requireTier(runtime, 'pro', 'ideaLimit'))) return;
+      if (!(await requireIdeaQuota(runtime))) return;
       if (await discardRecording('Start over?', 'Start over')) await session.startRecording();
     },
 

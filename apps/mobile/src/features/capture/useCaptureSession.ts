@@ -22,6 +22,8 @@ export type CaptureSession = {
   /** Switches to voice mode and records, or to text mode when a permission is denied. */
   startRecording: () => Promise<void>;
   showTextMode: () => void;
+  /** Starts again in the mode that the screen was opened with. */
+  restartCapture: () => Promise<void>;
 };
 
 /** The state of one visit to Capture. In voice mode it starts recording at once, unless there is a draft. */
@@ -71,5 +73,9 @@ export function useCaptureSession(options: CaptureOptions): CaptureSession {
     recorder,
     startRecording,
     showTextMode: () => setMode('text'),
+    restartCapture: async () => {
+      if (options.mode === 'voice') await startRecording();
+      else setMode('text');
+    },
   };
 }

@@ -68,7 +68,6 @@ function IdeaDetail({ idea }: { idea: Idea }): ReactNode {
           <ListRow
             icon={PenLine}
             title="Write my own script"
-            value="Free"
             onPress={() => navigation.navigate('WriteScript', { ideaId, videoHookId: null })}
           />
         )}

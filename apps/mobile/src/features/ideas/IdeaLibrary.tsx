@@ -80,6 +80,7 @@ export function IdeaLibrary(): ReactNode {
             <Button label="Show all ideas" variant="inverse" size="small" onPress={list.clearFilters} />
           </EmptyState>
         }
+        ListEmptyComponentStyle={styles.emptyList}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -94,6 +95,7 @@ export function IdeaLibrary(): ReactNode {
 
 const styles = StyleSheet.create({
   search: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: 2 },
+  emptyList: { paddingTop: spacing.xxxl },
   listContent: { paddingBottom: CAPTURE_BUTTON_SIZE + 2 * spacing.lg },
   captureButton: {
     position: 'absolute',

@@ -25,5 +25,5 @@ export function describeDeletion(idea: Idea, posts: readonly Pick<Post, 'state'>
   }
   if (posts.some(({ state }) => state === 'published' || state === 'publishing'))
     sentences.push('Published posts stay up and still count toward your streak.');
-  return sentences.join(' ');
+  return sentences.join('\n\n');
 }

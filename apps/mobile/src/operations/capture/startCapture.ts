@@ -15,9 +15,13 @@ export function hasReachedIdeaLimit(runtime: AppRuntime): boolean {
   return getCurrentTier(runtime) === 'free' && runtime.store.getState().lifetimeCounts.ideaCount >= FREE_IDEA_LIMIT;
 }
 
+/** Shows the paywall when the free ideas are used. Resolves to whether a new idea can start. */
+export async function requireIdeaQuota(runtime: AppRuntime): Promise<boolean> {
+  return !hasReachedIdeaLimit(runtime) || (await requireTier(runtime, 'pro', 'ideaLimit'));
+}
+
 /** Opens Capture, after the paywall when the free ideas are used. An unsaved draft always opens: its work is done. */
 export async function startCapture(runtime: AppRuntime, options: CaptureOptions): Promise<void> {
-  const needsUpgrade = runtime.store.getState().captureDraft === null && hasReachedIdeaLimit(runtime);
-  if (needsUpgrade && !(await requireTier(runtime, 'pro', 'ideaLimit'))) return;
-  runtime.navigation.navigate('Capture', options);
+  const hasDraft = runtime.store.getState().captureDraft !== null;
+  if (hasDraft || (await requireIdeaQuota(runtime))) runtime.navigation.navigate('Capture', options);
 }
