@@ -34,7 +34,7 @@ export const scriptSchema = z.object({
   currentVersion: scriptVersionSchema,
   /** Every other version, oldest first. */
   previousVersions: z.array(scriptVersionSchema),
-  /** A rewrite in `previousVersions` that arrived after a newer edit, until the creator accepts or declines it. */
+  /** A rewrite in `previousVersions` that arrived after an edit or during filming, until it is used or declined. */
   offeredVersionId: z.uuid().nullable(),
 });
 export type Script = z.infer<typeof scriptSchema>;

@@ -40,15 +40,20 @@ function appendToHistory(script: Script, version: ScriptVersion, takes: readonly
   script.previousVersions = versions.filter((candidate) => !expiredVersions.includes(candidate));
 }
 
-/** Makes `version` current, or only offers it when the script no longer has `baseBeats`. Repeating it has no effect. */
+/** Adds `version` to the history and offers it to the creator. Repeating it has no effect. */
+export function offerRewrite(script: Script, version: ScriptVersion, takes: readonly Take[]): void {
+  if (findScriptVersion(script, version.id)) return;
+  appendToHistory(script, version, takes);
+  script.offeredVersionId = version.id;
+}
+
+/** Makes `version` current, or only offers it when the script no longer has `baseBeats`. */
 export function applyRewrite(
   script: Script,
   { version, baseBeats }: { version: ScriptVersion; baseBeats: readonly Beat[] },
   takes: readonly Take[],
 ): void {
-  if (findScriptVersion(script, version.id)) return;
-  appendToHistory(script, version, takes);
-  script.offeredVersionId = version.id;
+  offerRewrite(script, version, takes);
   if (areBeatsEqual(script.currentVersion.beats, baseBeats)) setCurrentVersion(script, version.id);
 }
 

@@ -1,5 +1,5 @@
 import { generateScriptRoute } from '@creator/contracts/generationApi';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildScriptedIdea, SAMPLE_BEATS } from '../../../../../dev/fakes/records/buildScript.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
@@ -82,6 +82,17 @@ it('restores an earlier version from the history', async () => {
   await fireEvent.press(await screen.findByRole('radio', { name: /First draft/ }));
   await pressButton('Restore this version');
   expect(await screen.findByDisplayValue(SAMPLE_BEATS[0].spokenText)).toBeOnTheScreen();
+});
+
+it('only offers a rewrite that arrives during filming', async () => {
+  const { runtime, store, device } = await openEditor();
+  device.system.isOnline.setValue(false);
+  await pressButton('Rebuild');
+  await pressButton('Film it');
+  device.system.isOnline.setValue(true);
+  await waitFor(() => expect(store.getState().queuedRequests.size).toBe(0));
+  runtime.navigation.goBack();
+  expect(await screen.findByText('Rewrite is ready')).toBeOnTheScreen();
 });
 
 it('shows the usage meter when the free generations are used', async () => {

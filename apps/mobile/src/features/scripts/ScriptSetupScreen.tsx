@@ -3,12 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GenerationCostNote } from '../../components/GenerationCostNote.tsx';
-import { PlaceholderText } from '../../components/PlaceholderText.tsx';
-import { VideoHookGlyph } from '../../components/VideoHookGlyph.tsx';
-import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
 import { Button } from '../../design-system/Button.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
-import { radii, spacing } from '../../design-system/layout.ts';
+import { spacing } from '../../design-system/layout.ts';
 import { PageSheet } from '../../design-system/PageSheet.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
@@ -21,9 +18,7 @@ import { useAppState } from '../../store/useAppState.ts';
 import { LengthPicker } from './LengthPicker.tsx';
 import { TonePicker } from './TonePicker.tsx';
 import { TONE_STYLES } from './toneStyles.ts';
-
-/** A longer video hook is set in a smaller size, so that the pickers stay in view. */
-const MAX_LARGE_TEXT_LENGTH = 34;
+import { VideoHookBanner } from './VideoHookBanner.tsx';
 
 export function ScriptSetupScreen({ route }: StaticScreenProps<VideoHookReference>): ReactNode {
   const { ideaId, videoHookId } = route.params;
@@ -96,5 +91,4 @@ export function ScriptSetupScreen({ route }: StaticScreenProps<VideoHookReferenc
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl },
-  videoHook: { minHeight: 114, padding: spacing.xl, borderRadius: radii.card },
 });

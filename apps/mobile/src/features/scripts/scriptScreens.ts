@@ -1,5 +1,4 @@
 import { getBottomSheetOptions, pageSheetOptions } from '../../design-system/screenOptions.ts';
-import type { ScriptEditor } from './editor/createScriptEditor.ts';
 import { GenerationLimitScreen } from './GenerationLimitScreen.tsx';
 import { RewriteScriptScreen } from './RewriteScriptScreen.tsx';
 import { ScriptEditorScreen } from './ScriptEditorScreen.tsx';

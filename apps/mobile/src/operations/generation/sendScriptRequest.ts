@@ -40,6 +40,11 @@ function buildRewrite(payload: ScriptAttempt['payload']): ScriptRequestBody['rew
   };
 }
 
+/** The text must not change while the creator reads it to the camera. */
+function isTeleprompterOpen({ navigation }: AppRuntime): boolean {
+  return navigation.isReady() && navigation.getCurrentRoute()?.name === 'Teleprompter';
+}
+
 /** Stores the reply as a new script, or as a new version of the script that is rewritten. */
 export async function sendScriptRequest(
   runtime: AppRuntime,
@@ -78,6 +83,8 @@ export async function sendScriptRequest(
   };
   if (payload.type === 'generateScript') {
     addScript(runtime, idea.id, createScript(payload.scriptId, payload.videoHookId, version));
+  } else if (isTeleprompterOpen(runtime)) {
+    updateScript(runtime, payload, (draft, takes) => offerRewrite(draft, version, takes));
   } else {
     updateScript(runtime, payload, (draft, takes) =>
       applyRewrite(draft, { version, baseBeats: payload.baseBeats }, takes),

@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
@@ -12,6 +16,8 @@ import { useBeats, useScriptEditor } from './useScriptEditor.ts';
 
 /** The beat toolbar, plus room for the on-screen text below the caret. */
 const CARET_CLEARANCE = 120;
+/** Longer than the sortable grid's layout animation. */
+const LAYOUT_SETTLING_MS = 350;
 
 const renderBeat: SortableGridRenderItem<string> = ({ item, index }) => <BeatRow beatId={item} index={index} />;
 
@@ -23,6 +29,14 @@ export function BeatList({ header, footer }: BeatListProps): ReactNode {
   const runAction = useActionRunner();
   const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const beatIds = useBeats((beats) => beats.map(({ id }) => id));
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  // The grid positions an added or moved beat after its field is focused, which can leave it behind the keyboard.
+  useEffect(() => {
+    if (!isKeyboardVisible) return;
+    const timer = setTimeout(() => scrollViewRef.current?.assureFocusedInputVisible(), LAYOUT_SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, [beatIds, isKeyboardVisible, scrollViewRef]);
 
   return (
     <KeyboardAwareScrollView

@@ -13,7 +13,6 @@ import { TextField } from '../../../design-system/TextField.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
 import { calculateSpokenDurationMs } from '../../../domain/calculateSpokenDurationMs.ts';
-import type { Beat } from '../../../domain/script.ts';
 import { BeatHandle } from './BeatHandle.tsx';
 import { SpokenTextField } from './SpokenTextField.tsx';
 import { useBeats, useEditorState, useScriptEditor } from './useScriptEditor.ts';

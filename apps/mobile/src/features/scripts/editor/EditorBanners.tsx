@@ -35,12 +35,12 @@ export function EditorBanners({ status }: { status: RequestStatus | null }): Rea
         </Dismissible>
       )}
       {offeredVersionId !== null && (
-        <Dismissible dismissLabel="Keep my edits" onDismiss={() => declineOfferedVersion(runtime, reference)}>
+        <Dismissible dismissLabel="Keep this version" onDismiss={() => declineOfferedVersion(runtime, reference)}>
           <StatusBanner
             severity="success"
             icon={Sparkles}
             title="Rewrite is ready"
-            message="We kept your newer edits."
+            message="Nothing was overwritten."
             action={{ label: 'Use it', onPress: () => restoreScriptVersion(runtime, reference, offeredVersionId) }}
           />
         </Dismissible>

@@ -1,6 +1,5 @@
-import type { Tone } from '@creator/contracts/scripts';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { VideoHookTile } from '../../../components/VideoHookTile.tsx';
 import { VIDEO_HOOK_TYPE_STYLES } from '../../../components/videoHookTypeStyles.ts';
 import { Chip } from '../../../design-system/Chip.tsx';
@@ -19,12 +18,15 @@ import { TONE_STYLES } from '../toneStyles.ts';
 import { DurationMeter } from './DurationMeter.tsx';
 import { useActiveBeatIndex, useScriptEditor } from './useScriptEditor.ts';
 
+/** On a narrower screen, the longest tone label needs the space of the video hook's tile. */
+const MIN_WIDTH_FOR_TILE = 390;
+
 function describeDeviation(excessSeconds: number): { text: string; color: ColorName } {
   const seconds = Math.abs(excessSeconds);
   const amount = seconds < 60 ? `${seconds}s` : formatDuration(seconds * 1000);
   if (excessSeconds > 0) return { text: `${amount} over`, color: 'warning' };
   if (excessSeconds < 0) return { text: `${amount} under`, color: 'textPrimary' };
-  return { text: 'On target', color: 'success' };
+  return { text: 'Spot on', color: 'success' };
 }
 
 /** The running time against the target, the tone and the video hook type. */
@@ -35,17 +37,19 @@ export function ScriptSummary({ onPressTone }: { onPressTone: Action }): ReactNo
   const videoHook = useAppState((state) =>
     selectVideoHook(state, { ideaId: reference.ideaId, videoHookId: script?.videoHookId ?? null }),
   );
+  const { width, fontScale } = useWindowDimensions();
   if (!script) return null;
 
   const { beats, tone, lengthSeconds } = script.currentVersion;
   const durationMs = calculateSpokenDurationMs(beats);
   const deviation = describeDeviation(Math.round(durationMs / 1000) - lengthSeconds);
+  const hasRoomForTile = width / fontScale >= MIN_WIDTH_FOR_TILE;
   const toneLabel = TONE_STYLES[tone].label;
 
   return (
     <View style={styles.summary}>
       <Row>
-        <Row accessible gap={spacing.md} style={styles.duration}>
+        <Row accessible style={styles.duration}>
           <Text variant="display" allowFontScaling={false}>
             {formatDuration(durationMs)}
           </Text>
@@ -61,7 +65,7 @@ export function ScriptSummary({ onPressTone }: { onPressTone: Action }): ReactNo
         <View style={commonStyles.shrink}>
           <Chip label={toneLabel} accessibilityLabel={`Tone: ${toneLabel}`} onPress={onPressTone} />
         </View>
-        {videoHook && (
+        {videoHook && hasRoomForTile && (
           <View accessible role="img" aria-label={`${VIDEO_HOOK_TYPE_STYLES[videoHook.type].label} hook`}>
             <VideoHookTile type={videoHook.type} width={36} />
           </View>
