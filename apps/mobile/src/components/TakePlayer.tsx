@@ -16,10 +16,16 @@ import { useServices } from '../device/useServices.ts';
 import type { FilePath } from '../domain/filePath.ts';
 import { formatDuration } from '../domain/formatDuration.ts';
 
-type TakePlayerProps = { videoPath: FilePath; durationMs: number; style?: StyleProp<ViewStyle> };
+type TakePlayerProps = {
+  videoPath: FilePath;
+  durationMs: number;
+  /** Crops more from the bottom than from the top, which keeps a face in a square view. */
+  isCropRaised?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A stored video with a play button and a scrubber. `style` sets its size. Give each video its own `key`. */
-export function TakePlayer({ videoPath, durationMs, style }: TakePlayerProps): ReactNode {
+export function TakePlayer({ videoPath, durationMs, isCropRaised, style }: TakePlayerProps): ReactNode {
   const { VideoPlayer, files, appState } = useServices();
   const { colors } = useTheme();
   const playerRef = useRef<PlayerHandle>(null);
@@ -45,7 +51,7 @@ export function TakePlayer({ videoPath, durationMs, style }: TakePlayerProps): R
         isPlaying={isPlaying}
         onTimeUpdate={setPositionMs}
         onPlaybackEnd={() => setIsPlaying(false)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, isCropRaised && styles.raisedCrop]}
       />
       <Pressable accessible={false} onPress={togglePlayback} style={StyleSheet.absoluteFill} />
       <VideoOverlaySurface style={styles.controls}>
@@ -79,6 +85,7 @@ export function TakePlayer({ videoPath, durationMs, style }: TakePlayerProps): R
 
 const styles = StyleSheet.create({
   player: { justifyContent: 'flex-end', borderRadius: radii.sheet, overflow: 'hidden' },
+  raisedCrop: { bottom: '-26%' },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,7 +17,7 @@ const PROBLEMS = {
   microphoneDenied: {
     icon: MicOff,
     title: 'The microphone is off',
-    message: 'Without it your take would have no sound. Allow it in Settings, or bring a video from Photos.',
+    message: 'Allow it in Settings so that your takes have sound, or bring a video from Photos.',
   },
   cameraFailed: {
     icon: CameraOff,

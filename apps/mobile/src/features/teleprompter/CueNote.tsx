@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { StepIndicator } from '../../design-system/StepIndicator.tsx';
 import { Text } from '../../design-system/Text.tsx';
-import { CONTROL_MAX_FONT_SCALE, typography, type TextVariant } from '../../design-system/typography.ts';
+import { CONTROL_MAX_FONT_SCALE, typography } from '../../design-system/typography.ts';
 import type { Beat } from '../../domain/script.ts';
 import { DEFAULT_TELEPROMPTER_SETTINGS } from '../../domain/teleprompterSettings.ts';
 import type { Prompter } from './usePrompter.ts';
@@ -25,11 +25,7 @@ export function CueNote({ prompter }: { prompter: Prompter }): ReactNode {
   if (!beat) return null;
   const cueText = getCueText(beat);
   const cueVariant = cueText.length > MAX_DISPLAY_LENGTH ? 'title1' : 'display';
-
-  function scaleFont(variant: TextVariant): TextStyle {
-    const fontSize = (typography[variant].fontSize * settings.fontSize) / DEFAULT_TELEPROMPTER_SETTINGS.fontSize;
-    return { fontSize, lineHeight: fontSize * 1.1 };
-  }
+  const fontSize = (typography[cueVariant].fontSize * settings.fontSize) / DEFAULT_TELEPROMPTER_SETTINGS.fontSize;
 
   return (
     <PressableScale
@@ -46,19 +42,12 @@ export function CueNote({ prompter }: { prompter: Prompter }): ReactNode {
         align="center"
         allowFontScaling={false}
         numberOfLines={4}
-        style={[styles.spaced, scaleFont(cueVariant)]}
+        style={[styles.spaced, { fontSize, lineHeight: fontSize * 1.1 }]}
       >
         {cueText}
       </Text>
       {beat.overlayText !== '' && (
-        <Text
-          variant="title1"
-          color="textSecondary"
-          align="center"
-          allowFontScaling={false}
-          numberOfLines={2}
-          style={scaleFont('title1')}
-        >
+        <Text variant="title1" color="textSecondary" align="center" allowFontScaling={false} numberOfLines={2}>
           {beat.overlayText}
         </Text>
       )}

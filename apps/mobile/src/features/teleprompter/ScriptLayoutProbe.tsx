@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { Fragment, memo, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupWordsIntoLines, type PrompterLine } from '../../domain/teleprompter/prompterLines.ts';
 import type { PrompterWord } from '../../domain/teleprompter/prompterWords.ts';
@@ -8,7 +8,7 @@ export type ScriptLayout = { fontSize: number; lines: PrompterLine[] };
 
 type ScriptLayoutProbeProps = { words: PrompterWord[]; fontSize: number; onMeasure: (layout: ScriptLayout) => void };
 
-/** Lays out the whole script invisibly and reports where its lines break. */
+/** Lays out the whole script invisibly and reports where its lines break. Each beat starts a line. */
 export const ScriptLayoutProbe = memo(function ScriptLayoutProbe({
   words,
   fontSize,
@@ -30,18 +30,21 @@ export const ScriptLayoutProbe = memo(function ScriptLayoutProbe({
   return (
     <View aria-hidden style={styles.probe}>
       {words.map((word, index) => (
-        <ScriptWord
-          key={index}
-          word={word}
-          fontSize={fontSize}
-          onLayout={({ nativeEvent }) => saveWordTop(index, nativeEvent.layout.y)}
-        />
+        <Fragment key={index}>
+          {word.beatIndex !== words[index - 1]?.beatIndex && <View style={styles.lineBreak} />}
+          <ScriptWord
+            word={word}
+            fontSize={fontSize}
+            onLayout={({ nativeEvent }) => saveWordTop(index, nativeEvent.layout.y)}
+          />
+        </Fragment>
       ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  lineBreak: { width: '100%' },
   probe: {
     position: 'absolute',
     left: SCRIPT_MARGIN,

@@ -24,7 +24,6 @@ import { deleteTake } from '../../operations/takes/deleteTake.ts';
 import { selectTake } from '../../operations/takes/selectTake.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { SelectedTake } from './SelectedTake.tsx';
-import { TakeProblemBanner } from './TakeProblemBanner.tsx';
 import { TakeRow } from './TakeRow.tsx';
 import { useScriptTakes, type ScriptParams, type ScriptTakes } from './useScriptTakes.ts';
 import { useTakeImport } from './useTakeImport.ts';
@@ -100,7 +99,6 @@ function Takes({ idea, script, takes }: ScriptTakes): ReactNode {
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
       {isImporting && <StatusBanner severity="neutral" icon={ImagePlus} title="Importing your video…" />}
-      <TakeProblemBanner take={selectedTake} />
       <View role="radiogroup" style={styles.list}>
         {[...takes].reverse().map((take) => (
           <TakeRow

@@ -59,6 +59,7 @@ export function TeleprompterCamera({
     onTakeSaved: onOpenTakes,
   });
   const state: RecorderState = isImporting ? { status: 'saving' } : recorder.state;
+  const isRecording = state.status === 'recording';
 
   useEffect(() => keepScreenAwake(), [keepScreenAwake]);
 
@@ -88,7 +89,7 @@ export function TeleprompterCamera({
       </View>
       <View style={styles.controls}>
         <RecorderStatus state={state} />
-        <PrompterControls prompter={prompter} isRecording={state.status === 'recording'} />
+        {(state.status === 'idle' || isRecording) && <PrompterControls prompter={prompter} isRecording={isRecording} />}
         <RecordingBar
           state={state}
           takes={takes}

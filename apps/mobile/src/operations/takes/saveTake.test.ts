@@ -59,6 +59,14 @@ it('keeps the take when its thumbnail cannot be created', async () => {
   expect(await saveVideo()).toMatchObject({ status: 'saved', take: { thumbnailPath: null } });
 });
 
+it('stores the take before it decodes the video', async () => {
+  const { device, saveVideo, readIdea } = setUpIdea();
+  let takeCount = 0;
+  device.services.mediaReader.createThumbnail = async () => (takeCount = readIdea().takes.length);
+  await saveVideo();
+  expect(takeCount).toBe(1);
+});
+
 it('assumes sound when the sound check fails', async () => {
   const { device, saveVideo } = setUpIdea();
   jest.spyOn(device.services.mediaReader, 'extractAudio').mockRejectedValue(new Error('Decoding failed'));

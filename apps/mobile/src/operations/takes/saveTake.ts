@@ -21,6 +21,10 @@ type NewTake = Pick<Take, 'source' | 'wasInterrupted'> & {
 
 export type SaveTakeResult = { status: 'saved'; take: Take } | { status: 'tooLong' | 'unreadable' | 'diskFull' };
 
+function getTakeFilePath(ideaId: string, takeId: string, extension: string): FilePath {
+  return `${getIdeaDirectory(ideaId)}/takes/${takeId}.${extension}`;
+}
+
 /** AVFoundation identifies a file's container by its extension. */
 function getFileExtension(videoUri: string): string {
   return /\.(\w{2,4})$/.exec(videoUri)?.[1]?.toLowerCase() ?? 'mov';
@@ -74,43 +78,60 @@ function addTake(store: AppStore, ideaId: string, unnumberedTake: Omit<Take, 'ta
   return take;
 }
 
-/** Stores a video as the script's selected take and completes the idea's film slots. A failure leaves no file. */
-export async function saveTake(
+/** Moves the video into the idea's directory and adds its record. A failure leaves no file. */
+async function storeVideo(
   { services, store }: AppRuntime,
   { ideaId, script, videoUri, source, wasInterrupted }: NewTake,
 ): Promise<SaveTakeResult> {
   const { files, mediaReader, errorReporter } = services;
   const id = services.generateUuid();
-  const directoryPath: FilePath = `${getIdeaDirectory(ideaId)}/takes/${id}`;
-  const videoPath: FilePath = `${directoryPath}/video.${getFileExtension(videoUri)}`;
+  const videoPath = getTakeFilePath(ideaId, id, getFileExtension(videoUri));
 
   try {
     await files.moveFile(videoUri, videoPath);
-    const { durationMs, width, height, hasAudio } = await mediaReader.readVideoMetadata(files.getUri(videoPath));
+    const metadata = await mediaReader.readVideoMetadata(files.getUri(videoPath));
     // The camera stops at the limit by itself, a few frames late.
-    if (source === 'photoLibrary' && durationMs > MAX_TAKE_DURATION_MS) {
-      files.deletePath(directoryPath);
+    if (source === 'photoLibrary' && metadata.durationMs > MAX_TAKE_DURATION_MS) {
+      files.deletePath(videoPath);
       return { status: 'tooLong' };
     }
     const take = addTake(store, ideaId, {
+      ...metadata,
       id,
       scriptId: script.id,
       scriptVersionId: script.currentVersion.id,
       createdAt: services.clock.getCurrentTime().toISOString(),
       source,
       videoPath,
-      thumbnailPath: await createThumbnail(services, videoPath, `${directoryPath}/thumbnail.jpg`, durationMs),
-      durationMs,
-      width,
-      height,
-      hasAudio: hasAudio && (await checkSound(services, videoPath)),
+      thumbnailPath: null,
       wasInterrupted,
     });
     return { status: 'saved', take };
   } catch (error) {
     errorReporter.reportError(error);
     const isDiskFull = calculateRecordingLimitMs(files.getAvailableByteCount()) === 0;
-    files.deletePath(directoryPath);
+    files.deletePath(videoPath);
     return { status: isDiskFull ? 'diskFull' : 'unreadable' };
   }
+}
+
+/**
+ * Stores a video as the script's selected take and completes the idea's film slots. The record is
+ * written before any decoding, because iOS can end the app soon after an interrupted recording.
+ */
+export async function saveTake(runtime: AppRuntime, newTake: NewTake): Promise<SaveTakeResult> {
+  const result = await storeVideo(runtime, newTake);
+  if (result.status !== 'saved') return result;
+
+  const { services, store } = runtime;
+  const { id, videoPath, durationMs, hasAudio } = result.take;
+  const take: Take = {
+    ...result.take,
+    thumbnailPath: await createThumbnail(services, videoPath, getTakeFilePath(newTake.ideaId, id, 'jpg'), durationMs),
+    hasAudio: hasAudio && (await checkSound(services, videoPath)),
+  };
+  store.updateRecord('ideas', newTake.ideaId, (idea) => {
+    idea.takes = idea.takes.map((storedTake) => (storedTake.id === id ? take : storedTake));
+  });
+  return { status: 'saved', take };
 }
