@@ -6,19 +6,19 @@ const MIN_REPEATED_WORD_COUNT = 3;
 const MIN_DUPLICATE_WORD_COUNT = 5;
 const MAX_ATTEMPT_WORD_COUNT = 40;
 
-function countRepeatedWords({ words }: Transcript, { startIndex, endIndex }: WordSpan): number {
+function countRepeatedWords({ words }: Transcript, { startIndex, endIndex }: WordSpan, restartIndex: number): number {
   let count = 0;
-  while (startIndex + count < endIndex && words[startIndex + count]?.key === words[endIndex + count]?.key) count++;
+  while (startIndex + count < endIndex && words[startIndex + count]?.key === words[restartIndex + count]?.key) count++;
   return count;
 }
 
-/** Tells whether the words after `span` say all of it again, so that removing it loses nothing. */
-function isFalseStart(transcript: Transcript, span: WordSpan): boolean {
-  const repeatedCount = countRepeatedWords(transcript, span);
+/** Tells whether the words from `restartIndex` on say all of `span` again, so that removing it loses nothing. */
+function isFalseStart(transcript: Transcript, span: WordSpan, restartIndex: number): boolean {
+  const repeatedCount = countRepeatedWords(transcript, span, restartIndex);
   if (repeatedCount < MIN_REPEATED_WORD_COUNT) return false;
   const tail = { startIndex: span.startIndex + repeatedCount, endIndex: span.endIndex };
   if (isCorrection(transcript, tail)) return true;
-  const repetitionEndIndex = span.endIndex + repeatedCount;
+  const repetitionEndIndex = restartIndex + repeatedCount;
   return (
     isInterruption(transcript, tail, transcript.words[repetitionEndIndex]?.key) &&
     (repeatedCount >= MIN_DUPLICATE_WORD_COUNT || !isPhraseBoundary(transcript, repetitionEndIndex))
@@ -30,14 +30,19 @@ export function findFalseStarts(transcript: Transcript, { matches }: ScriptAlign
   const { words } = transcript;
   const scriptedIndexes = new Set(matches.map(({ startWordIndex }) => startWordIndex));
   const falseStarts: WordSpan[] = [];
-  for (const [startIndex, { key, isPhraseStart }] of words.entries()) {
-    if (!isPhraseStart || scriptedIndexes.has(startIndex)) continue;
+  // Going backward, each false start of a series is compared with the attempt that is kept.
+  const restartIndexesByStartIndex = new Map<number, number>();
+  for (let startIndex = words.length - 1; startIndex >= 0; startIndex--) {
+    if (!isPhraseBoundary(transcript, startIndex) || scriptedIndexes.has(startIndex)) continue;
     for (let endIndex = startIndex + 1; endIndex <= startIndex + MAX_ATTEMPT_WORD_COUNT; endIndex++) {
-      if (words[endIndex]?.key === key && isFalseStart(transcript, { startIndex, endIndex })) {
+      if (words[endIndex]?.key !== words[startIndex]?.key) continue;
+      const restartIndex = restartIndexesByStartIndex.get(endIndex) ?? endIndex;
+      if (isFalseStart(transcript, { startIndex, endIndex }, restartIndex)) {
         falseStarts.push({ startIndex, endIndex });
+        restartIndexesByStartIndex.set(startIndex, restartIndex);
         break;
       }
     }
   }
-  return falseStarts;
+  return falseStarts.reverse();
 }

@@ -1,6 +1,7 @@
 import { endsSentence } from '../alignment/parseScript.ts';
 import { normalizeWord } from '../alignment/wordKeys.ts';
-import type { TimedWord } from '../types.ts';
+import { findGaps, sumDurationsMs } from '../speech-detection/timeRanges.ts';
+import type { TimedWord, TimeRange } from '../types.ts';
 import { getVocabulary, type Vocabulary } from './vocabulary.ts';
 
 /** A phrase is what is said between two pauses, fillers or sentence ends. */
@@ -13,12 +14,21 @@ export type Transcript = { words: SpokenWord[]; fillerWords: TimedWord[]; vocabu
 export type WordSpan = { startIndex: number; endIndex: number };
 
 const MIN_PHRASE_PAUSE_MS = 200;
-const MAX_CORRECTION_WORD_COUNT = 12;
+export const MAX_CORRECTION_WORD_COUNT = 12;
 
 /** "ER" and "UM" are not hesitations. */
 const isAcronym = (text: string): boolean => /[A-Z]{2}/.test(text);
 
-export function parseTranscript(timedWords: readonly TimedWord[], locale: string): Transcript {
+/** A gap in the transcript is no pause if it holds speech that the recognizer omitted. */
+function isPause(gap: TimeRange, nuclei: readonly TimeRange[]): boolean {
+  return sumDurationsMs(findGaps(nuclei, gap)) >= MIN_PHRASE_PAUSE_MS;
+}
+
+export function parseTranscript(
+  timedWords: readonly TimedWord[],
+  nuclei: readonly TimeRange[],
+  locale: string,
+): Transcript {
   const transcript: Transcript = { words: [], fillerWords: [], vocabulary: getVocabulary(locale) };
   let previous: TimedWord | null = null;
   for (const word of timedWords) {
@@ -28,7 +38,7 @@ export function parseTranscript(timedWords: readonly TimedWord[], locale: string
       previous = null;
     } else {
       const isPhraseStart =
-        !previous || word.startMs - previous.endMs >= MIN_PHRASE_PAUSE_MS || endsSentence(previous.text);
+        !previous || isPause({ startMs: previous.endMs, endMs: word.startMs }, nuclei) || endsSentence(previous.text);
       transcript.words.push({ ...word, key, isPhraseStart });
       previous = word;
     }

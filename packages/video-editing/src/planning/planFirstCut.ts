@@ -39,7 +39,7 @@ async function analyzeTake(input: FirstCutInput, checkpoint: Checkpoint): Promis
   const recognizedWords = normalizeWordTimes(words, takeRange.endMs);
   const activity = await detectSpeech(audio, recognizedWords, scaleCheckpoint(checkpoint, 0, 0.8));
   const trimmedWords = await trimWordsToSpeech(recognizedWords, activity, scaleCheckpoint(checkpoint, 0.8, 0.9));
-  const transcript = parseTranscript(trimmedWords, locale);
+  const transcript = parseTranscript(trimmedWords, activity.nuclei, locale);
   await checkpoint(0.9);
   const alignment = await alignScript(transcript.words, beats, scaleCheckpoint(checkpoint, 0.9, 1));
   return { audio, takeRange, activity, transcript, alignment };

@@ -28,7 +28,7 @@ export const MIN_SYLLABLE_MS = 100;
 type Threshold = { aboveNoiseDb: number; belowSpeechDb: number };
 const NUCLEUS_THRESHOLD: Threshold = { aboveNoiseDb: 6, belowSpeechDb: 22 };
 const AUDIBLE_THRESHOLD: Threshold = { aboveNoiseDb: 4, belowSpeechDb: 30 };
-const MIN_DYNAMIC_RANGE_DB = 15;
+const MIN_DYNAMIC_RANGE_DB = 18;
 /** A take without a transcript has no voice if this many of its first nuclei are all unvoiced. */
 const MAX_VOICE_SEARCH_COUNT = 30;
 

@@ -5,7 +5,7 @@ export type ReferenceLevels = { noiseDb: number; speechDb: number };
 
 const NOISE_PERCENTILE = 0.05;
 const SPEECH_PERCENTILE = 0.9;
-const MIN_SPEECH_ABOVE_NOISE_DB = 10;
+const MIN_SPEECH_ABOVE_NOISE_DB = 6;
 /** Longer takes are subsampled, because a sort cannot yield to the UI. */
 const MAX_SORTED_FRAME_COUNT = 6000;
 

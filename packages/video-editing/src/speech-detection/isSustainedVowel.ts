@@ -3,7 +3,7 @@ import { isVoicedAt } from './isVoicedAt.ts';
 import { DIGITAL_SILENCE_DB, findPeakDb, FRAME_MS, sliceLevels, type FrameLevels } from './measureFrameLevels.ts';
 import { getDurationMs } from './timeRanges.ts';
 
-const CORE_BELOW_PEAK_DB = 12;
+const CORE_BELOW_PEAK_DB = 10;
 /** A deeper dip in level separates two syllables. */
 const MAX_DIP_DB = 6;
 /** Limits on the standard deviation of the spectral tilt. The second half may move, since "um" closes to a nasal. */

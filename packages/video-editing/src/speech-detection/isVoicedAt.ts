@@ -5,7 +5,7 @@ const MIN_PITCH_HZ = 70;
 /** A higher voice is found at a multiple of its period. */
 const MAX_PITCH_HZ = 300;
 const HIGH_PASS_POLE = 0.7;
-const WINDOW_MS = 30;
+const WINDOW_MS = 40;
 const MIN_VOICED_CORRELATION = 0.6;
 
 /** Averages groups of `factor` samples, and filters out rumble and hum. */

@@ -17,21 +17,15 @@ const CHUNK_FRAME_COUNT = 100;
 
 const convertToDecibels = (power: number): number => Math.max(DIGITAL_SILENCE_DB, 10 * Math.log10(power));
 
-export async function measureFrameLevels(audio: MonoAudio, checkpoint: Checkpoint): Promise<FrameLevels> {
-  const { samples, sampleRate } = audio;
-  const samplesPerFrame = (sampleRate * FRAME_MS) / 1000;
-  const frameCount = Math.floor(samples.length / samplesPerFrame);
-  const levelsDb = new Float32Array(frameCount);
-  const trebleLevelsDb = new Float32Array(frameCount);
-  const pole = Math.exp((-2 * Math.PI * HIGH_PASS_CUTOFF_HZ) / sampleRate);
-  let previousSample = samples[0] ?? 0;
-  let filteredSample = 0;
-  let previousEnergy = 0;
-  let previousTrebleEnergy = 0;
-  let index = 0;
-  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
-    if (frameIndex % CHUNK_FRAME_COUNT === 0) await checkpoint(frameIndex / frameCount);
-    const endIndex = Math.floor((frameIndex + 1) * samplesPerFrame);
+type Energies = { energy: number; trebleEnergy: number };
+
+/** Returns a function that filters the samples from where it last stopped up to `endIndex`, and sums their squares. */
+function createEnergyMeter(audio: MonoAudio): (endIndex: number) => Energies {
+  const pole = Math.exp((-2 * Math.PI * HIGH_PASS_CUTOFF_HZ) / audio.sampleRate);
+  let state = { index: 0, previousSample: audio.samples[0] ?? 0, filteredSample: 0 };
+  return (endIndex) => {
+    const { samples } = audio;
+    let { index, previousSample, filteredSample } = state;
     let energy = 0;
     let trebleEnergy = 0;
     for (; index < endIndex; index++) {
@@ -42,10 +36,26 @@ export async function measureFrameLevels(audio: MonoAudio, checkpoint: Checkpoin
       energy += filteredSample * filteredSample;
       trebleEnergy += difference * difference;
     }
-    levelsDb[frameIndex] = convertToDecibels((previousEnergy + energy) / (2 * samplesPerFrame));
-    trebleLevelsDb[frameIndex] = convertToDecibels((previousTrebleEnergy + trebleEnergy) / (2 * samplesPerFrame));
-    previousEnergy = energy;
-    previousTrebleEnergy = trebleEnergy;
+    state = { index, previousSample, filteredSample };
+    return { energy, trebleEnergy };
+  };
+}
+
+export async function measureFrameLevels(audio: MonoAudio, checkpoint: Checkpoint): Promise<FrameLevels> {
+  const samplesPerFrame = (audio.sampleRate * FRAME_MS) / 1000;
+  const frameCount = Math.floor(audio.samples.length / samplesPerFrame);
+  const levelsDb = new Float32Array(frameCount);
+  const trebleLevelsDb = new Float32Array(frameCount);
+  const measureEnergies = createEnergyMeter(audio);
+  let previous: Energies = { energy: 0, trebleEnergy: 0 };
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    if (frameIndex % CHUNK_FRAME_COUNT === 0) await checkpoint(frameIndex / frameCount);
+    const current = measureEnergies(Math.floor((frameIndex + 1) * samplesPerFrame));
+    levelsDb[frameIndex] = convertToDecibels((previous.energy + current.energy) / (2 * samplesPerFrame));
+    trebleLevelsDb[frameIndex] = convertToDecibels(
+      (previous.trebleEnergy + current.trebleEnergy) / (2 * samplesPerFrame),
+    );
+    previous = current;
   }
   return { levelsDb, trebleLevelsDb };
 }
