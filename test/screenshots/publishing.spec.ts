@@ -84,7 +84,8 @@ test('from Adapt to published', async ({ page, preview, server }) => {
   const releaseGeneration = await holdRequests(page, '**/post-drafts');
   await preview.openScreen('Adapt', source);
   await preview.saveScreenshot('adapt-empty');
-  for (const name of ['TikTok', 'Reels', 'Shorts', 'X']) await preview.pressButton(`Post to ${name}`);
+  for (const name of ['TikTok', 'Reels', 'Shorts', 'X'])
+    await page.getByRole('checkbox', { name, exact: true }).click();
   await preview.pressButton('Rewrite drafts');
   await preview.saveScreenshot('adapt-loading');
   releaseGeneration();
@@ -108,6 +109,7 @@ test('from Adapt to published', async ({ page, preview, server }) => {
   await preview.saveScreenshot('post-edit');
   server.outsideServices.platforms.setFaults([{ kind: 'rejection', step: 'start' }]);
   await preview.pressButton('Publish now');
+  await expect(page.getByText(/^YouTube said/)).toBeVisible({ timeout: 30_000 });
   await goBack(page);
   await waitForHeading(page, 'Needs you');
   await preview.saveScreenshot('published-failed');
@@ -129,7 +131,8 @@ test('four linked platforms', async ({ page, preview }) => {
   await preview.openApp({ seed, currentTime, screenName: 'Adapt', params: source });
   await preview.saveScreenshot('adapt');
   await page.getByRole('button', { name: /^X / }).click();
-  await page.getByLabel('X caption').fill(`I added [your number] pounds. ${DRAFT_TEXTS.x.caption.repeat(4)}`);
+  await page.getByLabel('X caption').fill(`I added [your number] pounds. ${`${DRAFT_TEXTS.x.caption} `.repeat(4)}`);
+  await scrollToTop(page.getByRole('button', { name: 'Add a hashtag' }));
   await preview.saveScreenshot('adapt-over-limit');
   await page.getByLabel('X caption').fill(DRAFT_TEXTS.x.caption);
   await page.getByRole('button', { name: /^Shorts title/ }).click();
@@ -150,7 +153,7 @@ test('four linked platforms', async ({ page, preview }) => {
     .getByRole('button', { name: /^Cover frame/ })
     .first()
     .click();
-  await scrollToTop(page.getByRole('checkbox', { name: 'Include TikTok' }));
+  await scrollToTop(page.getByText('#gymtok #warmup #squat').last());
   await preview.saveScreenshot('publish-confirm-tiktok');
   await page.getByRole('checkbox', { name: 'Include TikTok' }).click();
   await page.getByText('YouTube Terms of Service', { exact: true }).scrollIntoViewIfNeeded();

@@ -96,6 +96,16 @@ export function isManuallyPublished(post: Post): boolean {
   return post.state === 'published' && post.revision === 0;
 }
 
+/** Whether the platform could not say if the post went out. */
+export function isUnconfirmed(post: Post): boolean {
+  return post.failure?.failureKind === 'unconfirmed';
+}
+
+/** Whether the server is publishing the post, or should have begun to. */
+export function isPostDue({ state, scheduledAt }: Post, now: Date): boolean {
+  return state === 'publishing' || (state === 'scheduled' && scheduledAt !== null && scheduledAt <= now.toISOString());
+}
+
 export function comparePlatformOrder(left: Pick<Post, 'platform'>, right: Pick<Post, 'platform'>): number {
   return platformSchema.options.indexOf(left.platform) - platformSchema.options.indexOf(right.platform);
 }

@@ -34,6 +34,11 @@ export const publishingRequestSchema = z.discriminatedUnion('type', [
   }),
   postChangeSchema.extend({ type: z.literal('retryPost') }),
   postChangeSchema.extend({ type: z.literal('markPostPublished') }),
-  z.object({ type: z.literal('cancelPost'), postId: z.uuid() }),
+  z.object({
+    type: z.literal('cancelPost'),
+    postId: z.uuid(),
+    /** Whether the user cancelled knowing that the post may already be on the platform. */
+    wasUnconfirmed: z.boolean().optional(),
+  }),
 ]);
 export type PublishingRequest = z.infer<typeof publishingRequestSchema>;

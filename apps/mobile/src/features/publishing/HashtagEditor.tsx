@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { applyOpacity } from '../../design-system/colors.ts';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { Icon } from '../../design-system/Icon.tsx';
 import { calculateHitSlop, radii, spacing } from '../../design-system/layout.ts';
@@ -24,7 +25,7 @@ export function HashtagEditor({ hashtags, onChange }: HashtagEditorProps): React
   const { colors } = useTheme();
   const [input, setInput] = useState<HashtagInput | null>(null);
   const chipHashtags = hashtags.slice(0, input?.chipCount);
-  const chipStyle = [styles.chip, { backgroundColor: colors.surfaceRaised }];
+  const chipStyle = [styles.chip, { backgroundColor: applyOpacity(colors.textPrimary, 0.08) }];
 
   function saveInput(text: string): void {
     const newHashtags = parseHashtags([...chipHashtags, text].join(' '));

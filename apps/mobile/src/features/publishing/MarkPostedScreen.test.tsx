@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPost, buildScheduledPost } from '../../../../../dev/fakes/records/buildPost.ts';
 import { createPublishingContext, SOURCE } from '../../../test/createPublishingContext.ts';
 import { pressButton } from '../../../test/pressButton.ts';
@@ -45,4 +45,13 @@ it('restores the draft on Undo', async () => {
 it('warns when the same video is scheduled for that platform', async () => {
   await openMarkPosted([buildScheduledPost({ source: SOURCE })]);
   expect(await screen.findByText(/so it doesn’t post twice/)).toBeOnTheScreen();
+});
+
+it('deletes a post that had no draft on Undo, and returns to the previous screen', async () => {
+  const { runtime, listPosts } = await openMarkPosted();
+  await pressButton('Mark as posted');
+  await pressButton('Undo');
+  await waitFor(() => expect(screen.queryByText('Undo')).toBeNull());
+  expect(listPosts()).toEqual([]);
+  expect(runtime.navigation.getCurrentRoute().name).toBe('Today');
 });

@@ -1,17 +1,14 @@
-import { PLATFORM_FEED_NAMES, platformSchema, type Platform } from '@creator/contracts/platforms';
+import { PLATFORM_FEED_NAMES, platformSchema } from '@creator/contracts/platforms';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PlatformIcon } from '../../components/PlatformIcon.tsx';
 import { BottomSheet } from '../../design-system/BottomSheet.tsx';
 import { Button } from '../../design-system/Button.tsx';
-import { radii, spacing } from '../../design-system/layout.ts';
-import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { spacing } from '../../design-system/layout.ts';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { TextField } from '../../design-system/TextField.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
-import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import { useCurrentTime } from '../../device/system/useCurrentTime.ts';
 import { findExportedVideo, type CutExportIds } from '../../domain/exportedVideo.ts';
 import { parsePostLink } from '../../domain/parsePostLink.ts';
@@ -20,28 +17,8 @@ import { selectCutPosts } from '../../operations/publishing/postDrafts.ts';
 import { selectIsEditableDraft } from '../../operations/publishing/selectPostStatus.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
+import { PlatformOption } from './PlatformOption.tsx';
 import { ProblemMessage } from './ProblemMessage.tsx';
-
-type PlatformOptionProps = { platform: Platform; isSelected: boolean; onPress: () => void };
-
-function PlatformOption({ platform, isSelected, onPress }: PlatformOptionProps): ReactNode {
-  const { colors } = useTheme();
-  const color = isSelected ? 'textInverse' : 'textPrimary';
-  return (
-    <PressableScale
-      role="radio"
-      aria-checked={isSelected}
-      haptic="selection"
-      onPress={onPress}
-      style={[styles.option, { backgroundColor: isSelected ? colors.textPrimary : colors.surface }]}
-    >
-      <PlatformIcon platform={platform} size={22} color={color} />
-      <Text variant="footnoteStrong" color={color} maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-        {PLATFORM_FEED_NAMES[platform]}
-      </Text>
-    </PressableScale>
-  );
-}
 
 export function MarkPostedScreen({ route: { params } }: StaticScreenProps<CutExportIds>): ReactNode {
   const runtime = useRuntime();
@@ -83,6 +60,7 @@ export function MarkPostedScreen({ route: { params } }: StaticScreenProps<CutExp
         {platformSchema.options.map((option) => (
           <PlatformOption
             key={option}
+            role="radio"
             platform={option}
             isSelected={option === platform}
             onPress={() => setPlatform(option)}
@@ -135,6 +113,5 @@ export function MarkPostedScreen({ route: { params } }: StaticScreenProps<CutExp
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg, borderRadius: radii.card },
   field: { gap: spacing.sm },
 });

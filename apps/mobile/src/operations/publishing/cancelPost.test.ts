@@ -76,3 +76,29 @@ describe('removeIdeaPosts', () => {
     expect(listPosts()).toEqual([]);
   });
 });
+
+describe('an unconfirmed post', () => {
+  const unconfirmedPost = {
+    ...post,
+    state: 'failed',
+    revision: 3,
+    failure: { failureKind: 'unconfirmed', platformMessage: null },
+  };
+
+  it('is not cancelled by a request that was queued while it was scheduled', async () => {
+    const { runtime, device, drainQueue, getPost, stubChangedPosts } = createPublishingContext({ posts: [post] });
+    cancelPost(runtime, post);
+    device.system.clock.setCurrentTime(post.scheduledAt);
+    stubChangedPosts([unconfirmedPost]);
+    await drainQueue();
+    expect(getPost(post.id)).toEqual(unconfirmedPost);
+  });
+
+  it('is cancelled when the user knew that it was unconfirmed', async () => {
+    const { runtime, api, drainQueue, getPost } = createPublishingContext({ posts: [unconfirmedPost] });
+    api.stubResponse(cancelPostRoute, { post: { ...post, state: 'cancelled', revision: 4 } });
+    cancelPost(runtime, unconfirmedPost);
+    await drainQueue();
+    expect(getPost(post.id)).toBeUndefined();
+  });
+});

@@ -1,11 +1,21 @@
 import { PLATFORM_FEED_NAMES, PLATFORM_NAMES } from '@creator/contracts/platforms';
 import { cancelPostRoute } from '@creator/contracts/postsApi';
-import type { Post } from '../../domain/post.ts';
+import { isUnconfirmed, type Post } from '../../domain/post.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import type { RequestOutcome } from '../request-queue/createRequestQueue.ts';
 import type { AttemptOf } from '../request-queue/RequestHandlers.ts';
 import { applyCancellation, applyServerPost } from './applyServerPost.ts';
 import { removePostRequests, requirePostOwner, retryUnlessRefused } from './postRequests.ts';
+import { syncPosts } from './syncPublishing.ts';
+
+const UNCONFIRMED_POST_FAILURE: RequestOutcome = {
+  status: 'failed',
+  error: {
+    code: 'conflict',
+    message: 'The post became unconfirmed before its cancellation was sent',
+    userMessage: 'It may have gone out before your cancellation reached us. Check the account.',
+  },
+};
 
 /**
  * Drops the post's unsent requests with their upload, and queues its cancellation. That is sent even for
@@ -13,12 +23,17 @@ import { removePostRequests, requirePostOwner, retryUnlessRefused } from './post
  */
 export function cancelPost(runtime: AppRuntime, post: Post): void {
   removePostRequests(runtime, post.id);
-  runtime.requestQueue.enqueueRequest(post.id, { type: 'cancelPost', postId: post.id }, post.userId ?? undefined);
+  const payload = {
+    type: 'cancelPost',
+    postId: post.id,
+    ...(isUnconfirmed(post) && { wasUnconfirmed: true }),
+  } as const;
+  runtime.requestQueue.enqueueRequest(post.id, payload, post.userId ?? undefined);
 }
 
-function describeCancellation({ state, failure, platform }: Post, isOnline: boolean): string {
-  if (failure?.failureKind === 'unconfirmed')
-    return `It may already be on ${PLATFORM_NAMES[platform]}. Cancelling doesn’t take it down.`;
+function describeCancellation(post: Post, isOnline: boolean): string {
+  const { state, platform } = post;
+  if (isUnconfirmed(post)) return `It may already be on ${PLATFORM_NAMES[platform]}. Cancelling doesn’t take it down.`;
   if (state === 'publishing') return 'It’s already on its way. We’ll stop it if we still can, and show you the result.';
   if (state === 'scheduled' && !isOnline)
     return 'You’re offline. It stays scheduled, and can still go out, until this iPhone reconnects.';
@@ -39,11 +54,22 @@ export async function requestPostCancellation(runtime: AppRuntime, post: Post): 
   return isConfirmed;
 }
 
+/** Syncs first when the post's time has passed, because the server may have tried it while the phone was offline. */
+async function checkIsUnconfirmed(runtime: AppRuntime, postId: string): Promise<boolean> {
+  const { store, services } = runtime;
+  const scheduledAt = store.getState().posts.get(postId)?.scheduledAt;
+  if (scheduledAt && scheduledAt <= services.clock.getCurrentTime().toISOString()) await syncPosts(runtime);
+  const post = store.getState().posts.get(postId);
+  return post !== undefined && isUnconfirmed(post);
+}
+
 /** When publishing won the race, the request fails, which the outbox shows until the user dismisses it. */
 export async function sendCancellation(
   runtime: AppRuntime,
-  { payload: { postId }, signal }: AttemptOf<'cancelPost'>,
+  { payload: { postId, wasUnconfirmed }, signal }: AttemptOf<'cancelPost'>,
 ): Promise<RequestOutcome> {
+  // The server would cancel it, and a post that may be on the platform would then read "Cancelled".
+  if (!wasUnconfirmed && (await checkIsUnconfirmed(runtime, postId))) return UNCONFIRMED_POST_FAILURE;
   const result = await runtime.api.sendRequest(cancelPostRoute, { params: { postId }, signal });
   if (result.status !== 'succeeded') return retryUnlessRefused(result);
   const { post } = result.data;

@@ -2,7 +2,7 @@ import type { LinkedAccount } from '@creator/contracts/linkedAccountsApi';
 import type { PostOptions } from '@creator/contracts/postOptions';
 import type { PostText } from '@creator/contracts/postsApi';
 import { findExportedVideo } from '../../domain/exportedVideo.ts';
-import { getPostText, type Post } from '../../domain/post.ts';
+import { getPostText, isUnconfirmed, type Post } from '../../domain/post.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { removePostRequests, selectPendingRequest } from './postRequests.ts';
@@ -16,8 +16,7 @@ export type PostChoices = {
 
 /** False while a request about the post is pending, and once the post is or may be on the platform. */
 export function selectCanConfirm(state: AppState, post: Post): boolean {
-  const mayBePublished =
-    post.state === 'publishing' || post.state === 'published' || post.failure?.failureKind === 'unconfirmed';
+  const mayBePublished = post.state === 'publishing' || post.state === 'published' || isUnconfirmed(post);
   const hasVideo = findExportedVideo(state.ideas, post.source) !== null;
   return hasVideo && !mayBePublished && !selectPendingRequest(state, post.id);
 }

@@ -1,5 +1,5 @@
 import { hasActiveSession } from '../../domain/account.ts';
-import type { Post } from '../../domain/post.ts';
+import { isPostDue } from '../../domain/post.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { syncLinkedAccounts, syncPosts } from './syncPublishing.ts';
 
@@ -8,15 +8,11 @@ const POLLING_INTERVAL_MS = 2000;
 const SLOW_POLLING_INTERVAL_MS = 15_000;
 const FAST_POLL_COUNT = 60;
 
-function isDue({ state, scheduledAt }: Post, now: Date): boolean {
-  return state === 'publishing' || (state === 'scheduled' && scheduledAt !== null && scheduledAt <= now.toISOString());
-}
-
 function shouldPoll({ store, services }: AppRuntime): boolean {
   const { account, isOnline, posts } = store.getState();
   if (!isOnline || !hasActiveSession(account) || !services.appState.isInForeground()) return false;
   const now = services.clock.getCurrentTime();
-  return [...posts.values()].some((post) => post.userId === account?.userId && isDue(post, now));
+  return [...posts.values()].some((post) => post.userId === account?.userId && isPostDue(post, now));
 }
 
 async function pollPosts(runtime: AppRuntime): Promise<void> {

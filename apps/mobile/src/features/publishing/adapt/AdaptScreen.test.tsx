@@ -77,15 +77,15 @@ it('saves pasted hashtags without waiting for the field to close', async () => {
 
 it('adds and removes platforms', async () => {
   const { listPosts } = await openAdapt({ posts: [xDraft] });
-  await pressButton('Post to Reels');
-  await pressButton('Post to X');
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Reels' }));
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'X' }));
   await waitFor(() => expect(listPosts().map(({ platform }) => platform)).toEqual(['instagram']));
 });
 
 it('offers no second draft for a platform that has a scheduled post', async () => {
   await openAdapt({ posts: [buildScheduledPost({ source: SOURCE })] });
-  await screen.findByRole('button', { name: 'Post to X' });
-  expect(screen.queryByRole('button', { name: 'Post to Shorts' })).toBeNull();
+  await screen.findByRole('checkbox', { name: 'X' });
+  expect(screen.queryByRole('checkbox', { name: 'Shorts' })).toBeNull();
 });
 
 it('moves drafts, and not scheduled posts, to a newer export', async () => {

@@ -84,15 +84,18 @@ export function AdaptScreen({ route: { params } }: StaticScreenProps<CutExportId
         />
       }
       footer={
-        isAllConfirmed ? (
-          <Button label="See what’s going out" variant="secondary" onPress={() => navigation.navigate('Outbox')} />
-        ) : (
-          <Button
-            label={drafts.length === 0 ? 'Pick a platform' : `Review ${formatCount(drafts.length, 'post')}`}
-            isDisabled={drafts.length === 0 || (isGenerating && !drafts.some(hasPostText))}
-            onPress={reviewDrafts}
-          />
-        )
+        <>
+          {generationStatus && <DraftGenerationBanner status={generationStatus} onRetry={regenerateDrafts} />}
+          {isAllConfirmed ? (
+            <Button label="See what’s going out" variant="secondary" onPress={() => navigation.navigate('Outbox')} />
+          ) : (
+            <Button
+              label={drafts.length === 0 ? 'Pick a platform' : `Review ${formatCount(drafts.length, 'post')}`}
+              isDisabled={drafts.length === 0 || (isGenerating && !drafts.some(hasPostText))}
+              onPress={reviewDrafts}
+            />
+          )}
+        </>
       }
     >
       <AdaptHeading posts={posts} />
@@ -104,7 +107,6 @@ export function AdaptScreen({ route: { params } }: StaticScreenProps<CutExportId
           action={{ label: 'See plans', onPress: requirePro }}
         />
       )}
-      {generationStatus && <DraftGenerationBanner status={generationStatus} onRetry={regenerateDrafts} />}
       {posts.map((post, index) => (
         <Fragment key={post.id}>
           {index > 0 && post !== openDraft && posts[index - 1] !== openDraft && <Separator />}
@@ -121,6 +123,12 @@ export function AdaptScreen({ route: { params } }: StaticScreenProps<CutExportId
         </Fragment>
       ))}
       {!isLocked && <PlatformChooser video={video} posts={posts} drafts={drafts} />}
+      <Button
+        label="I posted this myself"
+        size="small"
+        variant="plain"
+        onPress={() => navigation.navigate('MarkPosted', params)}
+      />
     </Screen>
   );
 }

@@ -26,16 +26,11 @@ export function DraftGenerationBanner({ status, onRetry }: { status: RequestStat
           severity="danger"
           icon={CircleAlert}
           title={status.error.code === 'quotaExceeded' ? 'You’re out of generations' : 'No drafts came through'}
-          message="That didn’t use a generation. You can also write them yourself."
+          message="That didn’t use a generation."
           action={{ label: 'Try again', onPress: onRetry }}
         />
       );
     default:
-      return (
-        <RequestStatusBanner
-          status={status}
-          queuedMessage="Drafts arrive when you’re back. Anything you write first is kept."
-        />
-      );
+      return <RequestStatusBanner status={status} queuedMessage="Anything you write meanwhile is kept." />;
   }
 }

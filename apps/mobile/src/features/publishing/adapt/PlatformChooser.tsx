@@ -1,9 +1,6 @@
 import { PLATFORM_FEED_NAMES, platformSchema, type Platform } from '@creator/contracts/platforms';
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../design-system/Chip.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
@@ -12,6 +9,7 @@ import { hasPostText, type Post } from '../../../domain/post.ts';
 import { addPostDraft } from '../../../operations/publishing/postDrafts.ts';
 import { deletePost } from '../../../operations/publishing/postRequests.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
+import { PlatformOption } from '../PlatformOption.tsx';
 
 type PlatformChooserProps = { video: ExportedVideo; posts: Post[]; drafts: Post[] };
 
@@ -52,15 +50,14 @@ export function PlatformChooser({ video, posts, drafts }: PlatformChooserProps):
       <Text role="heading" variant="calloutStrong" color="textSecondary">
         Post to
       </Text>
-      <Row style={styles.chips}>
+      <Row>
         {platforms.map((platform) => {
           const draft = drafts.find((post) => post.platform === platform);
           return (
-            <Chip
+            <PlatformOption
               key={platform}
-              label={PLATFORM_FEED_NAMES[platform]}
-              accessibilityLabel={`Post to ${PLATFORM_FEED_NAMES[platform]}`}
-              icon={draft ? Check : Plus}
+              role="checkbox"
+              platform={platform}
               isSelected={draft !== undefined}
               onPress={() => (draft ? removeDraft(draft) : addDraft(platform))}
             />
@@ -71,4 +68,4 @@ export function PlatformChooser({ video, posts, drafts }: PlatformChooserProps):
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm, marginTop: spacing.md }, chips: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({ section: { gap: spacing.sm, marginTop: spacing.md } });

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   card: {
     marginHorizontal: -spacing.md,
     marginVertical: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
+    padding: spacing.md,
+    paddingBottom: spacing.lg,
   },
 });

@@ -27,7 +27,8 @@ type DestinationControlsProps = {
   cutExport: CutExport;
   isPickerOpen: boolean;
   onTogglePicker: () => void;
-  onToggleSelection: () => void;
+  /** Without it, there is no checkbox. */
+  onToggleSelection?: () => void;
 };
 
 /** The time and checkbox of a linked platform, else the way to link it or to post there by hand. */
@@ -78,16 +79,18 @@ export function DestinationControls({
           </Text>
         </PressableScale>
       )}
-      <PressableScale
-        role="checkbox"
-        aria-label={`Include ${feedName}`}
-        aria-checked={isSelected}
-        haptic="selection"
-        hitSlop={calculateHitSlop(CHECKBOX_SIZE)}
-        onPress={onToggleSelection}
-      >
-        <SelectionMark isSelected={isSelected} size={CHECKBOX_SIZE} />
-      </PressableScale>
+      {onToggleSelection && (
+        <PressableScale
+          role="checkbox"
+          aria-label={`Include ${feedName}`}
+          aria-checked={isSelected}
+          haptic="selection"
+          hitSlop={calculateHitSlop(CHECKBOX_SIZE)}
+          onPress={onToggleSelection}
+        >
+          <SelectionMark isSelected={isSelected} size={CHECKBOX_SIZE} />
+        </PressableScale>
+      )}
     </>
   );
 }

@@ -16,6 +16,7 @@ import { PostTimePicker } from '../PostTimePicker.tsx';
 import { ProblemMessage } from '../ProblemMessage.tsx';
 import { CoverFrameRow } from './CoverFrameRow.tsx';
 import { DestinationControls } from './DestinationControls.tsx';
+import { DuplicatePostWarning } from './DuplicatePostWarning.tsx';
 import type { OptionControlsProps } from './OptionControlsProps.ts';
 import { TikTokControls } from './TikTokControls.tsx';
 import type { CreatorInfoQuery } from './useCreatorInfo.ts';
@@ -29,7 +30,7 @@ type PostFormSectionProps = {
   problem: string | null;
   cutExport: CutExport;
   creatorInfoQuery: CreatorInfoQuery;
-  isTextEditable: boolean;
+  isEditing: boolean;
   onChange: (changes: PostFormChanges) => void;
 };
 
@@ -39,7 +40,7 @@ export function PostFormSection({
   problem,
   cutExport,
   creatorInfoQuery,
-  isTextEditable,
+  isEditing,
   onChange,
 }: PostFormSectionProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -65,7 +66,7 @@ export function PostFormSection({
           cutExport={cutExport}
           isPickerOpen={isPickerOpen}
           onTogglePicker={() => setIsPickerOpen(!isPickerOpen)}
-          onToggleSelection={() => onChange({ isExcluded: isSelected })}
+          onToggleSelection={isEditing ? undefined : () => onChange({ isExcluded: isSelected })}
         />
       </Row>
       {isSelected && (
@@ -77,7 +78,7 @@ export function PostFormSection({
               onChange={(scheduledAt) => onChange({ scheduledAt })}
             />
           )}
-          {isTextEditable ? (
+          {isEditing ? (
             <Card>
               <PostTextEditor
                 platform={platform}
@@ -98,7 +99,12 @@ export function PostFormSection({
               <CoverFrameRow {...optionProps} cutExport={cutExport} />
             </GroupedList>
           )}
-          {platform === 'youtube' && <YouTubeControls {...optionProps} />}
+          {platform === 'youtube' && (
+            <View style={[styles.section, !isEditing && styles.indented]}>
+              <YouTubeControls {...optionProps} />
+            </View>
+          )}
+          <DuplicatePostWarning post={post} />
           {linkedAccount && !isLinkValidAt(linkedAccount, form.scheduledAt) && (
             <ProblemMessage color="warning" message="This link expires before then. You’ll be asked to relink it." />
           )}

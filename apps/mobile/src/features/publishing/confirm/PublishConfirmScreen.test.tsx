@@ -46,6 +46,20 @@ it('schedules the post with the chosen time and controls', async () => {
   ]);
 });
 
+it('confirms the text that was shown when the draft changes meanwhile', async () => {
+  const { api, store } = await openConfirm();
+  store.saveRecord('posts', { ...draft, caption: 'A late generation' });
+  await pressButton('Not made for kids');
+  await pressButton('Schedule 1 post');
+  await waitFor(() => expect(api.listRequests(confirmPostRoute)).toMatchObject([{ body: { caption: draft.caption } }]));
+});
+
+it('warns when another cut of the idea is scheduled for the platform', async () => {
+  const { store } = await openConfirm();
+  store.saveRecord('posts', buildScheduledPost({ source: { ...SOURCE, cutId: crypto.randomUUID() } }));
+  expect(await screen.findByText(/already going out on Shorts/)).toBeOnTheScreen();
+});
+
 it('shows the progress of the upload', async () => {
   const { uploadFile } = await openConfirm();
   uploadFile.mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.42)));

@@ -31,7 +31,7 @@ type PublishConfirmSheetProps = { posts: Post[]; video: ExportedVideo; isEditing
 
 function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetProps): ReactNode {
   const runtime = useRuntime();
-  const { dialogs, errorReporter, playHaptic } = runtime.services;
+  const { errorReporter, playHaptic } = runtime.services;
   const navigation = useNavigation();
   const isOnline = useAppState((state) => state.isOnline);
   const { entries, creatorInfoQuery, hasEditedText, findProblem, changeForm, confirmPosts } = usePostForms(
@@ -72,7 +72,7 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
             <StatusBanner
               severity="danger"
               icon={CircleAlert}
-              title={`Nothing was sent. Check ${PLATFORM_FEED_NAMES[invalidEntry.post.platform]} above.`}
+              title={`Not sent. ${PLATFORM_FEED_NAMES[invalidEntry.post.platform]} needs a look.`}
             />
           )}
           <Row>
@@ -109,7 +109,7 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
             problem={findProblem(entry)}
             cutExport={video.cutExport}
             creatorInfoQuery={creatorInfoQuery}
-            isTextEditable={isEditing}
+            isEditing={isEditing}
             onChange={(changes) => changeForm(entry.post.id, changes)}
           />
         </Fragment>

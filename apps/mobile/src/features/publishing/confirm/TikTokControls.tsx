@@ -9,22 +9,11 @@ import { SwitchRow } from '../../../design-system/SwitchRow.tsx';
 import { useServices } from '../../../device/useServices.ts';
 import type { CutExport } from '../../../domain/cut.ts';
 import type { PostOptionChoices } from '../../../domain/postOptionChoices.ts';
+import { AUDIENCE_LABELS } from '../audienceLabels.ts';
 import { CoverFrameRow } from './CoverFrameRow.tsx';
 import type { OptionControlsProps } from './OptionControlsProps.ts';
+import { TikTokInteractionRow } from './TikTokInteractionRow.tsx';
 import type { CreatorInfoQuery } from './useCreatorInfo.ts';
-
-const PRIVACY_LABELS: Record<NonNullable<PostOptionChoices['privacyLevel']>, string> = {
-  PUBLIC_TO_EVERYONE: 'Everyone',
-  MUTUAL_FOLLOW_FRIENDS: 'Friends',
-  FOLLOWER_OF_CREATOR: 'Followers',
-  SELF_ONLY: 'Only me',
-};
-
-const INTERACTIONS = [
-  { title: 'Allow comments', choiceName: 'allowsComments', restrictionName: 'isCommentDisabled' },
-  { title: 'Allow Duet', choiceName: 'allowsDuet', restrictionName: 'isDuetDisabled' },
-  { title: 'Allow Stitch', choiceName: 'allowsStitch', restrictionName: 'isStitchDisabled' },
-] as const;
 
 type TikTokControlsProps = OptionControlsProps & { cutExport: CutExport; creatorInfoQuery: CreatorInfoQuery };
 
@@ -53,7 +42,7 @@ export function TikTokControls({ choices, onChange, cutExport, creatorInfoQuery 
   const choosePrivacyLevel = async (): Promise<void> => {
     const items = creatorInfo.privacyLevelOptions.map((privacyLevel) => ({
       privacyLevel,
-      label: PRIVACY_LABELS[privacyLevel],
+      label: AUDIENCE_LABELS[privacyLevel],
     }));
     const item = await dialogs.chooseMenuItem(items, 'Who can view this video');
     if (item) onChange({ privacyLevel: item.privacyLevel });
@@ -63,20 +52,11 @@ export function TikTokControls({ choices, onChange, cutExport, creatorInfoQuery 
     <GroupedList footnote={`Posting as ${creatorInfo.nickname}. TikTok can take a few minutes to process and show it.`}>
       <ListRow
         title="Who can view"
-        value={choices.privacyLevel ? PRIVACY_LABELS[choices.privacyLevel] : 'Choose'}
+        value={choices.privacyLevel ? AUDIENCE_LABELS[choices.privacyLevel] : 'Choose'}
         onPress={choosePrivacyLevel}
       />
       <CoverFrameRow choices={choices} onChange={onChange} cutExport={cutExport} />
-      {INTERACTIONS.map(({ title, choiceName, restrictionName }) => (
-        <SwitchRow
-          key={choiceName}
-          title={title}
-          subtitle={creatorInfo[restrictionName] ? 'Turned off in your TikTok settings' : undefined}
-          isOn={choices[choiceName] && !creatorInfo[restrictionName]}
-          isDisabled={creatorInfo[restrictionName]}
-          onChange={(isOn) => onChange({ [choiceName]: isOn })}
-        />
-      ))}
+      <TikTokInteractionRow choices={choices} onChange={onChange} creatorInfo={creatorInfo} />
       <SwitchRow
         title="Commercial content"
         subtitle={describeDisclosure(choices)}

@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../../design-system/Chip.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { Row } from '../../../design-system/Row.tsx';
-import { SegmentedControl, type Segment } from '../../../design-system/SegmentedControl.tsx';
+import { SegmentedControl } from '../../../design-system/SegmentedControl.tsx';
 import { Text } from '../../../design-system/Text.tsx';
-import type { PostOptionChoices } from '../../../domain/postOptionChoices.ts';
-import { AVATAR_INDENT } from '../PlatformAvatar.tsx';
+import { AUDIENCE_LABELS } from '../audienceLabels.ts';
 import type { OptionControlsProps } from './OptionControlsProps.ts';
 
-const PRIVACY_SEGMENTS: Segment<PostOptionChoices['privacyStatus']>[] = [
-  { value: 'public', label: 'Public' },
-  { value: 'unlisted', label: 'Unlisted' },
-  { value: 'private', label: 'Private' },
-];
+const PRIVACY_SEGMENTS = (['public', 'unlisted', 'private'] as const).map((value) => ({
+  value,
+  label: AUDIENCE_LABELS[value],
+}));
 
 export function YouTubeControls({ choices, onChange }: OptionControlsProps): ReactNode {
   return (
@@ -22,9 +19,8 @@ export function YouTubeControls({ choices, onChange }: OptionControlsProps): Rea
         segments={PRIVACY_SEGMENTS}
         selectedValue={choices.privacyStatus}
         onSelect={(privacyStatus) => onChange({ privacyStatus })}
-        style={styles.indented}
       />
-      <Row style={styles.indented}>
+      <Row>
         <Text variant="callout" style={commonStyles.fill}>
           Made for kids?
         </Text>
@@ -44,5 +40,3 @@ export function YouTubeControls({ choices, onChange }: OptionControlsProps): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({ indented: { marginLeft: AVATAR_INDENT } });

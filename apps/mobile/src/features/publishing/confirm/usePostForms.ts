@@ -32,12 +32,19 @@ type PostForms = {
   confirmPosts: (mode: PublishMode) => string[] | null;
 };
 
+/** Orders the platforms that the server cannot publish to last. */
+function compareAvailability(left: PostFormEntry, right: PostFormEntry): number {
+  return Number(left.linkStatus === 'unavailable') - Number(right.linkStatus === 'unavailable');
+}
+
 /** The state of the confirm screen. Nothing in it is stored until `confirmPosts`. */
-export function usePostForms(posts: Post[], { idea, cutExport }: ExportedVideo): PostForms {
+export function usePostForms(initialPosts: Post[], { idea, cutExport }: ExportedVideo): PostForms {
   const runtime = useRuntime();
   const { getCurrentTime } = runtime.services.clock;
   const account = useAppState((state) => state.account);
   const weekPlans = useAppState((state) => state.brands.get(idea.brandId)?.weekPlans ?? []);
+  // A copy, so that a generation or sync that arrives meanwhile cannot change what the user is confirming.
+  const [posts] = useState(initialPosts);
   const [openedAt] = useState(getCurrentTime);
   const [changesByPostId, setChangesByPostId] = useState<Record<string, PostFormChanges>>({});
   const [lastAttempt, setLastAttempt] = useState<{ mode: PublishMode; now: Date } | null>(null);
@@ -66,7 +73,7 @@ export function usePostForms(posts: Post[], { idea, cutExport }: ExportedVideo):
   const { creatorInfo } = creatorInfoQuery;
 
   return {
-    entries,
+    entries: [...entries].sort(compareAvailability),
     creatorInfoQuery,
     hasEditedText: entries.some(({ post, form }) => !isSamePostText(post, form.text)),
 

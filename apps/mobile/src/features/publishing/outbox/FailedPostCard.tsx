@@ -6,7 +6,7 @@ import { Button } from '../../../design-system/Button.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { IconButton } from '../../../design-system/IconButton.tsx';
 import { findLinkedAccount } from '../../../domain/linkedAccount.ts';
-import type { Post } from '../../../domain/post.ts';
+import { isUnconfirmed, type Post } from '../../../domain/post.ts';
 import { requestPostCancellation } from '../../../operations/publishing/cancelPost.ts';
 import { selectCanConfirm } from '../../../operations/publishing/confirmPost.ts';
 import { markPostPublished, retryPost } from '../../../operations/publishing/retryPost.ts';
@@ -80,11 +80,10 @@ function RecoveryButtons({ post, variant }: FailedPostCardProps): ReactNode {
 
 export function FailedPostCard({ post, variant }: FailedPostCardProps): ReactNode {
   const { navigation } = useRuntime();
-  const isUnconfirmed = post.failure?.failureKind === 'unconfirmed';
   return (
     <PostAlertCard
       post={post}
-      severity={isUnconfirmed ? 'warning' : 'danger'}
+      severity={isUnconfirmed(post) ? 'warning' : 'danger'}
       {...describePostFailure(post)}
       trailing={
         <IconButton
@@ -96,7 +95,7 @@ export function FailedPostCard({ post, variant }: FailedPostCardProps): ReactNod
         />
       }
     >
-      {isUnconfirmed ? <UnconfirmedPostButtons post={post} /> : <RecoveryButtons post={post} variant={variant} />}
+      {isUnconfirmed(post) ? <UnconfirmedPostButtons post={post} /> : <RecoveryButtons post={post} variant={variant} />}
     </PostAlertCard>
   );
 }

@@ -26,6 +26,7 @@ import { startAdapt } from '../../../operations/publishing/startAdapt.ts';
 import { startPostEdit } from '../../../operations/publishing/startPostEdit.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
+import { findAudienceLabel } from '../audienceLabels.ts';
 import { POST_STATUS_STYLES } from '../postStatusStyles.ts';
 import { PostTextPreview } from '../PostTextPreview.tsx';
 import { PostThumbnail } from '../PostThumbnail.tsx';
@@ -46,7 +47,7 @@ const UNCANCELLABLE_STATUSES: PostStatus[] = [
 const STATUS_EXPLANATIONS: Partial<Record<PostStatus, string>> = {
   queued: 'Not scheduled yet. It sends as soon as the app can reach us.',
   uploading: 'Not scheduled yet. Keep the app open until the upload finishes.',
-  scheduled: 'It goes out exactly like this, even if your phone is off.',
+  scheduled: 'It goes out like this, even if your phone is off.',
   changeQueued: 'Your change hasn’t reached us. Until it does, the post goes out as shown here.',
   relinkNeeded: 'Link this account again before then, or edit the post to send it to another one.',
   publishing: 'It’s on its way, and can’t be edited now.',
@@ -62,6 +63,7 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
   const status = useAppState((state) => selectPostStatus(state, post));
   const canEdit = useAppState((state) => selectCanConfirm(state, post));
   const { permalink, source } = post;
+  const destinationText = [post.handle ?? 'Draft', findAudienceLabel(post.options)].filter(Boolean).join(' · ');
 
   async function cancelPost(): Promise<void> {
     if (await requestPostCancellation(runtime, post)) navigation.goBack();
@@ -87,7 +89,7 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
         <View accessible style={commonStyles.fill}>
           <Text variant="headline">{PLATFORM_FEED_NAMES[post.platform]}</Text>
           <Text variant="footnote" color="textSecondary">
-            {isManuallyPublished(post) ? 'You posted this yourself' : (post.handle ?? 'Draft')}
+            {isManuallyPublished(post) ? 'You posted this yourself' : destinationText}
           </Text>
         </View>
         <StatusLabel {...POST_STATUS_STYLES[status]} />

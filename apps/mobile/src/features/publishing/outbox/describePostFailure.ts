@@ -1,5 +1,5 @@
 import { PLATFORM_FEED_NAMES, PLATFORM_NAMES } from '@creator/contracts/platforms';
-import type { Post } from '../../../domain/post.ts';
+import { isUnconfirmed, type Post } from '../../../domain/post.ts';
 
 function describeCause({ platform, failure, handle, revision }: Post): string {
   const platformName = PLATFORM_NAMES[platform];
@@ -24,9 +24,8 @@ function describeCause({ platform, failure, handle, revision }: Post): string {
 
 export function describePostFailure(post: Post): { heading: string; message: string } {
   const feedName = PLATFORM_FEED_NAMES[post.platform];
-  const isUnconfirmed = post.failure?.failureKind === 'unconfirmed';
   return {
-    heading: isUnconfirmed ? `Did it post to ${feedName}?` : `Didn’t post to ${feedName}`,
+    heading: isUnconfirmed(post) ? `Did it post to ${feedName}?` : `Didn’t post to ${feedName}`,
     message: describeCause(post),
   };
 }

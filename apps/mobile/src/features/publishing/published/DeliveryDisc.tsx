@@ -19,6 +19,7 @@ import type { DeliveryPhase } from './selectDeliveryPhase.ts';
 const MAX_DIAMETER = 304;
 const MAX_WINDOW_HEIGHT_RATIO = 0.36;
 const RING_WIDTH_RATIO = 0.08;
+const PERCENTAGE_FONT_RATIO = 0.18;
 const EXPAND_TIMING = { duration: 400 };
 const FADE_TIMING = { duration: 150, reduceMotion: ReduceMotion.Never };
 
@@ -45,7 +46,8 @@ export function DeliveryDisc({ phase, numeralText }: DeliveryDiscProps): ReactNo
   const { icon, color } = POST_STATUS_STYLES[phase];
   const haloColor = applyOpacity(colors[isPublished ? 'accent' : color], 0.1);
   const ringStyle = [styles.circle, { padding: diameter * RING_WIDTH_RATIO, backgroundColor: haloColor }];
-  const fontSize = diameter * (numeralText && numeralText.length <= 2 && isPublished ? 0.42 : 0.22);
+  const streakFontRatio = (numeralText ?? '').length > 2 ? 0.3 : 0.42;
+  const fontSize = diameter * (isPublished ? streakFontRatio : PERCENTAGE_FONT_RATIO);
   return (
     <View aria-hidden style={{ width: diameter, height: diameter }}>
       <View style={ringStyle}>

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WeekStrip } from '../../../components/WeekStrip.tsx';
 import { Button } from '../../../design-system/Button.tsx';
@@ -37,7 +37,7 @@ function describeSchedule(posts: Post[], now: Date): string {
     ...new Set(posts.flatMap((post) => (post.state === 'scheduled' ? (post.scheduledAt ?? []) : []))),
   ].sort();
   const timeTexts = times.map((time) => formatPostTime(time, now));
-  return `${timeTexts.join(' · ')}\nIt goes out even if your phone is off.`;
+  return `${timeTexts.join(' · ')}\n${posts.length > 1 ? 'They go' : 'It goes'} out even if your phone is off.`;
 }
 
 function describePhase(phase: DeliveryPhase, posts: Post[], streakDayCount: number, now: Date): string {
@@ -78,16 +78,18 @@ export function PublishedScreen({ route: { params } }: StaticScreenProps<{ postI
   }, [phase, playHaptic, keepScreenAwake]);
 
   const openToday = (): void => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
-  // Cancelling from a post's details can remove the last post, and a full-screen modal has no gesture to leave it.
-  useEffect(() => {
-    if (!phase) navigation.dispatch(StackActions.popToTop());
-  }, [phase, navigation]);
-  if (!phase) return null;
 
   function openOutbox(): void {
     openToday();
     runtime.navigation.navigate('Outbox');
   }
+
+  // Cancelling the last post from its details leaves nothing to follow. The outbox shows it as cancelled.
+  const leaveEmptyScreen = useEffectEvent(openOutbox);
+  useEffect(() => {
+    if (!phase) leaveEmptyScreen();
+  }, [phase]);
+  if (!phase) return null;
 
   function undoMarkPosted(): void {
     navigation.goBack();
