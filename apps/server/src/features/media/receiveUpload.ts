@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { CustomSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
+import { CustomSource, Input, MP4 } from 'mediabunny';
 import type { MediaStorage } from '../../adapters/media-storage/MediaStorage.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { generatePartialFileName, getVideoFileName } from './mediaFileNames.ts';
@@ -8,6 +8,8 @@ import { calculateUploadExpiry, type MediaDependencies } from './mediaService.ts
 
 /** Far above every platform's limit; a longer duration means a corrupt header. */
 const MAX_DURATION_MS = 24 * 3_600_000;
+/** How far the frames of an intact file can end before the duration in its header. */
+const DURATION_TOLERANCE_MS = 1000;
 
 export function createDamagedUploadError(message: string): ApiError {
   return new ApiError('invalidRequest', message, { userMessage: 'The video didn’t arrive intact. Try again.' });
@@ -40,10 +42,11 @@ async function readDurationMs(mediaStorage: MediaStorage, fileName: string, byte
   const input = new Input({ source, formats: [MP4] });
   try {
     const videoTrack = await input.getPrimaryVideoTrack();
-    // A truncated file lacks the data of its last frame.
-    const lastPacket = videoTrack && (await new EncodedPacketSink(videoTrack).getPacket(Infinity));
-    const durationMs = lastPacket ? Math.round((lastPacket.timestamp + lastPacket.duration) * 1000) : 0;
-    return durationMs > 0 && durationMs <= MAX_DURATION_MS ? durationMs : null;
+    if (!videoTrack) return null;
+    const durationMs = Math.round((await videoTrack.computeDuration()) * 1000);
+    const headerDurationMs = ((await videoTrack.getDurationFromMetadata()) ?? 0) * 1000;
+    const isTruncated = headerDurationMs - durationMs > DURATION_TOLERANCE_MS;
+    return !isTruncated && durationMs > 0 && durationMs <= MAX_DURATION_MS ? durationMs : null;
   } catch {
     // The parser reports a malformed container with plain errors.
     return null;
