@@ -1,9 +1,9 @@
 import { buildAccount } from '../../dev/fakes/records/buildAccount.ts';
 import { buildBrand, buildPostSlot } from '../../dev/fakes/records/buildBrand.ts';
 import { buildExportedIdea } from '../../dev/fakes/records/buildCut.ts';
-import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
 import { buildFilmSlot } from '../../dev/fakes/records/buildFilmSlot.ts';
-import { buildPost, buildScheduledPost } from '../../dev/fakes/records/buildPost.ts';
+import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
+import { buildLinkedAccount, buildPost, buildScheduledPost } from '../../dev/fakes/records/buildPost.ts';
 import { buildScriptedIdea, buildVideoHook } from '../../dev/fakes/records/buildScript.ts';
 import { buildFilmedIdea } from '../../dev/fakes/records/buildTake.ts';
 import { test } from '../browser/support/previewTest.ts';
@@ -58,6 +58,12 @@ test('next actions', async ({ page, preview }) => {
 
   await preview.pressButton('Dismiss');
   await preview.saveScreenshot('today-dismissed');
+
+  await preview.pressButton('Undo');
+  await saveRecord(page, 'posts', scheduledPost);
+  const account = buildAccount({ tier: 'pro', linkedAccounts: [buildLinkedAccount({ status: 'expired' })] });
+  await page.evaluate((value) => window.preview.runtime.store.saveValue('account', value), account);
+  await preview.saveScreenshot('today-relink');
 });
 
 test('week plan', async ({ page, preview }) => {

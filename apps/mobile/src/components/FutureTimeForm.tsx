@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,6 @@ import { useCurrentTime } from '../device/system/useCurrentTime.ts';
 import { useServices } from '../device/useServices.ts';
 import { combineDateAndTime, DAYS_PER_WEEK, getLocalDate, listLocalDates } from '../domain/localDate.ts';
 import { DayButton } from './DayButton.tsx';
-import dayjs from 'dayjs';
 
 type FutureTimeFormProps = {
   initialTime: Date;

@@ -1,6 +1,6 @@
 import { PLATFORM_FEED_NAMES, platformSchema, type Platform } from '@creator/contracts/platforms';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../design-system/layout.ts';
 import { OptionCard } from '../design-system/OptionCard.tsx';
 import { Row } from '../design-system/Row.tsx';
@@ -8,9 +8,14 @@ import { SelectionMark } from '../design-system/SelectionMark.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { PlatformIcon } from './PlatformIcon.tsx';
 
+const CARD_HEIGHT = 128;
+/** On a window shorter than this, the cards are only as tall as their content, so that all four show. */
+const MIN_TALL_WINDOW_HEIGHT = 750;
+
 type PlatformGridProps = { selectedPlatforms: readonly Platform[]; onChange: (platforms: Platform[]) => void };
 
 export function PlatformGrid({ selectedPlatforms, onChange }: PlatformGridProps): ReactNode {
+  const minHeight = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? CARD_HEIGHT : undefined;
   const isSelected = (platform: Platform): boolean => selectedPlatforms.includes(platform);
 
   function togglePlatform(platform: Platform): void {
@@ -27,7 +32,7 @@ export function PlatformGrid({ selectedPlatforms, onChange }: PlatformGridProps)
           role="checkbox"
           isSelected={isSelected(platform)}
           onPress={() => togglePlatform(platform)}
-          style={styles.card}
+          style={[styles.card, { minHeight }]}
         >
           <Row align="flex-start" justify="space-between">
             <PlatformIcon platform={platform} size={32} />
@@ -42,5 +47,5 @@ export function PlatformGrid({ selectedPlatforms, onChange }: PlatformGridProps)
 
 const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap' },
-  card: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', gap: spacing.md, minHeight: 128 },
+  card: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', gap: spacing.md },
 });

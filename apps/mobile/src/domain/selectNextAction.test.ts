@@ -1,6 +1,6 @@
 import { buildExportedIdea } from '../../../../dev/fakes/records/buildCut.ts';
-import { buildIdea } from '../../../../dev/fakes/records/buildIdea.ts';
 import { buildFilmSlot } from '../../../../dev/fakes/records/buildFilmSlot.ts';
+import { buildIdea } from '../../../../dev/fakes/records/buildIdea.ts';
 import { buildPost } from '../../../../dev/fakes/records/buildPost.ts';
 import { buildScriptedIdea, buildVideoHook } from '../../../../dev/fakes/records/buildScript.ts';
 import { buildFilmedIdea } from '../../../../dev/fakes/records/buildTake.ts';

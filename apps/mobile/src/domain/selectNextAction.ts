@@ -79,7 +79,7 @@ function listStepActions(ideas: readonly Idea[], posts: NextActionInput['posts']
 
 type FilmSlotAction = IdeaAction & { filmSlot: FilmSlot };
 
-/** Dismissing a film slot also dismisses its step, which would otherwise take its place. Moving it offers it again. */
+/** Dismissing a film slot also dismisses its step, which would otherwise replace it. Moving it offers it again. */
 function listFilmSlotActions(idea: Idea): FilmSlotAction[] {
   const script = idea.scripts.at(-1);
   const step: PendingStep | null = script ? { kind: 'film', scriptId: script.id } : getPendingStep(idea, []);

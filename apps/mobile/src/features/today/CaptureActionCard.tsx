@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
@@ -15,7 +16,6 @@ import { usePostSlots } from '../../operations/planning/usePostSlots.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { ActionCard, ActionLabel } from './ActionCard.tsx';
 import { ContinuationRow } from './ContinuationRow.tsx';
-import dayjs from 'dayjs';
 
 type CaptureActionCardProps = { continuation: IdeaAction | null; isCompact: boolean };
 

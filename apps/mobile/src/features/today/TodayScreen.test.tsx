@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildExportedIdea } from '../../../../../dev/fakes/records/buildCut.ts';
-import { buildIdea } from '../../../../../dev/fakes/records/buildIdea.ts';
 import { buildFilmSlot } from '../../../../../dev/fakes/records/buildFilmSlot.ts';
+import { buildIdea } from '../../../../../dev/fakes/records/buildIdea.ts';
 import { buildLinkedAccount, buildPost, buildScheduledPost } from '../../../../../dev/fakes/records/buildPost.ts';
 import { buildScriptedIdea, buildVideoHook } from '../../../../../dev/fakes/records/buildScript.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
@@ -137,6 +137,17 @@ describe('outbox', () => {
     const { runtime } = await openToday({ account, posts: [buildScheduledPost(), buildScheduledPost()] });
     await pressButton('2 posts scheduled');
     await expectRoute(runtime, { name: 'Outbox' });
+  });
+
+  it('warns when an expired link would fail a scheduled post', async () => {
+    const linkedAccounts = [buildLinkedAccount({ status: 'expired' })];
+    await openToday({ account: { ...account, linkedAccounts }, posts: [buildScheduledPost()] });
+    expect(await screen.findByText('YouTube needs relinking')).toBeOnTheScreen();
+  });
+
+  it('does not count the posts of another user', async () => {
+    await openToday({ account, posts: [buildScheduledPost(), buildScheduledPost({ userId: crypto.randomUUID() })] });
+    expect(await screen.findByText('1 post scheduled')).toBeOnTheScreen();
   });
 
   it('replaces the action of a cut whose confirmation is queued', async () => {

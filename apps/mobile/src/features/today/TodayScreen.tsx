@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CaptureLauncher } from '../../components/CaptureLauncher.tsx';
+import { RelinkBanners } from '../../components/RelinkBanners.tsx';
 import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
 import { spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
@@ -39,6 +40,7 @@ export function TodayScreen(): ReactNode {
             action={{ label: 'Review', onPress: openOutbox }}
           />
         )}
+        <RelinkBanners />
         <NextActionCard isCompact={isCompact} />
         {failureMessage === null && pendingMessage !== null && (
           <OutboxLink label={pendingMessage} onPress={openOutbox} />
@@ -50,7 +52,7 @@ export function TodayScreen(): ReactNode {
 
 /** The dot stays on the screen, so it gives up height to the content above it. */
 function getRecordDotSize(isCompact: boolean, hasOutboxMessage: boolean): number {
-  if (isCompact) return 60;
+  if (isCompact) return hasOutboxMessage ? 64 : 72;
   return hasOutboxMessage ? 80 : 104;
 }
 

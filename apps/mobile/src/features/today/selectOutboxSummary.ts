@@ -8,9 +8,12 @@ import type { AppState } from '../../store/storeSchema.ts';
 /** Each message is null when there is nothing of its kind. */
 type OutboxSummary = { failureMessage: string | null; pendingMessage: string | null };
 
-/** Covers every brand, so that a failure is never hidden behind a brand that is not active. */
+/** Like the outbox, it covers every brand and leaves out posts that another user of this phone confirmed. */
 export function selectOutboxSummary(state: AppState): OutboxSummary {
-  const posts = [...state.posts.values()];
+  const { account } = state;
+  const posts = [...state.posts.values()].filter(
+    ({ userId }) => !account || userId === null || userId === account.userId,
+  );
   const failedPosts = posts.filter((post) => post.state === 'failed' && selectPostStatus(state, post) === 'failed');
   const publishingCount = posts.filter((post) => post.state === 'publishing').length;
   const scheduledCount = posts.filter((post) => post.state === 'scheduled').length;
