@@ -56,19 +56,7 @@ export function ScriptSetupScreen({ route }: StaticScreenProps<VideoHookReferenc
 
   return (
     <PageSheet title="Set up your script" footer={footer} contentStyle={styles.content}>
-      <Row
-        gap={spacing.lg}
-        style={[styles.videoHook, { backgroundColor: VIDEO_HOOK_TYPE_STYLES[videoHook.type].fill }]}
-      >
-        <PlaceholderText
-          variant={videoHook.text.length > MAX_LARGE_TEXT_LENGTH ? 'title2' : 'title1'}
-          color="textOnFill"
-          style={commonStyles.fill}
-        >
-          {videoHook.text}
-        </PlaceholderText>
-        <VideoHookGlyph type={videoHook.type} size={64} />
-      </Row>
+      <VideoHookBanner videoHook={videoHook} />
       {earlierRequest ? (
         <StatusBanner
           severity="neutral"

@@ -3,7 +3,7 @@ import { generateScriptRoute, videoHookTextSchema } from '@creator/contracts/gen
 import { findFilledText } from '../../domain/findFilledText.ts';
 import { sanitizeText } from '../../domain/sanitizeText.ts';
 import { createScript, findScriptVersion, type ScriptVersion } from '../../domain/script.ts';
-import { applyRewrite } from '../../domain/scriptVersions.ts';
+import { applyRewrite, offerRewrite } from '../../domain/scriptVersions.ts';
 import type { VideoHook } from '../../domain/videoHook.ts';
 import { selectScript } from '../../store/scriptSelectors.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
