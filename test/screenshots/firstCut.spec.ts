@@ -3,13 +3,15 @@ import { buildFilmedIdea } from '../../dev/fakes/records/buildTake.ts';
 import { test } from '../browser/support/previewTest.ts';
 
 const SAMPLE_TAKE_DURATION_MS = 30_700;
+/** The browser encodes slowly, so the export test uses only the take's first sentence. */
+const FIRST_SENTENCE_END_MS = 3600;
 const PROCESSING_TIMEOUT_MS = 60_000;
-const EXPORT_TIMEOUT_MS = 400_000;
+const EXPORT_TIMEOUT_MS = 200_000;
 
 /** Resolves to a function that opens the processing screen of the sample take. */
-async function openAppWithTake(preview) {
+async function openAppWithTake(preview, durationMs = SAMPLE_TAKE_DURATION_MS) {
   const { idea, take } = buildFilmedIdea();
-  take.durationMs = SAMPLE_TAKE_DURATION_MS;
+  take.durationMs = durationMs;
   await preview.openApp({ seed: { ideas: [idea] } });
   return () => preview.openScreen('FirstCutProcessing', { ideaId: idea.id, takeId: take.id });
 }
@@ -75,10 +77,9 @@ test('processing, and a cut without captions', async ({ page, preview }) => {
 
 test('exporting a cut', async ({ page, preview }, testInfo) => {
   test.setTimeout(EXPORT_TIMEOUT_MS + PROCESSING_TIMEOUT_MS);
-  const startProcessing = await openAppWithTake(preview);
+  const startProcessing = await openAppWithTake(preview, FIRST_SENTENCE_END_MS);
   await startProcessing();
-  await pauseOnSecondWord(page);
-  await preview.pressButton('Export');
+  await page.getByRole('button', { name: 'Export' }).click({ timeout: PROCESSING_TIMEOUT_MS });
   await expect(page.getByRole('progressbar', { name: 'Exporting' })).toContainText(/[4-9]\d%/, {
     timeout: EXPORT_TIMEOUT_MS,
   });

@@ -3,7 +3,7 @@ import { buildFilmedIdea } from '../../../dev/fakes/records/buildTake.ts';
 import { findCut } from '../src/operations/first-cut/findCut.ts';
 import { createTestRuntime } from './createTestRuntime.ts';
 
-export const FIXTURE_WORDS = [
+const FIXTURE_WORDS = [
   { text: 'Stop', startMs: 0, endMs: 400, beatIndex: 0 },
   { text: 'stretching.', startMs: 400, endMs: 1000, beatIndex: 0 },
   { text: 'Um,', startMs: 2000, endMs: 3000, beatIndex: null },

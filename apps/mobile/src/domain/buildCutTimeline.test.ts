@@ -12,7 +12,12 @@ const WORDS = ['One.', 'Two.', 'Three.'].map((text, index) => ({
 function setUpCut() {
   const { idea, take, script } = buildFilmedIdea();
   const cut = buildCut(take);
-  return { cut, take, script, buildTimeline: () => buildCutTimeline(idea, cut, new Map([[take.id, WORDS]])) };
+  return {
+    cut,
+    take,
+    script,
+    buildTimeline: (words = WORDS) => buildCutTimeline(idea, cut, new Map([[take.id, words]])),
+  };
 }
 
 it('keeps a later caption edited and in sync when a middle sentence is removed', () => {
@@ -43,4 +48,9 @@ it('omits all on-screen text when it is turned off', () => {
   const { cut, buildTimeline } = setUpCut();
   cut.isOverlayTextEnabled = false;
   expect(buildTimeline().titleCues).toEqual([]);
+});
+
+it('shows the opening caption on the first frame', () => {
+  const timeline = setUpCut().buildTimeline([{ ...WORDS[0], startMs: 150 }]);
+  expect(timeline.captionCues[0].startFrame).toBe(0);
 });

@@ -15,8 +15,10 @@ import type { CutEdit } from './cut.ts';
 import type { Idea } from './idea.ts';
 import { listTakeBeats } from './listTakeBeats.ts';
 
+const MAX_LEAD_IN_FRAME_COUNT = 15;
+
 /** A beat's on-screen text, while that beat is spoken. */
-export type TitleCue = OutputFrameRange & { text: string };
+type TitleCue = OutputFrameRange & { text: string };
 
 /** Everything that the preview shows and the export renders. */
 export type CutTimeline = { segments: CutSegment[]; captionCues: CaptionCue[]; titleCues: TitleCue[] };
@@ -34,6 +36,13 @@ export function applyCaptionEdits(wordsByTakeId: WordsByTakeId, captionEdits: Cu
   return editedWordsByTakeId;
 }
 
+/** Platforms use the first frame as the cover, so the opening text does not wait for a short lead-in. */
+function extendFirstWordToStart(words: OutputWord[]): OutputWord[] {
+  return words.map((word, index) =>
+    index === 0 && word.startFrame <= MAX_LEAD_IN_FRAME_COUNT ? { ...word, startFrame: 0 } : word,
+  );
+}
+
 function buildTitleCues(idea: Idea, words: OutputWord[]): TitleCue[] {
   return listBeatRanges(words).flatMap(({ takeId, beatIndex, startFrame, endFrame }) => {
     const text = listTakeBeats(idea, takeId)[beatIndex]?.overlayText.replace(/\s+/g, ' ').trim() ?? '';
@@ -43,7 +52,8 @@ function buildTitleCues(idea: Idea, words: OutputWord[]): TitleCue[] {
 
 export function buildCutTimeline(idea: Idea, edit: CutEdit, wordsByTakeId: WordsByTakeId): CutTimeline {
   const segments = buildSegments(edit.clips);
-  const words = listOutputWords(edit.clips, applyCaptionEdits(wordsByTakeId, edit.captionEdits));
+  const editedWordsByTakeId = applyCaptionEdits(wordsByTakeId, edit.captionEdits);
+  const words = extendFirstWordToStart(listOutputWords(edit.clips, editedWordsByTakeId));
   const maxPageWordCount = edit.captionSettings.style === 'singleWord' ? 1 : Infinity;
   return {
     segments,

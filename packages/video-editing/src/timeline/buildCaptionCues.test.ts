@@ -19,6 +19,10 @@ it('starts a page after each sentence', () => {
   expect(listPages('Ready? Go. Now')).toEqual(['Ready?', 'Go', 'Now']);
 });
 
+it('ends a page at a comma on its second line', () => {
+  expect(listPages('Empty bar for ten, half for five')).toEqual(['Empty bar for\nten', 'half for five']);
+});
+
 it('shows one word a page on request', () => {
   expect(listPages('Stop stretching', 1)).toEqual(['Stop', 'stretching']);
 });

@@ -8,6 +8,7 @@ const MAX_LINE_COUNT = 2;
 const MAX_GAP_FRAME_COUNT = convertMsToFrame(600);
 
 const SENTENCE_END_PATTERN = /[.!?…。！？؟]["”’)]?$/;
+const CLAUSE_END_PATTERN = /[,;:，、،]$/;
 const TRAILING_PUNCTUATION_PATTERN = /([^.])[.,。，、،]$/;
 /** Chinese, Japanese and Korean characters are twice as wide as Latin ones. */
 const FULL_WIDTH_PATTERN = /[\u2E80-\u9FFF\uAC00-\uD7AF\uFF00-\uFF60]/g;
@@ -32,9 +33,11 @@ function chooseSeparator(page: PageWord[], word: OutputWord): string | null {
 
   const space = UNSPACED_PAIR_PATTERN.test(previousWord.text.slice(-1) + word.text.charAt(0)) ? '' : ' ';
   const lines = joinWords(page).split('\n');
+  const isLastLine = lines.length === MAX_LINE_COUNT;
+  if (isLastLine && CLAUSE_END_PATTERN.test(previousWord.text)) return null;
   const extendedLine = `${lines.at(-1) ?? ''}${space}${word.text}`;
   if (extendedLine.replace(FULL_WIDTH_PATTERN, '__').length <= MAX_LINE_WIDTH) return space;
-  return lines.length < MAX_LINE_COUNT ? '\n' : null;
+  return isLastLine ? null : '\n';
 }
 
 function splitIntoPages(words: readonly OutputWord[], maxPageWordCount: number): PageWord[][] {

@@ -14,7 +14,7 @@ import type { OutputFrameRange } from './frameTime.ts';
 const SAMPLES_PER_FRAME = OUTPUT_SAMPLE_RATE / OUTPUT_FRAME_RATE;
 
 /** `width` and `height` are those of the upright picture. */
-export type VideoSource = { sourceUri: string; width: number; height: number };
+type VideoSource = { sourceUri: string; width: number; height: number };
 
 /** `left` and `top` are in pixels from the top-left corner of the output frame. */
 export type OverlayImage = OutputFrameRange & { imageUri: string; left: number; top: number; height: number };

@@ -2,7 +2,7 @@ import type { OutputFrameRange } from './frameTime.ts';
 import type { OutputWord } from './listOutputWords.ts';
 
 /** `beatIndex` refers to the script version that the take was filmed with. */
-export type OutputBeatRange = OutputFrameRange & { takeId: string; beatIndex: number };
+type OutputBeatRange = OutputFrameRange & { takeId: string; beatIndex: number };
 
 /** When each beat is spoken, from its first heard word to its last. A beat that is not heard has no range. */
 export function listBeatRanges(words: readonly OutputWord[]): OutputBeatRange[] {

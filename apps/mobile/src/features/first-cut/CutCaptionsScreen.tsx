@@ -13,7 +13,6 @@ import { SwitchRow } from '../../design-system/SwitchRow.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { CAPTION_OFFSET_LIMITS, type CaptionSettings } from '../../domain/captionSettings.ts';
 import { hasTranscript, type CutReference } from '../../domain/cut.ts';
-import { applyEdit } from '../../domain/scriptVersions.ts';
 import { CaptionStylePicker } from './captions/CaptionStylePicker.tsx';
 import { MissingCaptionsBanner } from './captions/MissingCaptionsBanner.tsx';
 import { BottomPanel } from './editor/BottomPanel.tsx';

@@ -52,7 +52,7 @@ function CutExporter({ idea, cut, destination }: IdeaCut & { destination: Export
       thumbnailPath={listCutTakes({ idea, cut })[0]?.thumbnailPath ?? null}
       steps={STEPS.filter(({ step }) => step !== 'overlays' || hasTranscript(cut))}
       current={state.status === 'running' ? state.progress : { step: 'video', progress: 1 }}
-      footnote="Keep the app open. If you leave, it restarts when you’re back."
+      footnote="Keep the app open until this finishes"
     />
   );
 }

@@ -4,12 +4,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import Scissors from 'lucide-react-native/icons/scissors';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import { hasTranscript, type CutReference } from '../../domain/cut.ts';
 import { clearUndoHistory } from '../../operations/first-cut/editCut.ts';
 import { MissingCaptionsBanner } from './captions/MissingCaptionsBanner.tsx';
@@ -35,6 +36,7 @@ function FirstCutEditor(): ReactNode {
   const playback = useCutPlayback({ shouldAutoplay: true });
   const [isOriginal, setIsOriginal] = useState(false);
   const [entryIndex, setEntryIndex] = useState<number | null>(null);
+  const hasLargeText = useWindowDimensions().fontScale > CONTROL_MAX_FONT_SCALE;
   const entries = listRangeEntries(cut.clips);
   const entry = entryIndex === null ? undefined : entries[entryIndex];
 
@@ -55,12 +57,17 @@ function FirstCutEditor(): ReactNode {
 
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={hasLargeText}
       header={<NavigationBar title={TITLE} trailing={<UndoButton />} />}
       footer={entry ? <RangeActions entry={entry} onDone={() => selectEntry(null)} /> : <ExportActions />}
       contentStyle={styles.content}
     >
-      <Row align="flex-end" justify="space-between" gap={0} style={commonStyles.fill}>
+      <Row
+        align="flex-end"
+        justify="space-between"
+        gap={0}
+        style={hasLargeText ? styles.fixedStage : commonStyles.fill}
+      >
         <View style={styles.tools}>
           {entries.length > 0 && (
             <ToolButton label="Trim" icon={Scissors} isSelected={entry !== undefined} onPress={toggleRangeEditor} />
@@ -111,6 +118,7 @@ export function FirstCutScreen({ route }: StaticScreenProps<CutReference>): Reac
 
 const styles = StyleSheet.create({
   content: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+  fixedStage: { height: 300 },
   tools: { minWidth: 48, gap: spacing.lg },
   controls: { gap: spacing.lg },
 });

@@ -8,7 +8,7 @@ const MAX_EXPECTED_WORD_COUNT = 100;
 /** Names, numbers and long words are what a recognizer most often misses. */
 const UNCOMMON_WORD_PATTERN = /[\p{Lu}\d]|.{8}/u;
 
-export type TakeTranscript = { transcriptStatus: TranscriptStatus; words: TimedWord[] };
+type TakeTranscript = { transcriptStatus: TranscriptStatus; words: TimedWord[] };
 
 function listExpectedWords(beats: Beat[]): string[] {
   const words = beats.flatMap(({ spokenText }) => spokenText.match(/[\p{L}\p{M}\d'’-]+/gu) ?? []);

@@ -9,7 +9,6 @@ import { Text } from '../../../design-system/Text.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
 import { DEFAULT_CAPTION_SETTINGS, type CaptionStyle } from '../../../domain/captionSettings.ts';
-import { applyEdit } from '../../../domain/scriptVersions.ts';
 import { listCutTakes } from '../../../operations/first-cut/findCut.ts';
 import { SAFE_ZONE_WIDTH, type Overlay } from '../../../operations/first-cut/overlays/Overlay.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';

@@ -3,7 +3,6 @@ import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import { createContext, use } from 'react';
 import type { CutTimeline } from '../../../domain/buildCutTimeline.ts';
 import type { CutEdit, CutReference } from '../../../domain/cut.ts';
-import { applyEdit } from '../../../domain/scriptVersions.ts';
 import type { IdeaCut } from '../../../operations/first-cut/findCut.ts';
 import type { CutAnalysis } from '../../../operations/first-cut/readCutAnalysis.ts';
 

@@ -8,7 +8,6 @@ import { spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
-import type { Cut } from '../../../domain/cut.ts';
 import { formatDuration } from '../../../domain/formatDuration.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';
 import { PlayButton } from './PlayButton.tsx';

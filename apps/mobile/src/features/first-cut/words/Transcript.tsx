@@ -8,7 +8,7 @@ import { applyCaptionEdits } from '../../../domain/buildCutTimeline.ts';
 import { isRightToLeftText } from '../../../domain/isRightToLeftText.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';
 import type { CutPlayback } from '../preview/useCutPlayback.ts';
-import { buildTranscriptParagraphs, type TranscriptToken } from './buildTranscriptParagraphs.ts';
+import { buildTranscriptParagraphs, findParagraphIndex, type TranscriptToken } from './buildTranscriptParagraphs.ts';
 import { TokenView, type ViewHandle } from './TokenView.tsx';
 
 type TranscriptProps = {

@@ -5,7 +5,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { IconComponent } from '../../../design-system/Icon.tsx';
 import type { Action } from '../../../design-system/useActionRunner.ts';
 import { useServices } from '../../../device/useServices.ts';
-import { applyEdit } from '../../../domain/scriptVersions.ts';
 import { formatToggleLabel } from '../editor/removalStyles.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';
 import type { RangeEntry } from '../timeline/rangeSelection.ts';

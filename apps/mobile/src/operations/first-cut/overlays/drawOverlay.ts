@@ -23,7 +23,9 @@ const SPOKEN_FILL_PADDING = { x: 16, y: 4 };
 const BOX_RADIUS = 30;
 const SPOKEN_FILL_RADIUS = 24;
 const UNDERLINE_HEIGHT = 8;
-const SHADOW = { offsetY: 3, sigma: 5, color: '#000000E6' };
+const OUTLINE_SIGMA = 2.5;
+const SHADOW_SIGMA = 6;
+const SHADOW_OFFSET_Y = 3;
 
 function fillRoundedRect(canvas: SkCanvas, rect: SkRect, radius: number, color: string): void {
   const paint = Skia.Paint();
@@ -34,21 +36,16 @@ function fillRoundedRect(canvas: SkCanvas, rect: SkRect, radius: number, color: 
 
 /** What is drawn until the matching restore casts a shadow, which keeps light text legible on a bright picture. */
 function saveShadowLayer(canvas: SkCanvas, width: number, height: number): void {
-  const filter = Skia.ImageFilter.MakeDropShadow(
-    0,
-    SHADOW.offsetY,
-    SHADOW.sigma,
-    SHADOW.sigma,
-    Skia.Color(SHADOW.color),
-  );
+  const color = Skia.Color('black');
+  const outline = Skia.ImageFilter.MakeDropShadow(0, 0, OUTLINE_SIGMA, OUTLINE_SIGMA, color);
+  const shadow = Skia.ImageFilter.MakeDropShadow(0, SHADOW_OFFSET_Y, SHADOW_SIGMA, SHADOW_SIGMA, color, outline);
   const paint = Skia.Paint();
-  paint.setImageFilter(filter);
+  paint.setImageFilter(shadow);
   canvas.saveLayer(
     paint,
     Skia.XYWHRect(-OVERLAY_MARGIN, -OVERLAY_MARGIN, width + 2 * OVERLAY_MARGIN, height + 2 * OVERLAY_MARGIN),
   );
-  paint.dispose();
-  filter.dispose();
+  for (const resource of [paint, shadow, outline]) resource.dispose();
 }
 
 /** A caption keeps its own line breaks. A title wraps between words, to about the shape of the safe zone. */
