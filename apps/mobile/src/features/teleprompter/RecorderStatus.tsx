@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { radii, spacing } from '../../design-system/layout.ts';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
@@ -31,16 +30,14 @@ function Countdown({ remainingSeconds }: { remainingSeconds: number }): ReactNod
   }, [remainingSeconds]);
   return (
     <VideoOverlaySurface style={[commonStyles.centered, styles.countdown]}>
-      <Animated.View key={remainingSeconds} entering={ZoomIn.duration(200)}>
-        <Text
-          aria-label={`Recording in ${remainingSeconds}`}
-          variant="numeral"
-          allowFontScaling={false}
-          style={styles.numeral}
-        >
-          {remainingSeconds}
-        </Text>
-      </Animated.View>
+      <Text
+        aria-label={`Recording in ${remainingSeconds}`}
+        variant="numeral"
+        allowFontScaling={false}
+        style={styles.numeral}
+      >
+        {remainingSeconds}
+      </Text>
     </VideoOverlaySurface>
   );
 }
