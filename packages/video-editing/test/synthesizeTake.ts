@@ -3,7 +3,7 @@ import type { MonoAudio, TimedWord } from '../src/types.ts';
 type Sound = 'word' | 'vowel' | 'hiss' | 'breath' | 'knock';
 type SoundEvent = TimedWord & { sound: Sound };
 
-export type SynthesizedTake = MonoAudio & {
+type SynthesizedTake = MonoAudio & {
   durationMs: number;
   /** What a recognizer would report. */
   words: TimedWord[];

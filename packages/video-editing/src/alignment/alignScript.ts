@@ -91,7 +91,7 @@ function isSignificant({ matches, startScriptIndex, endScriptIndex }: Passage, s
 export async function alignScript(
   words: readonly { text: string }[],
   beats: readonly ScriptBeat[],
-  checkpoint: Checkpoint = createCheckpoint({}),
+  checkpoint = createCheckpoint({}),
 ): Promise<ScriptAlignment> {
   const scriptWords = parseScript(beats);
   const spokenKeys = words.map(({ text }) => normalizeWord(text));

@@ -1,7 +1,7 @@
 /** Longer recordings are subsampled, so that the call never blocks the UI. */
 const MAX_MEASURED_SAMPLE_COUNT = 200_000;
 
-/** Returns the RMS level of `levelCount` equal parts of `samples`, scaled so that the loudest is 1. Silence gives zeros. */
+/** Returns the RMS level of `levelCount` equal parts of `samples`, relative to the loudest. Silence gives zeros. */
 export function calculateWaveformLevels(samples: Float32Array, levelCount: number): number[] {
   const stride = Math.max(1, Math.ceil(samples.length / MAX_MEASURED_SAMPLE_COUNT));
   const levels = Array.from({ length: levelCount }, (_, levelIndex) => {

@@ -3,7 +3,7 @@ import { createBiquadFilter, designHighPass } from './biquadFilter.ts';
 import { BLOCK_SAMPLE_COUNT } from './loudness.ts';
 
 export type AudioSegment = {
-  /** Reads the mono 48 kHz source. `startSample` counts from the start of the source; a short read is padded with silence. */
+  /** Reads the mono 48 kHz source, counting from its start. A short read is padded with silence. */
   readSamples: (startSample: number, sampleCount: number) => Promise<Int16Array>;
   /** Segments with the same `sourceId` receive the same gain. */
   sourceId: string;

@@ -47,7 +47,7 @@ function respellWords(transcript: Transcript, alignment: ScriptAlignment): Align
   return alignedWords;
 }
 
-/** Returns every spoken word, fillers included, in order, with its beat and with the script's spelling where it matches. */
+/** Returns every spoken word, fillers included, in order, with its beat and the script's spelling. */
 export function applyScript(transcript: Transcript, alignment: ScriptAlignment): AlignedWord[] {
   const fillerWords = transcript.fillerWords.map((word) => ({ ...word, beatIndex: null }));
   return [...respellWords(transcript, alignment), ...fillerWords].sort((left, right) => left.startMs - right.startMs);

@@ -1,6 +1,6 @@
 import { MAX_MISMATCH_WORD_COUNT } from '../alignment/alignScript.ts';
 import type { Checkpoint } from '../scheduling/createCheckpoint.ts';
-import { MIN_SYLLABLE_MS, type SpeechActivity } from '../speech-detection/detectSpeech.ts';
+import { MIN_SYLLABLE_MS } from '../speech-detection/detectSpeech.ts';
 import { isSustainedVowel } from '../speech-detection/isSustainedVowel.ts';
 import {
   findGaps,

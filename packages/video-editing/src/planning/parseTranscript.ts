@@ -70,10 +70,10 @@ export function isCorrection({ words, vocabulary }: Transcript, { startIndex, en
   return vocabulary.correctionPattern.test(keys.join(' '));
 }
 
-/** Tells whether the span, which follows the last good word of an attempt, is empty, a cut-off `nextKey` or a correction. */
+/** Tells whether the span after the last good word of an attempt is empty, a cut-off `nextKey` or a correction. */
 export function isInterruption(transcript: Transcript, span: WordSpan, nextKey: string | undefined): boolean {
   const [firstWord, ...laterWords] = transcript.words.slice(span.startIndex, span.endIndex);
   if (!firstWord) return true;
-  const isFragment = laterWords.length === 0 && nextKey !== undefined && nextKey.startsWith(firstWord.key);
+  const isFragment = laterWords.length === 0 && nextKey?.startsWith(firstWord.key) === true;
   return isFragment || isCorrection(transcript, span);
 }
