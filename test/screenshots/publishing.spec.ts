@@ -136,6 +136,11 @@ test('four linked platforms', async ({ page, preview }) => {
   await preview.saveScreenshot('adapt-over-limit');
   await page.getByLabel('X caption').fill(DRAFT_TEXTS.x.caption);
   await page.getByRole('button', { name: /^Shorts title/ }).click();
+  const json = { code: 'generationFailed', message: 'generationFailed' };
+  await page.route('**/post-drafts', (route) => route.fulfill({ status: 502, json }), { times: 1 });
+  await preview.pressButton('Rewrite drafts');
+  await preview.pressButton('Rewrite');
+  await preview.saveScreenshot('adapt-failed');
   await setOnline(page, false);
   await preview.pressButton('Rewrite drafts');
   await preview.pressButton('Rewrite');

@@ -55,7 +55,7 @@ export function MarkPostedScreen({ route: { params } }: StaticScreenProps<CutExp
   };
 
   return (
-    <BottomSheet title="Where did you post it?" subtitle={video.idea.title}>
+    <BottomSheet title="Where’s it posted?" subtitle={video.idea.title}>
       <Row role="radiogroup">
         {platformSchema.options.map((option) => (
           <PlatformOption

@@ -34,3 +34,9 @@ export function editPostDraft({ store }: AppRuntime, postId: string, changes: Pa
     if (selectIsEditableDraft(store.getState(), post)) Object.assign(post, changes);
   });
 }
+
+/** Points every draft of the cut at this export. Confirmed posts keep theirs. */
+export function moveDraftsToExport({ store }: AppRuntime, video: ExportedVideo): void {
+  for (const draft of selectEditableDrafts(store.getState(), video.cut.id))
+    store.saveRecord('posts', { ...draft, source: buildPostSource(video) });
+}

@@ -15,7 +15,7 @@ export function retryUnlessRefused(failure: ApiFailure): ApiFailure {
   return isRefusal ? failure : { status: 'unreachable' };
 }
 
-export function isRequestForPost({ payload }: QueuedRequest, postId: string): boolean {
+function isRequestForPost({ payload }: QueuedRequest, postId: string): boolean {
   return 'postId' in payload && payload.postId === postId;
 }
 

@@ -1,10 +1,10 @@
-import { buildPostSource, findExportedVideo, type CutExportIds } from '../../domain/exportedVideo.ts';
+import { findExportedVideo, type CutExportIds } from '../../domain/exportedVideo.ts';
 import { isManuallyPublished } from '../../domain/post.ts';
 import { selectProfile } from '../../store/selectors.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { requireTier } from '../billing/requireTier.ts';
 import { generatePostDrafts } from './generatePostDrafts.ts';
-import { addPostDraft, selectCutPosts, selectEditableDrafts } from './postDrafts.ts';
+import { addPostDraft, moveDraftsToExport, selectCutPosts } from './postDrafts.ts';
 
 /**
  * Opens Adapt for an export. The first time for a cut, it needs Pro and drafts a post for each of the user's
@@ -18,8 +18,7 @@ export async function startAdapt(runtime: AppRuntime, { ideaId, cutId, cutExport
   const video = findExportedVideo(store.getState().ideas, ids);
   if (!video) return;
 
-  for (const draft of selectEditableDrafts(store.getState(), cutId))
-    store.saveRecord('posts', { ...draft, source: buildPostSource(video) });
+  moveDraftsToExport(runtime, video);
   navigation.navigate('Adapt', ids);
   if (!isFirstAdapt()) return;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
-import { radii } from '../../../design-system/layout.ts';
+import { radii, spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
 import { Title } from '../../../design-system/Title.tsx';
@@ -18,7 +18,7 @@ export function AdaptHeading({ posts }: { posts: Post[] }): ReactNode {
   const shownPosts = posts.slice(0, MAX_THUMBNAIL_COUNT);
   const centerIndex = (shownPosts.length - 1) / 2;
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" style={styles.heading}>
       <Title
         style={commonStyles.shrink}
       >{`One video,\n${POST_COUNT_TEXTS[posts.length] ?? `${posts.length} posts`}`}</Title>
@@ -44,6 +44,7 @@ export function AdaptHeading({ posts }: { posts: Post[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  heading: { marginBottom: spacing.sm },
   card: { padding: BORDER_WIDTH, borderRadius: radii.thumbnail + BORDER_WIDTH },
   overlap: { marginLeft: -24 },
 });

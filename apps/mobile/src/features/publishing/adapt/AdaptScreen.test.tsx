@@ -1,4 +1,5 @@
 import { generatePostDraftsRoute } from '@creator/contracts/generationApi';
+import { cancelPostRoute } from '@creator/contracts/postsApi';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../../../dev/fakes/records/buildAccount.ts';
 import { buildProfile } from '../../../../../../dev/fakes/records/buildBrand.ts';
@@ -92,6 +93,17 @@ it('moves drafts, and not scheduled posts, to a newer export', async () => {
   const source = { ...SOURCE, cutExportId: crypto.randomUUID() };
   const { listPosts } = await openAdapt({ posts: [{ ...xDraft, source }, buildScheduledPost({ source })] });
   expect(listPosts().map((post) => post.source)).toEqual([SOURCE, source]);
+});
+
+it('reviews a post that was cancelled here with the newer export', async () => {
+  const post = buildScheduledPost({ source: { ...SOURCE, cutExportId: crypto.randomUUID() } });
+  const { api, listPosts } = await openAdapt({ posts: [post] });
+  api.stubResponse(cancelPostRoute, { post: { ...post, state: 'cancelled', revision: 2 } });
+  await pressButton(/Scheduled/);
+  await pressButton('Cancel post');
+  await pressButton('Review 1 post');
+  await screen.findByText('Ready to post?');
+  expect(listPosts()).toMatchObject([{ source: SOURCE }]);
 });
 
 it('is read-only after a downgrade', async () => {

@@ -19,7 +19,7 @@ import { requireTier } from '../../../operations/billing/requireTier.ts';
 import { useTier } from '../../../operations/billing/useTier.ts';
 import { useGenerationStatus } from '../../../operations/generation/useGenerationStatus.ts';
 import { generatePostDrafts, isDraftGenerationForCut } from '../../../operations/publishing/generatePostDrafts.ts';
-import { selectCutPosts, selectEditableDrafts } from '../../../operations/publishing/postDrafts.ts';
+import { moveDraftsToExport, selectCutPosts, selectEditableDrafts } from '../../../operations/publishing/postDrafts.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { AdaptHeading } from './AdaptHeading.tsx';
@@ -61,10 +61,12 @@ export function AdaptScreen({ route: { params } }: StaticScreenProps<CutExportId
     if (isConfirmed) await generatePostDrafts(runtime, params);
   }
 
-  async function reviewDrafts(): Promise<void> {
-    if ((await requirePro()) && (await requireSession(runtime)))
-      navigation.navigate('PublishConfirm', { postIds: drafts.map(({ id }) => id) });
-  }
+  const reviewDrafts = async (): Promise<void> => {
+    if (!(await requirePro()) || !(await requireSession(runtime))) return;
+    // A post that was cancelled from this screen becomes a draft of the export that it was confirmed with.
+    moveDraftsToExport(runtime, video);
+    navigation.navigate('PublishConfirm', { postIds: drafts.map(({ id }) => id) });
+  };
 
   const isAllConfirmed = drafts.length === 0 && posts.length > 0;
   return (

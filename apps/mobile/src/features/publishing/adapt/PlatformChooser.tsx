@@ -68,4 +68,4 @@ export function PlatformChooser({ video, posts, drafts }: PlatformChooserProps):
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm, marginTop: spacing.md } });
+const styles = StyleSheet.create({ section: { gap: spacing.sm, marginTop: spacing.xl } });

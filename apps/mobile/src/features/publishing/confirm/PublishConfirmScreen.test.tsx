@@ -81,7 +81,7 @@ it('shows the streak once the post is published', async () => {
 it('queues no post while one of them has a problem', async () => {
   const { listPosts } = await openConfirm({ posts: [xDraft, draft], account: buildLinkedUser(['youtube', 'x']) });
   await pressButton('Publish now');
-  await screen.findByText('Tell YouTube whether this video is made for kids.');
+  await screen.findAllByText('Tell YouTube whether this video is made for kids.');
   expect(listPosts()).toEqual([xDraft, draft]);
 });
 

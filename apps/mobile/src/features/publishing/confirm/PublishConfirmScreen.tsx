@@ -73,6 +73,7 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
               severity="danger"
               icon={CircleAlert}
               title={`Not sent. ${PLATFORM_FEED_NAMES[invalidEntry.post.platform]} needs a look.`}
+              message={findProblem(invalidEntry) ?? undefined}
             />
           )}
           <Row>

@@ -19,7 +19,7 @@ export function VideoSummary({ video }: { video: ExportedVideo }): ReactNode {
   const { videoPath, thumbnailPath, durationMs, byteCount } = video.cutExport;
   const { ideaTitle, videoHookType } = buildPostSource(video);
   return (
-    <Row gap={spacing.lg}>
+    <Row gap={spacing.lg} style={styles.summary}>
       {isPlayerOpen ? (
         <TakePlayer videoPath={videoPath} durationMs={durationMs} style={styles.player} />
       ) : (
@@ -57,6 +57,7 @@ export function VideoSummary({ video }: { video: ExportedVideo }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  summary: { marginBottom: spacing.sm },
   player: { width: 198, height: 352 },
   details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   badge: { marginTop: spacing.sm, paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.full },

@@ -15,6 +15,7 @@ import { ListRow } from '../../../design-system/ListRow.tsx';
 import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { useCurrentTime } from '../../../device/system/useCurrentTime.ts';
+import { findExportedVideo } from '../../../domain/exportedVideo.ts';
 import { getPostName, isManuallyPublished, type Post, type PostSource } from '../../../domain/post.ts';
 import { formatPostTime } from '../../../domain/postTime.ts';
 import { requestPostCancellation } from '../../../operations/publishing/cancelPost.ts';
@@ -74,9 +75,10 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
     unmarkPosted(runtime, post.id);
   }
 
-  async function openDraft(draftSource: PostSource): Promise<void> {
+  async function openDraft({ ideaId, cutId, cutExportId }: PostSource): Promise<void> {
+    const newestExport = findExportedVideo(runtime.store.getState().ideas, source)?.cut.exports.at(-1);
     navigation.goBack();
-    await startAdapt(runtime, draftSource);
+    await startAdapt(runtime, { ideaId, cutId, cutExportId: newestExport?.id ?? cutExportId });
   }
 
   return (

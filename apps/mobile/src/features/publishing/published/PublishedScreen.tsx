@@ -49,7 +49,7 @@ function describePhase(phase: DeliveryPhase, posts: Post[], streakDayCount: numb
     case 'publishing':
       return 'We’ll take it from here. You can close the app.';
     case 'failed':
-      return 'A post ran into trouble. Going out says why, and what to do.';
+      return 'A post ran into trouble. Open Going out to see why and fix it.';
     case 'scheduled':
       return describeSchedule(posts, now);
     case 'published':
