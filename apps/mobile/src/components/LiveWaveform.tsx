@@ -42,6 +42,9 @@ export function LiveWaveform({ levels, isActive, style }: LiveWaveformProps): Re
     <View aria-hidden style={[styles.container, style]}>
       <View style={styles.recorded} onLayout={(event) => setSize(event.nativeEvent.layout)}>
         <Animated.View style={[styles.bars, scrollStyle]}>
+          <View style={[styles.emptyTrack, { width }]}>
+            <DottedLine />
+          </View>
           {bars.map(({ index, level, opacity }) => (
             <View
               key={index}
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
   container: { flexDirection: 'row' },
   recorded: { flex: 3, overflow: 'hidden' },
   bars: { flex: 1, left: '100%', justifyContent: 'center' },
+  emptyTrack: { position: 'absolute', top: 0, bottom: 0, right: '100%', paddingRight: BAR_WIDTH },
   bar: { position: 'absolute', width: BAR_WIDTH, borderRadius: radii.full },
   playhead: { width: 2, alignItems: 'center', borderRadius: radii.full },
   playheadKnob: { width: 10, height: 10, marginTop: -5, borderRadius: radii.full },

@@ -62,7 +62,7 @@ export function VoiceCapture({ header, session, onRedo }: VoiceCaptureProps): Re
           <Text role="heading" variant="title1">
             What’s the idea?
           </Text>
-          <Text color="textSecondary">Say it like you’d tell a friend. Rambling is fine.</Text>
+          <Text color="textSecondary">Just talk. Rambling is fine.</Text>
         </View>
       )}
       <View style={styles.waveformArea}>

@@ -75,7 +75,7 @@ export function EmptyLibrary(): ReactNode {
         title={`Your ${hadIdeas ? 'next' : 'first'} idea\ngoes here`}
         message="What did someone ask you this week?"
       />
-      <CaptureLauncher caption="Tap or hold to talk" />
+      <CaptureLauncher caption="Tap or hold to talk" size={isTallWindow ? 104 : 88} />
     </Screen>
   );
 }
