@@ -61,7 +61,11 @@ test('next actions', async ({ page, preview }) => {
 
   await preview.pressButton('Undo');
   await saveRecord(page, 'posts', scheduledPost);
-  const account = buildAccount({ tier: 'pro', linkedAccounts: [buildLinkedAccount({ status: 'expired' })] });
+  const account = buildAccount({
+    tier: 'pro',
+    availablePlatforms: ['youtube'],
+    linkedAccounts: [buildLinkedAccount({ status: 'expired' })],
+  });
   await page.evaluate((value) => window.preview.runtime.store.saveValue('account', value), account);
   await preview.saveScreenshot('today-relink');
 });

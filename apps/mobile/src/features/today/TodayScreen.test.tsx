@@ -96,10 +96,10 @@ describe('next action', () => {
     await expectRoute(runtime, { name: 'Adapt' });
   });
 
-  it('opens the cut for export, and no paywall, for a free user', async () => {
+  it('opens the export, and no paywall, for a free user', async () => {
     const { runtime } = await openToday({ ideas: [buildExportedIdea().idea] });
     await pressButton('Post it');
-    await expectRoute(runtime, { name: 'FirstCut' });
+    await expectRoute(runtime, { name: 'CutExport' });
   });
 
   it('continues an unfinished idea from the capture card', async () => {
@@ -141,7 +141,10 @@ describe('outbox', () => {
 
   it('warns when an expired link would fail a scheduled post', async () => {
     const linkedAccounts = [buildLinkedAccount({ status: 'expired' })];
-    await openToday({ account: { ...account, linkedAccounts }, posts: [buildScheduledPost()] });
+    await openToday({
+      account: { ...account, linkedAccounts, availablePlatforms: ['youtube'] },
+      posts: [buildScheduledPost()],
+    });
     expect(await screen.findByText('YouTube needs relinking')).toBeOnTheScreen();
   });
 

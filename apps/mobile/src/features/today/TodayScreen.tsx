@@ -8,6 +8,7 @@ import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
 import { spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
+import { listPostsNeedingRelink } from '../../domain/linkedAccount.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { NextActionCard } from './NextActionCard.tsx';
 import { OutboxLink } from './OutboxLink.tsx';
@@ -21,6 +22,9 @@ export function TodayScreen(): ReactNode {
   const isCompact = useIsCompactHeight();
   const { failureMessage, pendingMessage } = useAppState(selectOutboxSummary);
   const hasOutboxMessage = failureMessage !== null || pendingMessage !== null;
+  const hasRelinkBanner = useAppState(
+    ({ account, posts }) => listPostsNeedingRelink(account, posts.values()).length > 0,
+  );
   const openOutbox = (): void => navigation.navigate('Outbox');
   useWeekPlanning();
 
@@ -41,7 +45,7 @@ export function TodayScreen(): ReactNode {
           />
         )}
         <RelinkBanners />
-        <NextActionCard isCompact={isCompact} />
+        <NextActionCard isCompact={isCompact || hasRelinkBanner} />
         {failureMessage === null && pendingMessage !== null && (
           <OutboxLink label={pendingMessage} onPress={openOutbox} />
         )}
