@@ -21,13 +21,16 @@ const MAX_FONT_SIZE = 42;
 const MIN_FONT_SIZE = 15;
 const HEADER_HEIGHT = 40;
 const LINE_HEIGHT_RATIO = 1.06;
-/** The area of one character with its share of ragged line ends, in units of the font size squared. */
-const CHARACTER_AREA = 0.76;
+/** The mean width of a character with its share of ragged line ends, relative to the font size. */
+const CHARACTER_WIDTH_RATIO = 0.56;
 
-/** The largest size at which `text` is expected to fit in the area. */
+/** The largest size at which `text` is expected to fit in the area, with one line to spare for a long word. */
 function estimateFontSize(text: string, { width, height }: CardSize): number {
-  const fittingSize = Math.sqrt((width * height) / (text.length * CHARACTER_AREA));
-  return Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, Math.floor(fittingSize)));
+  for (let fontSize = MAX_FONT_SIZE; fontSize > MIN_FONT_SIZE; fontSize -= 1) {
+    const lineCount = Math.ceil((text.length * CHARACTER_WIDTH_RATIO * fontSize) / width) + 1;
+    if (lineCount * Math.round(fontSize * LINE_HEIGHT_RATIO) <= height) return fontSize;
+  }
+  return MIN_FONT_SIZE;
 }
 
 type VideoHookCardProps = { videoHook: VideoHook; size: CardSize; onEdit: Action };
