@@ -7,11 +7,11 @@ import Download from 'lucide-react-native/icons/download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TakePlayer } from '../../components/TakePlayer.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
-import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
+import { spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
@@ -25,6 +25,10 @@ import type { CutExport } from '../../domain/cut.ts';
 import { formatDuration } from '../../domain/formatDuration.ts';
 import type { IdeaCut } from '../../operations/first-cut/findCut.ts';
 import { saveExportToPhotos, shareExport } from '../../operations/first-cut/shareExport.ts';
+
+const PLAYER_HEIGHT_RATIO = 0.5;
+/** In a shorter player the controls would cover the captions. */
+const MIN_PLAYER_HEIGHT = 370;
 
 type DeliveryOutcome = 'saved' | 'denied' | 'shared';
 
@@ -41,7 +45,6 @@ function DeliveryBanner({ outcome }: { outcome: DeliveryOutcome }): ReactNode {
           severity="warning"
           icon={ImageOff}
           title="Photos access is off"
-          message="Turn it on, or use Share."
           action={{ label: 'Open Settings', onPress: permissions.openSettings }}
         />
       );
@@ -54,6 +57,8 @@ export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: Cu
   const navigation = useNavigation();
   const [outcome, setOutcome] = useState<DeliveryOutcome | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  const playerHeight = Math.max(MIN_PLAYER_HEIGHT, useWindowDimensions().height * PLAYER_HEIGHT_RATIO);
+  const hasRoomForTitle = outcome === null || playerHeight > MIN_PLAYER_HEIGHT;
   const isDelivered = outcome === 'saved' || outcome === 'shared';
   const megabyteCount = Math.max(1, Math.round(cutExport.byteCount / 1_000_000));
 
@@ -69,11 +74,11 @@ export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: Cu
 
   return (
     <Screen
-      isScrollable={false}
       header={<NavigationBar title="Export" isModal />}
       contentStyle={styles.content}
       footer={
         <>
+          {outcome && <DeliveryBanner outcome={outcome} />}
           <Row>
             <Button
               label="Share"
@@ -101,22 +106,25 @@ export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: Cu
         </>
       }
     >
-      <Row justify="center" style={commonStyles.fill}>
-        <TakePlayer videoPath={cutExport.videoPath} durationMs={cutExport.durationMs} style={styles.player} />
-      </Row>
-      <View style={styles.labels}>
-        <Title align="center">Ready to post</Title>
-        <Text variant="callout" color="textSecondary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-          {`${formatDuration(cutExport.durationMs)} · ${OUTPUT_WIDTH}p · ${megabyteCount} MB`}
-        </Text>
-      </View>
-      {outcome && <DeliveryBanner outcome={outcome} />}
+      <TakePlayer
+        videoPath={cutExport.videoPath}
+        durationMs={cutExport.durationMs}
+        style={[styles.player, { height: playerHeight }]}
+      />
+      {hasRoomForTitle && (
+        <View style={styles.labels}>
+          <Title align="center">Ready to post</Title>
+          <Text variant="callout" color="textSecondary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+            {`${formatDuration(cutExport.durationMs)} · ${OUTPUT_WIDTH}p · ${megabyteCount} MB`}
+          </Text>
+        </View>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
-  player: { height: '100%', minWidth: 190, aspectRatio: OUTPUT_WIDTH / OUTPUT_HEIGHT },
+  content: { gap: spacing.md, paddingTop: 0, paddingBottom: 0 },
+  player: { alignSelf: 'center', aspectRatio: OUTPUT_WIDTH / OUTPUT_HEIGHT },
   labels: { gap: spacing.xs, paddingTop: spacing.xs },
 });

@@ -25,7 +25,7 @@ export function BottomPanel({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: '66%',
+    maxHeight: '68%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     overflow: 'hidden',
