@@ -52,7 +52,7 @@ export function VideoHookCard({ videoHook, size, onEdit }: VideoHookCardProps): 
       style={[
         styles.card,
         size,
-        { backgroundColor: fill, boxShadow: `0 6px 20px ${applyOpacity(colors.textOnFill, 0.22)}` },
+        { backgroundColor: fill, boxShadow: `0 6px 20px ${applyOpacity(colors.textOnFill, 0.12)}` },
       ]}
     >
       <View accessible style={commonStyles.fill}>

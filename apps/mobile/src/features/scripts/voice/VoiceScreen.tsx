@@ -56,7 +56,7 @@ export function VoiceScreen(): ReactNode {
       <VoiceSection title="Hooks you keep" emptyMessage="Swipe through a deck to see which types you go for.">
         {Object.keys(keepRates).length > 0 ? <KeepRateChart keepRates={keepRates} /> : null}
       </VoiceSection>
-      <VoiceSection title="Tones you edit" emptyMessage="Edit a script and we’ll note which tone needed it.">
+      <VoiceSection title="Tones you edit" emptyMessage="Edit a script and its tone shows up here.">
         {editedTones.length > 0 ? (
           <GroupedList>
             {editedTones.map((tone) => (
