@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { PreviewHandle } from '../PreviewHandle.ts';
 import { DeviceControls } from './DeviceControls.tsx';
 import { MediaControls } from './MediaControls.tsx';
+import { PlatformControls } from './PlatformControls.tsx';
 import { ScenarioControls } from './ScenarioControls.tsx';
 
 /** The phone, with the controls beside it. */
@@ -37,6 +38,7 @@ export function Workbench(): ReactNode {
         <p>The iPhone app against the real server. The device, Apple, the platforms and the model are fakes.</p>
         <ScenarioControls {...controlProps} />
         <DeviceControls {...controlProps} />
+        <PlatformControls {...controlProps} />
         <MediaControls kind="memo" legend="What the microphone records" {...controlProps} />
         <MediaControls kind="take" legend="What the camera records" {...controlProps} />
         {errorMessage !== null && <p role="alert">{errorMessage}</p>}

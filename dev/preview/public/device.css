@@ -13,6 +13,8 @@ body {
 }
 #root {
   display: flex;
+  overflow: clip;
+  user-select: none;
 }
 * {
   scrollbar-width: none;
@@ -132,4 +134,9 @@ div:has(> [data-testid$='-sheet']) {
   border-radius: 12px;
   background: rgb(128 128 128 / 20%);
   font: 15px Inter_500Medium;
+}
+
+/* The thumb of a switch is white on iOS. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
 }

@@ -11,6 +11,7 @@ import { Screen } from '../../design-system/Screen.tsx';
 import { hasActiveSession } from '../../domain/account.ts';
 import { requireSession } from '../../operations/account/requireSession.ts';
 import { signOut } from '../../operations/account/signOut.ts';
+import { describeSignOutEffect } from '../../operations/publishing/describeSignOutEffect.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { PlanCard } from './PlanCard.tsx';
@@ -23,7 +24,9 @@ export function SettingsScreen(): ReactNode {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await runtime.services.dialogs.confirmAction({
       title: 'Sign out?',
-      message: 'Your library stays on this phone. Scheduled posts still go out.',
+      message:
+        describeSignOutEffect(runtime.store.getState(), runtime.services.clock.getCurrentTime()) ??
+        'Your library stays on this phone.',
       confirmLabel: 'Sign out',
     });
     if (isConfirmed) await signOut(runtime);
