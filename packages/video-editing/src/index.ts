@@ -1,4 +1,3 @@
-export * from './alignment/index.ts';
 export * from './audio/index.ts';
 export * from './planning/index.ts';
 export * from './RenderPlan.ts';

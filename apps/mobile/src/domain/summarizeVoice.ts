@@ -17,7 +17,7 @@ export function listRecentSignals(brand: Brand): VoiceSignal[] {
 }
 
 /** A type that was neither kept nor skipped has no entry. */
-export function calculateKeepRates(signals: readonly VoiceSignal[]): VoiceSummary['keepRates'] {
+function calculateKeepRates(signals: readonly VoiceSignal[]): VoiceSummary['keepRates'] {
   const keepRates: VoiceSummary['keepRates'] = {};
   for (const type of videoHookTypeSchema.options) {
     const decisions = signals.filter(({ kind, videoHookType }) => videoHookType === type && kind !== 'edit');

@@ -1,1 +1,1 @@
-export { planFirstCut, type FirstCutInput, type FirstCutPlan } from './planFirstCut.ts';
+export { planFirstCut, type FirstCutInput } from './planFirstCut.ts';

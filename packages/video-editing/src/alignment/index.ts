@@ -1,1 +1,0 @@
-export { alignScript, type ScriptAlignment } from './alignScript.ts';
