@@ -6,6 +6,7 @@ import { createSecretCipher } from './adapters/createSecretCipher.ts';
 import { createSentryErrorReporter } from './adapters/error-reporting/createSentryErrorReporter.ts';
 import { createGenerationProvider } from './adapters/generation/createGenerationProvider.ts';
 import { createDiskMediaStorage } from './adapters/media-storage/createDiskMediaStorage.ts';
+import { createNotificationAdapters } from './adapters/notifications/createNotificationAdapters.ts';
 import { createPlatformClients } from './adapters/platforms/createPlatformClients.ts';
 import { buildServer, type ServerDependencies } from './buildServer.ts';
 import { readSettingsOrExit } from './configuration/parseSettings.ts';
@@ -29,6 +30,9 @@ const dependencies: ServerDependencies = {
   secretCipher: createSecretCipher(settings.TOKEN_ENCRYPTION_KEY),
   urlSigningKey: settings.URL_SIGNING_KEY,
   publicUrl: settings.PUBLIC_URL,
+  trustedProxies: settings.TRUSTED_PROXIES,
+  maxRequestsPerMinute: settings.MAX_REQUESTS_PER_MINUTE,
+  ...createNotificationAdapters(settings),
   aiProviderName: settings.AI_PROVIDER_NAME,
   generationProvider: createGenerationProvider(settings),
   mediaStorage: await createDiskMediaStorage(settings.MEDIA_DIRECTORY),
@@ -49,7 +53,7 @@ const dependencies: ServerDependencies = {
 };
 
 const server = await buildServer(dependencies);
-await startWorkers(dependencies);
+if (settings.RUN_WORKERS) await startWorkers(dependencies);
 await server.listen({ host: settings.HOST, port: settings.PORT });
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err: error }) => {

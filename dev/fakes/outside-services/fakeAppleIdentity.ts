@@ -17,11 +17,17 @@ export type FakeAppleIdentity = {
   clientOptions: Omit<AppleIdentityOptions, 'baseUrl'>;
   /** What an iPhone returns from the sign-in dialog. `claims` replaces claims of the identity token. */
   issueCredential: (request: CredentialRequest) => Promise<Credential>;
+  /** Signs `claims` as Apple does, with its issuer, our audience and a ten-minute lifetime by default. */
+  signClaims: (claims: JWTPayload) => Promise<string>;
+  /** The Apple user ids whose refresh token has been revoked. */
+  listRevokedUserIds: () => string[];
   registerRoutes: (server: FastifyInstance) => void;
 };
 
 const clientFormSchema = z.object({ client_id: z.literal(FAKE_BUNDLE_ID), client_secret: z.string() });
 const codeFormSchema = z.object({ grant_type: z.literal('authorization_code'), code: z.string() });
+const revocationFormSchema = z.object({ token_type_hint: z.literal('refresh_token'), token: z.string() });
+const REFRESH_TOKEN_PREFIX = 'apple-refresh-';
 
 /** Speaks the protocol of appleid.apple.com. */
 export function createFakeAppleIdentity(): FakeAppleIdentity {
@@ -34,25 +40,21 @@ export function createFakeAppleIdentity(): FakeAppleIdentity {
     keyId: 'FAKEKEYID',
     privateKey: developerKeys.privateKey,
   };
-  const unusedCodes = new Set<string>();
+  const appleUserIdsByUnusedCode = new Map<string, string>();
+  const revokedUserIds: string[] = [];
 
-  async function issueCredential({ appleUserId, nonce, claims }: CredentialRequest): Promise<Credential> {
+  function signClaims(claims: JWTPayload): Promise<string> {
     const nowSeconds = Math.floor(Date.now() / 1000);
-    const identityToken = await new SignJWT({
-      iss: APPLE_ISSUER,
-      aud: FAKE_BUNDLE_ID,
-      sub: appleUserId,
-      iat: nowSeconds,
-      exp: nowSeconds + 600,
-      nonce,
-      email: `${appleUserId}@privaterelay.example`,
-      email_verified: 'true',
-      ...claims,
-    })
+    return new SignJWT({ iss: APPLE_ISSUER, aud: FAKE_BUNDLE_ID, iat: nowSeconds, exp: nowSeconds + 600, ...claims })
       .setProtectedHeader({ alg: 'RS256', kid: signingKeyId })
       .sign(signingKeys.privateKey);
+  }
+
+  async function issueCredential({ appleUserId, nonce, claims }: CredentialRequest): Promise<Credential> {
+    const email = `${appleUserId}@privaterelay.example`;
+    const identityToken = await signClaims({ sub: appleUserId, nonce, email, email_verified: 'true', ...claims });
     const authorizationCode = randomUUID();
-    unusedCodes.add(authorizationCode);
+    appleUserIdsByUnusedCode.set(authorizationCode, appleUserId);
     return { identityToken, authorizationCode };
   }
 
@@ -80,13 +82,23 @@ export function createFakeAppleIdentity(): FakeAppleIdentity {
       if (!(await isValidClient(request.body))) return reply.status(400).send({ error: 'invalid_client' });
       const { data: form } = codeFormSchema.safeParse(request.body);
       if (!form) return reply.status(400).send({ error: 'invalid_request' });
-      if (!unusedCodes.delete(form.code)) return reply.status(400).send({ error: 'invalid_grant' });
+      const appleUserId = appleUserIdsByUnusedCode.get(form.code);
+      if (!appleUserId) return reply.status(400).send({ error: 'invalid_grant' });
+      appleUserIdsByUnusedCode.delete(form.code);
       return {
         access_token: randomUUID(),
         token_type: 'Bearer',
         expires_in: 3600,
-        refresh_token: `apple-refresh-${randomUUID()}`,
+        refresh_token: REFRESH_TOKEN_PREFIX + appleUserId,
       };
+    });
+
+    server.post('/apple/auth/revoke', async (request, reply) => {
+      if (!(await isValidClient(request.body))) return reply.status(400).send({ error: 'invalid_client' });
+      const { data: form } = revocationFormSchema.safeParse(request.body);
+      if (!form?.token.startsWith(REFRESH_TOKEN_PREFIX)) return reply.status(400).send({ error: 'invalid_request' });
+      revokedUserIds.push(form.token.slice(REFRESH_TOKEN_PREFIX.length));
+      return reply.send();
     });
 
     // Not part of Apple's protocol: the fake sign-in dialog of the app calls it.
@@ -95,5 +107,5 @@ export function createFakeAppleIdentity(): FakeAppleIdentity {
     );
   }
 
-  return { clientOptions, issueCredential, registerRoutes };
+  return { clientOptions, issueCredential, signClaims, listRevokedUserIds: () => revokedUserIds, registerRoutes };
 }

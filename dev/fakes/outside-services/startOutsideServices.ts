@@ -4,6 +4,7 @@ import Fastify from 'fastify';
 import type { Clock } from '../../../apps/server/src/dependencies.ts';
 import { createFakeAppleIdentity, type FakeAppleIdentity } from './fakeAppleIdentity.ts';
 import { createFakeAppStore, type FakeAppStore } from './fakeAppStore.ts';
+import { createFakeNotifications, type FakeNotifications } from './notifications/createFakeNotifications.ts';
 import { createFakePlatforms, type FakePlatforms } from './platforms/createFakePlatforms.ts';
 
 /** The origins of the browser preview. */
@@ -14,6 +15,7 @@ export type OutsideServices = {
   appleIdentity: FakeAppleIdentity;
   appStore: FakeAppStore;
   platforms: FakePlatforms;
+  notifications: FakeNotifications;
   stop: () => Promise<void>;
 };
 
@@ -29,7 +31,8 @@ export async function startOutsideServices({
 }: OutsideServicesOptions): Promise<OutsideServices> {
   const fakes = {
     appleIdentity: createFakeAppleIdentity(),
-    appStore: await createFakeAppStore(clock),
+    appStore: await createFakeAppStore(clock, apiUrl),
+    notifications: createFakeNotifications(),
     platforms: createFakePlatforms(clock, apiUrl),
   };
   const server = Fastify({ forceCloseConnections: true });

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { generationSettingsSchema } from '../adapters/generation/generationSettings.ts';
+import { notificationSettingsSchema } from '../adapters/notifications/notificationSettings.ts';
 import { platformCredentialChecks, platformSettingsSchema } from '../adapters/platforms/platformSettings.ts';
-import { databaseUrlSchema, httpUrlSchema, privateKeySchema, secretKeySchema } from './settingSchemas.ts';
+import {
+  databaseUrlSchema,
+  httpUrlSchema,
+  privateKeySchema,
+  secretKeySchema,
+  trustedProxiesSchema,
+} from './settingSchemas.ts';
 
 export const serverSettingsSchema = z
   .object({
@@ -9,6 +16,10 @@ export const serverSettingsSchema = z
     PUBLIC_URL: httpUrlSchema,
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    /** Required, because behind an untrusted proxy all clients would share one rate limit. */
+    TRUSTED_PROXIES: trustedProxiesSchema,
+    MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(600),
+    RUN_WORKERS: z.stringbool().default(true),
     LOG_LEVEL: z
       .string()
       .toLowerCase()
@@ -28,5 +39,6 @@ export const serverSettingsSchema = z
 
     ...generationSettingsSchema.shape,
     ...platformSettingsSchema.shape,
+    ...notificationSettingsSchema.shape,
   })
   .check(...platformCredentialChecks);

@@ -25,3 +25,9 @@ export const privateKeySchema = z
   .overwrite((text) => text.replaceAll('\\n', '\n'))
   .refine(isPrivateKey, 'expected a PEM private key')
   .transform((pem) => createPrivateKey(pem));
+
+/** Addresses or CIDR ranges, separated by commas or spaces; or `none`. */
+export const trustedProxiesSchema = z
+  .string()
+  .transform((text) => (text.toLowerCase() === 'none' ? [] : text.split(/[\s,]+/).filter((entry) => entry !== '')))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'expected addresses, CIDR ranges or "none"')));

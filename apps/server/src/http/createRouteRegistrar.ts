@@ -42,7 +42,8 @@ export function createRouteRegistrar(server: FastifyInstance, { findSession, get
         ...(route.body && { body: route.body }),
         response: { 200: route.response },
       },
-      onRequest: (request) => authorizeRequest(request, route.access),
+      // After the rate limit, so that refused requests count too, and before the body is read.
+      preParsing: (request) => authorizeRequest(request, route.access),
       handler: (request) => {
         const session = request.getDecorator<Session | null>('session');
         // Fastify has validated each part against the route's schema above.

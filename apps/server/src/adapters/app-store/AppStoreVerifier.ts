@@ -10,6 +10,8 @@ export type AppStoreTransaction = {
   tier: PaidTier;
   purchasedAt: Date;
   expiresAt: Date;
+  /** Only a notification has it. */
+  gracePeriodExpiresAt: Date | null;
   isRevoked: boolean;
   isUpgraded: boolean;
   signedAt: Date;
@@ -24,4 +26,6 @@ export type VerificationResult<Payload> =
 export type AppStoreVerifier = {
   /** An expired or refunded transaction is verified too. */
   verifyTransaction: (signedTransaction: string) => Promise<VerificationResult<AppStoreTransaction>>;
+  /** The payload is null for a notification without a transaction, such as `TEST`. */
+  verifyNotification: (signedPayload: string) => Promise<VerificationResult<AppStoreTransaction | null>>;
 };

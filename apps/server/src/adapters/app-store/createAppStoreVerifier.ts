@@ -27,6 +27,7 @@ const transactionPayloadSchema = z.object({
   productId: z.string(),
   purchaseDate: z.number(),
   expiresDate: z.number(),
+  gracePeriodExpiresDate: z.number().optional(),
   revocationDate: z.number().optional(),
   isUpgraded: z.boolean().default(false),
   signedDate: z.number(),
@@ -46,11 +47,22 @@ function parseTransaction(decodedPayload: unknown): VerificationResult<AppStoreT
       tier: product.tier,
       purchasedAt: new Date(data.purchaseDate),
       expiresAt: new Date(data.expiresDate),
+      gracePeriodExpiresAt: data.gracePeriodExpiresDate ? new Date(data.gracePeriodExpiresDate) : null,
       isRevoked: data.revocationDate !== undefined,
       isUpgraded: data.isUpgraded,
       signedAt: new Date(data.signedDate),
     },
   };
+}
+
+/** Verifies the notification and the two payloads inside it. Resolves to its transaction with the grace period's end, if any. */
+async function decodeNotification(verifier: SignedDataVerifier, signedPayload: string): Promise<object | null> {
+  const { signedTransactionInfo, signedRenewalInfo } =
+    (await verifier.verifyAndDecodeNotification(signedPayload)).data ?? {};
+  if (!signedTransactionInfo) return null;
+  const transaction = await verifier.verifyAndDecodeTransaction(signedTransactionInfo);
+  const renewalInfo = signedRenewalInfo ? await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo) : null;
+  return { ...transaction, gracePeriodExpiresDate: renewalInfo?.gracePeriodExpiresDate };
 }
 
 export function createAppStoreVerifier(options: AppStoreVerifierOptions): AppStoreVerifier {
@@ -88,6 +100,12 @@ export function createAppStoreVerifier(options: AppStoreVerifierOptions): AppSto
         verifier.verifyAndDecodeTransaction(signedTransaction),
       );
       return result.status === 'verified' ? parseTransaction(result.payload) : result;
+    },
+
+    verifyNotification: async (signedPayload) => {
+      const result = await verifyInEitherEnvironment((verifier) => decodeNotification(verifier, signedPayload));
+      if (result.status !== 'verified') return result;
+      return result.payload ? parseTransaction(result.payload) : { status: 'verified', payload: null };
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { createRemoteJWKSet, errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import { z } from 'zod';
-import type { AppleIdentityClient } from './AppleIdentityClient.ts';
+import type { AppleAccountEvent, AppleIdentityClient } from './AppleIdentityClient.ts';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -21,6 +21,24 @@ const INVALID_TOKEN_ERRORS = [
 
 const identityClaimsSchema = z.object({ sub: z.string(), nonce: z.string(), email: z.string().optional() });
 const tokenResponseSchema = z.union([z.object({ refresh_token: z.string() }), z.object({ error: z.string() })]);
+
+/** Apple sends `events` as a JSON string, and documents it as an object. */
+const notificationClaimsSchema = z.object({
+  iat: z.number(),
+  events: z.preprocess(
+    (events): unknown => (typeof events === 'string' ? JSON.parse(events) : events),
+    z.object({ type: z.string(), sub: z.string(), email: z.string().optional() }),
+  ),
+});
+
+/** Apple's documentation has used both spellings of the deletion event. */
+const EVENT_TYPES = new Map<string, AppleAccountEvent['type']>([
+  ['email-enabled', 'emailEnabled'],
+  ['email-disabled', 'emailDisabled'],
+  ['consent-revoked', 'consentRevoked'],
+  ['account-deleted', 'accountDeleted'],
+  ['account-delete', 'accountDeleted'],
+]);
 
 export type AppleIdentityOptions = {
   baseUrl: string;
@@ -79,6 +97,18 @@ export function createAppleIdentityClient(options: AppleIdentityOptions): AppleI
       if ('refresh_token' in body) return body.refresh_token;
       if (body.error === 'invalid_grant') return null;
       throw new Error(`Apple's token endpoint returned status ${response.status} with error "${body.error}"`);
+    },
+
+    revokeRefreshToken: async (token) => {
+      const response = await postClientForm('/auth/revoke', { token, token_type_hint: 'refresh_token' });
+      if (!response.ok) throw new Error(`Apple's revocation endpoint returned status ${response.status}`);
+    },
+
+    verifyAccountNotification: async (signedPayload) => {
+      const { data: claims } = notificationClaimsSchema.safeParse(await verifyToken(signedPayload));
+      if (!claims) return null;
+      const { type, sub: appleUserId, email = null } = claims.events;
+      return { type: EVENT_TYPES.get(type) ?? 'unknown', appleUserId, email, issuedAt: new Date(claims.iat * 1000) };
     },
   };
 }

@@ -15,10 +15,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       tier text not null check (tier in ('pro', 'studio')),
       purchased_at timestamptz not null,
       expires_at timestamptz not null,
+      grace_period_expires_at timestamptz,
+      buyer_id uuid references users on delete set null,
       is_revoked boolean not null,
       is_upgraded boolean not null,
       signed_at timestamptz not null
     );
     create index on app_store_transactions (original_transaction_id);
+    create index on app_store_transactions (buyer_id);
   `.execute(database);
 }

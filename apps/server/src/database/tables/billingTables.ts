@@ -13,6 +13,10 @@ export type BillingTables = {
     tier: PaidTier;
     purchasedAt: Date;
     expiresAt: Date;
+    /** Set when the renewal after this transaction failed, and Apple granted a grace period. */
+    gracePeriodExpiresAt: Date | null;
+    /** The user that the purchase's `appAccountToken` names, while that user exists. */
+    buyerId: string | null;
     isRevoked: boolean;
     isUpgraded: boolean;
     /** When Apple signed this version of the transaction. An older version never replaces a newer one. */

@@ -64,3 +64,26 @@ export async function deleteExpiredCredentials(database: Database, now: Date): P
   await database.deleteFrom('signInNonces').where('expiresAt', '<=', now).execute();
   await database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
 }
+
+/** Ignores an account created after `eventTime`, which has one-second precision, so an old event cannot affect a new account. */
+export async function findUserIdByAppleId(
+  database: Database,
+  appleUserId: string,
+  eventTime: Date,
+): Promise<string | undefined> {
+  const user = await database
+    .selectFrom('users')
+    .select('id')
+    .where('appleUserId', '=', appleUserId)
+    .where('createdAt', '<', new Date(eventTime.getTime() + 1000))
+    .executeTakeFirst();
+  return user?.id;
+}
+
+export async function updateUserEmail(database: Database, userId: string, email: string | null): Promise<void> {
+  await database.updateTable('users').set({ email }).where('id', '=', userId).execute();
+}
+
+export async function revokeUserSessions(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
+}

@@ -13,6 +13,8 @@ import {
   upsertUser,
 } from './authRepository.ts';
 
+export { findUserIdByAppleId, revokeUserSessions, updateUserEmail } from './authRepository.ts';
+
 const NONCE_LIFETIME_MINUTES = 10;
 /** A session expires after this many days without a request. */
 const SESSION_IDLE_TIMEOUT_DAYS = 90;

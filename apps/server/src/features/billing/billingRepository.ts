@@ -1,30 +1,60 @@
+import { sql } from 'kysely';
 import type { Database, Tables } from '../../database/Database.ts';
 
 export type StoredTransaction = Tables['appStoreTransactions'];
 
-/** Assigns a new or ownerless subscription to `userId`, and returns the id of its owner. */
-export async function claimSubscription(
+/** Creates the subscription if needed, locks it until the database transaction ends, and returns its owner's id. */
+export async function lockSubscription(
   database: Database,
-  subscription: Tables['subscriptions'],
+  originalTransactionId: string,
+  environment: string,
 ): Promise<string | null> {
   const { userId } = await database
     .insertInto('subscriptions')
-    .values(subscription)
-    .onConflict((conflict) =>
-      conflict
-        .column('originalTransactionId')
-        .doUpdateSet(({ fn }) => ({ userId: fn.coalesce('subscriptions.userId', 'excluded.userId') })),
-    )
+    .values({ originalTransactionId, environment })
+    .onConflict((conflict) => conflict.column('originalTransactionId').doUpdateSet({ environment }))
     .returning('userId')
     .executeTakeFirstOrThrow();
   return userId;
 }
 
+export async function setSubscriptionOwner(
+  database: Database,
+  originalTransactionId: string,
+  userId: string | null,
+): Promise<void> {
+  await database
+    .updateTable('subscriptions')
+    .set({ userId })
+    .where('originalTransactionId', '=', originalTransactionId)
+    .execute();
+}
+
+/** The existing user who made the subscription's most recent purchase in the app. */
+export async function findLatestBuyerId(
+  database: Database,
+  originalTransactionId: string,
+): Promise<string | undefined> {
+  const buyer = await database
+    .selectFrom('appStoreTransactions')
+    .innerJoin('users', 'users.id', 'buyerId')
+    .select('users.id')
+    .where('originalTransactionId', '=', originalTransactionId)
+    .orderBy('purchasedAt', 'desc')
+    .executeTakeFirst();
+  return buyer?.id;
+}
+
 /** Keeps the version that Apple signed last, so that an old copy cannot undo a refund. */
-export async function upsertTransaction(database: Database, transaction: StoredTransaction): Promise<void> {
+export async function upsertTransaction(
+  database: Database,
+  transaction: Omit<StoredTransaction, 'buyerId' | 'gracePeriodExpiresAt'>,
+  appAccountToken: string | null,
+): Promise<void> {
+  const buyerId = database.selectFrom('users').select('id').where('id', '=', appAccountToken);
   await database
     .insertInto('appStoreTransactions')
-    .values(transaction)
+    .values({ ...transaction, buyerId })
     .onConflict((conflict) =>
       conflict
         .column('transactionId')
@@ -34,12 +64,19 @@ export async function upsertTransaction(database: Database, transaction: StoredT
     .execute();
 }
 
+export async function extendGracePeriod(database: Database, transactionId: string, expiresAt: Date): Promise<void> {
+  await database
+    .updateTable('appStoreTransactions')
+    .set({ gracePeriodExpiresAt: sql`greatest(grace_period_expires_at, ${expiresAt})` })
+    .where('transactionId', '=', transactionId)
+    .execute();
+}
+
 export function listUserTransactions(database: Database, userId: string): Promise<StoredTransaction[]> {
   return database
     .selectFrom('appStoreTransactions')
     .innerJoin('subscriptions', 'subscriptions.originalTransactionId', 'appStoreTransactions.originalTransactionId')
     .selectAll('appStoreTransactions')
     .where('subscriptions.userId', '=', userId)
-    .orderBy('purchasedAt', 'desc')
     .execute();
 }

@@ -1,38 +1,68 @@
 import type { Entitlement } from '@creator/contracts/billingApi';
-import type { PaidTier } from '@creator/contracts/tiers';
-import type { AppStoreVerifier } from '../../adapters/app-store/AppStoreVerifier.ts';
+import type {
+  AppStoreTransaction,
+  AppStoreVerifier,
+  VerificationResult,
+} from '../../adapters/app-store/AppStoreVerifier.ts';
+import type { Database } from '../../database/Database.ts';
+import { runTransaction } from '../../database/runTransaction.ts';
 import type { CoreDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { claimSubscription, listUserTransactions, upsertTransaction } from './billingRepository.ts';
+import {
+  extendGracePeriod,
+  findLatestBuyerId,
+  listUserTransactions,
+  lockSubscription,
+  setSubscriptionOwner,
+  upsertTransaction,
+  type StoredTransaction,
+} from './billingRepository.ts';
+import { getEntitlementEnd, selectActiveTransaction } from './selectActiveTransaction.ts';
 
 type EntitlementDependencies = Pick<CoreDependencies, 'database' | 'clock'>;
 export type BillingDependencies = EntitlementDependencies & { appStoreVerifier: AppStoreVerifier };
 
-export type ActiveSubscription = {
-  originalTransactionId: string;
-  tier: PaidTier;
-  /** The start of the current transaction, from which billing months are counted. */
-  purchasedAt: Date;
-  expiresAt: Date;
-};
-
-/** The subscription that entitles the user now; the highest tier when there are several. */
+/** The current transaction of the subscription that entitles the user now. */
 export async function findActiveSubscription(
   { database, clock }: EntitlementDependencies,
   userId: string,
-): Promise<ActiveSubscription | null> {
-  const now = clock.getCurrentTime();
-  const activeTransactions = (await listUserTransactions(database, userId)).filter(
-    (transaction) => !transaction.isRevoked && !transaction.isUpgraded && transaction.expiresAt > now,
-  );
-  return activeTransactions.find((transaction) => transaction.tier === 'studio') ?? activeTransactions[0] ?? null;
+): Promise<StoredTransaction | undefined> {
+  return selectActiveTransaction(await listUserTransactions(database, userId), clock.getCurrentTime());
 }
 
 export async function getEntitlement(dependencies: EntitlementDependencies, userId: string): Promise<Entitlement> {
   const subscription = await findActiveSubscription(dependencies, userId);
-  return subscription
-    ? { tier: subscription.tier, expiresAt: subscription.expiresAt.toISOString() }
-    : { tier: 'free', expiresAt: null };
+  if (!subscription) return { tier: 'free', expiresAt: null };
+  return { tier: subscription.tier, expiresAt: getEntitlementEnd(subscription).toISOString() };
+}
+
+function getVerifiedPayload<Payload>(result: VerificationResult<Payload>): Payload {
+  if (result.status === 'unavailable')
+    throw new ApiError('unavailable', "Apple's certificate status service is unreachable");
+  if (result.status === 'invalid')
+    throw new ApiError('invalidRequest', `The signed payload is invalid: ${result.reason}`);
+  return result.payload;
+}
+
+/**
+ * Stores the transaction, and returns the id of the one user whom its subscription entitles: the latest
+ * buyer, or after that account's deletion, the first user who restores it.
+ */
+function storeTransaction(
+  database: Database,
+  appStoreTransaction: AppStoreTransaction,
+  submitterId: string | null,
+): Promise<string | null> {
+  const { environment, appAccountToken, gracePeriodExpiresAt, ...columns } = appStoreTransaction;
+  const { transactionId, originalTransactionId } = columns;
+  return runTransaction(database, async (transaction) => {
+    const previousOwnerId = await lockSubscription(transaction, originalTransactionId, environment);
+    await upsertTransaction(transaction, columns, appAccountToken);
+    if (gracePeriodExpiresAt) await extendGracePeriod(transaction, transactionId, gracePeriodExpiresAt);
+    const ownerId = (await findLatestBuyerId(transaction, originalTransactionId)) ?? previousOwnerId ?? submitterId;
+    await setSubscriptionOwner(transaction, originalTransactionId, ownerId);
+    return ownerId;
+  });
 }
 
 export async function submitTransaction(
@@ -40,23 +70,20 @@ export async function submitTransaction(
   userId: string,
   signedTransaction: string,
 ): Promise<Entitlement> {
-  const verification = await dependencies.appStoreVerifier.verifyTransaction(signedTransaction);
-  if (verification.status === 'unavailable')
-    throw new ApiError('unavailable', "Apple's certificate status service is unreachable");
-  if (verification.status === 'invalid')
-    throw new ApiError('invalidRequest', `signedTransaction is invalid: ${verification.reason}`);
-
-  const { environment, appAccountToken, ...transaction } = verification.payload;
-  const ownerId = await claimSubscription(dependencies.database, {
-    originalTransactionId: transaction.originalTransactionId,
-    userId,
-    environment,
-  });
-  await upsertTransaction(dependencies.database, transaction);
-  if (ownerId !== userId) {
+  const transaction = getVerifiedPayload(await dependencies.appStoreVerifier.verifyTransaction(signedTransaction));
+  if ((await storeTransaction(dependencies.database, transaction, userId)) !== userId) {
     throw new ApiError('conflict', 'The subscription belongs to another user', {
       userMessage: 'This subscription belongs to another account. Sign in with that Apple Account to use it.',
     });
   }
   return getEntitlement(dependencies, userId);
+}
+
+/** The notification's type is ignored: the tier derives from stored transactions, so delivery order and duplicates do not matter. */
+export async function handleAppStoreNotification(
+  { database, appStoreVerifier }: BillingDependencies,
+  signedPayload: string,
+): Promise<void> {
+  const transaction = getVerifiedPayload(await appStoreVerifier.verifyNotification(signedPayload));
+  if (transaction) await storeTransaction(database, transaction, null);
 }

@@ -1,0 +1,5 @@
+export type NotificationAdapters = object;
+
+export function createNotificationAdapters(_settings: object): NotificationAdapters {
+  return {};
+}

@@ -1,0 +1,71 @@
+import type { PgBoss } from 'pg-boss';
+import { runUserTransaction } from '../../database/runTransaction.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
+import {
+  findUserIdByAppleId,
+  revokeUserSessions,
+  updateUserEmail,
+  type AuthDependencies,
+} from '../auth/authService.ts';
+import type { LinkedAccountsDependencies } from '../linked-accounts/accountTokensService.ts';
+import { prepareTokenRevocation } from '../linked-accounts/prepareTokenRevocation.ts';
+import type { MediaDependencies } from '../media/mediaService.ts';
+import { prepareFileDeletion } from '../media/prepareFileDeletion.ts';
+import { deleteUser } from './accountRepository.ts';
+import { enqueueAppleRevocation } from './appleRevocationJobs.ts';
+
+export type AccountDependencies = AuthDependencies & JobDependencies & LinkedAccountsDependencies & MediaDependencies;
+
+/** A job that concerns a user has `userId` in its data. */
+async function deleteUserJobs(jobQueue: PgBoss, userId: string): Promise<void> {
+  for (const { name: queueName } of await jobQueue.getQueues()) {
+    const jobs = await jobQueue.findJobs(queueName, { data: { userId } });
+    if (jobs.length > 0)
+      await jobQueue.deleteJob(
+        queueName,
+        jobs.map((job) => job.id),
+      );
+  }
+}
+
+/** The rows go first, in one transaction, which stops every upload, link and post that is in progress. */
+export async function deleteAccount(dependencies: AccountDependencies, userId: string): Promise<void> {
+  const { database, jobQueue } = dependencies;
+  const { revokePlatformTokens, deleteFiles } = await runUserTransaction(database, userId, async (transaction) => {
+    const cleanupSteps = {
+      revokePlatformTokens: await prepareTokenRevocation(dependencies, transaction, userId),
+      deleteFiles: await prepareFileDeletion(dependencies, transaction, userId),
+    };
+    await enqueueAppleRevocation(jobQueue, transaction, {
+      encryptedRefreshToken: await deleteUser(transaction, userId),
+    });
+    return cleanupSteps;
+  });
+  await Promise.all([revokePlatformTokens(), deleteFiles(), deleteUserJobs(jobQueue, userId)]);
+}
+
+/** Applies one of Sign in with Apple's server-to-server notifications. */
+export async function handleAppleAccountNotification(
+  dependencies: AccountDependencies,
+  signedPayload: string,
+): Promise<void> {
+  const { database, appleIdentityClient } = dependencies;
+  const event = await appleIdentityClient.verifyAccountNotification(signedPayload);
+  if (!event) throw new ApiError('invalidRequest', 'payload failed verification');
+  const userId = await findUserIdByAppleId(database, event.appleUserId, event.issuedAt);
+  if (!userId) return;
+
+  switch (event.type) {
+    case 'emailEnabled':
+      return updateUserEmail(database, userId, event.email);
+    case 'emailDisabled':
+      return updateUserEmail(database, userId, null);
+    case 'consentRevoked':
+      return revokeUserSessions(database, userId);
+    case 'accountDeleted':
+      return deleteAccount(dependencies, userId);
+    case 'unknown':
+      return;
+  }
+}

@@ -1,0 +1,1 @@
+export async function startNotificationsJobs(_dependencies: object): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function startReviewJobs(_dependencies: object): Promise<void> {}
