@@ -1,10 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { billingScreens } from '../features/billing/billingScreens.ts';
+import { brandScreens } from '../features/brands/brandScreens.ts';
+import { calendarScreens } from '../features/calendar/calendarScreens.ts';
 import { captureScreens } from '../features/capture/captureScreens.ts';
 import { firstCutScreens } from '../features/first-cut/firstCutScreens.ts';
 import { ideaScreens } from '../features/ideas/ideaScreens.ts';
+import { insightsScreens } from '../features/insights/insightsScreens.ts';
 import { onboardingScreens } from '../features/onboarding/onboardingScreens.ts';
 import { publishingScreens } from '../features/publishing/publishingScreens.ts';
+import { reviewScreens } from '../features/review/reviewScreens.ts';
 import { scriptScreens } from '../features/scripts/scriptScreens.ts';
 import { settingsScreens } from '../features/settings/settingsScreens.ts';
 import { signInScreens } from '../features/sign-in/signInScreens.ts';
@@ -35,6 +39,10 @@ export const RootStack = createNativeStackNavigator({
         ...teleprompterScreens,
         ...firstCutScreens,
         ...publishingScreens,
+        ...calendarScreens,
+        ...insightsScreens,
+        ...reviewScreens,
+        ...brandScreens,
         ...signInScreens,
         ...billingScreens,
         ...settingsScreens,

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createElement } from 'react';
+import { CalendarScreen } from '../features/calendar/CalendarScreen.tsx';
 import { IdeasScreen } from '../features/ideas/IdeasScreen.tsx';
+import { InsightsScreen } from '../features/insights/InsightsScreen.tsx';
 import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
 import { TodayScreen } from '../features/today/TodayScreen.tsx';
 import { TabBar } from './TabBar.tsx';
@@ -8,5 +10,11 @@ import { TabBar } from './TabBar.tsx';
 export const TabNavigator = createBottomTabNavigator({
   tabBar: (props) => createElement(TabBar, props),
   screenOptions: { headerShown: false },
-  screens: { Today: TodayScreen, Ideas: IdeasScreen, Settings: SettingsScreen },
+  screens: {
+    Today: TodayScreen,
+    Ideas: IdeasScreen,
+    Calendar: CalendarScreen,
+    Insights: InsightsScreen,
+    Settings: SettingsScreen,
+  },
 });

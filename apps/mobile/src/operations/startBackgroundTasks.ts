@@ -1,6 +1,7 @@
 import { hasActiveSession } from '../domain/account.ts';
 import type { AppRuntime } from './AppRuntime.ts';
 import { submitTransaction } from './billing/syncBilling.ts';
+import { startNotificationTasks } from './notifications/startNotificationTasks.ts';
 import { startPostPolling } from './publishing/startPostPolling.ts';
 import { syncServerState } from './syncServerState.ts';
 
@@ -28,6 +29,7 @@ export function startBackgroundTasks(runtime: AppRuntime): () => void {
     }),
     requestQueue.startSending(),
     startPostPolling(runtime),
+    startNotificationTasks(runtime),
   ];
   return () => {
     for (const stopTask of stopFunctions) stopTask();
