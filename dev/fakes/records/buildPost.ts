@@ -39,6 +39,7 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
     permalink: null,
     failure: null,
     cancelledAt: null,
+    metrics: null,
     ...overrides,
   };
 }

@@ -4,6 +4,7 @@ import { postFailureSchema, type PostText } from '@creator/contracts/postsApi';
 import { instantSchema } from '@creator/contracts/primitives';
 import { videoHookTypeSchema } from '@creator/contracts/videoHookTypes';
 import { z } from 'zod';
+import { postMetricsSchema } from './postMetrics.ts';
 
 /** Where a post came from. The title, type and series are copies, because a published post outlives its idea. */
 const postSourceSchema = z.object({
@@ -44,6 +45,8 @@ export const postSchema = z.object({
   failure: postFailureSchema.nullable(),
   /** Set on the draft that holds the text of a cancelled post. */
   cancelledAt: instantSchema.nullable(),
+  /** Null until the server has fetched them, and always for a post that the user published themselves. */
+  metrics: postMetricsSchema.nullable().default(null),
 });
 export type Post = z.infer<typeof postSchema>;
 
@@ -71,6 +74,7 @@ export function createPostDraft({ id, brandId, createdAt, source, platform }: Po
     permalink: null,
     failure: null,
     cancelledAt: null,
+    metrics: null,
   };
 }
 
