@@ -3,6 +3,7 @@ import { instantSchema } from '@creator/contracts/primitives';
 import { z } from 'zod';
 import { generationRequestSchema } from './generationRequest.ts';
 import { publishingRequestSchema } from './publishingRequest.ts';
+import { reviewRequestSchema } from './reviewRequest.ts';
 
 export const queuedRequestSchema = z.object({
   /** Also the idempotency key. */
@@ -10,10 +11,10 @@ export const queuedRequestSchema = z.object({
   /** The request is sent only while this user is signed in. */
   userId: z.uuid(),
   createdAt: instantSchema,
-  /** Requests with the same key, an idea, cut export or post id, are sent one at a time by `sequenceNumber`. */
+  /** Requests with the same key, the id of the record that they concern, are sent one at a time by `sequenceNumber`. */
   orderingKey: z.string(),
   sequenceNumber: z.int(),
-  payload: z.discriminatedUnion('type', [generationRequestSchema, publishingRequestSchema]),
+  payload: z.discriminatedUnion('type', [generationRequestSchema, publishingRequestSchema, reviewRequestSchema]),
   /** A failed request stays, without blocking others, until the user retries or dismisses it. */
   failure: apiErrorBodySchema.nullable(),
 });

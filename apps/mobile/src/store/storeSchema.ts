@@ -4,10 +4,12 @@ import { accountSchema } from '../domain/account.ts';
 import { brandSchema } from '../domain/brand.ts';
 import { captureDraftSchema } from '../domain/captureDraft.ts';
 import { ideaSchema } from '../domain/idea.ts';
+import { DEFAULT_NOTIFICATION_SETTINGS, notificationSettingsSchema } from '../domain/notificationSettings.ts';
 import { postSchema } from '../domain/post.ts';
 import { DEFAULT_PREFERENCES, preferencesSchema } from '../domain/preferences.ts';
 import { profileSchema } from '../domain/profile.ts';
 import { queuedRequestSchema } from '../domain/queuedRequest.ts';
+import { reviewLinkSchema } from '../domain/reviewLink.ts';
 import { DEFAULT_TELEPROMPTER_SETTINGS, teleprompterSettingsSchema } from '../domain/teleprompterSettings.ts';
 
 /** Each record of a collection has its own storage key, `<collection>/<id>`. */
@@ -16,6 +18,7 @@ export const COLLECTION_SCHEMAS = {
   ideas: ideaSchema,
   posts: postSchema,
   queuedRequests: queuedRequestSchema,
+  reviewLinks: reviewLinkSchema,
 };
 
 /** Each value has one storage key, its name. */
@@ -25,6 +28,7 @@ export const VALUE_SCHEMAS = {
   account: accountSchema.nullable(),
   captureDraft: captureDraftSchema.nullable(),
   lifetimeCounts: lifetimeCountsSchema,
+  notificationSettings: notificationSettingsSchema,
   preferences: preferencesSchema,
   teleprompterSettings: teleprompterSettingsSchema,
 };
@@ -40,6 +44,7 @@ export const DEFAULT_VALUES: Values = {
   account: null,
   captureDraft: null,
   lifetimeCounts: { ideaCount: 0, firstCutCount: 0 },
+  notificationSettings: DEFAULT_NOTIFICATION_SETTINGS,
   preferences: DEFAULT_PREFERENCES,
   teleprompterSettings: DEFAULT_TELEPROMPTER_SETTINGS,
 };

@@ -2,6 +2,7 @@ import { getIdeaCacheDirectory, getIdeaDirectory } from '../../domain/filePath.t
 import { listPostSlots } from '../../domain/weekPlan.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { removeIdeaPosts } from '../publishing/removeIdeaPosts.ts';
+import { revokeIdeaReviewLinks } from '../review/revokeIdeaReviewLinks.ts';
 
 /**
  * Deletes an idea with everything made from it, except its published posts. References go first and files
@@ -14,6 +15,7 @@ export function deleteIdea(runtime: AppRuntime, ideaId: string): void {
 
   requestQueue.removeRequests(({ orderingKey }) => orderingKey === ideaId);
   removeIdeaPosts(runtime, ideaId);
+  revokeIdeaReviewLinks(runtime, ideaId);
   store.updateRecord('brands', idea.brandId, (brand) => {
     brand.voiceSignals = brand.voiceSignals.filter((signal) => signal.ideaId !== ideaId);
     for (const postSlot of listPostSlots(brand.weekPlans)) {

@@ -5,7 +5,7 @@ import type { FilePath } from '../../domain/filePath.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import type { RequestAttempt } from '../request-queue/createRequestQueue.ts';
 
-const MISSING_VIDEO_FAILURE: ApiFailure = {
+export const MISSING_VIDEO_FAILURE: ApiFailure = {
   status: 'failed',
   error: {
     code: 'notFound',
