@@ -4,6 +4,7 @@ import { createFakeAccount, type FakeAccountControls } from './createFakeAccount
 import { createFakeAudio, type FakeAudioControls } from './createFakeAudio.ts';
 import { createFakeCamera, type FakeCameraControls } from './createFakeCamera.tsx';
 import { createFakeComposition, type FakeCompositionControls } from './createFakeComposition.tsx';
+import { createFakeNotificationCenter, type FakeNotificationControls } from './createFakeNotificationCenter.ts';
 import { createFakeSharing, type FakeSharingControls } from './createFakeSharing.ts';
 import { createFakeDisk, createFakeStorage, type FakeDisk } from './createFakeStorage.ts';
 import { createFakeSystem, type FakeSystemControls } from './createFakeSystem.tsx';
@@ -18,6 +19,7 @@ export type FakeDevice = {
   audio: FakeAudioControls;
   camera: FakeCameraControls;
   composition: FakeCompositionControls;
+  notifications: FakeNotificationControls;
 };
 
 type FakeDeviceOptions = { apiUrl: string; outsideServicesUrl: string; fetch: Services['fetch']; disk?: FakeDisk };
@@ -36,6 +38,7 @@ export function createFakeDevice({
   const audio = createFakeAudio(files);
   const camera = createFakeCamera(files);
   const composition = createFakeComposition(files);
+  const notificationCenter = createFakeNotificationCenter();
   return {
     services: {
       configuration: { apiUrl, ...EXAMPLE_LEGAL_URLS },
@@ -46,6 +49,7 @@ export function createFakeDevice({
       ...audio.services,
       ...camera.services,
       ...composition.services,
+      ...notificationCenter.services,
     },
     disk,
     system: system.controls,
@@ -54,5 +58,6 @@ export function createFakeDevice({
     audio: audio.controls,
     camera: camera.controls,
     composition: composition.controls,
+    notifications: notificationCenter.controls,
   };
 }

@@ -15,6 +15,7 @@ export type FakeSystemControls = {
   isOnline: ObservableValue<boolean>;
   isInForeground: ObservableValue<boolean>;
   deviceLocale: string;
+  uses24HourClock: boolean;
   /** A request grants an `undetermined` permission. */
   permissionStatuses: Record<PermissionKind, PermissionStatus>;
   /** What the user answers: to a confirmation, to a menu by label, and to a text prompt. Null is Cancel. */
@@ -49,6 +50,7 @@ export function createFakeSystem(fetch: SystemServices['fetch']): {
     isOnline: createObservableValue(true),
     isInForeground: createObservableValue(true),
     deviceLocale: 'en-US',
+    uses24HourClock: false,
     permissionStatuses: {
       microphone: 'undetermined',
       speechRecognition: 'undetermined',
@@ -64,6 +66,8 @@ export function createFakeSystem(fetch: SystemServices['fetch']): {
     keepAwakeCount: 0,
   };
 
+  const permissionAnswerCount = createObservableValue(0);
+
   async function openUrl(url: string): Promise<void> {
     controls.openedUrls.push(url);
   }
@@ -72,6 +76,7 @@ export function createFakeSystem(fetch: SystemServices['fetch']): {
     clock: controls.clock,
     generateUuid: () => crypto.randomUUID(),
     getDeviceLocale: () => controls.deviceLocale,
+    uses24HourClock: () => controls.uses24HourClock,
     fetch: (url, init) =>
       controls.isOnline.getValue() ? fetch(url, init) : Promise.reject(new TypeError('Network request failed')),
     network: {
@@ -97,8 +102,10 @@ export function createFakeSystem(fetch: SystemServices['fetch']): {
       getPermissionStatus: async (kind) => controls.permissionStatuses[kind],
       requestPermission: async (kind) => {
         if (controls.permissionStatuses[kind] === 'undetermined') controls.permissionStatuses[kind] = 'granted';
+        permissionAnswerCount.setValue(permissionAnswerCount.getValue() + 1);
         return controls.permissionStatuses[kind];
       },
+      subscribeToAnswers: permissionAnswerCount.subscribeToValue,
       openSettings: () => openUrl('app-settings:'),
     },
     dialogs: {

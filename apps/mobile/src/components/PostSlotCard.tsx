@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../design-system/layout.ts';
@@ -6,6 +5,7 @@ import { Row } from '../design-system/Row.tsx';
 import { SelectionMark } from '../design-system/SelectionMark.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
+import { formatClockTime } from '../domain/clockTime.ts';
 import type { PostSlot } from '../domain/weekPlan.ts';
 import { VideoHookGlyph } from './VideoHookGlyph.tsx';
 import { VIDEO_HOOK_TYPE_STYLES } from './videoHookTypeStyles.ts';
@@ -38,7 +38,7 @@ export function PostSlotCard({
           {title ?? postSlot.contentType}
         </Text>
         <Text variant="footnote" color={isMuted ? 'textTertiary' : 'textOnFill'}>
-          {detail ?? `${label} · ${postSlot.lengthSeconds} sec · ${dayjs(postSlot.scheduledAt).format('h:mm A')}`}
+          {detail ?? `${label} · ${postSlot.lengthSeconds} sec · ${formatClockTime(postSlot.scheduledAt)}`}
         </Text>
       </View>
       {isPublished ? (

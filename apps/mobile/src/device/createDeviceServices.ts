@@ -2,6 +2,7 @@ import { createAccountServices } from './account/createAccountServices.ts';
 import { createAudioServices } from './audio/createAudioServices.ts';
 import { createCameraServices } from './camera/createCameraServices.ts';
 import { createCompositionServices } from './composition/createCompositionServices.ts';
+import { createNotificationServices } from './notifications/createNotificationServices.ts';
 import type { AppConfiguration, Services } from './Services.ts';
 import { createSharingServices } from './sharing/createSharingServices.ts';
 import { createStorageServices } from './storage/createStorageServices.ts';
@@ -18,5 +19,6 @@ export function createDeviceServices(configuration: AppConfiguration & { sentryD
     ...createCameraServices(),
     ...createCompositionServices(),
     ...createSharingServices(),
+    ...createNotificationServices(),
   };
 }

@@ -1,5 +1,6 @@
 import { MAX_SCHEDULE_DAYS } from '@creator/contracts/limits';
 import dayjs from 'dayjs';
+import { formatClockTime } from './clockTime.ts';
 import { listPostSlots, type WeekPlan } from './weekPlan.ts';
 
 /** A request that publishes is not sent later than this after its time. The user is asked again instead. */
@@ -40,5 +41,5 @@ function formatPostDay(instant: string, now: Date): string {
 
 /** In the phone's time zone, such as "Today, 6:00 PM", "Fri, 6:00 PM" or "Mar 14, 9:00 AM". */
 export function formatPostTime(instant: string, now: Date): string {
-  return `${formatPostDay(instant, now)}, ${dayjs(instant).format('h:mm A')}`;
+  return `${formatPostDay(instant, now)}, ${formatClockTime(instant)}`;
 }

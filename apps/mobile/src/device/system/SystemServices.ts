@@ -8,6 +8,8 @@ export type Permissions = {
   getPermissionStatus: (kind: PermissionKind) => Promise<PermissionStatus>;
   /** Shows the system prompt only while the status is `undetermined`. */
   requestPermission: (kind: PermissionKind) => Promise<PermissionStatus>;
+  /** Reports each answered request. A change in Settings is visible only on returning to the foreground. */
+  subscribeToAnswers: (listener: () => void) => Unsubscribe;
   openSettings: () => Promise<void>;
 };
 
@@ -49,6 +51,8 @@ export type SystemServices = {
   generateUuid: () => string;
   /** The user's first language as a BCP 47 tag, such as `en-US`. */
   getDeviceLocale: () => string;
+  /** The phone's "24-Hour Time" setting, which defaults to the convention of its region. */
+  uses24HourClock: () => boolean;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   /** The listener is called with the current state, and then on each change. */
   network: { subscribeToConnectivity: (listener: (isOnline: boolean) => void) => Unsubscribe };

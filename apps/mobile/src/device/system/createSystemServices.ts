@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance, AppState, Linking } from 'react-native';
 import { toUnsubscribe } from '../Unsubscribe.ts';
 import { createErrorReporter } from './createErrorReporter.ts';
@@ -24,6 +24,7 @@ export function createSystemServices(sentryDsn: string | undefined): SystemServi
     clock: { getCurrentTime: () => new Date() },
     generateUuid: randomUUID,
     getDeviceLocale: () => getLocales()[0].languageTag,
+    uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
     fetch: (url, init) => fetch(url, init),
     network: { subscribeToConnectivity },
     appState: {

@@ -25,8 +25,18 @@ const PERMISSION_CALLS: Record<PermissionKind, { getStatus: PermissionCall; requ
   },
 };
 
+const answerListeners = new Set<() => void>();
+
 export const permissions: Permissions = {
   getPermissionStatus: async (kind) => (await PERMISSION_CALLS[kind].getStatus()).status,
-  requestPermission: async (kind) => (await PERMISSION_CALLS[kind].requestAccess()).status,
+  requestPermission: async (kind) => {
+    const { status } = await PERMISSION_CALLS[kind].requestAccess();
+    for (const listener of answerListeners) listener();
+    return status;
+  },
+  subscribeToAnswers: (listener) => {
+    answerListeners.add(listener);
+    return () => answerListeners.delete(listener);
+  },
   openSettings: () => Linking.openSettings(),
 };

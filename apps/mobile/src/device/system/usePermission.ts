@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { combineUnsubscribes } from '../combineUnsubscribes.ts';
 import { useServices } from '../useServices.ts';
 import type { PermissionKind, PermissionStatus } from './SystemServices.ts';
 
@@ -8,7 +9,7 @@ type Permission = {
   requestPermission: () => Promise<PermissionStatus>;
 };
 
-/** Reads the status again when the app returns to the foreground, as it does from Settings. */
+/** Reads the status again after any request, and when the app returns to the foreground, as it does from Settings. */
 export function usePermission(kind: PermissionKind): Permission {
   const { permissions, appState, errorReporter } = useServices();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
@@ -18,7 +19,10 @@ export function usePermission(kind: PermissionKind): Permission {
       permissions.getPermissionStatus(kind).then(setStatus, errorReporter.reportError);
     };
     refreshStatus();
-    return appState.subscribeToForeground(refreshStatus);
+    return combineUnsubscribes([
+      appState.subscribeToForeground(refreshStatus),
+      permissions.subscribeToAnswers(refreshStatus),
+    ]);
   }, [kind, permissions, appState, errorReporter]);
 
   const requestPermission = useCallback(async () => {

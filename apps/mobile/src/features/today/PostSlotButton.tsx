@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PostSlotCard } from '../../components/PostSlotCard.tsx';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { formatClockTime } from '../../domain/clockTime.ts';
 import { findLeadingVideoHook } from '../../domain/findLeadingVideoHook.ts';
 import { getIdeaStatus, IDEA_STATUS_LABELS } from '../../domain/ideaStatus.ts';
 import { getLocalDate } from '../../domain/localDate.ts';
@@ -42,5 +42,5 @@ export function PostSlotButton({ postSlot, today }: { postSlot: ResolvedPostSlot
 
 function describeSlot({ idea, status, scheduledAt }: ResolvedPostSlot): string | undefined {
   if (status !== 'open') return STATUS_LABELS[status];
-  return idea ? `${IDEA_STATUS_LABELS[getIdeaStatus(idea, [])]} · ${dayjs(scheduledAt).format('h:mm A')}` : undefined;
+  return idea ? `${IDEA_STATUS_LABELS[getIdeaStatus(idea, [])]} · ${formatClockTime(scheduledAt)}` : undefined;
 }

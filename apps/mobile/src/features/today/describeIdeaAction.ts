@@ -7,6 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Video from 'lucide-react-native/icons/video';
 import type { IconComponent } from '../../design-system/Icon.tsx';
 import { calculateSpokenDurationMs } from '../../domain/calculateSpokenDurationMs.ts';
+import { formatClockTime } from '../../domain/clockTime.ts';
 import type { FilmSlot } from '../../domain/filmSlot.ts';
 import { formatCount } from '../../domain/formatCount.ts';
 import { formatDuration } from '../../domain/formatDuration.ts';
@@ -25,7 +26,7 @@ export function describeIdeaAction(action: IdeaAction, tier: Tier, now: Date): A
 
 function describeFilmSlot({ scheduledAt }: FilmSlot, now: Date): string {
   const time = dayjs(scheduledAt);
-  const timeText = time.format(getLocalDate(scheduledAt) === getLocalDate(now) ? 'h:mm A' : 'MMM D');
+  const timeText = getLocalDate(scheduledAt) === getLocalDate(now) ? formatClockTime(time) : time.format('MMM D');
   return time.isAfter(now) ? `Film next, ${timeText}` : `Was due ${timeText}`;
 }
 
