@@ -2,7 +2,10 @@ import { z } from 'zod';
 import type { ApiRoute } from './apiRoute.ts';
 import { emptyResponseSchema } from './primitives.ts';
 
-/** What a push is about. It is the `body` key of the APNs payload, beside `aps`. */
+/**
+ * What a push is about. It is the object under the `body` key of the APNs payload, beside `aps`, because
+ * expo-notifications reads a remote notification's `content.data` from that key alone.
+ */
 export const pushDataSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('postResult'), postId: z.uuid() }),
   z.object({ type: z.literal('relinkRequired'), linkedAccountId: z.uuid() }),

@@ -1,3 +1,14 @@
+import { setPushTokenRoute } from '@creator/contracts/notificationsApi';
+import type { CoreDependencies } from '../../dependencies.ts';
 import type { RegisterRoute } from '../../http/createRouteRegistrar.ts';
+import { setPushToken } from './notificationsService.ts';
 
-export function registerNotificationsRoutes(_registerRoute: RegisterRoute, _dependencies: object): void {}
+export function registerNotificationsRoutes(
+  registerRoute: RegisterRoute,
+  { database }: Pick<CoreDependencies, 'database'>,
+): void {
+  registerRoute(setPushTokenRoute, async ({ userId, sessionId, body }) => {
+    await setPushToken(database, { userId, sessionId }, body.pushToken);
+    return {};
+  });
+}
