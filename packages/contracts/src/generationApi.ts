@@ -3,6 +3,7 @@ import type { ApiRoute } from './apiRoute.ts';
 import { MAX_BEAT_COUNT, MAX_SCRIPT_WORD_COUNT, MAX_SUMMARY_LENGTH } from './limits.ts';
 import { nicheSchema } from './niches.ts';
 import { platformSchema } from './platforms.ts';
+import { postTextSchema } from './postsApi.ts';
 import { createTextSchema } from './primitives.ts';
 import { beatTextSchema, countSpokenWords, scriptLengthSchema, toneSchema } from './scripts.ts';
 import { generationUsageSchema } from './usageApi.ts';
@@ -70,15 +71,8 @@ export const generatePostDraftsRoute = {
     platforms: z.array(platformSchema).min(1).max(platformSchema.options.length),
   }),
   response: z.object({
-    /** One per requested platform. Hashtags have no leading "#". */
-    postDrafts: z.array(
-      z.object({
-        platform: platformSchema,
-        title: z.string().nullable(),
-        caption: z.string(),
-        hashtags: z.array(z.string()),
-      }),
-    ),
+    /** One per requested platform. */
+    postDrafts: z.array(postTextSchema.extend({ platform: platformSchema })),
     generationUsage: generationUsageSchema,
   }),
 } as const satisfies ApiRoute;

@@ -1,3 +1,4 @@
+import { fitsTargetLength } from '@creator/contracts/scripts';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { BottomSheet } from '../../design-system/BottomSheet.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { spacing } from '../../design-system/layout.ts';
 import { Text } from '../../design-system/Text.tsx';
-import { calculateSpokenDurationMs } from '../../domain/calculateSpokenDurationMs.ts';
 import type { ScriptReference, ScriptSettings } from '../../domain/script.ts';
 import { requestRewrite } from '../../operations/scripts/requestScript.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
@@ -15,9 +15,6 @@ import { useAppState } from '../../store/useAppState.ts';
 import { LengthPicker } from './LengthPicker.tsx';
 import { TonePicker } from './TonePicker.tsx';
 import { TONE_STYLES } from './toneStyles.ts';
-
-/** A generated script is within this share of its target length. */
-const LENGTH_TOLERANCE = 0.2;
 
 const SHEET_TEXTS = {
   reshape: { title: 'Reshape', subtitle: 'Same content, new length or structure.' },
@@ -34,8 +31,6 @@ export function RewriteScriptScreen({
   const [changedSettings, setChangedSettings] = useState<Partial<ScriptSettings>>({});
   if (!version) return null;
   const { tone, lengthSeconds } = { ...version, ...changedSettings };
-  const targetMs = lengthSeconds * 1000;
-  const isOffTarget = Math.abs(calculateSpokenDurationMs(version.beats) - targetMs) > targetMs * LENGTH_TOLERANCE;
 
   async function rewriteAndClose(): Promise<void> {
     const isQueued = await requestRewrite(runtime, route.params, kind, { tone, lengthSeconds });
@@ -52,7 +47,7 @@ export function RewriteScriptScreen({
       ) : (
         <TonePicker selectedTone={tone} onSelect={(value) => setChangedSettings({ tone: value })} />
       )}
-      {kind === 'revoice' && isOffTarget && (
+      {kind === 'revoice' && !fitsTargetLength(version.beats, lengthSeconds) && (
         <Text variant="callout" color="textSecondary">
           It will also be fitted to your {lengthSeconds}-second target.
         </Text>

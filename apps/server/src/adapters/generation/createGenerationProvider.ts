@@ -1,38 +1,16 @@
 import { createAnthropic } from '@ai-sdk/anthropic';
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import { platformSchema } from '@creator/contracts/platforms';
-import { videoHookTypeSchema } from '@creator/contracts/videoHookTypes';
 import { APICallError, generateText, NoObjectGeneratedError, Output, type LanguageModel } from 'ai';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { GenerationAttempt, GenerationProvider, GenerationResult } from './GenerationProvider.ts';
 import type { GenerationSettings } from './generationSettings.ts';
-import {
-  buildPostDraftsPrompt,
-  buildScriptPrompt,
-  buildVideoHooksPrompt,
-  type Prompt,
-} from './prompts/buildPrompts.ts';
+import { postDraftsOutputSchema, scriptOutputSchema, videoHooksOutputSchema } from './outputSchemas.ts';
+import { buildPostDraftsPrompt } from './prompts/buildPostDraftsPrompt.ts';
+import type { Prompt } from './prompts/buildPrompt.ts';
+import { buildScriptPrompt } from './prompts/buildScriptPrompt.ts';
+import { buildVideoHooksPrompt } from './prompts/buildVideoHooksPrompt.ts';
 
 const MAX_OUTPUT_TOKENS = 4096;
-
-// The schemas have no length or count constraints, which Anthropic rejects; the caller checks those.
-// An item never ends in long free text, after which some models close the array early.
-const videoHooksOutputSchema = z.object({
-  videoHooks: z.array(z.object({ text: z.string(), type: videoHookTypeSchema })),
-});
-const scriptOutputSchema = z.object({
-  beats: z.array(z.object({ spokenText: z.string(), overlayText: z.string(), cueText: z.string() })),
-});
-const postDraftsOutputSchema = z.object({
-  postDrafts: z.array(
-    z.object({
-      platform: platformSchema,
-      title: z.string().nullable(),
-      caption: z.string(),
-      hashtags: z.array(z.string()),
-    }),
-  ),
-});
 
 function createLanguageModel({
   AI_PROTOCOL,

@@ -1,0 +1,121 @@
+import type { NicheGuide } from './NicheGuide.ts';
+
+export const ENTERTAINMENT_GUIDES = {
+  gaming: {
+    audience:
+      'Viewers play the game and spot an outsider at once. Use its own terms exactly, and get to the play quickly.',
+    caution: 'Never invent patch notes, stats or drop rates, and warn before a spoiler.',
+    shots: 'the clip paused at the decision, the loadout screen, hands on the controller, a reaction.',
+    videoHookPatterns: {
+      question: 'Why do you lose {fight} when you shot first?',
+      contrarian: '{low-tier pick} beats the meta on {map}.',
+      stat: '{hours} hours in, and I just found {mechanic}.',
+      story: 'One HP, no {resource}, and my team’s all watching.',
+      mistake: 'You’re stuck in {rank} because you {habit} after every kill.',
+      list: '{count} things to grab before {boss}.',
+      howTo: 'Beat {boss} without learning the parry.',
+      resultFirst: 'Whole squad wiped, with the starter {weapon}.',
+      challenge: 'Play one match without {crutch} and watch the replay.',
+    },
+  },
+  comedy: {
+    audience:
+      'Viewers want to recognize someone that they know. Treat the beats as premise, escalation and punchline: commit to the bit, end on the biggest laugh, and add no lesson.',
+    caution:
+      'Obvious exaggeration is allowed, but no invented claim about a real person and no joke about a protected group.',
+    shots: 'a turn of the head for each character, one prop as a costume, a deadpan stare, a slow push in.',
+    videoHookPatterns: {
+      question: 'Who trained every {type of person} to say {phrase}?',
+      contrarian: 'I’m here to defend {universally hated thing}.',
+      stat: '{count} drafts, to send the word "{short reply}".',
+      story: 'I waved back. It wasn’t for me. So I committed.',
+      mistake: 'Never tell {relative} that you like {thing}.',
+      list: 'The {count} people in every {group chat or office}.',
+      howTo: 'How to leave {event} in only nine goodbyes.',
+      resultFirst: 'So I can never go back to {ordinary place}.',
+      challenge: 'Try telling {relative} you’re not hungry.',
+    },
+  },
+  music: {
+    audience:
+      'Viewers listen before they think. Let them hear the difference early, then name it in words that a non-musician follows.',
+    caution: 'Never quote lyrics beyond the idea, or invent what an artist said or used.',
+    shots: 'playing it both ways, hands on the instrument, muting one track, counting the beat aloud.',
+    videoHookPatterns: {
+      question: 'Why does that chord in {song} hurt so much?',
+      contrarian: 'Another {plugin or pedal} won’t fix that {part}.',
+      stat: '{count} notes, and you already know the song.',
+      story: 'My {gear} died in the first chorus.',
+      mistake: 'Practicing {passage} fast is rehearsing the slip.',
+      list: '{count} ways to play the same tired progression.',
+      howTo: 'Reach {high note} without pushing.',
+      resultFirst: 'This beat started as my {household sound}.',
+      challenge: 'Clap along to {rhythm} and see where you fall off.',
+    },
+  },
+  art: {
+    audience:
+      'Viewers make things and doubt their own work. They want the process, the ugly stage and one fix that they can see.',
+    caution: 'Credit any artist that the idea names, and never mock a beginner’s work.',
+    shots: 'an overhead of the page, the stroke in real time, a correction drawn over the top, peeling the tape.',
+    videoHookPatterns: {
+      question: 'Why did the sketch look better than the {finished piece}?',
+      contrarian: 'Use the reference. Ruin the good sketchbook.',
+      stat: '{hours} hours, and most went into the {detail}.',
+      story: 'I spilled {medium} on a finished commission.',
+      mistake: 'Shading with black is turning your {subject} muddy.',
+      list: '{count} shapes inside every {hard subject}.',
+      howTo: 'Mix {difficult color} from what’s on your palette.',
+      resultFirst: 'Same drawing, {time} apart.',
+      challenge: 'Flip your canvas. Go on, I’ll wait.',
+    },
+  },
+  photo: {
+    audience: 'Viewers suspect that they need better gear. Show them that light, distance and angle made the picture.',
+    caution: 'Never invent camera settings, or pass off an edit as straight from the camera.',
+    shots: 'the setup and then the frame, stepping toward the light, the camera’s screen, the edit toggled.',
+    videoHookPatterns: {
+      question: 'Why does {scene} look flat the moment you shoot it?',
+      contrarian: 'Noon is great light for {subject}.',
+      stat: '{count} frames for this one keeper.',
+      story: 'I’d packed up when the {light or subject} showed up.',
+      mistake: 'Shooting {subject} from eye level is what makes it ordinary.',
+      list: '{count} prompts for people who hate posing.',
+      howTo: 'Light a {portrait} with one window.',
+      resultFirst: 'This was shot in a {unglamorous place}.',
+      challenge: 'Take ten different photos without moving your feet.',
+    },
+  },
+  books: {
+    audience: 'Viewers choose a book by how it will make them feel. Give the premise, the mood and who it is for.',
+    caution: 'No spoilers, and never invent a plot point, quotation, title or author.',
+    shots: 'the cover held back and then shown, tabbed pages, the first line read aloud, a stack.',
+    videoHookPatterns: {
+      question: 'What would you do if {premise}?',
+      contrarian: 'You can quit {acclaimed book}. I did.',
+      stat: '{pages} pages, and I read them in one sitting.',
+      story: 'I missed my stop because of chapter {number}.',
+      mistake: 'You started {author} with the wrong book.',
+      list: '{count} books for when nothing lives up to {favorite}.',
+      howTo: 'Get through {intimidating classic} and enjoy it.',
+      resultFirst: 'This one ended my reading slump by page {number}.',
+      challenge: 'Hear this first line and try not to want the second.',
+    },
+  },
+  sports: {
+    audience: 'Viewers play or follow closely, and enjoy an argument. Show them what happened away from the ball.',
+    caution: 'Never invent scores, records, injuries or quotations, and give no betting advice.',
+    shots: 'the move at half speed, feet up close, the play on a whiteboard, the drill from behind.',
+    videoHookPatterns: {
+      question: 'How is {player} always open?',
+      contrarian: '{praised player} didn’t win that game. {overlooked player} did.',
+      stat: '{statistic}, and it never makes the highlights.',
+      story: 'Coach pulled me with {time} left.',
+      mistake: 'Your {shot} misses before you swing. Watch your feet.',
+      list: '{count} drills that only need a wall.',
+      howTo: 'Beat a faster defender with your first touch.',
+      resultFirst: 'That score started {moments} earlier, over here.',
+      challenge: 'Ten in a row, weak {hand or foot}. Miss and restart.',
+    },
+  },
+} satisfies Record<string, NicheGuide>;
