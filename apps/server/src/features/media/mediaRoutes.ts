@@ -3,11 +3,9 @@ import { prepareUploadRoute } from '@creator/contracts/mediaApi';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { ApiError } from '../../http/ApiError.ts';
 import type { RegisterRoute } from '../../http/createRouteRegistrar.ts';
-import { getVideoFileName } from './mediaFileNames.ts';
-import { findStoredVideo, prepareUpload, type MediaDependencies } from './mediaService.ts';
-import { parseRangeHeader } from './parseRangeHeader.ts';
+import { buildVideoResponse } from './buildVideoResponse.ts';
+import { prepareUpload, type MediaDependencies } from './mediaService.ts';
 import { createDamagedUploadError, receiveUpload } from './receiveUpload.ts';
 import { MEDIA_FILE_PATH, verifyMediaSignature } from './signedMediaUrls.ts';
 
@@ -45,23 +43,10 @@ export function registerMediaFileRoutes(server: FastifyInstance, dependencies: M
 
   typedServer.get(MEDIA_FILE_PATH, { schema: signedUrlSchema }, async ({ params, query, headers }, reply) => {
     await verifyMediaSignature(dependencies, { ...params, ...query }, 'media-download');
-    const video = await findStoredVideo(dependencies.database, params.mediaId);
-    if (!video) throw new ApiError('notFound', `mediaId (${params.mediaId}) is not stored`);
-
-    const range = parseRangeHeader(headers.range, video.byteCount);
-    if (range === 'unsatisfiable')
-      return reply.status(416).header('Content-Range', `bytes */${video.byteCount}`).send();
-    const { firstIndex, lastIndex } = range ?? { firstIndex: 0, lastIndex: video.byteCount - 1 };
-    const byteCount = lastIndex - firstIndex + 1;
+    const response = await buildVideoResponse(dependencies, params.mediaId, headers.range);
     return reply
-      .status(range ? 206 : 200)
-      .headers({
-        'Content-Type': 'video/mp4',
-        'Content-Length': byteCount,
-        'Accept-Ranges': 'bytes',
-        'Cache-Control': 'private',
-        ...(range && { 'Content-Range': `bytes ${firstIndex}-${lastIndex}/${video.byteCount}` }),
-      })
-      .send(dependencies.mediaStorage.createReadStream(getVideoFileName(params.mediaId), firstIndex, byteCount));
+      .status(response.statusCode)
+      .headers({ ...response.headers, 'Cache-Control': 'private' })
+      .send(response.body);
   });
 }

@@ -42,7 +42,7 @@ export async function prepareUpload(
     const totalByteCount = await sumUserByteCounts(transaction, userId);
     if (totalByteCount > MAX_STORED_BYTES_PER_USER) {
       throw new ApiError('limitExceeded', `totalByteCount (${totalByteCount}) exceeds ${MAX_STORED_BYTES_PER_USER}`, {
-        userMessage: `Your waiting videos would take more than ${MAX_STORED_BYTES_PER_USER / 1e9} GB. Cancel a post, or wait until one has gone out.`,
+        userMessage: `Your uploaded videos would take more than ${MAX_STORED_BYTES_PER_USER / 1e9} GB. Cancel a post, turn off a review link, or wait until a post has gone out.`,
       });
     }
     return media;
