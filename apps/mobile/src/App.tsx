@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
+import { AppErrorBoundary } from './components/AppErrorBoundary.tsx';
 import { commonStyles } from './design-system/commonStyles.ts';
 import { ThemeProvider } from './design-system/theme.tsx';
 import { ToastHost } from './design-system/ToastHost.tsx';
@@ -35,7 +36,9 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
           <ThemeProvider colorScheme={appearance === 'system' ? systemColorScheme : appearance}>
             <GestureHandlerRootView style={commonStyles.fill}>
               <KeyboardProvider>
-                <AppNavigation />
+                <AppErrorBoundary>
+                  <AppNavigation />
+                </AppErrorBoundary>
                 <ToastHost />
               </KeyboardProvider>
             </GestureHandlerRootView>

@@ -23,6 +23,21 @@ export function buildBrand(overrides: Partial<Brand> = {}): Brand {
   };
 }
 
+const EXTRA_BRANDS = [
+  { name: 'Ironworks Gym', niche: 'fitness', topics: 'Member wins, first classes' },
+  { name: 'Big Plate Meals', niche: 'food', topics: 'Meal prep, cheap protein' },
+  { name: 'Northside Physio', niche: 'wellness', topics: 'Back pain, desk stretches' },
+  { name: 'Chalk Supply', niche: 'business', topics: 'Packing orders, pricing' },
+] satisfies Partial<Brand>[];
+
+/** The sample brand, then up to four newer ones. */
+export function buildBrands(brandCount: number): Brand[] {
+  const extraBrands = EXTRA_BRANDS.map((details, index) =>
+    buildBrand({ ...details, id: crypto.randomUUID(), createdAt: `2026-12-0${index + 2}T09:00:00.000Z` }),
+  );
+  return [buildBrand(), ...extraBrands].slice(0, brandCount);
+}
+
 export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     activeBrandId: SAMPLE_BRAND_ID,

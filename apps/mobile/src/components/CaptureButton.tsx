@@ -10,7 +10,7 @@ import { useTheme } from '../design-system/theme.tsx';
 import { useActionRunner } from '../design-system/useActionRunner.ts';
 import { formatDuration } from '../domain/formatDuration.ts';
 import { hasCapturePermissions } from '../operations/capture/capturePermissions.ts';
-import { hasReachedIdeaLimit, startCapture } from '../operations/capture/startCapture.ts';
+import { needsPaywallForIdea, startCapture } from '../operations/capture/startCapture.ts';
 import { useMemoRecorder } from '../operations/capture/useMemoRecorder.ts';
 import { useRuntime } from '../operations/useRuntime.ts';
 import { LiveWaveform } from './LiveWaveform.tsx';
@@ -42,7 +42,7 @@ export function CaptureButton({ size, panelAlignment }: CaptureButtonProps): Rea
     // A draft, the paywall and a permission prompt each need a screen, so the hold then acts as a tap.
     const canRecord =
       runtime.store.getState().captureDraft === null &&
-      !hasReachedIdeaLimit(runtime) &&
+      !needsPaywallForIdea(runtime) &&
       (await hasCapturePermissions(runtime.services.permissions));
     const recordingOutcome = canRecord && isHeldRef.current ? await recorder.recordMemo(null) : undefined;
     await startCapture(runtime, { mode: 'voice', recordingOutcome });

@@ -17,8 +17,10 @@ import {
   listPostsNeedingRelink,
   type LinkTarget,
 } from '../domain/linkedAccount.ts';
+import { requireWritableBrand } from '../operations/brands/requireWritableBrand.ts';
 import { unlinkAccount } from '../operations/publishing/unlinkAccount.ts';
 import { useRuntime } from '../operations/useRuntime.ts';
+import { selectActiveBrand } from '../store/selectors.ts';
 import { useAppState } from '../store/useAppState.ts';
 import { PlatformIcon } from './PlatformIcon.tsx';
 import { useAccountLinking } from './useAccountLinking.ts';
@@ -37,7 +39,7 @@ function RelinkLabel({ isExpired }: { isExpired: boolean }): ReactNode {
 function LinkedAccountRow({ target, subtitle }: { target: LinkTarget; subtitle?: string }): ReactNode {
   const runtime = useRuntime();
   const { colors } = useTheme();
-  const { isLinking, startLinking } = useAccountLinking(target);
+  const linking = useAccountLinking(target);
   const linkedAccount = useAppState((state) => findLinkedAccount(state.account, target));
   const isAvailable = useAppState((state) => isPlatformAvailable(state.account, target.platform));
   const willFailPost = useAppState((state) =>
@@ -48,7 +50,12 @@ function LinkedAccountRow({ target, subtitle }: { target: LinkTarget; subtitle?:
   const title = PLATFORM_NAMES[target.platform];
   const rowProps = { title, subtitle, leading: <PlatformIcon platform={target.platform} size={20} /> };
 
-  if (isLinking) return <ListRow {...rowProps} trailing={<ActivityIndicator color={colors.textSecondary} />} />;
+  async function startLinking(): Promise<void> {
+    // A read-only brand can still relink, because its scheduled posts depend on the link.
+    if (linkedAccount || (await requireWritableBrand(runtime, target.brandId))) await linking.startLinking();
+  }
+
+  if (linking.isLinking) return <ListRow {...rowProps} trailing={<ActivityIndicator color={colors.textSecondary} />} />;
   if (!linkedAccount && !isAvailable) return <ListRow {...rowProps} value="Not available yet" />;
   if (!linkedAccount) return <ListRow {...rowProps} value="Link" onPress={startLinking} />;
 
@@ -73,14 +80,14 @@ function LinkedAccountRow({ target, subtitle }: { target: LinkTarget; subtitle?:
 
 /** The active brand's account on each platform, then any account of a brand that this phone does not have. */
 export function LinkedAccountList(): ReactNode {
-  const brandId = useAppState((state) => state.profile?.activeBrandId);
+  const { id: brandId, name: brandName } = useAppState(selectActiveBrand);
+  const hasSeveralBrands = useAppState(({ brands }) => brands.size > 1);
   const otherPhoneAccounts = useAppState(
     ({ account, brands }) =>
       account?.linkedAccounts.filter((linkedAccount) => !brands.has(linkedAccount.brandId)) ?? [],
   );
-  if (!brandId) return null;
   return (
-    <GroupedList title="Linked accounts">
+    <GroupedList title={hasSeveralBrands ? `Linked accounts for ${brandName}` : 'Linked accounts'}>
       {platformSchema.options.map((platform) => (
         <LinkedAccountRow key={platform} target={{ brandId, platform }} />
       ))}

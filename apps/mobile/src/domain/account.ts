@@ -2,6 +2,7 @@ import { entitlementSchema } from '@creator/contracts/billingApi';
 import { linkedAccountSchema } from '@creator/contracts/linkedAccountsApi';
 import { platformSchema } from '@creator/contracts/platforms';
 import { instantSchema } from '@creator/contracts/primitives';
+import { referralSchema } from '@creator/contracts/referralsApi';
 import type { Tier } from '@creator/contracts/tiers';
 import { generationUsageSchema } from '@creator/contracts/usageApi';
 import { z } from 'zod';
@@ -16,6 +17,7 @@ export const accountSchema = z.object({
   isSessionExpired: z.boolean(),
   entitlement: entitlementSchema.extend({ syncedAt: instantSchema }).nullable(),
   generationUsage: generationUsageSchema.nullable(),
+  referral: referralSchema.nullable(),
   linkedAccounts: z.array(linkedAccountSchema),
   /** Null until the first sync. */
   availablePlatforms: z.array(platformSchema).nullable(),
@@ -31,6 +33,7 @@ export function createAccount(userId: string, aiProviderName: string): Account {
     isSessionExpired: false,
     entitlement: null,
     generationUsage: null,
+    referral: null,
     linkedAccounts: [],
     availablePlatforms: null,
     syncCursors: {},
@@ -39,6 +42,11 @@ export function createAccount(userId: string, aiProviderName: string): Account {
 
 export function hasActiveSession(account: Account | null): boolean {
   return account !== null && !account.isSessionExpired;
+}
+
+/** The tier that the server last reported, however long ago. */
+export function getLastKnownTier(account: Account | null): Tier {
+  return account?.entitlement?.tier ?? 'free';
 }
 
 /** The tier that the server last reported, for up to 72 hours. A subscription can renew while the phone is offline. */

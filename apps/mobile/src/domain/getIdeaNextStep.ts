@@ -28,7 +28,7 @@ export function getIdeaNextStep(idea: Idea, posts: readonly Pick<Post, 'state'>[
   const cut = idea.cuts.at(-1);
   if (cut) return { kind: cut.exports.length > 0 ? 'publish' : 'exportCut', cut };
 
-  const take = idea.takes.at(-1);
+  const take = idea.takes.findLast(({ reshootTarget }) => !reshootTarget);
   if (take) {
     const selectedTakeId = idea.scripts.find(({ id }) => id === take.scriptId)?.selectedTakeId;
     return { kind: 'createCut', takeId: selectedTakeId ?? take.id };

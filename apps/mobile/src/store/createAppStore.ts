@@ -19,6 +19,8 @@ type Recipe<Value> = (draft: Draft<Value>) => void;
 /** Each write validates, stores one key, and then updates the state. A write that fails throws and changes nothing. */
 export type AppStore = Pick<StoreApi<AppState>, 'getState' | 'getInitialState' | 'subscribe'> & {
   saveRecord: <Name extends CollectionName>(name: Name, record: Records[Name]) => void;
+  /** Updates the state once. When a write fails, the records before it stay saved. */
+  saveRecords: <Name extends CollectionName>(name: Name, records: readonly Records[Name][]) => void;
   /** Does nothing when the record is missing, so a late reply cannot revive a deleted record. */
   updateRecord: <Name extends CollectionName>(name: Name, id: string, recipe: Recipe<Records[Name]>) => void;
   deleteRecord: (name: CollectionName, id: string) => void;
@@ -26,7 +28,14 @@ export type AppStore = Pick<StoreApi<AppState>, 'getState' | 'getInitialState' |
   /** Does nothing when the value is null. */
   updateValue: <Name extends ValueName>(name: Name, recipe: Recipe<NonNullable<Values[Name]>>) => void;
   setTransientState: (state: Partial<TransientState>) => void;
+  /** The stored text of every entry that could not be read, at this launch or before it was replaced, by its key. */
+  readUnreadableEntries: () => Record<string, string>;
+  /** Also deletes the unreadable entries. */
+  deleteAllExcept: (retainedNames: readonly ValueName[]) => void;
 };
+
+/** An unreadable entry moves to a key with this prefix before a write replaces it. */
+const UNREADABLE_PREFIX = 'unreadable/';
 
 export function createAppStore(storage: KeyValueStorage): AppStore {
   const { getState, getInitialState, setState, subscribe } = createStore(() => loadState(storage));
@@ -35,7 +44,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
   function writeEntry(entryName: EntryName, key: string, data: unknown): void {
     const text = serializeEntry(entryName, data);
     if (unreadableKeys.has(key)) {
-      storage.writeValue(`unreadable/${key}`, storage.readValue(key) ?? '');
+      storage.writeValue(UNREADABLE_PREFIX + key, storage.readValue(key) ?? '');
       unreadableKeys.delete(key);
     }
     storage.writeValue(key, text);
@@ -64,6 +73,19 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     saveValue,
     setTransientState: setState,
 
+    saveRecords: (name, records) => {
+      if (records.length === 0) return;
+      const collection = new Map(getCollection(name));
+      try {
+        for (const record of records) {
+          writeEntry(name, `${name}/${record.id}`, record);
+          collection.set(record.id, record);
+        }
+      } finally {
+        setState({ [name]: collection });
+      }
+    },
+
     updateRecord: (name, id, recipe) => {
       const record = getCollection(name).get(id);
       if (!record) return;
@@ -76,6 +98,23 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       if (!collection.delete(id)) return;
       storage.deleteValue(`${name}/${id}`);
       setState({ [name]: collection });
+    },
+
+    readUnreadableEntries: () =>
+      Object.fromEntries(
+        storage
+          .listKeys()
+          .filter((key) => unreadableKeys.has(key) || key.startsWith(UNREADABLE_PREFIX))
+          .map((key) => [key.replace(UNREADABLE_PREFIX, ''), storage.readValue(key) ?? '']),
+      ),
+
+    deleteAllExcept: (retainedNames) => {
+      const retainedKeys = new Set<string>(retainedNames);
+      for (const key of storage.listKeys()) {
+        if (!retainedKeys.has(key)) storage.deleteValue(key);
+      }
+      unreadableKeys.clear();
+      setState({ ...loadState(storage), isOnline: getState().isOnline });
     },
 
     updateValue: (name, recipe) => {

@@ -31,3 +31,8 @@ export function selectBrandIdeas({ ideas, profile }: AppState): Idea[] {
 export function selectBrandPosts({ posts, profile }: AppState): Post[] {
   return [...posts.values()].filter((post) => post.brandId === profile?.activeBrandId);
 }
+
+/** Oldest first. The first is the default brand. */
+export function selectBrands({ brands }: AppState): Brand[] {
+  return [...brands.values()].sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
+}

@@ -6,13 +6,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { TIER_NAMES } from '../../components/tierNames.ts';
+import { UnconfirmedPlanBanner } from '../../components/UnconfirmedPlanBanner.tsx';
 import { Button } from '../../design-system/Button.tsx';
-import { commonStyles } from '../../design-system/commonStyles.ts';
-import { Icon } from '../../design-system/Icon.tsx';
 import { radii, spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
-import { Row } from '../../design-system/Row.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
 import { SegmentedControl } from '../../design-system/SegmentedControl.tsx';
 import { Skeleton } from '../../design-system/Skeleton.tsx';
@@ -30,10 +28,11 @@ import type { PaywallReason } from '../../operations/billing/requireTier.ts';
 import { useTier } from '../../operations/billing/useTier.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { LegalLinks } from './LegalLinks.tsx';
-import { REASON_TEXTS, TIER_FEATURES } from './paywallContent.ts';
+import { REASON_TEXTS } from './paywallContent.ts';
 import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption.tsx';
 import { listPlans } from './planPrices.ts';
 import { PurchaseOutcomeBanner } from './PurchaseOutcomeBanner.tsx';
+import { TierFeatureList } from './TierFeatureList.tsx';
 import { useStoreProducts } from './useStoreProducts.ts';
 import { VideoHookFan } from './VideoHookFan.tsx';
 
@@ -96,7 +95,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
       contentStyle={styles.content}
       footer={
         <>
-          {outcome && <PurchaseOutcomeBanner outcome={outcome} />}
+          {outcome ? <PurchaseOutcomeBanner outcome={outcome} /> : <UnconfirmedPlanBanner />}
           <LegalLinks />
           {renderPrimaryButton()}
         </>
@@ -110,14 +109,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
         </Text>
       </View>
       <SegmentedControl segments={TIER_SEGMENTS} selectedValue={selectedTier} onSelect={setSelectedTier} />
-      <View style={styles.features}>
-        {TIER_FEATURES[selectedTier].map(({ icon, label }) => (
-          <Row key={label} gap={spacing.md}>
-            <Icon icon={icon} size={22} color="textSecondary" />
-            <Text style={commonStyles.fill}>{label}</Text>
-          </Row>
-        ))}
-      </View>
+      <TierFeatureList tier={selectedTier} />
       <View role="radiogroup" style={styles.group}>
         {storeProducts === null &&
           [0, 1].map((index) => <Skeleton key={index} height={PLAN_OPTION_HEIGHT} borderRadius={radii.card} />)}
@@ -146,5 +138,4 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: spacing.sm },
   group: { gap: spacing.sm },
-  features: { gap: 10, paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
 });

@@ -6,6 +6,7 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
 import type { IconComponent } from '../../design-system/Icon.tsx';
+import { MAX_BRAND_COUNT } from '../../domain/brandDetails.ts';
 import { formatCount } from '../../domain/formatCount.ts';
 import type { PaywallReason } from '../../operations/billing/requireTier.ts';
 
@@ -32,7 +33,7 @@ export const TIER_FEATURES: Record<PaidTier, { icon: IconComponent; label: strin
   studio: [
     { icon: InfinityIcon, label: 'Everything in Pro' },
     { icon: GalleryHorizontalEnd, label: `${formatCount(GENERATION_LIMITS.studio, 'generation')} a month` },
-    { icon: CircleUserRound, label: 'Up to 5 brands, each with its voice' },
+    { icon: CircleUserRound, label: `Up to ${MAX_BRAND_COUNT} brands, each with its voice` },
     { icon: MessageCircle, label: 'Client review links and watch time' },
   ],
 };

@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MemoPlayer } from '../../components/MemoPlayer.tsx';
+import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
 import { GroupedList } from '../../design-system/GroupedList.tsx';
 import { IconButton } from '../../design-system/IconButton.tsx';
 import { spacing } from '../../design-system/layout.ts';
@@ -20,10 +21,12 @@ import { getIdeaStatus } from '../../domain/ideaStatus.ts';
 import { selectIdeaPosts } from '../../operations/ideas/selectIdeaPosts.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { formatIdeaTime } from './formatIdeaDate.ts';
+import { IdeaBrandRow } from './IdeaBrandRow.tsx';
 import { IdeaTextSection } from './IdeaTextSection.tsx';
 import { IdeaWorkList } from './IdeaWorkList.tsx';
 import { NextStepFooter } from './NextStepFooter.tsx';
 import { PipelineProgress } from './PipelineProgress.tsx';
+import { useIdeaEdits } from './useIdeaEdits.ts';
 import { useIdeaMenu } from './useIdeaMenu.ts';
 
 const MAX_LARGE_TITLE_LENGTH = 52;
@@ -34,12 +37,14 @@ function IdeaDetail({ idea }: { idea: Idea }): ReactNode {
   const ideaId = idea.id;
   const posts = useAppState((state) => selectIdeaPosts(state, ideaId));
   const series = useAppState(({ brands }) => brands.get(idea.brandId)?.series.find(({ id }) => id === idea.seriesId));
+  const hasSeveralBrands = useAppState(({ brands }) => brands.size > 1);
+  const { editText, chooseSeries, writeScript } = useIdeaEdits(idea);
   const showMenu = useIdeaMenu(idea, () => navigation.goBack());
   const nextStep = getIdeaNextStep(idea, posts);
 
   const headerActions = (
     <>
-      <IconButton icon={Pencil} accessibilityLabel="Edit" onPress={() => navigation.navigate('EditIdea', { ideaId })} />
+      <IconButton icon={Pencil} accessibilityLabel="Edit" onPress={editText} />
       <IconButton icon={Ellipsis} accessibilityLabel="More actions" onPress={showMenu} />
     </>
   );
@@ -54,23 +59,14 @@ function IdeaDetail({ idea }: { idea: Idea }): ReactNode {
         <Title variant={idea.title.length > MAX_LARGE_TITLE_LENGTH ? 'title1' : 'largeTitle'}>{idea.title}</Title>
         <PipelineProgress status={getIdeaStatus(idea, posts)} dateText={formatIdeaTime(idea.createdAt, now)} />
       </View>
+      <ReadOnlyBrandBanner brandId={idea.brandId} />
       {idea.memo && <MemoPlayer memo={idea.memo} />}
       <IdeaWorkList idea={idea} posts={posts} now={now} />
       <IdeaTextSection idea={idea} />
       <GroupedList>
-        <ListRow
-          icon={Layers}
-          title="Series"
-          value={series?.name ?? 'None'}
-          onPress={() => navigation.navigate('IdeaSeries', { ideaId })}
-        />
-        {idea.scripts.length === 0 && (
-          <ListRow
-            icon={PenLine}
-            title="Write my own script"
-            onPress={() => navigation.navigate('WriteScript', { ideaId, videoHookId: null })}
-          />
-        )}
+        <ListRow icon={Layers} title="Series" value={series?.name ?? 'None'} onPress={chooseSeries} />
+        {hasSeveralBrands && <IdeaBrandRow idea={idea} />}
+        {idea.scripts.length === 0 && <ListRow icon={PenLine} title="Write my own script" onPress={writeScript} />}
       </GroupedList>
     </Screen>
   );

@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CaptureButton } from '../../components/CaptureButton.tsx';
+import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { Chip } from '../../design-system/Chip.tsx';
 import { EmptyState } from '../../design-system/EmptyState.tsx';
@@ -31,7 +32,7 @@ function RowSeparator(): ReactNode {
   return <Separator inset={SCREEN_MARGIN} />;
 }
 
-export function IdeaLibrary(): ReactNode {
+export function IdeaLibrary({ brandId }: { brandId: string }): ReactNode {
   const { colors } = useTheme();
   const now = useCurrentTime();
   const list = useIdeaList();
@@ -50,6 +51,7 @@ export function IdeaLibrary(): ReactNode {
   return (
     <Screen isScrollable={false} header={<LargeTitleHeader title="Ideas" trailing={headerActions} />}>
       <View style={styles.search}>
+        <ReadOnlyBrandBanner brandId={brandId} />
         <DraftBanner />
         <SearchField label="Search ideas" value={criteria.query} onChangeText={(query) => updateCriteria({ query })} />
       </View>

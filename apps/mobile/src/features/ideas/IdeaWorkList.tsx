@@ -14,6 +14,7 @@ import type { Idea } from '../../domain/idea.ts';
 import { comparePlatformOrder, type Post } from '../../domain/post.ts';
 import { formatPostTime } from '../../domain/postTime.ts';
 import { shortenText } from '../../domain/summary/shortenText.ts';
+import { listScriptTakes } from '../../domain/take.ts';
 import type { AppRuntime } from '../../operations/AppRuntime.ts';
 import { startAdapt } from '../../operations/publishing/startAdapt.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
@@ -74,7 +75,7 @@ export function IdeaWorkList({ idea, posts, now }: { idea: Idea; posts: readonly
     <GroupedList>
       {videoHooks.length > 0 && <VideoHooksRow idea={idea} />}
       {scripts.flatMap(({ id: scriptId, currentVersion: { beats } }, index) => {
-        const takeCount = takes.filter((take) => take.scriptId === scriptId).length;
+        const takeCount = listScriptTakes(takes, scriptId).length;
         return [
           <ListRow
             key={scriptId}

@@ -5,12 +5,14 @@ import { deleteIdea } from '../../operations/ideas/deleteIdea.ts';
 import { selectIdeaPosts } from '../../operations/ideas/selectIdeaPosts.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { describeDeletion } from './describeDeletion.ts';
+import { useIdeaEdits } from './useIdeaEdits.ts';
 
 /** Returns a function that shows the idea's action sheet. */
 export function useIdeaMenu(idea: Idea, onDeleted?: () => void): () => void {
   const runtime = useRuntime();
   const runAction = useActionRunner();
-  const { navigation, store } = runtime;
+  const { editText, chooseSeries, writeScript } = useIdeaEdits(idea);
+  const { store } = runtime;
   const { dialogs } = runtime.services;
   const ideaId = idea.id;
 
@@ -32,9 +34,9 @@ export function useIdeaMenu(idea: Idea, onDeleted?: () => void): () => void {
   }
 
   const menuItems = [
-    { label: 'Edit idea', onSelect: () => navigation.navigate('EditIdea', { ideaId }) },
-    { label: 'Choose a series', onSelect: () => navigation.navigate('IdeaSeries', { ideaId }) },
-    { label: 'Write my own script', onSelect: () => navigation.navigate('WriteScript', { ideaId, videoHookId: null }) },
+    { label: 'Edit idea', onSelect: editText },
+    { label: 'Choose a series', onSelect: chooseSeries },
+    { label: 'Write my own script', onSelect: writeScript },
     { label: 'Delete idea', isDestructive: true, onSelect: confirmDeletion },
   ];
 

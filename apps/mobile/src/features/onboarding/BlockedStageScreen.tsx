@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { BlockedStageList } from '../../components/BlockedStageList.tsx';
+import { PROFILE_QUESTIONS } from '../../components/profileQuestions.ts';
 import { useOnboardingDraft } from './OnboardingDraft.tsx';
 import { QuestionScreen } from './QuestionScreen.tsx';
 
@@ -8,7 +9,7 @@ export function BlockedStageScreen(): ReactNode {
   return (
     <QuestionScreen
       routeName="BlockedStage"
-      question={'Where do your\nideas get stuck?'}
+      question={PROFILE_QUESTIONS.blockedStage}
       buttonLabel="Build my week"
       isAnswered={draft.blockedStage !== null}
     >

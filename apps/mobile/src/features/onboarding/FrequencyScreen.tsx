@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { PlatformGrid } from '../../components/PlatformGrid.tsx';
 import { PostFrequencyStepper } from '../../components/PostFrequencyStepper.tsx';
+import { PROFILE_QUESTIONS } from '../../components/profileQuestions.ts';
 import { useOnboardingDraft } from './OnboardingDraft.tsx';
 import { QuestionScreen } from './QuestionScreen.tsx';
 
@@ -10,7 +11,7 @@ export function FrequencyScreen(): ReactNode {
   return (
     <QuestionScreen
       routeName="Frequency"
-      question={'How often,\nand where?'}
+      question={PROFILE_QUESTIONS.frequency}
       buttonLabel={hasPlatform ? 'Continue' : 'Pick at least one platform'}
       isAnswered={hasPlatform}
     >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { NicheGrid } from '../../components/NicheGrid.tsx';
+import { PROFILE_QUESTIONS } from '../../components/profileQuestions.ts';
 import { NICHE_LIBRARY } from '../../domain/niches/nicheLibrary.ts';
 import { useOnboardingDraft } from './OnboardingDraft.tsx';
 import { QuestionScreen } from './QuestionScreen.tsx';
@@ -9,7 +10,7 @@ export function NicheScreen(): ReactNode {
   return (
     <QuestionScreen
       routeName="Niche"
-      question={'What do you\npost about?'}
+      question={PROFILE_QUESTIONS.niche}
       buttonLabel={draft.niche ? `Continue with ${NICHE_LIBRARY[draft.niche].label}` : 'Pick the closest one'}
       isAnswered={draft.niche !== null}
     >

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { PROFILE_QUESTIONS } from '../../components/profileQuestions.ts';
 import { TopicsField } from '../../components/TopicsField.tsx';
 import { areTopicsValid } from '../../domain/topics.ts';
 import { useOnboardingDraft } from './OnboardingDraft.tsx';
@@ -10,7 +11,7 @@ export function TopicsScreen(): ReactNode {
   return (
     <QuestionScreen
       routeName="Topics"
-      question="What could you talk about all day?"
+      question={PROFILE_QUESTIONS.topics}
       buttonLabel="Continue"
       isAnswered={areTopicsValid(draft.topics)}
     >

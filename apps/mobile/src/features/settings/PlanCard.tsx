@@ -28,8 +28,8 @@ export function PlanCard(): ReactNode {
   const { ideaCount, firstCutCount } = useAppState((state) => state.lifetimeCounts);
   const freeCountsText = `${Math.min(ideaCount, FREE_IDEA_LIMIT)}/${FREE_IDEA_LIMIT} ideas · ${Math.min(firstCutCount, FREE_FIRST_CUT_LIMIT)}/${FREE_FIRST_CUT_LIMIT} First Cut`;
   const resetText = usage.resetsAt && `Resets ${dayjs(usage.resetsAt).format('MMM D')}`;
-  const openPlan = (): Promise<unknown> =>
-    tier === 'free' ? requireTier(runtime, 'pro', 'browsing') : runtime.services.purchases.openSubscriptionManagement();
+  const openPlan = (): unknown =>
+    tier === 'free' ? requireTier(runtime, 'pro', 'browsing') : runtime.navigation.navigate('ManagePlan');
 
   return (
     <Card>

@@ -1,49 +1,48 @@
-import { useNavigation } from '@react-navigation/native';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import LogIn from 'lucide-react-native/icons/log-in';
-import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { LinkedAccountList } from '../../components/LinkedAccountList.tsx';
+import { UnconfirmedPlanBanner } from '../../components/UnconfirmedPlanBanner.tsx';
 import { GroupedList } from '../../design-system/GroupedList.tsx';
 import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
-import { ListRow } from '../../design-system/ListRow.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
-import { hasActiveSession } from '../../domain/account.ts';
+import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { requireSession } from '../../operations/account/requireSession.ts';
-import { signOut } from '../../operations/account/signOut.ts';
-import { describeSignOutEffect } from '../../operations/publishing/describeSignOutEffect.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
+import { AccountList } from './AccountList.tsx';
+import { BrandsRow } from './BrandsRow.tsx';
+import { UnreadableRecordsBanner } from './data/UnreadableRecordsBanner.tsx';
 import { PlanCard } from './PlanCard.tsx';
+import { PreferenceList } from './PreferenceList.tsx';
+import { ProfileList } from './profile/ProfileList.tsx';
+import { ReferralRow } from './referrals/ReferralRow.tsx';
 
 export function SettingsScreen(): ReactNode {
   const runtime = useRuntime();
-  const navigation = useNavigation();
-  const isSignedIn = useAppState((state) => hasActiveSession(state.account));
-
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await runtime.services.dialogs.confirmAction({
-      title: 'Sign out?',
-      message:
-        describeSignOutEffect(runtime.store.getState(), runtime.services.clock.getCurrentTime()) ??
-        'Your library stays on this phone.',
-      confirmLabel: 'Sign out',
-    });
-    if (isConfirmed) await signOut(runtime);
-  }
-
+  const isSessionExpired = useAppState(({ account }) => account?.isSessionExpired ?? false);
   return (
     <Screen header={<LargeTitleHeader title="Settings" />}>
+      <UnreadableRecordsBanner />
+      {isSessionExpired ? (
+        <StatusBanner
+          severity="warning"
+          icon={LogIn}
+          title="Your sign-in expired"
+          message="Scheduled posts still go out."
+          action={{ label: 'Sign in', onPress: () => requireSession(runtime) }}
+        />
+      ) : (
+        <UnconfirmedPlanBanner />
+      )}
       <PlanCard />
       <LinkedAccountList />
       <GroupedList>
-        <ListRow icon={AudioLines} title="Your voice" onPress={() => navigation.navigate('Voice')} />
-        {isSignedIn ? (
-          <ListRow icon={LogOut} title="Sign out" onPress={confirmSignOut} />
-        ) : (
-          <ListRow icon={LogIn} title="Sign in" onPress={() => requireSession(runtime)} />
-        )}
+        <BrandsRow />
+        <ReferralRow />
       </GroupedList>
+      <ProfileList />
+      <PreferenceList />
+      <AccountList />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -19,6 +20,7 @@ import { useTheme } from '../../design-system/theme.tsx';
 import { Title } from '../../design-system/Title.tsx';
 import { useServices } from '../../device/useServices.ts';
 import type { SignInReason } from '../../operations/account/requireSession.ts';
+import { useAppState } from '../../store/useAppState.ts';
 import { useSignIn } from './useSignIn.ts';
 
 const TITLES: Record<SignInReason, string> = {
@@ -31,6 +33,7 @@ export function SignInScreen({ route }: StaticScreenProps<{ reason: SignInReason
   const { appleSignIn } = useServices();
   const { colorScheme } = useTheme();
   const { status, aiProviderName, continueSignIn } = useSignIn();
+  const isSessionExpired = useAppState(({ account }) => account?.isSessionExpired ?? false);
   const isBusy = status === 'loading' || status === 'signingIn';
 
   return (
@@ -46,6 +49,13 @@ export function SignInScreen({ route }: StaticScreenProps<{ reason: SignInReason
           />
         )}
       </View>
+      {status === 'ready' && isSessionExpired && (
+        <StatusBanner
+          severity="neutral"
+          icon={Clock}
+          title="Your sign-in expired. Sign in again to pick up where you left off."
+        />
+      )}
       {status === 'unreachable' && (
         <StatusBanner
           severity="warning"

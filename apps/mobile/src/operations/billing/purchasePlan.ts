@@ -2,6 +2,7 @@ import type { Product } from '@creator/contracts/products';
 import { includesTier } from '@creator/contracts/tiers';
 import type { StoreTransaction } from '../../device/account/AccountServices.ts';
 import { requireSession } from '../account/requireSession.ts';
+import { sendWithSession } from '../account/sendWithSession.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { getCurrentTier } from './requireTier.ts';
 import { submitTransaction } from './syncBilling.ts';
@@ -14,7 +15,7 @@ export type PurchaseOutcome =
 
 async function verifyTransactions(runtime: AppRuntime, transactions: StoreTransaction[]): Promise<PurchaseOutcome> {
   for (const transaction of transactions) {
-    const result = await submitTransaction(runtime, transaction);
+    const result = await sendWithSession(runtime, () => submitTransaction(runtime, transaction));
     const userMessage = result.status === 'failed' ? result.error.userMessage : undefined;
     if (userMessage) return { status: 'refused', userMessage };
     if (result.status !== 'succeeded') return { status: 'unverified' };

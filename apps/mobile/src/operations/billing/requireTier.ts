@@ -1,5 +1,6 @@
 import { includesTier, type PaidTier, type Tier } from '@creator/contracts/tiers';
-import { getTier } from '../../domain/account.ts';
+import { getLastKnownTier, getTier } from '../../domain/account.ts';
+import { requireSession } from '../account/requireSession.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { waitForDismissal } from '../waitForDismissal.ts';
 
@@ -26,9 +27,18 @@ export async function requireTier(
   requiredTier: PaidTier,
   reason: PaywallReason,
 ): Promise<boolean> {
-  if (includesTier(getCurrentTier(runtime), requiredTier)) return true;
+  const hasTier = (): boolean => includesTier(getCurrentTier(runtime), requiredTier);
+  if (hasTier()) return true;
+
+  // An expired session stops the sync that refreshes the cached tier, so a subscriber signs in before any paywall.
+  const { account } = runtime.store.getState();
+  if (account?.isSessionExpired && includesTier(getLastKnownTier(account), requiredTier)) {
+    if (!(await requireSession(runtime, 'purchase'))) return false;
+    if (hasTier()) return true;
+  }
+
   const dismissal = waitForDismissal(runtime.navigation, 'Paywall');
   runtime.navigation.navigate('Paywall', { tier: requiredTier, reason });
   await dismissal;
-  return includesTier(getCurrentTier(runtime), requiredTier);
+  return hasTier();
 }

@@ -2,6 +2,7 @@ import type { Cut } from '../../domain/cut.ts';
 import { getIdeaNextStep } from '../../domain/getIdeaNextStep.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { getCurrentTier } from '../billing/requireTier.ts';
+import { requireWritableBrand } from '../brands/requireWritableBrand.ts';
 import { findCurrentExport } from '../first-cut/exportCut.ts';
 import { openFirstCut } from '../first-cut/openFirstCut.ts';
 import { buildVideoHooks } from '../generation/buildVideoHooks.ts';
@@ -25,6 +26,9 @@ export async function continueIdea(runtime: AppRuntime, ideaId: string): Promise
   if (!idea) return;
 
   const step = getIdeaNextStep(idea, selectIdeaPosts(store.getState(), ideaId));
+  const isEdit = step !== null && step.kind !== 'viewOutbox';
+  if (isEdit && !(await requireWritableBrand(runtime, idea.brandId))) return;
+
   switch (step?.kind) {
     case 'buildVideoHooks':
       await buildVideoHooks(runtime, ideaId);
