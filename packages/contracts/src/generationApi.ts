@@ -30,7 +30,7 @@ const beatsSchema = z
 const generationContextSchema = z.strictObject({
   /** Repeating a key returns the first reply and is not charged again. */
   idempotencyKey: z.uuid(),
-  summary: createTextSchema(MAX_SUMMARY_LENGTH).min(1),
+  summary: createTextSchema(MAX_SUMMARY_LENGTH).trim().min(1),
   niche: nicheSchema,
   /** A BCP 47 tag, such as `en-US`. */
   language: z.string().regex(/^[a-z]{2,3}(-[a-z0-9]{2,8}){0,3}$/i),

@@ -19,11 +19,19 @@ function createLanguageModel({
   AI_MODEL,
 }: GenerationSettings): LanguageModel {
   if (AI_PROTOCOL === 'anthropic') return createAnthropic({ baseURL, apiKey })(AI_MODEL);
-  return createOpenAICompatible({ name: 'compatible', baseURL, apiKey, supportsStructuredOutputs: true })(AI_MODEL);
+  return createOpenAICompatible({
+    name: 'compatible',
+    baseURL,
+    apiKey,
+    supportsStructuredOutputs: true,
+    // OpenAI's reasoning models answer the deprecated `max_tokens` with HTTP 400.
+    transformRequestBody: (body) => ({ ...body, max_tokens: undefined, max_completion_tokens: MAX_OUTPUT_TOKENS }),
+  })(AI_MODEL);
 }
 
 /** The AI SDK's errors hold the prompt and the reply, so only these fields leave this module. */
-function describeFailure(error: unknown): string {
+function describeFailure(error: unknown, signal: AbortSignal): string {
+  if (signal.aborted) return 'The provider did not answer before the timeout';
   if (APICallError.isInstance(error)) return `The provider request failed with status ${error.statusCode ?? 'none'}`;
   if (NoObjectGeneratedError.isInstance(error))
     return `The reply is not valid output; finishReason is "${error.finishReason ?? 'none'}"`;
@@ -53,7 +61,7 @@ export function createGenerationProvider(settings: GenerationSettings): Generati
       });
       return { status: 'succeeded', reply: output };
     } catch (error) {
-      return { status: 'failed', reason: describeFailure(error) };
+      return { status: 'failed', reason: describeFailure(error, attempt.signal) };
     }
   }
 

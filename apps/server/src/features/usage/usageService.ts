@@ -71,11 +71,13 @@ function reserveGeneration(
       throw new ApiError('conflict', 'The reply for this idempotencyKey has expired');
 
     const isCharged = completionCount > 0;
-    if (!isCharged && generationCount + (await countReservations(transaction, periodKey, now)) >= generationLimit) {
-      throw new ApiError('quotaExceeded', `All ${generationLimit} generations of the period are used or reserved`, {
+    if (!isCharged && generationCount >= generationLimit)
+      throw new ApiError('quotaExceeded', `All ${generationLimit} generations of the period are used`, {
         remainingCount: 0,
       });
-    }
+    // A reservation can still fail or expire, so the client must retry instead of showing the limit.
+    if (!isCharged && generationCount + (await countReservations(transaction, periodKey, now)) >= generationLimit)
+      throw new ApiError('rateLimited', 'Requests in progress have reserved the remaining generations');
     const attemptId = randomUUID();
     await upsertReservation(transaction, {
       ...key,
