@@ -46,7 +46,7 @@ export const postSchema = z.object({
   /** Set on the draft that holds the text of a cancelled post. */
   cancelledAt: instantSchema.nullable(),
   /** Null until the server has fetched them, and always for a post that the user published themselves. */
-  metrics: postMetricsSchema.nullable().default(null),
+  metrics: postMetricsSchema.nullable(),
 });
 export type Post = z.infer<typeof postSchema>;
 

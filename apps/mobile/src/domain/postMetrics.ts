@@ -34,10 +34,6 @@ export function encodePostMetrics(reportedMetrics: ReportedMetrics): PostMetrics
   };
 }
 
-export function hasRetentionCurve({ retention }: PostMetrics): boolean {
-  return retention !== null && retention.positionPermilles.length >= 2;
-}
-
 /** Empty when the platform reported no curve. */
 export function decodeRetentionCurve({ retention }: PostMetrics): RetentionCurve {
   if (!retention) return [];

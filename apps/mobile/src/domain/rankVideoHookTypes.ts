@@ -1,11 +1,12 @@
 import type { VideoHookType } from '@creator/contracts/videoHookTypes';
+import { groupViewCounts } from './insights/groupViewCounts.ts';
 
-const MIN_POST_COUNT = 3;
+export const MIN_RANKED_POST_COUNT = 3;
 const KEEP_RATE_WEIGHT = 0.5;
 const VIEW_COUNT_WEIGHT = 0.5;
 
 type ValuesByType = Partial<Record<VideoHookType, number>>;
-type PostViewCount = { videoHookType: VideoHookType; viewCount: number };
+export type PostViewCount = { videoHookType: VideoHookType; viewCount: number };
 
 type RankingInput = {
   /** The niche's order. It also breaks ties. */
@@ -19,20 +20,13 @@ function calculateMean(values: readonly number[]): number {
   return values.length === 0 ? 0 : values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-function calculateMedian(values: readonly number[]): number {
-  const sortedValues = [...values].sort((left, right) => left - right);
-  const middleIndex = (sortedValues.length - 1) / 2;
-  return calculateMean(sortedValues.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
-}
-
 /** Each type's median view count, divided by the highest median. */
 function normalizeMedianViewCounts(posts: readonly PostViewCount[]): ValuesByType {
-  const medians = [...new Set(posts.map((post) => post.videoHookType))].map((type) => ({
-    type,
-    median: calculateMedian(posts.filter((post) => post.videoHookType === type).map((post) => post.viewCount)),
-  }));
-  const highestMedian = Math.max(...medians.map(({ median }) => median));
-  return Object.fromEntries(medians.map(({ type, median }) => [type, highestMedian > 0 ? median / highestMedian : 0]));
+  const groups = groupViewCounts(posts, ({ videoHookType }) => videoHookType);
+  const highestMedian = Math.max(...groups.map(({ medianViewCount }) => medianViewCount));
+  return Object.fromEntries(
+    groups.map(({ key, medianViewCount }) => [key, highestMedian > 0 ? medianViewCount / highestMedian : 0]),
+  );
 }
 
 function getValueOrMean(values: ValuesByType, type: VideoHookType): number {
@@ -41,7 +35,7 @@ function getValueOrMean(values: ValuesByType, type: VideoHookType): number {
 
 /** Highest score first. With fewer than three posts that have metrics, the order is `defaultOrder`. */
 export function rankVideoHookTypes({ defaultOrder, keepRates, postViewCounts }: RankingInput): VideoHookType[] {
-  if (postViewCounts.length < MIN_POST_COUNT) return [...defaultOrder];
+  if (postViewCounts.length < MIN_RANKED_POST_COUNT) return [...defaultOrder];
   const viewScores = normalizeMedianViewCounts(postViewCounts);
   const calculateScore = (type: VideoHookType): number =>
     getValueOrMean(keepRates, type) * KEEP_RATE_WEIGHT + getValueOrMean(viewScores, type) * VIEW_COUNT_WEIGHT;

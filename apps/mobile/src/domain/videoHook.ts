@@ -1,6 +1,13 @@
 import { videoHookTypeSchema } from '@creator/contracts/videoHookTypes';
 import { z } from 'zod';
 
+/** Of a brand's posts that open with one video hook type. `medianViewCount` is null without any. */
+const videoHookTypeResultsSchema = z.object({
+  medianViewCount: z.number().nonnegative().nullable(),
+  postCount: z.int().nonnegative(),
+});
+export type VideoHookTypeResults = z.infer<typeof videoHookTypeResultsSchema>;
+
 export const videoHookSchema = z.object({
   id: z.uuid(),
   /** The id of the generation request that made it. The nine video hooks of a deck share it. */
@@ -8,6 +15,8 @@ export const videoHookSchema = z.object({
   type: videoHookTypeSchema,
   text: z.string(),
   state: z.enum(['new', 'kept', 'skipped']),
+  /** The results that ordered its deck, as they were then. Absent when views had no part in the order. */
+  typeResults: videoHookTypeResultsSchema.optional(),
 });
 export type VideoHook = z.infer<typeof videoHookSchema>;
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
@@ -17,6 +17,7 @@ import { addDays, DAYS_PER_WEEK, getLocalDate, getWeekStartDate, listLocalDates 
 import { listPlannedWeekStartDates } from '../../domain/planWeeks.ts';
 import type { ResolvedPostSlot } from '../../domain/resolvePostSlots.ts';
 import { usePostSlots } from '../../operations/planning/usePostSlots.ts';
+import { PlanResultsNote } from './PlanResultsNote.tsx';
 import { PostSlotButton } from './PostSlotButton.tsx';
 
 const WEEK_SEGMENTS = [
@@ -24,12 +25,14 @@ const WEEK_SEGMENTS = [
   { value: true, label: 'Next week' },
 ];
 
-export function WeekPlanScreen(): ReactNode {
+export function WeekPlanScreen({ route }: StaticScreenProps<{ isNextWeek: boolean } | undefined>): ReactNode {
   const navigation = useNavigation();
   const today = getLocalDate(useCurrentTime());
   const postSlots = usePostSlots();
   const [thisWeekStartDate, nextWeekStartDate] = listPlannedWeekStartDates(today);
-  const [isNextWeek, setIsNextWeek] = useState(() => listWeekSlots(postSlots, thisWeekStartDate).length === 0);
+  const [isNextWeek, setIsNextWeek] = useState(
+    () => route.params?.isNextWeek ?? listWeekSlots(postSlots, thisWeekStartDate).length === 0,
+  );
   const startDate = isNextWeek ? nextWeekStartDate : thisWeekStartDate;
   const weekSlots = listWeekSlots(postSlots, startDate);
 
@@ -56,6 +59,7 @@ export function WeekPlanScreen(): ReactNode {
         </Text>
       </View>
       <SegmentedControl segments={WEEK_SEGMENTS} selectedValue={isNextWeek} onSelect={setIsNextWeek} />
+      <PlanResultsNote isNextWeek={isNextWeek} weekSlots={weekSlots} />
       <PostSlotAgenda
         dates={listLocalDates(startDate, DAYS_PER_WEEK)}
         today={today}

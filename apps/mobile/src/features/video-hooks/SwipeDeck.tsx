@@ -87,6 +87,7 @@ export function SwipeDeck({
       header={
         <NavigationBar
           title={`${frontIndex + 1} of ${deck.length}`}
+          subtitle={frontVideoHook.typeResults && 'Sorted by your results'}
           trailing={
             <PressableScale
               onPress={() => navigation.navigate('KeptVideoHooks', { ideaId })}

@@ -12,7 +12,9 @@ import { Text } from '../../design-system/Text.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import type { Action } from '../../design-system/useActionRunner.ts';
-import type { VideoHook } from '../../domain/videoHook.ts';
+import { formatCount } from '../../domain/formatCount.ts';
+import { formatCompactCount } from '../../domain/formatViewCount.ts';
+import type { VideoHook, VideoHookTypeResults } from '../../domain/videoHook.ts';
 import { CardIconButton } from './CardIconButton.tsx';
 
 export type CardSize = { width: number; height: number };
@@ -31,6 +33,11 @@ function estimateFontSize(text: string, { width, height }: CardSize): number {
     if (lineCount * Math.round(fontSize * LINE_HEIGHT_RATIO) <= height) return fontSize;
   }
   return MIN_FONT_SIZE;
+}
+
+function describeTypeResults({ medianViewCount, postCount }: VideoHookTypeResults): string {
+  if (medianViewCount === null) return 'No views yet';
+  return `${formatCompactCount(medianViewCount)} median · ${formatCount(postCount, 'post')}`;
 }
 
 type VideoHookCardProps = { videoHook: VideoHook; size: CardSize; onEdit: Action };
@@ -56,9 +63,23 @@ export function VideoHookCard({ videoHook, size, onEdit }: VideoHookCardProps): 
       ]}
     >
       <View accessible style={commonStyles.fill}>
-        <Text variant="headline" color="textOnFill" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.label}>
-          {label}
-        </Text>
+        <Row align="baseline" justify="space-between" style={styles.header}>
+          <Text variant="headline" color="textOnFill" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+            {label}
+          </Text>
+          {videoHook.typeResults && (
+            <Text
+              variant="footnote"
+              color="textOnFill"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+              style={commonStyles.shrink}
+            >
+              {describeTypeResults(videoHook.typeResults)}
+            </Text>
+          )}
+        </Row>
         <PlaceholderText
           variant="title1"
           color="textOnFill"
@@ -81,5 +102,5 @@ export function VideoHookCard({ videoHook, size, onEdit }: VideoHookCardProps): 
 
 const styles = StyleSheet.create({
   card: { padding: spacing.xxl, borderRadius: radii.sheet },
-  label: { height: HEADER_HEIGHT },
+  header: { height: HEADER_HEIGHT },
 });

@@ -1,6 +1,5 @@
 import { generateVideoHooksRoute } from '@creator/contracts/generationApi';
-import { NICHE_LIBRARY } from '../../domain/niches/nicheLibrary.ts';
-import { rankVideoHookTypes } from '../../domain/rankVideoHookTypes.ts';
+import { rankBrandVideoHookTypes } from '../../domain/insights/rankBrandVideoHookTypes.ts';
 import type { VideoHook } from '../../domain/videoHook.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import type { RequestOutcome } from '../request-queue/createRequestQueue.ts';
@@ -20,17 +19,23 @@ export async function sendVideoHooksRequest(
   const body = buildGenerationContext(runtime, idea, deckId);
   const result = await api.sendRequest(generateVideoHooksRoute, { body, signal, timeoutMs: GENERATION_TIMEOUT_MS });
   await saveGenerationUsage(runtime, result);
-  if (result.status !== 'succeeded' || signal.aborted) return result;
+  const { brands, posts } = store.getState();
+  const brand = brands.get(idea.brandId);
+  if (result.status !== 'succeeded' || signal.aborted || !brand) return result;
 
-  const rankedTypes = rankVideoHookTypes({
-    defaultOrder: NICHE_LIBRARY[body.niche].defaultVideoHookTypeOrder,
-    keepRates: body.voiceSummary.keepRates,
-    // Posts store no metrics.
-    postViewCounts: [],
+  const { rankedTypes, leadingType } = rankBrandVideoHookTypes(brand, posts.values());
+  const deck = rankedTypes.flatMap(({ type, medianViewCount, postCount }) => {
+    const typeResults = leadingType ? { medianViewCount, postCount } : undefined;
+    return result.data.videoHooks
+      .filter((videoHook) => videoHook.type === type)
+      .map((videoHook): VideoHook => ({
+        ...videoHook,
+        id: services.generateUuid(),
+        deckId,
+        state: 'new',
+        typeResults,
+      }));
   });
-  const deck = result.data.videoHooks
-    .map((videoHook): VideoHook => ({ ...videoHook, id: services.generateUuid(), deckId, state: 'new' }))
-    .sort((left, right) => rankedTypes.indexOf(left.type) - rankedTypes.indexOf(right.type));
   store.updateRecord('ideas', idea.id, ({ videoHooks }) => {
     for (const videoHook of videoHooks) {
       if (videoHook.state === 'new') videoHook.state = 'skipped';

@@ -1,0 +1,68 @@
+import { PLATFORM_NAMES } from '@creator/contracts/platforms';
+import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
+import Scissors from 'lucide-react-native/icons/scissors';
+import type { ReactNode } from 'react';
+import { formatDuration } from '../../../domain/formatDuration.ts';
+import type { DropOff } from '../../../domain/insights/findDropOffs.ts';
+import type { Post } from '../../../domain/post.ts';
+import { formatVideoPosition } from '../formatVideoPosition.ts';
+import type { DropOffSpeech, SentenceTrim } from './analyzeDropOff.ts';
+import { describeMissingSpeech } from './describeMissingSpeech.ts';
+import { FindingCard, type FindingNote } from './FindingCard.tsx';
+import { SentenceExcerpt } from './SentenceExcerpt.tsx';
+import type { PublishedVideo } from './usePublishedVideo.ts';
+
+function describeTrim(trim: SentenceTrim): FindingNote {
+  switch (trim.status) {
+    case 'available':
+      return { icon: Scissors, text: `New length ${formatDuration(trim.durationMs)}. Your post stays as it is.` };
+    case 'applied':
+      return { icon: Check, text: `Out of your new ${formatDuration(trim.durationMs)} cut. Your post is unchanged.` };
+    case 'replaced':
+      return { icon: Check, text: 'You’ve reshot this beat since. Your post is unchanged.' };
+    case 'essential':
+      return { icon: Info, text: 'The video needs this part. Try rewording it next time.' };
+    case 'footageMissing':
+      return { icon: Info, text: 'The footage is no longer on this iPhone, so it can’t be trimmed.' };
+  }
+}
+
+type DropOffCardProps = { post: Post; video: PublishedVideo | null; dropOff: DropOff; speech: DropOffSpeech };
+
+export function DropOffCard({ post, video, dropOff, speech }: DropOffCardProps): ReactNode {
+  const timeText = [dropOff.startRatio, dropOff.endRatio]
+    .map((ratio) => formatVideoPosition(ratio, video?.cutExport.durationMs ?? null))
+    .join(' to ');
+
+  if (speech.kind === 'unknown') {
+    return (
+      <FindingCard title="Viewers leave here" timeText={timeText}>
+        {describeMissingSpeech(post, video)}
+      </FindingCard>
+    );
+  }
+  if (speech.kind === 'passage') {
+    const text = `${PLATFORM_NAMES[post.platform]} counts viewers only at each quarter, so it can’t point to one sentence.`;
+    return (
+      <FindingCard title="Somewhere in here" timeText={timeText} note={{ icon: Info, text }}>
+        {speech.text}
+      </FindingCard>
+    );
+  }
+  const { sentence, trim } = speech;
+  return (
+    <FindingCard
+      title="They leave on this line"
+      timeText={timeText}
+      note={describeTrim(trim)}
+      spokenText={sentence.text}
+    >
+      <SentenceExcerpt
+        sentences={video?.timeline.sentences ?? []}
+        sentence={sentence}
+        isStruck={trim.status === 'available' || trim.status === 'applied'}
+      />
+    </FindingCard>
+  );
+}

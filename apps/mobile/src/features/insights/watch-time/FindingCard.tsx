@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../design-system/Card.tsx';
+import { commonStyles } from '../../../design-system/commonStyles.ts';
+import { Icon, type IconComponent } from '../../../design-system/Icon.tsx';
+import { spacing } from '../../../design-system/layout.ts';
+import { Row } from '../../../design-system/Row.tsx';
+import { Text } from '../../../design-system/Text.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
+
+export type FindingNote = { icon: IconComponent; text: string };
+
+type FindingCardProps = {
+  title: string;
+  timeText?: string;
+  note?: FindingNote;
+  /** The sentence that `children` highlights. VoiceOver cannot convey a highlight, so it reads this instead. */
+  spokenText?: string;
+  children: ReactNode;
+};
+
+/** What a chart means. `children` is text. */
+export function FindingCard({ title, timeText, note, spokenText, children }: FindingCardProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Row align="baseline">
+        <Text role="heading" variant="title2" style={commonStyles.fill}>
+          {title}
+        </Text>
+        {timeText !== undefined && (
+          <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+            {timeText}
+          </Text>
+        )}
+      </Row>
+      <Text color="textSecondary" aria-label={spokenText}>
+        {children}
+      </Text>
+      {note && (
+        <Row>
+          <Icon icon={note.icon} size={15} color="textSecondary" />
+          <Text variant="footnote" color="textSecondary" style={commonStyles.fill}>
+            {note.text}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: spacing.xl } });

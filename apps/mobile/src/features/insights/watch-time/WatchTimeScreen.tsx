@@ -1,0 +1,32 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import Timer from 'lucide-react-native/icons/timer';
+import { useState, type ReactNode } from 'react';
+import { EmptyState } from '../../../design-system/EmptyState.tsx';
+import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
+import { Screen } from '../../../design-system/Screen.tsx';
+import { findDefaultWatchTimePost } from '../../../domain/insights/listWatchTimePosts.ts';
+import { useTier } from '../../../operations/billing/useTier.ts';
+import { usePublishedPosts } from '../../../operations/metrics/usePublishedPosts.ts';
+import { LockedWatchTime } from './LockedWatchTime.tsx';
+import { PostWatchTime } from './PostWatchTime.tsx';
+
+export function WatchTimeScreen({ route }: StaticScreenProps<{ postId?: string }>): ReactNode {
+  const tier = useTier();
+  const posts = usePublishedPosts();
+  // Chosen once, so that a sync does not replace the post that the user is reading.
+  const [defaultPostId] = useState(() => findDefaultWatchTimePost(posts)?.id);
+  const postId = route.params.postId ?? defaultPostId;
+  const post = posts.find(({ id }) => id === postId);
+
+  if (tier !== 'studio') return <LockedWatchTime />;
+  if (post) return <PostWatchTime key={post.id} post={post} />;
+  return (
+    <Screen header={<NavigationBar title="Watch time" />}>
+      <EmptyState
+        icon={Timer}
+        title="Nothing to measure yet"
+        message="Publish a video from the app to see how long people watch."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { expect } from '@playwright/test';
+import { buildAccount } from '../../dev/fakes/records/buildAccount.ts';
+import { buildLinkedAccount, buildPost } from '../../dev/fakes/records/buildPost.ts';
+import { buildMeasuredPost, buildPostsByVideoHookType } from '../../dev/fakes/records/buildPostMetrics.ts';
+import { buildSampleLibrary } from '../../dev/fakes/records/buildSampleLibrary.ts';
+import { test } from '../browser/support/previewTest.ts';
+
+const currentTime = '2027-01-21T09:41:00.000Z';
+const INSIGHTS_TAB = { screenName: 'Tabs', params: { screen: 'Insights' } };
+const LONG_TITLE = 'Everything I got wrong about warming up in six years of lifting heavy before work';
+
+function callStore(page, methodName, ...methodArguments) {
+  return page.evaluate(
+    ([name, values]) => window.preview.runtime.store[name](...values),
+    [methodName, methodArguments],
+  );
+}
+
+const selectTab = (page, name) => page.getByRole('tab', { name }).click();
+
+async function scrubChart(page, name, positionRatio) {
+  const { x, y, width, height } = await page.getByRole('slider', { name }).boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * positionRatio, y + height / 2, { steps: 4 });
+  await page.mouse.up();
+}
+
+test('results, and what they change', async ({ page, preview }) => {
+  const seed = buildSampleLibrary(new Date(currentTime));
+  await preview.openApp({ seed, currentTime, ...INSIGHTS_TAB });
+  await preview.saveScreenshot('insights-read-only');
+  await preview.signIn('pro');
+  await preview.saveScreenshot('insights');
+
+  await selectTab(page, '7d');
+  await selectTab(page, 'Platform');
+  await scrubChart(page, 'Views by day', 0.99);
+  await expect(page.getByText('Today so far')).toBeVisible();
+  await preview.saveScreenshot('insights-platform');
+  await selectTab(page, '90d');
+  await selectTab(page, 'Series');
+  await preview.saveScreenshot('insights-series');
+  await page
+    .getByRole('heading', { name: 'Top posts' })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await preview.saveScreenshot('insights-top-posts');
+
+  await preview.pressButton('See next week');
+  await preview.saveScreenshot('insights-week-plan');
+  await preview.openScreen('VideoHookDeck', { ideaId: seed.ideas[0].id });
+  await preview.pressButton('Build hooks');
+  await expect(page.getByText('Sorted by your results')).toBeVisible();
+  await preview.saveScreenshot('insights-deck');
+});
+
+test('before there are results', async ({ page, preview }) => {
+  await preview.openApp({ seed: { account: buildAccount() }, currentTime, ...INSIGHTS_TAB });
+  await preview.saveScreenshot('insights-locked');
+  await preview.openScreen('WatchTime', {});
+  await preview.saveScreenshot('watch-time-locked');
+  const linkedAccounts = [buildLinkedAccount()];
+  await callStore(page, 'saveValue', 'account', buildAccount({ tier: 'studio', linkedAccounts }));
+  await preview.saveScreenshot('watch-time-empty');
+  await preview.pressButton('Back');
+  await preview.saveScreenshot('insights-empty');
+
+  await callStore(page, 'saveRecord', 'posts', buildPost({ state: 'published', publishedAt: currentTime }));
+  await preview.saveScreenshot('insights-manual-only');
+  await callStore(page, 'saveRecord', 'posts', buildMeasuredPost({ title: LONG_TITLE, metrics: null }));
+  await preview.saveScreenshot('insights-pending');
+
+  for (const post of buildPostsByVideoHookType({ story: [840], list: [310] })) {
+    const metrics = { ...post.metrics, fetchedAt: '2027-01-20T06:00:00.000Z' };
+    await callStore(page, 'saveRecord', 'posts', { ...post, metrics });
+  }
+  await preview.saveScreenshot('insights-stale');
+  await callStore(page, 'saveValue', 'account', buildAccount({ tier: 'studio' }));
+  await preview.saveScreenshot('insights-unlinked');
+  await page.evaluate(() => window.preview.device.system.isOnline.setValue(false));
+  await preview.saveScreenshot('insights-offline');
+  await page.getByText(/^Updated/).scrollIntoViewIfNeeded();
+  await preview.saveScreenshot('insights-too-early');
+});
+
+test('watch time', async ({ page, preview }) => {
+  const seed = { ...buildSampleLibrary(new Date(currentTime)), account: buildAccount({ tier: 'studio' }) };
+  const listPosts = (platform) => seed.posts.filter((post) => post.platform === platform && post.metrics);
+  const openPost = (platform, index = 0) => preview.openScreen('WatchTime', { postId: listPosts(platform)[index].id });
+  await preview.openApp({ seed, currentTime, screenName: 'WatchTime', params: {} });
+  await preview.saveScreenshot('watch-time');
+  await selectTab(page, /−8%/);
+  await scrubChart(page, 'Viewers still watching', 0.3);
+  await preview.saveScreenshot('watch-time-scrubbed');
+
+  await preview.pressButton('Pick another post');
+  await preview.saveScreenshot('watch-time-posts');
+  await page
+    .getByRole('radio', { name: /By quarter/ })
+    .first()
+    .click();
+  await preview.saveScreenshot('watch-time-quartiles');
+  await openPost('instagram');
+  await preview.saveScreenshot('watch-time-average');
+  await openPost('tiktok');
+  await preview.saveScreenshot('watch-time-unavailable');
+  await openPost('youtube', 2);
+  await preview.saveScreenshot('watch-time-steady');
+  await openPost('youtube', 1);
+  await callStore(page, 'deleteRecord', 'ideas', listPosts('youtube')[1].source.ideaId);
+  await preview.saveScreenshot('watch-time-deleted');
+
+  await openPost('youtube');
+  await preview.pressButton('Trim 4 seconds');
+  await preview.saveScreenshot('watch-time-trimmed');
+  await preview.pressButton('Open the new cut');
+  await expect(page.getByRole('slider', { name: 'Timeline' })).toBeVisible();
+});
