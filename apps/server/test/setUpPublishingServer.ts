@@ -115,8 +115,8 @@ export async function setUpPublishingServer(options) {
     return body.posts.find((post) => post.id === id);
   }
 
-  async function cancelPost({ id, creator }) {
-    return (await callRoute(cancelPostRoute, { user: creator, params: { postId: id } })).body.post;
+  async function cancelPost({ id, creator }, body) {
+    return (await callRoute(cancelPostRoute, { user: creator, params: { postId: id }, body })).body.post;
   }
 
   async function retryPost(post) {

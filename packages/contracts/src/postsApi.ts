@@ -65,12 +65,16 @@ export const confirmPostRoute = {
   response: serverPostSchema,
 } as const satisfies ApiRoute;
 
-/** The reply shows whether cancelling or publishing won. It is null when the server never had the post. */
+/**
+ * The reply shows whether cancelling or publishing won. It is null when the server never had the post.
+ * An `unconfirmed` post is returned unchanged, unless the user has acknowledged that it may be live.
+ */
 export const cancelPostRoute = {
   method: 'POST',
   path: '/v1/posts/:postId/cancellation',
   access: 'signedIn',
   params: postParamsSchema,
+  body: z.strictObject({ isUnconfirmedAcknowledged: z.boolean() }).nullish(),
   response: z.object({ post: serverPostSchema.nullable() }),
 } as const satisfies ApiRoute;
 

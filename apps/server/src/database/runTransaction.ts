@@ -38,3 +38,16 @@ export function runUserTransaction<Result>(
     return runQueries(transaction);
   });
 }
+
+/** For a job, which has nothing left to do for a user who has been deleted. */
+export async function runUserTransactionUnlessDeleted(
+  database: Database,
+  userId: string,
+  runQueries: (transaction: Database) => Promise<void>,
+): Promise<void> {
+  try {
+    await runUserTransaction(database, userId, runQueries);
+  } catch (error) {
+    if (!(error instanceof UserDeletedError)) throw error;
+  }
+}

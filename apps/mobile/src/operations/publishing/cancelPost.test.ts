@@ -85,13 +85,24 @@ describe('an unconfirmed post', () => {
     failure: { failureKind: 'unconfirmed', platformMessage: null },
   };
 
-  it('is not cancelled by a request that was queued while it was scheduled', async () => {
-    const { runtime, device, drainQueue, getPost, stubChangedPosts } = createPublishingContext({ posts: [post] });
+  it.each([
+    [false, 'scheduled', post],
+    [true, 'unconfirmed', unconfirmedPost],
+  ])('is acknowledged (%s) when the user cancelled it as %s', async (isUnconfirmedAcknowledged, _state, storedPost) => {
+    const { runtime, api, drainQueue } = createPublishingContext({ posts: [storedPost] });
+    api.stubResponse(cancelPostRoute, { post: null });
+    cancelPost(runtime, storedPost);
+    await drainQueue();
+    expect(api.listRequests(cancelPostRoute)).toMatchObject([{ body: { isUnconfirmedAcknowledged } }]);
+  });
+
+  it('stays, with a request to check the account, when the server does not cancel it', async () => {
+    const { runtime, api, drainQueue, getPost, listQueuedRequests } = createPublishingContext({ posts: [post] });
+    api.stubResponse(cancelPostRoute, { post: unconfirmedPost });
     cancelPost(runtime, post);
-    device.system.clock.setCurrentTime(post.scheduledAt);
-    stubChangedPosts([unconfirmedPost]);
     await drainQueue();
     expect(getPost(post.id)).toEqual(unconfirmedPost);
+    expect(listQueuedRequests()[0].failure.userMessage).toMatch(/may have gone out.*Check the account/);
   });
 
   it('is cancelled when the user knew that it was unconfirmed', async () => {

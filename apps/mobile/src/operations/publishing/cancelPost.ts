@@ -6,13 +6,12 @@ import type { RequestOutcome } from '../request-queue/createRequestQueue.ts';
 import type { AttemptOf } from '../request-queue/RequestHandlers.ts';
 import { applyCancellation, applyServerPost } from './applyServerPost.ts';
 import { removePostRequests, requirePostOwner, retryUnlessRefused } from './postRequests.ts';
-import { syncPosts } from './syncPublishing.ts';
 
 const UNCONFIRMED_POST_FAILURE: RequestOutcome = {
   status: 'failed',
   error: {
     code: 'conflict',
-    message: 'The post became unconfirmed before its cancellation was sent',
+    message: 'The post became unconfirmed before its cancellation arrived',
     userMessage: 'It may have gone out before your cancellation reached us. Check the account.',
   },
 };
@@ -54,23 +53,13 @@ export async function requestPostCancellation(runtime: AppRuntime, post: Post): 
   return isConfirmed;
 }
 
-/** Syncs first when the post's time has passed, because the server may have tried it while the phone was offline. */
-async function checkIsUnconfirmed(runtime: AppRuntime, postId: string): Promise<boolean> {
-  const { store, services } = runtime;
-  const scheduledAt = store.getState().posts.get(postId)?.scheduledAt;
-  if (scheduledAt && scheduledAt <= services.clock.getCurrentTime().toISOString()) await syncPosts(runtime);
-  const post = store.getState().posts.get(postId);
-  return post !== undefined && isUnconfirmed(post);
-}
-
 /** When publishing won the race, the request fails, which the outbox shows until the user dismisses it. */
 export async function sendCancellation(
   runtime: AppRuntime,
-  { payload: { postId, wasUnconfirmed }, signal }: AttemptOf<'cancelPost'>,
+  { payload: { postId, wasUnconfirmed = false }, signal }: AttemptOf<'cancelPost'>,
 ): Promise<RequestOutcome> {
-  // The server would cancel it, and a post that may be on the platform would then read "Cancelled".
-  if (!wasUnconfirmed && (await checkIsUnconfirmed(runtime, postId))) return UNCONFIRMED_POST_FAILURE;
-  const result = await runtime.api.sendRequest(cancelPostRoute, { params: { postId }, signal });
+  const body = { isUnconfirmedAcknowledged: wasUnconfirmed };
+  const result = await runtime.api.sendRequest(cancelPostRoute, { params: { postId }, body, signal });
   if (result.status !== 'succeeded') return retryUnlessRefused(result);
   const { post } = result.data;
   if (!post || post.state === 'cancelled') {
@@ -78,6 +67,7 @@ export async function sendCancellation(
     return { status: 'succeeded' };
   }
   applyServerPost(runtime, post);
+  if (post.failure?.failureKind === 'unconfirmed') return UNCONFIRMED_POST_FAILURE;
   const platformName = PLATFORM_NAMES[post.platform];
   return {
     status: 'failed',

@@ -7,7 +7,7 @@ import { truncateText } from './truncateText.ts';
 const MAX_TITLE_CODE_POINT_COUNT = 100;
 const MAX_BODY_CODE_POINT_COUNT = 500;
 
-type ApnsOptions = {
+export type ApnsOptions = {
   bundleId: string;
   teamId: string;
   keyId: string;

@@ -24,6 +24,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       access_token_expires_at timestamptz not null,
       encrypted_refresh_token text,
       expires_at timestamptz,
+      is_relink_warning_sent boolean not null default false,
+      unlinked_at timestamptz,
       unique (user_id, brand_id, platform, remote_account_id)
     );
     create unique index on linked_accounts (user_id, brand_id, platform) where status <> 'unlinked';

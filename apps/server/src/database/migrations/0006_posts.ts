@@ -11,7 +11,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       change_number bigint not null default nextval('post_change_numbers'),
       brand_id uuid not null,
       linked_account_id uuid references linked_accounts on delete set null,
-      handle text not null,
+      handle text,
       media_id uuid references media on delete set null,
       title text,
       caption text not null,

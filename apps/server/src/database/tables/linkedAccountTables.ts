@@ -19,12 +19,15 @@ export type LinkedAccountTables = {
     platform: Platform;
     remoteAccountId: string;
     handle: string;
-    /** An `unlinked` row has no tokens. It stays so that linking the same account again restores its `id`. */
+    /** An `unlinked` row has no tokens. Until it is purged, linking the same account again restores its `id`. */
     status: 'active' | 'expired' | 'unlinked';
     encryptedAccessToken: string | null;
     accessTokenExpiresAt: Date;
     encryptedRefreshToken: string | null;
     /** When the tokens can no longer be refreshed; null when the platform names no date. */
     expiresAt: Date | null;
+    isRelinkWarningSent: Generated<boolean>;
+    /** Set while `status` is `unlinked`. */
+    unlinkedAt: Date | null;
   };
 };

@@ -12,8 +12,9 @@ export type PostTables = {
     /** A bigint that orders one user's changes; the cursor of the change list. */
     changeNumber: Generated<string>;
     brandId: string;
+    /** Null, as `handle` is, once the account has been purged. */
     linkedAccountId: string | null;
-    handle: string;
+    handle: string | null;
     /** Null once the video has been deleted. */
     mediaId: string | null;
     title: string | null;
@@ -37,6 +38,8 @@ export type PostTables = {
     publishRequestedAt: Date | null;
     /** The user has answered that the request of `publishRequestedAt` published nothing. */
     isResendAllowed: Generated<boolean>;
+    /** Null when no fetch is left, or the post has no `remotePostId`. */
+    metricsDueAt: Date | null;
   };
   /** Posts that were cancelled before their confirmation arrived. */
   postTombstones: { userId: string; postId: string };

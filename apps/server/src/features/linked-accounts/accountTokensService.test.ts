@@ -1,7 +1,7 @@
 import { expect, it, jest } from '@jest/globals';
 import { DAY_MS, HOUR_MS, setUpPublishingServer } from '../../../test/setUpPublishingServer.ts';
 import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
-import { callPlatform, renewExpiringLinks } from './accountTokensService.ts';
+import { callPlatform, renewLinks } from './accountTokensService.ts';
 
 const { createCreator, linkAccount, listLinkedAccounts, schedulePost, runAllAttempts, dependencies, platforms, clock } =
   await setUpPublishingServer();
@@ -86,7 +86,18 @@ it('lists a link as expired after the lifetime of its refresh token', async () =
 it('renews an unused link before it expires', async () => {
   const { creator } = await createCreatorWithRotatingTokens();
   clock.advanceTime(31 * DAY_MS);
-  await renewExpiringLinks(dependencies);
+  await renewLinks(dependencies);
   clock.advanceTime(30 * DAY_MS);
   expect(await getAccountStatus(creator)).toBe('active');
+});
+
+it.each([
+  ['two days before a post', { postDelayDays: 5, elapsedDays: 3.5 }],
+  ['within 30 idle days', { postDelayDays: 80, elapsedDays: 28 }],
+])('finds a revoked link %s', async (_description, { postDelayDays, elapsedDays }) => {
+  const post = await schedulePost({ delayMs: postDelayDays * DAY_MS });
+  platforms.setFaults([{ kind: 'revokedAccess', step: 'token', requestCount: null }]);
+  clock.advanceTime(elapsedDays * DAY_MS);
+  await renewLinks(dependencies);
+  expect(await getAccountStatus(post.creator)).toBe('expired');
 });

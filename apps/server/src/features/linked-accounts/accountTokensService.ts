@@ -12,7 +12,7 @@ import type { CoreDependencies } from '../../dependencies.ts';
 import {
   findAccount,
   hasActiveLink,
-  listActiveAccountsExpiringBefore,
+  listAccountsToRenew,
   lockAccount,
   markAccountExpired,
   updateAccount,
@@ -22,6 +22,9 @@ import {
 /** An access token with less time left is refreshed before it is used. */
 const MIN_ACCESS_TOKEN_LIFETIME_MINUTES = 5;
 const LINK_RENEWAL_WINDOW_DAYS = 30;
+const UPCOMING_POST_WINDOW_DAYS = 2;
+/** YouTube requires checking an authorization every 30 days. */
+const MAX_IDLE_DAYS = 21;
 
 export type LinkedAccountsDependencies = Pick<
   CoreDependencies,
@@ -142,11 +145,17 @@ export async function revokeAccountTokens(
   }
 }
 
-/** Refreshes the links that would otherwise expire from disuse. */
-export async function renewExpiringLinks(dependencies: LinkedAccountsDependencies): Promise<void> {
+/** Refreshes the links that would expire from disuse, and finds revoked ones while the user can still relink. */
+export async function renewLinks(dependencies: LinkedAccountsDependencies): Promise<void> {
   const { database, clock, logger } = dependencies;
-  const windowEnd = dayjs(clock.getCurrentTime()).add(LINK_RENEWAL_WINDOW_DAYS, 'day').toDate();
-  for (const account of await listActiveAccountsExpiringBefore(database, windowEnd)) {
+  const now = dayjs(clock.getCurrentTime());
+  const accounts = await listAccountsToRenew(database, {
+    now: now.toDate(),
+    expiringBefore: now.add(LINK_RENEWAL_WINDOW_DAYS, 'day').toDate(),
+    idleSince: now.subtract(MAX_IDLE_DAYS, 'day').toDate(),
+    postingBefore: now.add(UPCOMING_POST_WINDOW_DAYS, 'day').toDate(),
+  });
+  for (const account of accounts) {
     try {
       await refreshAccount(dependencies, account);
     } catch (error) {

@@ -1,6 +1,7 @@
 import { startPeriodicJob, type JobDependencies } from '../../jobs/startPeriodicJob.ts';
-import { renewExpiringLinks, type LinkedAccountsDependencies } from './accountTokensService.ts';
+import { renewLinks, type LinkedAccountsDependencies } from './accountTokensService.ts';
 import { deleteExpiredAuthorizations } from './linkedAccountsRepository.ts';
+import { sendRelinkWarnings } from './sendRelinkWarnings.ts';
 
 export async function startLinkedAccountsJobs(
   dependencies: LinkedAccountsDependencies & JobDependencies,
@@ -11,8 +12,13 @@ export async function startLinkedAccountsJobs(
     runJob: () => deleteExpiredAuthorizations(dependencies.database, dependencies.clock.getCurrentTime()),
   });
   await startPeriodicJob(dependencies, {
-    queueName: 'renew-expiring-links',
+    queueName: 'renew-links',
     cronExpression: '40 3 * * *',
-    runJob: () => renewExpiringLinks(dependencies),
+    runJob: () => renewLinks(dependencies),
+  });
+  await startPeriodicJob(dependencies, {
+    queueName: 'send-relink-warnings',
+    cronExpression: '*/5 * * * *',
+    runJob: () => sendRelinkWarnings(dependencies),
   });
 }

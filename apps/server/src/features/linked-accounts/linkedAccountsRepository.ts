@@ -1,4 +1,12 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type ExpressionBuilder,
+  type Insertable,
+  type Selectable,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
 import type { Database, Tables } from '../../database/Database.ts';
 
 export type AccountRow = Selectable<Tables['linkedAccounts']>;
@@ -59,14 +67,95 @@ export function lockAccount(transaction: Database, accountId: string): Promise<A
     .executeTakeFirst();
 }
 
-export function listActiveAccountsExpiringBefore(database: Database, time: Date): Promise<AccountRow[]> {
+/** Whether the account has a `scheduled` post whose `scheduledAt` satisfies the comparison. */
+function buildScheduledPostCondition(
+  builder: ExpressionBuilder<Tables, 'linkedAccounts'>,
+  operator: '<' | '>',
+  time: Date | Expression<Date>,
+): Expression<SqlBool> {
+  return builder.exists(
+    builder
+      .selectFrom('posts')
+      .select('posts.id')
+      .whereRef('linkedAccountId', '=', 'linkedAccounts.id')
+      .where('state', '=', 'scheduled')
+      .where('scheduledAt', operator, time),
+  );
+}
+
+/** The refreshable accounts that expire soon, have long been idle, or will need a new access token for a post. */
+export function listAccountsToRenew(
+  database: Database,
+  times: { now: Date; expiringBefore: Date; idleSince: Date; postingBefore: Date },
+): Promise<AccountRow[]> {
   return database
     .selectFrom('linkedAccounts')
     .selectAll()
     .where('status', '=', 'active')
     .where('encryptedRefreshToken', 'is not', null)
-    .where('expiresAt', '<', time)
+    .where((builder) =>
+      builder.or([
+        builder('expiresAt', '<', times.expiringBefore),
+        builder('accessTokenExpiresAt', '<', times.idleSince),
+        builder('accessTokenExpiresAt', '<', times.now).and(
+          buildScheduledPostCondition(builder, '<', times.postingBefore),
+        ),
+      ]),
+    )
     .execute();
+}
+
+/** The accounts without a warning that stop working before `windowEnd`, and before one of their scheduled posts. */
+export function listAccountsNeedingRelinkWarning(database: Database, windowEnd: Date): Promise<AccountRow[]> {
+  const linkEndsAt = sql<Date>`case
+    when status = 'expired' then '-infinity'
+    when encrypted_refresh_token is null then access_token_expires_at
+    else expires_at
+  end`;
+  return database
+    .selectFrom('linkedAccounts')
+    .selectAll()
+    .where('status', '<>', 'unlinked')
+    .where('isRelinkWarningSent', '=', false)
+    .where(linkEndsAt, '<', windowEnd)
+    .where((builder) => buildScheduledPostCondition(builder, '>', linkEndsAt))
+    .execute();
+}
+
+/** Returns false when the warning has been sent, or the account relinked, since `account` was read. */
+export async function markRelinkWarningSent(database: Database, account: AccountRow): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('linkedAccounts')
+    .set({ isRelinkWarningSent: true })
+    .where('id', '=', account.id)
+    .where('isRelinkWarningSent', '=', false)
+    .where('encryptedAccessToken', '=', account.encryptedAccessToken)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export type DisconnectionCutoffs = { unlinkedBefore: Date; lastAuthorizedBefore: Date };
+
+/** Unlinked accounts, and YouTube accounts whose authorization has ended. Without `userId`, those of every user. */
+export function listDisconnectedAccounts(
+  database: Database,
+  { unlinkedBefore, lastAuthorizedBefore }: DisconnectionCutoffs,
+  userId?: string,
+): Promise<Pick<AccountRow, 'id' | 'userId'>[]> {
+  const query = database
+    .selectFrom('linkedAccounts')
+    .select(['id', 'userId'])
+    .where((builder) =>
+      builder.or([
+        builder('unlinkedAt', '<', unlinkedBefore),
+        builder.and({ platform: 'youtube', status: 'expired' }).and('accessTokenExpiresAt', '<', lastAuthorizedBefore),
+      ]),
+    );
+  return (userId ? query.where('userId', '=', userId) : query).execute();
+}
+
+export async function deleteLinkedAccount(database: Database, accountId: string): Promise<void> {
+  await database.deleteFrom('linkedAccounts').where('id', '=', accountId).execute();
 }
 
 /** Whether any brand of any user has an active link to the remote account. */
@@ -109,9 +198,10 @@ export function updateAccount(
     .executeTakeFirstOrThrow();
 }
 
-export async function markAccountUnlinked(database: Database, accountId: string): Promise<void> {
+export async function markAccountUnlinked(database: Database, accountId: string, unlinkedAt: Date): Promise<void> {
   await updateAccount(database, accountId, {
     status: 'unlinked',
+    unlinkedAt,
     encryptedAccessToken: null,
     encryptedRefreshToken: null,
   });

@@ -130,6 +130,8 @@ export async function completeAccountLink(
     platform,
     remoteAccountId,
     handle,
+    isRelinkWarningSent: false,
+    unlinkedAt: null,
     ...(await encryptTokens(dependencies, tokens)),
   };
 
@@ -137,7 +139,7 @@ export async function completeAccountLink(
     const replacedAccount = (await listUserAccounts(transaction, userId)).find(
       (other) => other.brandId === brandId && other.platform === platform && other.remoteAccountId !== remoteAccountId,
     );
-    if (replacedAccount) await markAccountUnlinked(transaction, replacedAccount.id);
+    if (replacedAccount) await markAccountUnlinked(transaction, replacedAccount.id, clock.getCurrentTime());
     return { replacedAccount, account: await upsertAccount(transaction, { ...columns, status: 'active' }) };
   });
   if (replacedAccount) await revokeAccountTokens(dependencies, replacedAccount);
@@ -153,7 +155,7 @@ export async function unlinkAccount(
   const unlinkedAccount = await runUserTransaction(dependencies.database, userId, async (transaction) => {
     const account = await lockAccount(transaction, linkedAccountId);
     if (account?.userId !== userId) return null;
-    await markAccountUnlinked(transaction, account.id);
+    await markAccountUnlinked(transaction, account.id, dependencies.clock.getCurrentTime());
     return account;
   });
   if (unlinkedAccount) await revokeAccountTokens(dependencies, unlinkedAccount);

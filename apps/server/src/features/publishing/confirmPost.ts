@@ -39,7 +39,7 @@ export function confirmPost(dependencies: PublishingDependencies, confirmation: 
     }
     if (post && mayBePublished(post)) {
       throw new ApiError('invalidRequest', `postId (${postId}) is unconfirmed`, {
-        userMessage: `This post may already be on ${post.handle}. Check the account first.`,
+        userMessage: `This post may already be on ${post.handle ?? PLATFORM_NAMES[post.options.platform]}. Check the account first.`,
       });
     }
     return toServerPost(await storeConfirmation(context, confirmation, post));

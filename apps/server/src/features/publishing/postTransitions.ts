@@ -7,7 +7,10 @@ import { runUserTransaction } from '../../database/runTransaction.ts';
 import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
 import type { LinkedAccountsDependencies } from '../linked-accounts/accountTokensService.ts';
 import { releaseVideo, type MediaDependencies } from '../media/mediaService.ts';
-import { revisePost, type PostChanges, type PostRow } from './postsRepository.ts';
+import { calculateMetricsDueAt } from '../metrics/calculateMetricsDueAt.ts';
+import { enqueueNotification } from '../notifications/notificationsService.ts';
+import { buildResultNotification } from './buildResultNotification.ts';
+import { revisePost, updatePost, type PostChanges, type PostRow } from './postsRepository.ts';
 import { PUBLISH_QUEUE_NAME, type PublishJobData } from './publishQueue.ts';
 
 export const FAILED_VIDEO_RETENTION_DAYS = 7;
@@ -79,18 +82,25 @@ type PostResult =
   | { state: 'published'; remotePostId: string | null; permalink: string | null }
   | { state: 'failed'; failure: PostFailure };
 
-/**
- * The only function that makes a post `published` or `failed`. Work that follows from a result belongs in a
- * job that is sent here, inside the transaction, so that an error in that work cannot undo the result.
- */
-export async function finishPost(context: TransitionContext, post: PostRow, result: PostResult): Promise<PostRow> {
+/** The only function that makes a post `published` or `failed`. */
+export async function storeResult(context: TransitionContext, post: PostRow, result: PostResult): Promise<PostRow> {
   const { transaction, now } = context;
-  const isPublished = result.state === 'published';
-  const retentionDays = isPublished ? 0 : FAILED_VIDEO_RETENTION_DAYS;
-  await releaseVideo(transaction, post.id, dayjs(now).add(retentionDays, 'day').toDate());
+  if (result.state === 'failed') {
+    await releaseVideo(transaction, post.id, dayjs(now).add(FAILED_VIDEO_RETENTION_DAYS, 'day').toDate());
+    return stopPost(context, post, result);
+  }
+  await releaseVideo(transaction, post.id, now);
   // A result can be learned long after the post went out.
-  const publishedAt = isPublished ? (post.publishRequestedAt ?? now) : null;
-  return stopPost(context, post, { failure: null, ...result, publishedAt });
+  const publishedAt = post.publishRequestedAt ?? now;
+  const metricsDueAt = result.remotePostId ? calculateMetricsDueAt(publishedAt, now) : null;
+  return stopPost(context, post, { ...result, failure: null, publishedAt, metricsDueAt });
+}
+
+/** Stores the result and queues its notification. That is sent by another job, whose failure cannot affect the post. */
+export async function finishPost(context: TransitionContext, post: PostRow, result: PostResult): Promise<PostRow> {
+  const finishedPost = await storeResult(context, post, result);
+  await enqueueNotification(context, post.userId, buildResultNotification(finishedPost));
+  return finishedPost;
 }
 
 /** The failure of a post that may have been published is always `unconfirmed`, whatever its cause. */
@@ -98,8 +108,20 @@ export function failPost(
   context: TransitionContext,
   post: PostRow,
   cause: PostFailure['failureKind'],
-  platformMessage: string | null = null,
+  message: string | null = null,
 ): Promise<PostRow> {
   const failureKind = mayBePublished(post) ? 'unconfirmed' : cause;
+  // PostgreSQL refuses NUL characters and lone surrogates, which would leave the post in `publishing`.
+  const platformMessage = message?.toWellFormed().replaceAll('\0', '') ?? null;
   return finishPost(context, post, { state: 'failed', failure: { failureKind, platformMessage } });
+}
+
+/** Stores the id and permalink that a platform supplies only some time after publishing. */
+export async function updateRemoteIdentity(
+  transaction: Database,
+  post: PostRow,
+  { remotePostId, permalink }: { remotePostId?: string; permalink?: string },
+): Promise<void> {
+  if (remotePostId && remotePostId !== post.remotePostId) await updatePost(transaction, post.id, { remotePostId });
+  if (permalink && permalink !== post.permalink) await revisePost(transaction, post.id, { permalink });
 }

@@ -62,6 +62,31 @@ export function listDuePosts(
     .execute();
 }
 
+export function listPendingAccountPosts(database: Database, linkedAccountId: string): Promise<PostRow[]> {
+  return database
+    .selectFrom('posts')
+    .selectAll()
+    .where('linkedAccountId', '=', linkedAccountId)
+    .where('state', 'in', ['scheduled', 'publishing'])
+    .execute();
+}
+
+/** Clears what the platform supplied in the account's posts. It is not a revision, so the user's library keeps its copy. */
+export async function erasePlatformData(transaction: Database, linkedAccountId: string): Promise<void> {
+  await transaction
+    .updateTable('posts')
+    .set({
+      handle: null,
+      remotePostId: null,
+      permalink: null,
+      checkpoint: null,
+      metricsDueAt: null,
+      failure: sql`jsonb_set(failure, '{platformMessage}', 'null')`,
+    })
+    .where('linkedAccountId', '=', linkedAccountId)
+    .execute();
+}
+
 export async function insertTombstone(database: Database, userId: string, postId: string): Promise<void> {
   await database
     .insertInto('postTombstones')

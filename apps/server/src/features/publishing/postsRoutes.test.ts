@@ -137,6 +137,33 @@ describe('cancelling', () => {
     expect((await cancelPost(post)).state).toBe('publishing');
   });
 
+  it.each([undefined, { isUnconfirmedAcknowledged: false }])(
+    'leaves an unconfirmed post unchanged for the body %j',
+    async (body) => {
+      const { creator, ...post } = await createUnconfirmedPost();
+      expect(await cancelPost({ ...post, creator }, body)).toEqual(post);
+    },
+  );
+
+  it('cancels an unconfirmed post that the user has acknowledged', async () => {
+    const post = await createUnconfirmedPost();
+    expect((await cancelPost(post, { isUnconfirmedAcknowledged: true })).state).toBe('cancelled');
+  });
+
+  it('loses to a request that is still publishing, even with an acknowledgement', async () => {
+    const post = await schedulePost();
+    platforms.setFaults([{ kind: 'lostResponse' }]);
+    await runNextAttempt(post);
+    expect((await cancelPost(post, { isUnconfirmedAcknowledged: true })).state).toBe('publishing');
+  });
+
+  it('loses while a retry waits for the video of the earlier request', async () => {
+    const post = await createFinishedPost([{ kind: 'slowProcessing' }, { kind: 'rejection', step: 'status' }]);
+    await retryPost(post);
+    await runNextAttempt(post);
+    expect((await cancelPost(post)).state).toBe('publishing');
+  });
+
   it('leaves a published post published', async () => {
     expect((await cancelPost(await createFinishedPost())).state).toBe('published');
   });

@@ -15,8 +15,8 @@ export function registerPostsRoutes(registerRoute: RegisterRoute, dependencies: 
     confirmPost(dependencies, { ...body, ...params, userId }),
   );
 
-  registerRoute(cancelPostRoute, async ({ userId, params }) => ({
-    post: await cancelPost(dependencies, { ...params, userId }),
+  registerRoute(cancelPostRoute, async ({ userId, params, body }) => ({
+    post: await cancelPost(dependencies, { ...body, ...params, userId }),
   }));
 
   registerRoute(retryPostRoute, ({ userId, params, body }) => retryPost(dependencies, { ...body, ...params, userId }));

@@ -6,12 +6,12 @@ import { retainVideo } from '../media/mediaService.ts';
 import { findPost, insertTombstone, listPostsChangedAfter, updatePost, type PostRow } from './postsRepository.ts';
 import {
   FAILED_VIDEO_RETENTION_DAYS,
-  finishPost,
   INITIAL_PROGRESS,
   mayBePublished,
   moveToCancelled,
   moveToScheduled,
   runTransition,
+  storeResult,
   type PublishingDependencies,
 } from './postTransitions.ts';
 import { toServerPost } from './toServerPost.ts';
@@ -29,9 +29,16 @@ async function getUserPost(database: Database, { userId, postId }: PostKey): Pro
 }
 
 /** Cancelling wins until the request that publishes has begun, even while the video is being sent to the platform. */
+function isCancellable(post: PostRow, isUnconfirmedAcknowledged: boolean): boolean {
+  if (post.state === 'published') return false;
+  // This includes a retry, which can find that the earlier request did publish.
+  if (post.state === 'publishing') return post.publishRequestedAt === null;
+  return !mayBePublished(post) || isUnconfirmedAcknowledged;
+}
+
 export function cancelPost(
   dependencies: PublishingDependencies,
-  { userId, postId }: PostKey,
+  { userId, postId, isUnconfirmedAcknowledged = false }: PostKey & { isUnconfirmedAcknowledged?: boolean },
 ): Promise<ServerPost | null> {
   return runTransition(dependencies, userId, async (context) => {
     const post = await findPost(context.transaction, postId);
@@ -39,9 +46,9 @@ export function cancelPost(
       await insertTombstone(context.transaction, userId, postId);
       return null;
     }
-    const isTooLate = post.state === 'published' || (post.state === 'publishing' && mayBePublished(post));
+    if (!isCancellable(post, isUnconfirmedAcknowledged)) return toServerPost(post);
     // Cancelling a cancelled post raises its revision, which refuses a new confirmation that is still in transit.
-    return toServerPost(isTooLate ? post : await moveToCancelled(context, post));
+    return toServerPost(await moveToCancelled(context, post));
   });
 }
 
@@ -50,6 +57,11 @@ export function retryPost(dependencies: PublishingDependencies, command: PostCom
     const { transaction, now } = context;
     const post = await getUserPost(transaction, command);
     if (post.revision !== command.expectedRevision || post.state !== 'failed') return toServerPost(post);
+    if (!post.linkedAccountId) {
+      throw new ApiError('conflict', `The account of postId (${post.id}) has been purged`, {
+        userMessage: 'This post’s account was unlinked. Cancel this post, then publish it again.',
+      });
+    }
     if (!post.mediaId) {
       throw new ApiError('conflict', `The video of postId (${post.id}) has been deleted`, {
         userMessage: `We keep a failed post’s video for ${FAILED_VIDEO_RETENTION_DAYS} days. Cancel this post, then publish it again.`,
@@ -67,7 +79,7 @@ export function markPostPublished(dependencies: PublishingDependencies, command:
     const post = await getUserPost(context.transaction, command);
     const isUnconfirmed = post.failure?.failureKind === 'unconfirmed';
     if (post.revision !== command.expectedRevision || !isUnconfirmed) return toServerPost(post);
-    return toServerPost(await finishPost(context, post, { state: 'published', remotePostId: null, permalink: null }));
+    return toServerPost(await storeResult(context, post, { state: 'published', remotePostId: null, permalink: null }));
   });
 }
 

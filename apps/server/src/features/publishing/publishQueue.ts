@@ -4,7 +4,6 @@ export const PUBLISH_QUEUE_NAME = 'publish-post';
 
 export type PublishJobData = { userId: string; postId: string };
 
-/** Does nothing when the queue exists. API processes and worker processes both need it. */
 export function createPublishQueue(jobQueue: PgBoss): Promise<void> {
   return jobQueue.createQueue(PUBLISH_QUEUE_NAME, {
     notify: true,

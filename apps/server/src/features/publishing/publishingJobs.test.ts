@@ -1,11 +1,14 @@
-import { expect, it } from '@jest/globals';
+import { randomBytes } from 'node:crypto';
+import { setPushTokenRoute } from '@creator/contracts/notificationsApi';
+import { describe, expect, it, jest } from '@jest/globals';
 import { HOUR_MS, setUpPublishingServer } from '../../../test/setUpPublishingServer.ts';
 import { waitUntil } from '../../../test/waitUntil.ts';
 import { sweepDuePosts } from './publishingJobs.ts';
 import { PUBLISH_QUEUE_NAME } from './publishQueue.ts';
 
-const { createCreator, schedulePost, getPost, cancelPost, findJob, listReceivedPosts, dependencies, platforms, clock } =
-  await setUpPublishingServer({ shouldStartWorkers: true });
+const testServer = await setUpPublishingServer({ shouldStartWorkers: true });
+const { callRoute, dependencies, outsideServices, platforms, clock, reportedErrors } = testServer;
+const { createCreator, schedulePost, getPost, cancelPost, findJob, listReceivedPosts } = testServer;
 
 async function waitForResult(post) {
   await waitUntil(async () => !(await findJob(post)));
@@ -71,4 +74,30 @@ it('keeps the job of a post that is not due, in the sweep', async () => {
   const job = await findJob(post);
   await sweepDuePosts(dependencies);
   expect(await findJob(post)).toEqual(job);
+});
+
+describe('the notification of a result', () => {
+  async function schedulePostWithPushToken() {
+    const creator = await createCreator();
+    const pushToken = randomBytes(32).toString('hex');
+    await callRoute(setPushTokenRoute, { user: creator, body: { pushToken } });
+    return { ...(await schedulePost({ creator })), pushToken };
+  }
+
+  it("reaches the user's phone", async () => {
+    const post = await schedulePostWithPushToken();
+    const listPushes = async () =>
+      (await fetch(`${outsideServices.url}/notifications/pushes/${post.pushToken}`)).json();
+    await waitUntil(async () => (await listPushes()).length > 0);
+    expect(await listPushes()).toMatchObject([{ data: { type: 'postResult', postId: post.id } }]);
+  });
+
+  it('leaves the post published once when it throws', async () => {
+    const error = new TypeError('Unexpected');
+    jest.spyOn(dependencies.notifier, 'sendPush').mockRejectedValue(error);
+    const post = await schedulePostWithPushToken();
+    await waitUntil(() => reportedErrors.includes(error));
+    expect((await waitForResult(post)).state).toBe('published');
+    expect(listReceivedPosts(post)).toHaveLength(1);
+  });
 });

@@ -1,53 +1,53 @@
-import type { Job } from 'pg-boss';
+import type { PgBoss } from 'pg-boss';
+import { runUserTransactionUnlessDeleted } from '../../database/runTransaction.ts';
 import { startPeriodicJob } from '../../jobs/startPeriodicJob.ts';
+import { startQueueWorker } from '../../jobs/startQueueWorker.ts';
 import { findPost, listDuePosts, updatePost } from './postsRepository.ts';
-import { enqueueAttempt, runTransition, type PublishingDependencies } from './postTransitions.ts';
-import { createPublishQueue, PUBLISH_QUEUE_NAME, type PublishJobData } from './publishQueue.ts';
+import { enqueueAttempt, type PublishingDependencies } from './postTransitions.ts';
+import { PUBLISH_QUEUE_NAME, type PublishJobData } from './publishQueue.ts';
+import { purgeDisconnectedAccounts } from './purgeDisconnectedAccounts.ts';
 import { runPublishJob } from './runPublishJob.ts';
 
-const WORKER_OPTIONS = {
+export const PUBLISH_WORKER_OPTIONS = {
   // Below the size of the connection pool, because attempts that wait for one token refresh each hold a connection.
-  localConcurrency: 8,
-  burstWhenBatchFull: true,
-  pollingIntervalSeconds: 0.5,
-  // A delayed job sends no notification when it becomes due, so this interval bounds how late a post starts.
-  notifyPollingIntervalSeconds: 1,
+  concurrency: 8,
+  pollingIntervalSeconds: 1,
 };
 
-/** Gives a new job to every due post that no worker is handling. The `posts` table is the source of truth. */
-export async function sweepDuePosts(dependencies: PublishingDependencies): Promise<void> {
-  const { database, jobQueue, clock } = dependencies;
+/** Replacing a job that only waits for a free worker would move its post to the end of the queue. */
+async function isJobRunningOrReady(jobQueue: PgBoss, jobId: string): Promise<boolean> {
+  const [job] = await jobQueue.findJobs(PUBLISH_QUEUE_NAME, { id: jobId });
+  // `startAfter` is in system time, which the queue uses in place of the injected clock.
+  return job !== undefined && ['created', 'retry', 'active'].includes(job.state) && job.startAfter <= new Date();
+}
+
+/** Gives a new job to every due post that no worker will handle. The `posts` table is the source of truth. */
+export async function sweepDuePosts({ database, jobQueue, clock }: PublishingDependencies): Promise<void> {
   for (const { id, userId, jobId, attemptNumber } of await listDuePosts(database, clock.getCurrentTime())) {
-    const jobs = jobId ? await jobQueue.findJobs(PUBLISH_QUEUE_NAME, { id: jobId }) : [];
-    if (jobs.some((job) => job.state === 'active')) continue;
-    await runTransition(dependencies, userId, async (context) => {
-      const post = await findPost(context.transaction, id);
-      const isUnchanged = post?.jobId === jobId && post.attemptNumber === attemptNumber;
-      if (isUnchanged) await updatePost(context.transaction, id, await enqueueAttempt(context, post, context.now));
+    if (jobId && (await isJobRunningOrReady(jobQueue, jobId))) continue;
+    await runUserTransactionUnlessDeleted(database, userId, async (transaction) => {
+      const post = await findPost(transaction, id);
+      if (post?.jobId !== jobId || post.attemptNumber !== attemptNumber) return;
+      const now = clock.getCurrentTime();
+      await updatePost(transaction, id, await enqueueAttempt({ transaction, jobQueue, now }, post, now));
     });
   }
 }
 
-async function handleJobs(dependencies: PublishingDependencies, jobs: Job<PublishJobData>[]): Promise<void> {
-  for (const { id: jobId, data } of jobs) {
-    try {
-      await runPublishJob(dependencies, { ...data, jobId });
-    } catch (error) {
-      dependencies.logger.error({ err: error, postId: data.postId }, 'Publish job failed');
-      dependencies.errorReporter.reportError(error);
-      // The queue delivers a job again when its handler throws.
-      throw error;
-    }
-  }
-}
-
 export async function startPublishingJobs(dependencies: PublishingDependencies): Promise<void> {
-  const { jobQueue } = dependencies;
-  await createPublishQueue(jobQueue);
-  await jobQueue.work<PublishJobData>(PUBLISH_QUEUE_NAME, WORKER_OPTIONS, (jobs) => handleJobs(dependencies, jobs));
+  await startQueueWorker<PublishJobData>(dependencies, {
+    ...PUBLISH_WORKER_OPTIONS,
+    queueName: PUBLISH_QUEUE_NAME,
+    runJob: ({ id: jobId, data }) => runPublishJob(dependencies, { ...data, jobId }),
+  });
   await startPeriodicJob(dependencies, {
     queueName: 'sweep-due-posts',
     cronExpression: '* * * * *',
     runJob: () => sweepDuePosts(dependencies),
+  });
+  await startPeriodicJob(dependencies, {
+    queueName: 'purge-disconnected-accounts',
+    cronExpression: '50 * * * *',
+    runJob: () => purgeDisconnectedAccounts(dependencies),
   });
 }

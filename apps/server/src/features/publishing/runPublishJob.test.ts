@@ -2,6 +2,7 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { DAY_MS, HOUR_MS, MINUTE_MS, setUpPublishingServer } from '../../../test/setUpPublishingServer.ts';
 import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
 import { findPost } from './postsRepository.ts';
+import { sweepDuePosts } from './publishingJobs.ts';
 import { runPublishJob } from './runPublishJob.ts';
 
 const testServer = await setUpPublishingServer();
@@ -156,6 +157,12 @@ describe('failures', () => {
     expect((await findJob(post)).nextAttemptAt - Date.parse(post.scheduledAt)).toBeGreaterThanOrEqual(HOUR_MS);
   });
 
+  it('are stored when the platform message has characters that PostgreSQL refuses', async () => {
+    const post = await schedulePost();
+    spyOnPublishPost().mockResolvedValue({ status: 'rejected', platformMessage: 'Invalid\0 caption \uD83D' });
+    expect((await runAllAttempts(post)).failure.platformMessage).toBe('Invalid caption \uFFFD');
+  });
+
   it('can be retried after relinking', async () => {
     const post = await schedulePost();
     platforms.setFaults([{ kind: 'revokedAccess', step: 'start' }]);
@@ -205,4 +212,11 @@ it('stores a remote id above 2^53 exactly', async () => {
 it('publishes a confirmed post after the subscription has ended', async () => {
   const post = await schedulePost({ delayMs: 60 * DAY_MS });
   expect((await runAllAttempts(post)).state).toBe('published');
+});
+
+it('keeps the job of a post that waits for a free worker, in the sweep', async () => {
+  const post = await schedulePost();
+  const job = await findJob(post);
+  await sweepDuePosts(dependencies);
+  expect(await findJob(post)).toEqual(job);
 });

@@ -8,7 +8,7 @@ export function toServerPost(post: PostRow): ServerPost {
     brandId: post.brandId,
     platform: post.options.platform,
     linkedAccountId: post.linkedAccountId,
-    handle: post.handle,
+    handle: post.handle ?? 'an unlinked account',
     mediaId: post.mediaId,
     title: post.title,
     caption: post.caption,

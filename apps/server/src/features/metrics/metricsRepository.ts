@@ -1,0 +1,75 @@
+import { sql, type NotNull, type Selectable } from 'kysely';
+import type { Database, Tables } from '../../database/Database.ts';
+
+export type MetricsRow = Selectable<Tables['postMetrics']>;
+export type DuePost = { id: string; userId: string; linkedAccountId: string; remotePostId: string; publishedAt: Date };
+
+export function listPostsWithDueMetrics(database: Database, now: Date, maxRowCount: number): Promise<DuePost[]> {
+  return database
+    .selectFrom('posts')
+    .select(['id', 'userId', 'linkedAccountId', 'remotePostId', 'publishedAt'])
+    .where('metricsDueAt', '<=', now)
+    .where('linkedAccountId', 'is not', null)
+    .where('remotePostId', 'is not', null)
+    .where('publishedAt', 'is not', null)
+    .$narrowType<{ linkedAccountId: NotNull; remotePostId: NotNull; publishedAt: NotNull }>()
+    .orderBy('metricsDueAt')
+    .limit(maxRowCount)
+    .execute();
+}
+
+/** Postpones the fetch that is due at `now`. Returns false when another process has already done so. */
+export async function claimMetricsFetch(
+  database: Database,
+  { postId, now, nextDueAt }: { postId: string; now: Date; nextDueAt: Date | null },
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('posts')
+    .set({ metricsDueAt: nextDueAt })
+    .where('id', '=', postId)
+    .where('metricsDueAt', '<=', now)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export function findMetrics(database: Database, postId: string): Promise<MetricsRow | undefined> {
+  return database.selectFrom('postMetrics').selectAll().where('postId', '=', postId).executeTakeFirst();
+}
+
+/**
+ * `transaction` must hold the user's lock: that makes the user's change numbers commit in ascending order,
+ * so that a cursor never passes a change that is still uncommitted.
+ */
+export async function upsertMetrics(transaction: Database, metrics: Omit<MetricsRow, 'changeNumber'>): Promise<void> {
+  const columns = {
+    ...metrics,
+    changeNumber: sql<string>`nextval('metrics_change_numbers')`,
+    // The driver would send an array as a PostgreSQL array.
+    viewSnapshots: JSON.stringify(metrics.viewSnapshots),
+    retentionCurve: JSON.stringify(metrics.retentionCurve),
+  };
+  await transaction
+    .insertInto('postMetrics')
+    .values(columns)
+    .onConflict((conflict) => conflict.column('postId').doUpdateSet(columns))
+    .execute();
+}
+
+export function listMetricsChangedAfter(
+  database: Database,
+  { userId, changeNumber, maxRowCount }: { userId: string; changeNumber: string; maxRowCount: number },
+): Promise<MetricsRow[]> {
+  return database
+    .selectFrom('postMetrics')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('changeNumber', '>', changeNumber)
+    .orderBy('changeNumber')
+    .limit(maxRowCount)
+    .execute();
+}
+
+export async function deleteAccountMetrics(database: Database, linkedAccountId: string): Promise<void> {
+  const postIds = database.selectFrom('posts').select('id').where('linkedAccountId', '=', linkedAccountId);
+  await database.deleteFrom('postMetrics').where('postId', 'in', postIds).execute();
+}
