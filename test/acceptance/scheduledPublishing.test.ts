@@ -53,7 +53,7 @@ it('reschedules a post from a second phone', async () => {
   const { runtime, store } = await createPhone({ tier: 'free', appleUserId: device.account.appleUserId });
   const newTime = new Date(store.getState().posts.get(draft.id).scheduledAt);
   newTime.setDate(newTime.getDate() + 3);
-  await renderApp(runtime, 'ReschedulePost', { postId: draft.id });
+  await renderApp(runtime, 'ReschedulePost', { postIds: [draft.id] });
   await fireEvent.changeText(await screen.findByLabelText('Date'), newTime.toISOString());
   await pressButton('Save time');
   await waitFor(() => expect(store.getState().queuedRequests.size).toBe(0));

@@ -8,6 +8,7 @@ import { createPreviewCamera } from './createPreviewCamera.tsx';
 import { createPreviewComposition } from './createPreviewComposition.ts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker.tsx';
 import { previewDialogs } from './previewDialogs.ts';
+import { startNotificationBanners } from './startNotificationBanners.ts';
 
 /** The browser's stand-in for Photos and the share sheet. */
 async function downloadFile(fileUri: string): Promise<void> {
@@ -17,11 +18,12 @@ async function downloadFile(fileUri: string): Promise<void> {
   }).click();
 }
 
-/** The fake device, with the parts that a browser can do for real: media, dialogs and downloads. */
+/** The fake device, with the parts that a browser can do for real: media, dialogs, notifications and downloads. */
 export function createPreviewServices(device: FakeDevice, mediaLibrary: MediaLibrary): Services {
   const { services } = device;
   const composition = createPreviewComposition(device);
   const sourcePathsByAudioPath = new Map<FilePath, FilePath>();
+  startNotificationBanners(device);
 
   return {
     ...services,

@@ -1,4 +1,4 @@
-/* Draws what iOS itself draws around the app: system bars, sheets and dialogs. */
+/* Draws what iOS itself draws around the app: system bars, sheets, dialogs and notifications. */
 
 html,
 body,
@@ -134,6 +134,44 @@ div:has(> [data-testid$='-sheet']) {
   border-radius: 12px;
   background: rgb(128 128 128 / 20%);
   font: 15px Inter_500Medium;
+}
+
+.system-notification {
+  position: fixed;
+  top: 56px;
+  left: 8px;
+  z-index: 9;
+  display: grid;
+  width: calc(100% - 16px);
+  padding: 14px 16px 14px 64px;
+  border: 0;
+  border-radius: 24px;
+  background: light-dark(rgb(250 250 250 / 92%), rgb(52 52 54 / 92%));
+  backdrop-filter: blur(20px);
+  box-shadow: 0 8px 32px rgb(0 0 0 / 25%);
+  font: 15px / 20px Inter_400Regular;
+  text-align: left;
+  cursor: pointer;
+  animation: notification-entry 250ms ease-out;
+}
+.system-notification strong {
+  font: 15px / 20px Inter_600SemiBold;
+}
+/* The app icon. */
+.system-notification::before {
+  content: '';
+  position: absolute;
+  top: calc(50% - 19px);
+  left: 14px;
+  width: 38px;
+  height: 38px;
+  border-radius: 9px;
+  background: radial-gradient(circle, #ff5233 10px, #0d0c0b 10.5px);
+}
+@keyframes notification-entry {
+  from {
+    translate: 0 -130px;
+  }
 }
 
 /* The thumb of a switch is white on iOS. */

@@ -11,26 +11,38 @@ import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
 import { useCurrentTime } from '../device/system/useCurrentTime.ts';
 import { useServices } from '../device/useServices.ts';
-import { combineDateAndTime, DAYS_PER_WEEK, getLocalDate, listLocalDates } from '../domain/localDate.ts';
+import { addDays, combineDateAndTime, DAYS_PER_WEEK, getLocalDate, listLocalDates } from '../domain/localDate.ts';
+import type { NotificationSettings } from '../domain/notificationSettings.ts';
+import { findScheduleProblem, getLatestScheduleTime } from '../domain/postTime.ts';
+import { requestNotificationPermission } from '../operations/notifications/requestNotificationPermission.ts';
 import { DayButton } from './DayButton.tsx';
+import { NotificationPermissionBanner } from './NotificationPermissionBanner.tsx';
+import { ReminderRow } from './ReminderRow.tsx';
 
 type FutureTimeFormProps = {
   initialTime: Date;
-  /** The last local date that can be chosen. It must be at least six days after today. */
-  lastDate: string;
+  /** The setting that decides whether the chosen time gets a reminder. */
+  reminderSettingName: keyof NotificationSettings;
   onSave: (time: Date) => void;
   /** Shown before the save button. */
   secondaryButton?: ReactNode;
 };
 
-/** The content of a sheet that chooses a day and a time after now. */
-export function FutureTimeForm({ initialTime, lastDate, onSave, secondaryButton }: FutureTimeFormProps): ReactNode {
-  const { DateTimePicker, playHaptic } = useServices();
+/** The content of a sheet that chooses a day and a time after now. The first save asks to send notifications. */
+export function FutureTimeForm({
+  initialTime,
+  reminderSettingName,
+  onSave,
+  secondaryButton,
+}: FutureTimeFormProps): ReactNode {
+  const services = useServices();
+  const { DateTimePicker, playHaptic } = services;
   const { colors, colorScheme } = useTheme();
   const now = useCurrentTime();
   const [time, setTime] = useState(initialTime);
   const selectedDate = getLocalDate(time);
-  const errorMessage = getErrorMessage(time, now, lastDate);
+  const lastDate = getLocalDate(getLatestScheduleTime(now));
+  const errorMessage = findScheduleProblem(time.toISOString(), now);
   const pickerProps = { colorScheme, accentColor: colors.accentText, value: time };
 
   function selectDate(date: string): void {
@@ -40,12 +52,13 @@ export function FutureTimeForm({ initialTime, lastDate, onSave, secondaryButton 
   function saveTime(): void {
     onSave(time);
     playHaptic('success');
+    requestNotificationPermission({ services });
   }
 
   return (
     <>
       <Row role="radiogroup" gap={0} justify="space-between">
-        {listLocalDates(getLocalDate(now), DAYS_PER_WEEK).map((date) => (
+        {listNearbyDates(selectedDate, getLocalDate(now)).map((date) => (
           <DayButton
             key={date}
             date={date}
@@ -64,19 +77,23 @@ export function FutureTimeForm({ initialTime, lastDate, onSave, secondaryButton 
           onChange={(pickedTime) => setTime(combineDateAndTime(selectedDate, pickedTime))}
         />
       </View>
-      <Row gap={spacing.md} style={styles.dateRow}>
-        <Icon icon={CalendarDays} color="textSecondary" />
-        <Text style={commonStyles.fill}>Date</Text>
-        <DateTimePicker
-          {...pickerProps}
-          accessibilityLabel="Date"
-          mode="date"
-          display="compact"
-          minimumDate={dayjs(now).startOf('day').toDate()}
-          maximumDate={dayjs(lastDate).endOf('day').toDate()}
-          onChange={(pickedDate) => selectDate(getLocalDate(pickedDate))}
-        />
-      </Row>
+      <View>
+        <Row gap={spacing.md} style={styles.dateRow}>
+          <Icon icon={CalendarDays} color="textSecondary" />
+          <Text style={commonStyles.fill}>Date</Text>
+          <DateTimePicker
+            {...pickerProps}
+            accessibilityLabel="Date"
+            mode="date"
+            display="compact"
+            minimumDate={dayjs(now).startOf('day').toDate()}
+            maximumDate={dayjs(lastDate).endOf('day').toDate()}
+            onChange={(pickedDate) => selectDate(getLocalDate(pickedDate))}
+          />
+        </Row>
+        <ReminderRow eventTime={time} now={now} settingName={reminderSettingName} />
+      </View>
+      <NotificationPermissionBanner />
       {errorMessage !== null && (
         <Text role="alert" variant="footnote" color="danger" align="center">
           {errorMessage}
@@ -90,9 +107,10 @@ export function FutureTimeForm({ initialTime, lastDate, onSave, secondaryButton 
   );
 }
 
-function getErrorMessage(time: Date, now: Date, lastDate: string): string | null {
-  if (time <= now) return 'That time has passed. Pick a later one.';
-  return getLocalDate(time) > lastDate ? `Pick a day up to ${dayjs(lastDate).format('MMMM D')}.` : null;
+/** Of the seven-day spans that start at `today`, the one that contains `selectedDate`. */
+function listNearbyDates(selectedDate: string, today: string): string[] {
+  const weekOffset = Math.max(0, dayjs(selectedDate).diff(today, 'week'));
+  return listLocalDates(addDays(today, weekOffset * DAYS_PER_WEEK), DAYS_PER_WEEK);
 }
 
 const styles = StyleSheet.create({ dateRow: { minHeight: MIN_TOUCH_SIZE } });

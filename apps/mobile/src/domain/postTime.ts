@@ -1,10 +1,12 @@
 import { MAX_SCHEDULE_DAYS } from '@creator/contracts/limits';
 import dayjs from 'dayjs';
 import { formatClockTime } from './clockTime.ts';
+import { addDays } from './localDate.ts';
 import { listPostSlots, type WeekPlan } from './weekPlan.ts';
 
 /** A request that publishes is not sent later than this after its time. The user is asked again instead. */
 const MAX_SEND_DELAY_MS = 3_600_000;
+const USUAL_POSTING_HOUR = 18;
 
 export function hasMissedSendDeadline(intendedAt: string, now: Date): boolean {
   return now.getTime() - Date.parse(intendedAt) > MAX_SEND_DELAY_MS;
@@ -14,12 +16,28 @@ export function getLatestScheduleTime(now: Date): Date {
   return dayjs(now).add(MAX_SCHEDULE_DAYS, 'day').toDate();
 }
 
-/** The time of the idea's next week plan slot, else the first full hour that is at least 30 minutes away. */
+export function isSchedulableDate(date: string, today: string): boolean {
+  return date >= today && date <= addDays(today, MAX_SCHEDULE_DAYS);
+}
+
+/** The first full hour that is at least 30 minutes after `now`. */
+function getNextFullHour(now: Date): Date {
+  return dayjs(now).add(90, 'minute').startOf('hour').toDate();
+}
+
+/** The time of the idea's next week plan slot, else the next full hour. */
 export function suggestPostTime(weekPlans: readonly WeekPlan[], ideaId: string, now: Date): string {
   const nextSlot = listPostSlots(weekPlans).find(
     (slot) => slot.ideaId === ideaId && !slot.isSkipped && dayjs(slot.scheduledAt).isAfter(now),
   );
-  return nextSlot?.scheduledAt ?? dayjs(now).add(90, 'minute').startOf('hour').toISOString();
+  return nextSlot?.scheduledAt ?? getNextFullHour(now).toISOString();
+}
+
+/** The usual posting hour on the local date `date`, or the next full hour when that is later. */
+export function suggestPostSlotTime(date: string, now: Date): Date {
+  const usualTime = dayjs(date).hour(USUAL_POSTING_HOUR).toDate();
+  const earliestTime = getNextFullHour(now);
+  return usualTime > earliestTime ? usualTime : earliestTime;
 }
 
 /** Why the time cannot be scheduled, in the user's words. */

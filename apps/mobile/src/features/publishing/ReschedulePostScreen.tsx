@@ -1,4 +1,3 @@
-import { MAX_SCHEDULE_DAYS } from '@creator/contracts/limits';
 import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -8,29 +7,33 @@ import { FutureTimeForm } from '../../components/FutureTimeForm.tsx';
 import { BottomSheet } from '../../design-system/BottomSheet.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { useCurrentTime } from '../../device/system/useCurrentTime.ts';
-import { addDays, getLocalDate } from '../../domain/localDate.ts';
 import { getPostName } from '../../domain/post.ts';
 import { formatPostTime } from '../../domain/postTime.ts';
 import { reschedulePost } from '../../operations/publishing/reschedulePost.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
 
-export function ReschedulePostScreen({ route: { params } }: StaticScreenProps<{ postId: string }>): ReactNode {
+export function ReschedulePostScreen({ route: { params } }: StaticScreenProps<{ postIds: string[] }>): ReactNode {
   const runtime = useRuntime();
   const navigation = useNavigation();
   const now = useCurrentTime();
-  const post = useAppState((state) => state.posts.get(params.postId));
+  const posts = useAppState((state) => params.postIds.flatMap((postId) => state.posts.get(postId) ?? []));
   const isOnline = useAppState((state) => state.isOnline);
+  const [post] = posts;
   if (!post?.scheduledAt) return null;
+  const feedNames = posts.map(({ platform }) => PLATFORM_FEED_NAMES[platform]);
 
   function saveTime(time: Date): void {
-    const isQueued = reschedulePost(runtime, params.postId, time.toISOString());
-    if (!isQueued) toast.error('This post is no longer waiting, so its time can’t change.');
+    for (const { id, platform } of posts) {
+      const isQueued = reschedulePost(runtime, id, time.toISOString());
+      if (!isQueued)
+        toast.error(`The ${PLATFORM_FEED_NAMES[platform]} post is no longer waiting, so its time can’t change.`);
+    }
     navigation.goBack();
   }
 
   return (
-    <BottomSheet title="When to post?" subtitle={`${PLATFORM_FEED_NAMES[post.platform]} · ${getPostName(post)}`}>
+    <BottomSheet title="When to post?" subtitle={`${feedNames.join(', ')} · ${getPostName(post)}`}>
       {!isOnline && (
         <StatusBanner
           severity="warning"
@@ -41,7 +44,7 @@ export function ReschedulePostScreen({ route: { params } }: StaticScreenProps<{ 
       )}
       <FutureTimeForm
         initialTime={new Date(post.scheduledAt)}
-        lastDate={addDays(getLocalDate(now), MAX_SCHEDULE_DAYS)}
+        reminderSettingName="hasScheduledPostReminders"
         onSave={saveTime}
       />
     </BottomSheet>

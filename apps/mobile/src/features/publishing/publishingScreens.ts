@@ -4,6 +4,7 @@ import { PublishConfirmScreen } from './confirm/PublishConfirmScreen.tsx';
 import { MarkPostedScreen } from './MarkPostedScreen.tsx';
 import { OutboxScreen } from './outbox/OutboxScreen.tsx';
 import { PostDetailsScreen } from './outbox/PostDetailsScreen.tsx';
+import { PostGroupScreen } from './outbox/PostGroupScreen.tsx';
 import { PublishedScreen } from './published/PublishedScreen.tsx';
 import { ReschedulePostScreen } from './ReschedulePostScreen.tsx';
 
@@ -13,6 +14,7 @@ export const publishingScreens = {
   Published: { screen: PublishedScreen, options: fullScreenModalOptions },
   Outbox: OutboxScreen,
   PostDetails: { screen: PostDetailsScreen, options: getBottomSheetOptions },
+  PostGroup: { screen: PostGroupScreen, options: getBottomSheetOptions },
   ReschedulePost: { screen: ReschedulePostScreen, options: getBottomSheetOptions },
   MarkPosted: { screen: MarkPostedScreen, options: getBottomSheetOptions },
 };

@@ -2,9 +2,6 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { FutureTimeForm } from '../../components/FutureTimeForm.tsx';
 import { BottomSheet } from '../../design-system/BottomSheet.tsx';
-import { useCurrentTime } from '../../device/system/useCurrentTime.ts';
-import { addDays, DAYS_PER_WEEK } from '../../domain/localDate.ts';
-import { listPlannedWeekStartDates } from '../../domain/planWeeks.ts';
 import { movePostSlot } from '../../operations/planning/updatePostSlot.ts';
 import { usePostSlots } from '../../operations/planning/usePostSlots.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
@@ -13,7 +10,6 @@ export function MovePostSlotScreen({ route }: StaticScreenProps<{ postSlotId: st
   const { postSlotId } = route.params;
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const [, nextWeekStartDate] = listPlannedWeekStartDates(useCurrentTime());
   const postSlot = usePostSlots().find(({ id }) => id === postSlotId);
   if (!postSlot) return null;
 
@@ -26,7 +22,7 @@ export function MovePostSlotScreen({ route }: StaticScreenProps<{ postSlotId: st
     <BottomSheet title="When to post?" subtitle={postSlot.idea?.title ?? postSlot.contentType}>
       <FutureTimeForm
         initialTime={new Date(postSlot.scheduledAt)}
-        lastDate={addDays(nextWeekStartDate, DAYS_PER_WEEK - 1)}
+        reminderSettingName="hasPostSlotReminders"
         onSave={saveTime}
       />
     </BottomSheet>

@@ -4,6 +4,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Mic from 'lucide-react-native/icons/mic';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { IdeaThumbnail } from '../../components/IdeaThumbnail.tsx';
@@ -18,11 +19,13 @@ import { PRIMARY_BUTTON_HEIGHT, spacing } from '../../design-system/layout.ts';
 import { ListRow } from '../../design-system/ListRow.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
+import { showUndoToast } from '../../design-system/UndoToast.tsx';
 import { useCurrentTime } from '../../device/system/useCurrentTime.ts';
 import { formatPostTime } from '../../domain/postTime.ts';
 import type { ResolvedPostSlot } from '../../domain/resolvePostSlots.ts';
 import { startCapture, type CaptureMode } from '../../operations/capture/startCapture.ts';
-import { updatePostSlot } from '../../operations/planning/updatePostSlot.ts';
+import { continueIdea } from '../../operations/ideas/continueIdea.ts';
+import { deletePostSlot, savePostSlot, updatePostSlot } from '../../operations/planning/updatePostSlot.ts';
 import { usePostSlots } from '../../operations/planning/usePostSlots.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 
@@ -34,11 +37,16 @@ export function PostSlotScreen({ route }: StaticScreenProps<{ postSlotId: string
   const postSlot = usePostSlots().find(({ id }) => id === route.params.postSlotId);
   if (!postSlot) return null;
   const { id, idea, contentType, videoHookType, lengthSeconds, prompt, scheduledAt, isSkipped } = postSlot;
+  const timeText = formatPostTime(scheduledAt, now);
 
   return (
     <BottomSheet
-      title={contentType}
-      subtitle={`${formatPostTime(scheduledAt, now)} · ${VIDEO_HOOK_TYPE_STYLES[videoHookType].label} · ${lengthSeconds} sec`}
+      title={idea ? timeText : contentType}
+      subtitle={
+        idea
+          ? 'In your week plan'
+          : `${timeText} · ${VIDEO_HOOK_TYPE_STYLES[videoHookType].label} · ${lengthSeconds} sec`
+      }
     >
       <Row gap={spacing.lg}>
         {idea ? <IdeaThumbnail idea={idea} {...TILE_SIZE} /> : <VideoHookTile type={videoHookType} {...TILE_SIZE} />}
@@ -61,10 +69,22 @@ export function PostSlotScreen({ route }: StaticScreenProps<{ postSlotId: string
 function SlotActions({ postSlot: { id: postSlotId, idea, status } }: { postSlot: ResolvedPostSlot }): ReactNode {
   const runtime = useRuntime();
   const navigation = useNavigation();
+  const isReadyToPost = status === 'open' && idea !== null && idea.cuts.length > 0;
 
   function skipSlot(): void {
     updatePostSlot(runtime, postSlotId, { isSkipped: true });
     navigation.goBack();
+  }
+
+  function deleteSlot(): void {
+    navigation.goBack();
+    const deletedSlot = deletePostSlot(runtime, postSlotId);
+    if (deletedSlot) showUndoToast('Removed from your plan', () => savePostSlot(runtime, deletedSlot));
+  }
+
+  async function postIdea(ideaId: string): Promise<void> {
+    navigation.goBack();
+    await continueIdea(runtime, ideaId);
   }
 
   async function captureIdea(mode: CaptureMode): Promise<void> {
@@ -88,12 +108,18 @@ function SlotActions({ postSlot: { id: postSlotId, idea, status } }: { postSlot:
           onPress={() => navigation.dispatch(StackActions.replace('MovePostSlot', { postSlotId }))}
         />
         <ListRow icon={SkipForward} title="Skip it" value="Keeps your streak" onPress={skipSlot} />
+        <ListRow icon={Trash} title="Remove it" isDestructive onPress={deleteSlot} />
       </GroupedList>
       {idea ? (
-        <Button
-          label="Open idea"
-          onPress={() => navigation.dispatch(StackActions.replace('IdeaDetail', { ideaId: idea.id }))}
-        />
+        <Row>
+          <Button
+            label="Open idea"
+            variant={isReadyToPost ? 'secondary' : 'primary'}
+            onPress={() => navigation.dispatch(StackActions.replace('IdeaDetail', { ideaId: idea.id }))}
+            style={commonStyles.fill}
+          />
+          {isReadyToPost && <Button label="Post it" onPress={() => postIdea(idea.id)} style={commonStyles.fill} />}
+        </Row>
       ) : (
         <Row>
           <IconButton

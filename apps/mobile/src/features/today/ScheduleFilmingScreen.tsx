@@ -1,4 +1,3 @@
-import { MAX_SCHEDULE_DAYS } from '@creator/contracts/limits';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
@@ -7,17 +6,21 @@ import { BottomSheet } from '../../design-system/BottomSheet.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { useCurrentTime } from '../../device/system/useCurrentTime.ts';
 import { suggestFilmingTime } from '../../domain/filmSlot.ts';
-import { addDays, getLocalDate } from '../../domain/localDate.ts';
 import { formatPostTime } from '../../domain/postTime.ts';
 import { deleteFilmSlot, saveFilmSlot } from '../../operations/planning/filmSlots.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
 
+type ScheduleFilmingParams = {
+  ideaId: string;
+  filmSlotId?: string;
+  /** The local date to start from, instead of the slot's own. */
+  date?: string;
+};
+
 /** Without `filmSlotId`, it edits the idea's pending film slot, or creates one when there is none. */
-export function ScheduleFilmingScreen({
-  route,
-}: StaticScreenProps<{ ideaId: string; filmSlotId?: string }>): ReactNode {
-  const { ideaId, filmSlotId } = route.params;
+export function ScheduleFilmingScreen({ route }: StaticScreenProps<ScheduleFilmingParams>): ReactNode {
+  const { ideaId, filmSlotId, date } = route.params;
   const runtime = useRuntime();
   const navigation = useNavigation();
   const now = useCurrentTime();
@@ -27,7 +30,7 @@ export function ScheduleFilmingScreen({
     idea?.filmSlots.find(({ id, isCompleted }) => (filmSlotId === undefined ? !isCompleted : id === filmSlotId)),
   );
   if (!idea) return null;
-  const slotTime = filmSlot && new Date(filmSlot.scheduledAt);
+  const slotTime = filmSlot && date === undefined ? new Date(filmSlot.scheduledAt) : null;
 
   function saveTime(time: Date): void {
     saveFilmSlot(runtime, { ideaId, filmSlotId: filmSlot?.id, time });
@@ -43,8 +46,8 @@ export function ScheduleFilmingScreen({
   return (
     <BottomSheet title="When to film?" subtitle={idea.title}>
       <FutureTimeForm
-        initialTime={slotTime && slotTime > now ? slotTime : suggestFilmingTime(now)}
-        lastDate={addDays(getLocalDate(now), MAX_SCHEDULE_DAYS)}
+        initialTime={slotTime && slotTime > now ? slotTime : suggestFilmingTime(now, date)}
+        reminderSettingName="hasFilmReminders"
         onSave={saveTime}
         secondaryButton={
           filmSlot && (

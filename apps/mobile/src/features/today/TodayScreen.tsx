@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BrandSwitcher } from '../../components/BrandSwitcher.tsx';
 import { CaptureLauncher } from '../../components/CaptureLauncher.tsx';
+import { DueReminderBanner } from '../../components/DueReminderBanner.tsx';
 import { RelinkBanners } from '../../components/RelinkBanners.tsx';
 import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
 import { spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { listPostsNeedingRelink } from '../../domain/linkedAccount.ts';
+import { useDueReminders } from '../../operations/notifications/useDueReminders.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { NextActionCard } from './NextActionCard.tsx';
 import { OutboxLink } from './OutboxLink.tsx';
@@ -25,12 +28,13 @@ export function TodayScreen(): ReactNode {
   const hasRelinkBanner = useAppState(
     ({ account, posts }) => listPostsNeedingRelink(account, posts.values()).length > 0,
   );
+  const dueReminders = useDueReminders();
   const openOutbox = (): void => navigation.navigate('Outbox');
   useWeekPlanning();
 
   return (
     <Screen
-      header={<LargeTitleHeader title="Today" />}
+      header={<LargeTitleHeader title="Today" trailing={<BrandSwitcher />} />}
       footer={<CaptureLauncher caption="Got an idea? Say it." size={getRecordDotSize(isCompact, hasOutboxMessage)} />}
       contentStyle={isCompact ? styles.compactContent : styles.content}
     >
@@ -45,7 +49,10 @@ export function TodayScreen(): ReactNode {
           />
         )}
         <RelinkBanners />
-        <NextActionCard isCompact={isCompact || hasRelinkBanner} />
+        {dueReminders.map((reminder) => (
+          <DueReminderBanner key={reminder.id} reminder={reminder} />
+        ))}
+        <NextActionCard isCompact={isCompact || hasRelinkBanner || dueReminders.length > 0} />
         {failureMessage === null && pendingMessage !== null && (
           <OutboxLink label={pendingMessage} onPress={openOutbox} />
         )}

@@ -2,18 +2,15 @@ import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
 import { formatCount } from '../../domain/formatCount.ts';
 import type { Post } from '../../domain/post.ts';
 import { selectPostStatus } from '../../operations/publishing/selectPostStatus.ts';
+import { selectUserPosts } from '../../operations/publishing/selectUserPosts.ts';
 import { selectUserRequests } from '../../operations/request-queue/useRequestStatus.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 
 /** Each message is null when there is nothing of its kind. */
 type OutboxSummary = { failureMessage: string | null; pendingMessage: string | null };
 
-/** Like the outbox, it covers every brand and leaves out posts that another user of this phone confirmed. */
 export function selectOutboxSummary(state: AppState): OutboxSummary {
-  const { account } = state;
-  const posts = [...state.posts.values()].filter(
-    ({ userId }) => !account || userId === null || userId === account.userId,
-  );
+  const posts = selectUserPosts(state);
   const failedPosts = posts.filter((post) => post.state === 'failed' && selectPostStatus(state, post) === 'failed');
   const publishingCount = posts.filter((post) => post.state === 'publishing').length;
   const scheduledCount = posts.filter((post) => post.state === 'scheduled').length;

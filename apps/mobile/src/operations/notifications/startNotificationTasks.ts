@@ -1,5 +1,14 @@
+import { combineUnsubscribes } from '../../device/combineUnsubscribes.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { syncServerState } from '../syncServerState.ts';
+import { startPushRegistration } from './startPushRegistration.ts';
+import { startReminderSync } from './startReminderSync.ts';
 
-export function startNotificationTasks(_runtime: AppRuntime): () => void {
-  return () => undefined;
+/** Runs until the returned function is called. Taps need a mounted navigator, so `AppNavigation` subscribes to them. */
+export function startNotificationTasks(runtime: AppRuntime): () => void {
+  return combineUnsubscribes([
+    startReminderSync(runtime),
+    startPushRegistration(runtime),
+    runtime.services.notifications.subscribeToPushes(() => void syncServerState(runtime)),
+  ]);
 }

@@ -20,7 +20,8 @@ export function savePostingSchedule(runtime: PlanningRuntime, schedule: PostingS
   applyPlanner(runtime, replanWeeks);
 }
 
-function applyPlanner(runtime: PlanningRuntime, planWeeks: typeof replanWeeks): void {
+/** Saves what `planWeeks` makes of the active brand's plans, unless it returns them unchanged. */
+export function applyPlanner(runtime: PlanningRuntime, planWeeks: typeof replanWeeks): void {
   const state = runtime.store.getState();
   const brand = selectActiveBrand(state);
   const weekPlans = planWeeks(brand.weekPlans, buildPlanningInput(runtime, brand, selectProfile(state)));

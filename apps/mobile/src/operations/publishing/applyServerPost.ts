@@ -34,6 +34,7 @@ export function applyServerPost(runtime: AppRuntime, { state, ...serverPost }: S
   store.saveRecord('posts', {
     createdAt: services.clock.getCurrentTime().toISOString(),
     source: null,
+    metrics: null,
     ...storedPost,
     ...serverPost,
     state,

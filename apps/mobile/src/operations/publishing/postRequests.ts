@@ -24,6 +24,15 @@ export function selectPendingRequest({ queuedRequests }: AppState, postId: strin
   return [...queuedRequests.values()].find((request) => request.failure === null && isRequestForPost(request, postId));
 }
 
+/** The ids of the posts whose pending request has `type`. */
+export function selectPendingPostIds({ queuedRequests }: AppState, type: 'confirmPost' | 'cancelPost'): Set<string> {
+  return new Set(
+    [...queuedRequests.values()].flatMap(({ payload, failure }) =>
+      failure === null && payload.type === type ? [payload.postId] : [],
+    ),
+  );
+}
+
 export function removePostRequests({ requestQueue }: AppRuntime, postId: string): void {
   requestQueue.removeRequests((request) => isRequestForPost(request, postId));
 }

@@ -1,19 +1,25 @@
 import { getPostText, type Post } from '../../domain/post.ts';
+import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { requireTier } from '../billing/requireTier.ts';
 import { removePostRequests, requirePostOwner, selectPendingRequest } from './postRequests.ts';
 
-/** Opens the sheet in which the user picks a new time for a scheduled post. */
-export async function startReschedule(runtime: AppRuntime, post: Post): Promise<void> {
-  if ((await requirePostOwner(runtime, post)) && (await requireTier(runtime, 'pro', 'publishing')))
-    runtime.navigation.navigate('ReschedulePost', { postId: post.id });
+export function selectCanReschedule(state: AppState, post: Post): boolean {
+  return post.state === 'scheduled' && !selectPendingRequest(state, post.id);
+}
+
+/** Opens the sheet in which the user picks one new time for scheduled posts that one user confirmed. */
+export async function startReschedule(runtime: AppRuntime, posts: readonly Post[]): Promise<void> {
+  const [firstPost] = posts;
+  if (firstPost && (await requirePostOwner(runtime, firstPost)) && (await requireTier(runtime, 'pro', 'publishing')))
+    runtime.navigation.navigate('ReschedulePost', { postIds: posts.map(({ id }) => id) });
 }
 
 /** Confirms a scheduled post again with only its time changed. Returns whether the change was queued. */
 export function reschedulePost(runtime: AppRuntime, postId: string, scheduledAt: string): boolean {
   const state = runtime.store.getState();
   const post = state.posts.get(postId);
-  if (post?.state !== 'scheduled' || selectPendingRequest(state, postId)) return false;
+  if (!post || !selectCanReschedule(state, post)) return false;
   const { brandId, linkedAccountId, mediaId, options } = post;
   if (!linkedAccountId || !mediaId || !options) return false;
 

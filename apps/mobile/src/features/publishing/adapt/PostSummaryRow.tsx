@@ -12,9 +12,9 @@ import { selectIsEditableDraft, selectPostStatus } from '../../../operations/pub
 import { useAppState } from '../../../store/useAppState.ts';
 import { CharacterCounter } from '../CharacterCounter.tsx';
 import { AVATAR_INDENT } from '../PlatformAvatar.tsx';
-import { POST_STATUS_STYLES } from '../postStatusStyles.ts';
+import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 import { ProblemMessage } from '../ProblemMessage.tsx';
-import { StatusLabel } from '../StatusLabel.tsx';
+import { StatusLabel } from '../../../components/StatusLabel.tsx';
 import { PlatformHeading } from './PlatformHeading.tsx';
 
 type PostSummaryRowProps = { post: Post; cutExportId: string; isGenerating: boolean; onPress: Action };

@@ -16,6 +16,7 @@ import { findExportedVideo, type ExportedVideo } from '../../../domain/exportedV
 import { formatCount } from '../../../domain/formatCount.ts';
 import type { Post } from '../../../domain/post.ts';
 import type { PublishMode } from '../../../domain/postForm.ts';
+import { requestNotificationPermission } from '../../../operations/notifications/requestNotificationPermission.ts';
 import { syncLinkedAccounts } from '../../../operations/publishing/syncPublishing.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
@@ -57,6 +58,7 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
     }
     isConfirmedRef.current = true;
     markTextSaved();
+    requestNotificationPermission(runtime);
     if (isEditing) navigation.goBack();
     else navigation.dispatch(StackActions.replace('Published', { postIds }));
   }

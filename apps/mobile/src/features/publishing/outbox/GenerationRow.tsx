@@ -5,7 +5,7 @@ import { cancelGeneration, retryGeneration } from '../../../operations/generatio
 import { selectRequestStatus, type RequestStatus } from '../../../operations/request-queue/useRequestStatus.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
-import { POST_STATUS_STYLES, type StatusStyle } from '../postStatusStyles.ts';
+import { POST_STATUS_STYLES, type StatusStyle } from '../../../components/postStatusStyles.ts';
 import { OutboxRow, ROW_THUMBNAIL_SIZE } from './OutboxRow.tsx';
 
 const GENERATION_TITLES: Record<Extract<RequestPayload, { ideaId: string }>['type'], string> = {

@@ -8,8 +8,8 @@ import { Row } from '../../../design-system/Row.tsx';
 import { Separator } from '../../../design-system/Separator.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import type { Action } from '../../../design-system/useActionRunner.ts';
-import type { StatusStyle } from '../postStatusStyles.ts';
-import { StatusLabel } from '../StatusLabel.tsx';
+import type { StatusStyle } from '../../../components/postStatusStyles.ts';
+import { StatusLabel } from '../../../components/StatusLabel.tsx';
 
 export const ROW_THUMBNAIL_SIZE = { width: 40, height: 48 };
 

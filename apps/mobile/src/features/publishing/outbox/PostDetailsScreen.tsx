@@ -4,6 +4,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,7 +17,10 @@ import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { useCurrentTime } from '../../../device/system/useCurrentTime.ts';
 import { findExportedVideo } from '../../../domain/exportedVideo.ts';
+import { formatViewCount } from '../../../domain/formatViewCount.ts';
+import { getPostEventTime } from '../../../domain/groupPosts.ts';
 import { getPostName, isManuallyPublished, type Post, type PostSource } from '../../../domain/post.ts';
+import { getLatestViewCount } from '../../../domain/postMetrics.ts';
 import { formatPostTime } from '../../../domain/postTime.ts';
 import { requestPostCancellation } from '../../../operations/publishing/cancelPost.ts';
 import { selectCanConfirm } from '../../../operations/publishing/confirmPost.ts';
@@ -28,13 +32,12 @@ import { startPostEdit } from '../../../operations/publishing/startPostEdit.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { findAudienceLabel } from '../audienceLabels.ts';
-import { POST_STATUS_STYLES } from '../postStatusStyles.ts';
+import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 import { PostTextPreview } from '../PostTextPreview.tsx';
 import { PostThumbnail } from '../PostThumbnail.tsx';
-import { StatusLabel } from '../StatusLabel.tsx';
+import { StatusLabel } from '../../../components/StatusLabel.tsx';
 import { describePostFailure } from './describePostFailure.ts';
 import { ROW_THUMBNAIL_SIZE } from './OutboxRow.tsx';
-import { getPostEventTime } from './outboxSelectors.ts';
 
 const UNCANCELLABLE_STATUSES: PostStatus[] = [
   'draft',
@@ -64,10 +67,24 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
   const status = useAppState((state) => selectPostStatus(state, post));
   const canEdit = useAppState((state) => selectCanConfirm(state, post));
   const { permalink, source } = post;
-  const destinationText = [post.handle ?? 'Draft', findAudienceLabel(post.options)].filter(Boolean).join(' · ');
+  const viewCount = getLatestViewCount(post);
+  const destinationText = [
+    post.handle ?? 'Draft',
+    findAudienceLabel(post.options),
+    viewCount !== null && formatViewCount(viewCount),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   async function cancelPost(): Promise<void> {
     if (await requestPostCancellation(runtime, post)) navigation.goBack();
+  }
+
+  function openOutbox(): void {
+    navigation.goBack();
+    // A screen that is pushed from the full-screen modal would become a modal too.
+    if (runtime.navigation.getCurrentRoute()?.name === 'Published') runtime.navigation.goBack();
+    runtime.navigation.navigate('Outbox');
   }
 
   function undoMarkPosted(): void {
@@ -98,6 +115,7 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
       </Row>
       <PostTextPreview platform={post.platform} text={post} />
       <GroupedList footnote={status === 'failed' ? describePostFailure(post).message : STATUS_EXPLANATIONS[status]}>
+        {status === 'failed' && <ListRow icon={Send} title="Fix it in Going out" onPress={openOutbox} />}
         {permalink !== null && (
           <ListRow
             icon={ArrowUpRight}
@@ -106,7 +124,7 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
           />
         )}
         {(status === 'scheduled' || status === 'relinkNeeded') && (
-          <ListRow icon={CalendarClock} title="Reschedule" onPress={() => startReschedule(runtime, post)} />
+          <ListRow icon={CalendarClock} title="Reschedule" onPress={() => startReschedule(runtime, [post])} />
         )}
         {canEdit && post.state !== 'draft' && (
           <ListRow icon={Pencil} title="Edit post" onPress={() => startPostEdit(runtime, post)} />

@@ -1,21 +1,16 @@
 import dayjs from 'dayjs';
+import { getPostEventTime } from '../../../domain/groupPosts.ts';
 import type { Post } from '../../../domain/post.ts';
 import { selectPostStatus, type PostStatus } from '../../../operations/publishing/selectPostStatus.ts';
+import { selectUserPosts } from '../../../operations/publishing/selectUserPosts.ts';
 import type { AppState } from '../../../store/storeSchema.ts';
 
 const RECENT_DAY_COUNT = 7;
 const SETTLED_STATUSES: PostStatus[] = ['draft', 'failed', 'published', 'cancelled'];
 
-/** When the post went out or was cancelled, else when it is due. */
-export function getPostEventTime(post: Post): string {
-  return post.publishedAt ?? post.cancelledAt ?? post.scheduledAt ?? post.createdAt;
-}
-
-/** The posts of every brand, earliest first, except those that another user of this phone confirmed. */
+/** Earliest first. */
 function selectPostsByStatus(state: AppState, isMatch: (status: PostStatus) => boolean): Post[] {
-  const { posts, account } = state;
-  return [...posts.values()]
-    .filter((post) => !account || post.userId === null || post.userId === account.userId)
+  return selectUserPosts(state)
     .filter((post) => isMatch(selectPostStatus(state, post)))
     .sort((left, right) => Date.parse(getPostEventTime(left)) - Date.parse(getPostEventTime(right)));
 }

@@ -10,7 +10,7 @@ import { useTheme } from '../../../design-system/theme.tsx';
 import type { Post } from '../../../domain/post.ts';
 import { selectPostStatus } from '../../../operations/publishing/selectPostStatus.ts';
 import { useAppState } from '../../../store/useAppState.ts';
-import { POST_STATUS_STYLES } from '../postStatusStyles.ts';
+import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 
 export function PostStatusChip({ post }: { post: Post }): ReactNode {
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NotificationPermissionBanner } from '../../../components/NotificationPermissionBanner.tsx';
 import { WeekStrip } from '../../../components/WeekStrip.tsx';
 import { Button } from '../../../design-system/Button.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
@@ -145,6 +146,7 @@ export function PublishedScreen({ route: { params } }: StaticScreenProps<{ postI
           <PostStatusChip key={post.id} post={post} />
         ))}
       </Row>
+      {phase === 'scheduled' && <NotificationPermissionBanner />}
     </Screen>
   );
 }

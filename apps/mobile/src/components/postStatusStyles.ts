@@ -8,9 +8,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ColorName } from '../../design-system/colors.ts';
-import type { IconComponent } from '../../design-system/Icon.tsx';
-import type { PostStatus } from '../../operations/publishing/selectPostStatus.ts';
+import type { ColorName } from '../design-system/colors.ts';
+import type { IconComponent } from '../design-system/Icon.tsx';
+import type { PostStatus } from '../operations/publishing/selectPostStatus.ts';
 
 export type StatusStyle = { label: string; icon: IconComponent; color: ColorName };
 

@@ -1,0 +1,78 @@
+import { StackActions } from '@react-navigation/native';
+import type { NotificationData } from '../../domain/notificationData.ts';
+import { findPostSlot } from '../../domain/weekPlan.ts';
+import { getLocalDate } from '../../domain/localDate.ts';
+import { selectIsOnboarded } from '../../store/selectors.ts';
+import type { AppState } from '../../store/storeSchema.ts';
+import type { AppRuntime } from '../AppRuntime.ts';
+
+type ScreenParams = ReactNavigation.RootParamList;
+type ScreenRoute = { [Name in keyof ScreenParams]: { name: Name; params: ScreenParams[Name] } }[keyof ScreenParams];
+
+/** `brandId` is the brand that must be active for the screen. */
+type NotificationTarget = ScreenRoute & { brandId?: string };
+
+function selectFilmSlotTarget({ ideas }: AppState, ideaId: string): NotificationTarget | null {
+  const idea = ideas.get(ideaId);
+  if (!idea) return null;
+  const script = idea.scripts.at(-1);
+  return script
+    ? { name: 'ScriptEditor', params: { ideaId, scriptId: script.id }, brandId: idea.brandId }
+    : { name: 'IdeaDetail', params: { ideaId }, brandId: idea.brandId };
+}
+
+/** The outbox has the buttons for a failure, and syncs a post that this phone does not have yet. */
+function selectPostsTarget(state: AppState, postIds: string[]): NotificationTarget {
+  const posts = postIds.flatMap((postId) => state.posts.get(postId) ?? []);
+  const [firstPost] = posts;
+  if (!firstPost || posts.some((post) => post.state === 'failed')) return { name: 'Outbox', params: undefined };
+  return posts.length === 1
+    ? { name: 'PostDetails', params: { postId: firstPost.id } }
+    : { name: 'PostGroup', params: { postIds } };
+}
+
+/** Null when the subject was deleted, or is a slot of an earlier day. */
+function selectTarget(state: AppState, data: NotificationData, now: Date): NotificationTarget | null {
+  switch (data.type) {
+    case 'filmSlot':
+      return selectFilmSlotTarget(state, data.ideaId);
+    case 'scheduledPosts':
+      return selectPostsTarget(state, data.postIds);
+    case 'postResult':
+      return selectPostsTarget(state, [data.postId]);
+    case 'postSlot': {
+      const { brandId, postSlotId } = data;
+      const postSlot = findPostSlot(state.brands.get(brandId)?.weekPlans ?? [], postSlotId);
+      if (!postSlot || getLocalDate(postSlot.scheduledAt) < getLocalDate(now)) return null;
+      return { name: 'PostSlot', params: { postSlotId }, brandId };
+    }
+    case 'relinkRequired': {
+      const linkedAccount = state.account?.linkedAccounts.find(({ id }) => id === data.linkedAccountId);
+      return { name: 'LinkedAccounts', params: undefined, brandId: linkedAccount?.brandId };
+    }
+    case 'reviewActivity': {
+      const reviewLink = state.reviewLinks.get(data.reviewLinkId);
+      const idea = reviewLink && state.ideas.get(reviewLink.ideaId);
+      const cut = idea?.cuts.find(({ id }) => id === reviewLink?.cutId);
+      if (!idea || !cut) return null;
+      return { name: 'FirstCut', params: { ideaId: idea.id, cutId: cut.id }, brandId: idea.brandId };
+    }
+  }
+}
+
+/** Opens what a notification is about above the current screen, so that a recording or unsaved text is not lost. */
+export function openNotificationTarget({ store, navigation, services }: AppRuntime, data: NotificationData): void {
+  const state = store.getState();
+  const target = selectIsOnboarded(state) ? selectTarget(state, data, services.clock.getCurrentTime()) : null;
+  if (!target) return;
+
+  const { name, params, brandId } = target;
+  if (brandId !== undefined && state.brands.has(brandId)) {
+    store.updateValue('profile', (profile) => {
+      profile.activeBrandId = brandId;
+    });
+  }
+  const currentRoute = navigation.getCurrentRoute();
+  const isOpen = currentRoute?.name === name && JSON.stringify(currentRoute.params) === JSON.stringify(params);
+  if (!isOpen) navigation.dispatch(StackActions.push(name, params));
+}
