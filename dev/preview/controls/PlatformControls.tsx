@@ -3,15 +3,27 @@ import type { PlatformFaultInput } from '../../fakes/outside-services/platforms/
 import { OUTSIDE_SERVICES_URL } from '../serverUrls.ts';
 import type { ControlProps } from './ControlProps.ts';
 
+const STATUS_REJECTION: PlatformFaultInput = {
+  kind: 'rejection',
+  step: 'status',
+  message: 'The video’s status isn’t available.',
+};
+
 const FAULTS_BY_BEHAVIOR: Record<string, PlatformFaultInput[]> = {
   'Publish normally': [],
   'Reject the post': [{ kind: 'rejection', requestCount: null }],
   'Revoke the account link': [{ kind: 'revokedAccess', step: 'start', requestCount: null }],
-  'Leave the post unconfirmed': [
-    { kind: 'rejection', step: 'status', requestCount: null, message: 'The video’s status isn’t available.' },
+  'Leave the next post unconfirmed': [
+    { kind: 'lostResponse', requestCount: null },
+    { ...STATUS_REJECTION, platform: 'tiktok' },
+    { ...STATUS_REJECTION, platform: 'youtube' },
+    // These two also check the video's status once before they publish.
+    { ...STATUS_REJECTION, platform: 'instagram', skippedRequestCount: 1 },
+    { ...STATUS_REJECTION, platform: 'x', skippedRequestCount: 1 },
   ],
   'Process for 30 seconds': [{ kind: 'slowProcessing', processingMs: 30_000, requestCount: null }],
   'Lose the response': [{ kind: 'lostResponse', requestCount: null }],
+  'Publish, but report an error': [{ kind: 'errorAfterEffect', requestCount: null }],
   'Be down': [{ kind: 'serverError', step: 'start', requestCount: null }],
 };
 

@@ -3,17 +3,27 @@ import { z } from 'zod';
 import type { PlatformClients } from '../../../../apps/server/src/adapters/platforms/PlatformClient.ts';
 import type { Clock } from '../../../../apps/server/src/dependencies.ts';
 import { OAUTH_CALLBACK_PATH } from '../../../../apps/server/src/features/linked-accounts/linkedAccountsService.ts';
-import type { FakePlatformContext, ReceivedPost } from './FakePlatformContext.ts';
+import { createFakeMetrics, type FakeMetrics } from './createFakeMetrics.ts';
+import type { FakePlatformContext } from './FakePlatformContext.ts';
+import { createFakeInstagram } from './instagram/createFakeInstagram.ts';
 import { createFaultInjector, platformFaultSchema, type FaultInjector } from './platformFaults.ts';
+import type { ReceivedPost } from './ReceivedPost.ts';
 import { registerFakeBrowser } from './registerFakeBrowser.ts';
+import { createFakeTikTok } from './tiktok/createFakeTikTok.ts';
+import { createFakeX } from './x/createFakeX.ts';
 import { createFakeYouTube, type FakeYouTube } from './youtube/createFakeYouTube.ts';
 
 /** The largest chunk that any platform accepts. */
 const MAX_CHUNK_BYTE_COUNT = 128_000_000;
 
 export type FakePlatforms = {
+  tiktok: ReturnType<typeof createFakeTikTok>;
+  instagram: ReturnType<typeof createFakeInstagram>;
   youtube: FakeYouTube;
+  x: ReturnType<typeof createFakeX>;
   setFaults: FaultInjector['setFaults'];
+  listPendingFaults: FaultInjector['listPendingFaults'];
+  setMetrics: FakeMetrics['setMetrics'];
   /** The posts of every platform since the fakes started, oldest first. */
   listReceivedPosts: () => ReceivedPost[];
   /** The real adapters, configured to call the fakes at `outsideServicesUrl`. */
@@ -23,15 +33,24 @@ export type FakePlatforms = {
 
 /** `apiUrl` is the origin of the server whose OAuth callback the platforms redirect to. */
 export function createFakePlatforms(clock: Clock, apiUrl: string): FakePlatforms {
-  const { setFaults, consumeFault } = createFaultInjector();
+  const { setFaults, listPendingFaults, consumeFault, consumeProcessingMs } = createFaultInjector();
+  const { setMetrics, readMetrics } = createFakeMetrics(clock);
   const receivedPosts: ReceivedPost[] = [];
   const context: FakePlatformContext = {
     clock,
+    apiUrl,
     redirectUri: apiUrl + OAUTH_CALLBACK_PATH,
     consumeFault,
-    recordPost: (post) => receivedPosts.push(post),
+    consumeProcessingMs,
+    readMetrics,
+    receivedPosts,
   };
-  const fakes = { youtube: createFakeYouTube(context) };
+  const fakes = {
+    tiktok: createFakeTikTok(context),
+    instagram: createFakeInstagram(context),
+    youtube: createFakeYouTube(context),
+    x: createFakeX(context),
+  };
 
   async function registerScopedRoutes(server: FastifyInstance): Promise<void> {
     server.addContentTypeParser(
@@ -58,6 +77,8 @@ export function createFakePlatforms(clock: Clock, apiUrl: string): FakePlatforms
   return {
     ...fakes,
     setFaults,
+    listPendingFaults,
+    setMetrics,
     listReceivedPosts: () => [...receivedPosts],
     createClients: (outsideServicesUrl) =>
       Object.fromEntries(

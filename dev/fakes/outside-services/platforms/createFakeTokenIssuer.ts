@@ -6,7 +6,7 @@ import type { Clock } from '../../../../apps/server/src/dependencies.ts';
 const tokenKindSchema = z.enum(['code', 'access', 'refresh']);
 type TokenKind = z.infer<typeof tokenKindSchema>;
 
-/** What a user has authorized. `codeChallenge` is set where the platform uses PKCE. */
+/** What a user has authorized. `scope` is space-separated, and `codeChallenge` is set where the platform uses PKCE. */
 const grantSchema = z.object({ username: z.string(), scope: z.string(), codeChallenge: z.string().optional() });
 export type Grant = z.infer<typeof grantSchema>;
 

@@ -1,25 +1,31 @@
 import type { Platform } from '@creator/contracts/platforms';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FakeTokenIssuer, Grant } from './createFakeTokenIssuer.ts';
-import type { FaultInjector, ProtocolStep } from './platformFaults.ts';
+import { serializeJson } from './largeIds.ts';
+import type { FaultInjector, PlatformFault, ProtocolStep } from './platformFaults.ts';
 
-export type FakeResponse = { statusCode: number; headers?: Record<string, string>; body?: unknown };
+/** A bigint in `body` is sent as a JSON number. */
+export type FakeResponse = { statusCode: number; headers?: Record<string, string>; body?: object | string };
 
 /** How one platform words each error. */
 export type ErrorResponses = {
   serverError: FakeResponse;
+  /** `serverError` when omitted. */
+  errorAfterEffect?: FakeResponse;
   rateLimit: FakeResponse;
   invalidAccessToken: FakeResponse;
+  missingScope: FakeResponse;
   invalidGrant: FakeResponse;
   buildRejection: (message: string) => FakeResponse;
 };
 
-type StepRequest = {
+export type StepRequest = {
   step: ProtocolStep;
   /** What the request's token or code authorizes; null when that is invalid. */
   grant: Grant | null;
-  /** Applies the request. `processingMs` is 0 without a `slowProcessing` fault. */
-  handleRequest: (grant: Grant, processingMs: number) => FakeResponse | Promise<FakeResponse>;
+  requiredScope?: string;
+  /** Applies the request. With a `faultKind`, its response is discarded. */
+  handleRequest: (grant: Grant, faultKind?: PlatformFault['kind']) => FakeResponse | Promise<FakeResponse>;
 };
 
 /** Answers one request of a protocol, after applying the fault that is pending for its step. */
@@ -40,20 +46,28 @@ export function createStepResponder(options: StepResponderOptions): RespondToSte
   const { platform, tokenIssuer, errorResponses, consumeFault } = options;
 
   /** Returns null when the connection is to be closed without a response. */
-  async function buildResponse({ step, grant, handleRequest }: StepRequest): Promise<FakeResponse | null> {
+  async function buildResponse({
+    step,
+    grant,
+    requiredScope,
+    handleRequest,
+  }: StepRequest): Promise<FakeResponse | null> {
     const refusal = step === 'token' ? errorResponses.invalidGrant : errorResponses.invalidAccessToken;
     if (!grant) return refusal;
+    if (requiredScope && !grant.scope.split(' ').includes(requiredScope)) return errorResponses.missingScope;
     const fault = consumeFault(platform, step);
     switch (fault?.kind) {
       case undefined:
-        return handleRequest(grant, 0);
       case 'slowProcessing':
-        return handleRequest(grant, fault.processingMs);
+        return handleRequest(grant);
       case 'lostRequest':
         return null;
       case 'lostResponse':
-        await handleRequest(grant, 0);
+        await handleRequest(grant, fault.kind);
         return null;
+      case 'errorAfterEffect':
+        await handleRequest(grant, fault.kind);
+        return errorResponses.errorAfterEffect ?? errorResponses.serverError;
       case 'serverError':
       case 'rateLimit':
         return errorResponses[fault.kind];
@@ -75,6 +89,7 @@ export function createStepResponder(options: StepResponderOptions): RespondToSte
       return reply;
     }
     const { statusCode, headers = {}, body } = response;
-    return reply.status(statusCode).headers(headers).send(body);
+    reply.status(statusCode).headers(headers);
+    return typeof body === 'object' ? reply.type('application/json').send(serializeJson(body)) : reply.send(body);
   };
 }

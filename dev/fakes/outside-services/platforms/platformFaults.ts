@@ -2,7 +2,7 @@ import { platformSchema, type Platform } from '@creator/contracts/platforms';
 import { z } from 'zod';
 
 /** The requests that every platform's protocol has in some form. `publish` is the one that creates the post. */
-const protocolStepSchema = z.enum(['token', 'identity', 'start', 'upload', 'publish', 'status']);
+const protocolStepSchema = z.enum(['token', 'identity', 'start', 'upload', 'publish', 'status', 'metrics']);
 export type ProtocolStep = z.infer<typeof protocolStepSchema>;
 
 export const platformFaultSchema = z.strictObject({
@@ -11,6 +11,8 @@ export const platformFaultSchema = z.strictObject({
     'lostRequest',
     /** The request takes effect, and the connection closes. */
     'lostResponse',
+    /** The request takes effect, and is answered with an error: on Instagram, subcode 2207051. */
+    'errorAfterEffect',
     'serverError',
     'rateLimit',
     /** The account's access tokens stop working. */
@@ -18,6 +20,7 @@ export const platformFaultSchema = z.strictObject({
     /** Its refresh tokens stop working too. */
     'revokedAccess',
     'rejection',
+    /** Affects videos instead of requests, so `step` does not apply. */
     'slowProcessing',
   ]),
   step: protocolStepSchema.default('publish'),
@@ -25,6 +28,8 @@ export const platformFaultSchema = z.strictObject({
   platform: platformSchema.optional(),
   /** How many requests the fault affects; null for all of them. */
   requestCount: z.int().positive().nullable().default(1),
+  /** How many matching requests pass before the first that is affected. */
+  skippedRequestCount: z.int().nonnegative().default(0),
   /** Of a `rejection`. */
   message: z.string().default('This video can’t be posted from your account right now.'),
   /** Of `slowProcessing`. */
@@ -38,20 +43,42 @@ export type FaultInjector = {
   setFaults: (faults: PlatformFaultInput[]) => void;
   /** Returns the first pending fault that matches, and counts one request against it. */
   consumeFault: (platform: Platform, step: ProtocolStep) => PlatformFault | undefined;
+  /** How long the next video takes to process: 0 without a `slowProcessing` fault. */
+  consumeProcessingMs: (platform: Platform) => number;
+  /** The faults that have not yet affected all of their requests. */
+  listPendingFaults: () => PlatformFault[];
 };
 
 export function createFaultInjector(): FaultInjector {
-  let pendingFaults: PlatformFault[] = [];
+  let faults: PlatformFault[] = [];
+
+  function listPendingFaults(): PlatformFault[] {
+    return faults.filter((fault) => fault.requestCount !== 0);
+  }
+
+  function consumeFirstMatch(
+    platform: Platform,
+    isMatch: (fault: PlatformFault) => boolean,
+  ): PlatformFault | undefined {
+    const fault = listPendingFaults().find(
+      (pending) => (pending.platform ?? platform) === platform && isMatch(pending),
+    );
+    if (fault?.skippedRequestCount) {
+      fault.skippedRequestCount -= 1;
+      return undefined;
+    }
+    if (fault?.requestCount) fault.requestCount -= 1;
+    return fault;
+  }
+
   return {
-    setFaults: (faults) => {
-      pendingFaults = faults.map((fault) => platformFaultSchema.parse(fault));
+    listPendingFaults,
+    setFaults: (inputs) => {
+      faults = inputs.map((input) => platformFaultSchema.parse(input));
     },
-    consumeFault: (platform, step) => {
-      const fault = pendingFaults.find(
-        (pending) => pending.step === step && (pending.platform ?? platform) === platform && pending.requestCount !== 0,
-      );
-      if (fault?.requestCount) fault.requestCount -= 1;
-      return fault;
-    },
+    consumeFault: (platform, step) =>
+      consumeFirstMatch(platform, (fault) => fault.kind !== 'slowProcessing' && fault.step === step),
+    consumeProcessingMs: (platform) =>
+      consumeFirstMatch(platform, (fault) => fault.kind === 'slowProcessing')?.processingMs ?? 0,
   };
 }

@@ -1,4 +1,5 @@
 import type { CreatorInfo } from '@creator/contracts/linkedAccountsApi';
+import type { WatchData } from '@creator/contracts/metricsApi';
 import type { PublishedText } from '@creator/contracts/platformRules';
 import type { Platform } from '@creator/contracts/platforms';
 import type { PostOptions } from '@creator/contracts/postOptions';
@@ -60,6 +61,17 @@ export type PublishResult =
   /** The post may have been published, and a resend could duplicate it. */
   | { status: 'unconfirmed'; platformMessage: string | null };
 
+export type MetricsRequest = { remotePostId: string; publishedAt: Date; now: Date };
+
+/** A metric that the platform does not report is null, as are all those of a deleted post. */
+export type PostMetrics = WatchData & {
+  viewCount: number | null;
+  /** Replaces the stored id. TikTok identifies a post only after moderation, and has a provisional id until then. */
+  remotePostId?: string;
+  /** Replaces the stored permalink. */
+  permalink?: string;
+};
+
 /** One platform's API. Every function rejects with a `PlatformError` when a request fails. */
 export type PlatformClient = {
   /** A platform that needs PKCE derives its challenge from `codeVerifier`; the others ignore it. */
@@ -75,6 +87,7 @@ export type PlatformClient = {
   revokeTokens?: (tokens: { accessToken: string; refreshToken: string | null }) => Promise<void>;
   /** Advances the post from `attempt.checkpoint` as far as it can without sleeping. */
   publishPost: (attempt: PublishAttempt) => Promise<PublishResult>;
+  fetchMetrics: (account: AuthorizedAccount, request: MetricsRequest) => Promise<PostMetrics>;
   getCreatorInfo?: (account: AuthorizedAccount) => Promise<CreatorInfo>;
 };
 

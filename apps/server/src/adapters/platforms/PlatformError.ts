@@ -6,11 +6,18 @@
  */
 type PlatformErrorKind = 'transient' | 'accessTokenRefused' | 'relinkRequired' | 'rejected';
 
-type PlatformErrorDetails = { platformMessage?: string | null; retryAfterMs?: number | null; cause?: unknown };
+type PlatformErrorDetails = {
+  platformCode?: string;
+  platformMessage?: string | null;
+  retryAfterMs?: number | null;
+  cause?: unknown;
+};
 
 /** A failed platform request. `message` is logged, so it holds no token or user text; `platformMessage` is shown. */
 export class PlatformError extends Error {
   readonly kind: PlatformErrorKind;
+  /** The platform's own name for the error, which only its adapter reads. */
+  readonly platformCode: string | null;
   readonly platformMessage: string | null;
   readonly retryAfterMs: number | null;
 
@@ -18,6 +25,7 @@ export class PlatformError extends Error {
     super(message, { cause: details.cause });
     this.name = 'PlatformError';
     this.kind = kind;
+    this.platformCode = details.platformCode ?? null;
     this.platformMessage = details.platformMessage ?? null;
     this.retryAfterMs = details.retryAfterMs ?? null;
   }

@@ -1,11 +1,16 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { PlatformError } from './PlatformError.ts';
 
 /** Shorter than the idle timeout of `runTransaction`, because a token refresh runs inside one. */
 const DEFAULT_TIMEOUT_MS = 15_000;
 export const UPLOAD_TIMEOUT_MS = 120_000;
+/** The delay after a daily limit. */
+export const QUOTA_RETRY_DELAY_MS = 30 * 60_000;
 
-type PlatformRequest = {
+/** An id that arrives as a string or as a JSON number. */
+export const remoteIdSchema = z.union([z.string().min(1), z.int().transform(String)]);
+
+export type PlatformRequest = {
   method: 'GET' | 'POST' | 'PUT';
   url: string;
   query?: Record<string, string>;
@@ -64,6 +69,10 @@ export function parseResponseBody<Body>(response: PlatformResponse, schema: z.Zo
   if (result.success) return result.data;
   const paths = result.error.issues.map((issue) => ['body', ...issue.path].join('.')).join(', ');
   throw new PlatformError('transient', `The response with status ${response.statusCode} has an invalid ${paths}`);
+}
+
+export function isTransientStatusCode(statusCode: number): boolean {
+  return statusCode >= 500 || statusCode === 408 || statusCode === 429;
 }
 
 /** Reads a `Retry-After` header that is given in seconds. */

@@ -6,6 +6,9 @@ import { createPlatformClients } from './createPlatformClients.ts';
 it.each([
   ['YOUTUBE_CLIENT_SECRET', 'YOUTUBE_CLIENT_ID'],
   ['YOUTUBE_CLIENT_ID', 'YOUTUBE_CLIENT_SECRET'],
+  ['TIKTOK_CLIENT_SECRET', 'TIKTOK_CLIENT_KEY'],
+  ['INSTAGRAM_APP_SECRET', 'INSTAGRAM_APP_ID'],
+  ['X_CLIENT_SECRET', 'X_CLIENT_ID'],
 ])('names %s as missing when only %s is set', (missingName, givenName) => {
   expect(parseSettings(serverSettingsSchema, { [givenName]: 'value' }).message).toContain(`${missingName} is missing`);
 });
@@ -15,14 +18,21 @@ it('requires no credentials of a platform that has none', () => {
 });
 
 it('creates no client for a platform without credentials', () => {
-  expect(createPlatformClients({}).youtube).toBeUndefined();
+  expect(createPlatformClients({})).toEqual({});
 });
 
-it("authorizes YouTube at Google's own address", () => {
-  const { youtube } = createPlatformClients({ YOUTUBE_CLIENT_ID: 'id', YOUTUBE_CLIENT_SECRET: 'secret' });
-  const authorizationUrl = youtube.buildAuthorizationUrl({
-    redirectUri: 'https://api.example/callback',
-    state: 'state',
-  });
-  expect(authorizationUrl).toContain('https://accounts.google.com/o/oauth2/v2/auth?client_id=id&');
+it.each([
+  ['tiktok', 'TIKTOK_CLIENT_KEY', 'TIKTOK_CLIENT_SECRET', 'https://www.tiktok.com/v2/auth/authorize/?client_key=id&'],
+  ['instagram', 'INSTAGRAM_APP_ID', 'INSTAGRAM_APP_SECRET', 'https://www.instagram.com/oauth/authorize?client_id=id&'],
+  [
+    'youtube',
+    'YOUTUBE_CLIENT_ID',
+    'YOUTUBE_CLIENT_SECRET',
+    'https://accounts.google.com/o/oauth2/v2/auth?client_id=id&',
+  ],
+  ['x', 'X_CLIENT_ID', 'X_CLIENT_SECRET', 'https://x.com/i/oauth2/authorize?client_id=id&'],
+])("authorizes %s at the platform's own address", (platform, idName, secretName, expectedUrl) => {
+  const client = createPlatformClients({ [idName]: 'id', [secretName]: 'secret' })[platform];
+  const request = { redirectUri: 'https://api.example/callback', state: 'state', codeVerifier: 'verifier' };
+  expect(client.buildAuthorizationUrl(request)).toContain(expectedUrl);
 });

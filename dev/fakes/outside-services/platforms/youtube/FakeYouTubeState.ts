@@ -1,13 +1,9 @@
-import type { Hash } from 'node:crypto';
-import type { FakeTokenIssuer } from '../createFakeTokenIssuer.ts';
-import type { RespondToStep } from '../createStepResponder.ts';
-import type { FakePlatformContext } from '../FakePlatformContext.ts';
+import type { AccountSettings, FakePlatformState } from '../createFakePlatformState.ts';
+import type { VideoReceiver } from '../createVideoReceiver.ts';
+import type { ReceivedPost } from '../ReceivedPost.ts';
 
-/** Ways in which one Google account differs from the usual. */
-export type YouTubeAccountSettings = {
+export type YouTubeAccountSettings = AccountSettings & {
   hasNoChannel?: boolean;
-  /** A scope that the user leaves unchecked on the consent page. */
-  declinedScope?: string;
   omitsRefreshToken?: boolean;
   /** Replaces the privacy status that an upload requests. */
   forcedPrivacyStatus?: string;
@@ -15,30 +11,18 @@ export type YouTubeAccountSettings = {
   rejectionReason?: string;
 };
 
-export type FakeVideo = {
-  id: string;
-  username: string;
-  title: string;
-  privacyStatus: string;
-  uploadedAt: Date;
-  processedAt: Date;
-};
+export type FakeVideo = { post: ReceivedPost; privacyStatus: string; processedAtMs: number };
 
 export type FakeUploadSession = {
   username: string;
   snippet: { title: string; description: string };
   status: { privacyStatus: string; selfDeclaredMadeForKids?: boolean };
   byteCount: number;
-  receivedByteCount: number;
-  /** The bytes themselves are not kept. */
-  checksum: Hash;
+  receiver: VideoReceiver;
   videoId: string | null;
 };
 
-export type FakeYouTubeState = FakePlatformContext & {
-  tokenIssuer: FakeTokenIssuer;
-  respondToStep: RespondToStep;
-  settingsByUsername: Map<string, YouTubeAccountSettings>;
+export type FakeYouTubeState = FakePlatformState<YouTubeAccountSettings> & {
   uploadSessionsById: Map<string, FakeUploadSession>;
   videosById: Map<string, FakeVideo>;
 };

@@ -1,44 +1,28 @@
-import type { FastifyInstance } from 'fastify';
-import type { PlatformClient } from '../../../../../apps/server/src/adapters/platforms/PlatformClient.ts';
 import { createYouTubeClient } from '../../../../../apps/server/src/adapters/platforms/youtube/createYouTubeClient.ts';
-import { createFakeTokenIssuer } from '../createFakeTokenIssuer.ts';
-import { createStepResponder } from '../createStepResponder.ts';
+import { createFakePlatformState, type FakePlatform } from '../createFakePlatformState.ts';
 import { FAKE_CLIENT_CREDENTIALS, type FakePlatformContext } from '../FakePlatformContext.ts';
 import type { FakeYouTubeState, YouTubeAccountSettings } from './FakeYouTubeState.ts';
+import { registerAnalyticsRoute } from './registerAnalyticsRoute.ts';
 import { registerListRoutes } from './registerListRoutes.ts';
 import { registerOAuthRoutes } from './registerOAuthRoutes.ts';
 import { registerUploadRoutes } from './registerUploadRoutes.ts';
 import { YOUTUBE_ERROR_RESPONSES } from './youTubeResponses.ts';
 
-export type FakeYouTube = {
-  configureAccount: (username: string, settings: YouTubeAccountSettings) => void;
+export type FakeYouTube = FakePlatform<YouTubeAccountSettings> & {
   /** Makes every existing upload URL respond with 404. */
   expireUploadSessions: () => void;
-  createClient: (outsideServicesUrl: string) => PlatformClient;
-  registerRoutes: (server: FastifyInstance) => void;
 };
 
-/** Google's OAuth endpoints, and the parts of the YouTube Data API that publishing uses. */
+/** Google's OAuth endpoints, and the parts of the Data API and the Analytics API that the adapter uses. */
 export function createFakeYouTube(context: FakePlatformContext): FakeYouTube {
-  const tokenIssuer = createFakeTokenIssuer('youtube', context.clock);
   const state: FakeYouTubeState = {
-    ...context,
-    tokenIssuer,
-    respondToStep: createStepResponder({
-      platform: 'youtube',
-      tokenIssuer,
-      errorResponses: YOUTUBE_ERROR_RESPONSES,
-      consumeFault: context.consumeFault,
-    }),
-    settingsByUsername: new Map(),
+    ...createFakePlatformState<YouTubeAccountSettings>('youtube', context, YOUTUBE_ERROR_RESPONSES),
     uploadSessionsById: new Map(),
     videosById: new Map(),
   };
 
   return {
-    configureAccount: (username, settings) => {
-      state.settingsByUsername.set(username, settings);
-    },
+    configureAccount: state.configureAccount,
     expireUploadSessions: () => state.uploadSessionsById.clear(),
     createClient: (outsideServicesUrl) =>
       createYouTubeClient({
@@ -47,12 +31,14 @@ export function createFakeYouTube(context: FakePlatformContext): FakeYouTube {
           accounts: `${outsideServicesUrl}/youtube/accounts`,
           oauth: `${outsideServicesUrl}/youtube/oauth`,
           api: `${outsideServicesUrl}/youtube/api`,
+          analytics: `${outsideServicesUrl}/youtube/analytics`,
         },
       }),
     registerRoutes: (server) => {
       registerOAuthRoutes(server, state);
       registerUploadRoutes(server, state);
       registerListRoutes(server, state);
+      registerAnalyticsRoute(server, state);
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { readBearerToken } from '../createStepResponder.ts';
 import type { ProtocolStep } from '../platformFaults.ts';
+import { selectFields } from '../selectFields.ts';
 import type { FakeVideo, FakeYouTubeState } from './FakeYouTubeState.ts';
 
 const listQuerySchema = z.looseObject({ part: z.string(), maxResults: z.coerce.number().int().max(50).default(5) });
@@ -9,29 +9,27 @@ const listQuerySchema = z.looseObject({ part: z.string(), maxResults: z.coerce.n
 type ListItems = (query: unknown, username: string) => Record<string, unknown>[];
 
 export function registerListRoutes(server: FastifyInstance, state: FakeYouTubeState): void {
-  const { clock, tokenIssuer, respondToStep, settingsByUsername, videosById } = state;
+  const { clock, respondToBearer, getSettings, videosById } = state;
 
-  /** As on YouTube, an item has only the parts that the request names. */
   function registerListRoute(resourceName: string, step: ProtocolStep, listItems: ListItems): void {
-    server.get(`/youtube/api/youtube/v3/${resourceName}`, (request, reply) =>
-      respondToStep(reply, {
-        step,
-        grant: tokenIssuer.verifyToken('access', readBearerToken(request)),
+    server.get(`/youtube/api/youtube/v3/${resourceName}`, (request, reply) => {
+      const query = listQuerySchema.parse(request.query);
+      return respondToBearer(reply, {
+        step: query.part === 'statistics' ? 'metrics' : step,
+        requiredScope: 'https://www.googleapis.com/auth/youtube.readonly',
         handleRequest: ({ username }) => {
-          const query = listQuerySchema.parse(request.query);
-          const partNames = ['id', ...query.part.split(',')];
           const items = listItems(query, username)
             .slice(0, 'id' in query ? undefined : query.maxResults)
-            .map((item) => Object.fromEntries(partNames.map((name) => [name, item[name]])));
+            .map((item) => selectFields(item, ['id', ...query.part.split(',')]));
           return { statusCode: 200, body: items.length > 0 ? { items } : {} };
         },
-      }),
-    );
+      });
+    });
   }
 
-  function describeStatus({ username, privacyStatus, processedAt }: FakeVideo): object {
-    if (processedAt > clock.getCurrentTime()) return { uploadStatus: 'uploaded', privacyStatus };
-    const { rejectionReason } = settingsByUsername.get(username) ?? {};
+  function describeStatus({ post, privacyStatus, processedAtMs }: FakeVideo): object {
+    if (processedAtMs > clock.getCurrentTime().getTime()) return { uploadStatus: 'uploaded', privacyStatus };
+    const { rejectionReason } = getSettings(post.username);
     return { uploadStatus: rejectionReason ? 'rejected' : 'processed', privacyStatus, rejectionReason };
   }
 
@@ -42,25 +40,26 @@ export function registerListRoutes(server: FastifyInstance, state: FakeYouTubeSt
       snippet: { title: username, customUrl: `@${username}` },
       contentDetails: { relatedPlaylists: { uploads: `UU${username}` } },
     };
-    return settingsByUsername.get(username)?.hasNoChannel ? [] : [channel];
+    return getSettings(username).hasNoChannel ? [] : [channel];
   });
 
   registerListRoute('videos', 'status', (query, username) => {
     const videoIds = z.object({ id: z.string() }).parse(query).id.split(',');
     return videoIds
       .flatMap((videoId) => videosById.get(videoId) ?? [])
-      .filter((video) => video.username === username)
-      .map((video) => ({ id: video.id, status: describeStatus(video) }));
+      .filter((video) => video.post.username === username)
+      .map((video) => ({
+        id: video.post.remotePostId,
+        status: describeStatus(video),
+        statistics: { viewCount: state.readMetrics(video.post).viewCount?.toString() },
+      }));
   });
 
   registerListRoute('playlistItems', 'status', (query, username) => {
     z.object({ playlistId: z.literal(`UU${username}`) }).parse(query);
-    return [...videosById.values()]
-      .filter((video) => video.username === username)
-      .reverse()
-      .map(({ id, title, uploadedAt }) => ({
-        id: `item-${id}`,
-        snippet: { title, publishedAt: uploadedAt.toISOString(), resourceId: { kind: 'youtube#video', videoId: id } },
-      }));
+    return state.listVisiblePosts(username).map(({ remotePostId: videoId, title, receivedAt }) => ({
+      id: `item-${videoId}`,
+      snippet: { title, publishedAt: receivedAt, resourceId: { kind: 'youtube#video', videoId } },
+    }));
   });
 }

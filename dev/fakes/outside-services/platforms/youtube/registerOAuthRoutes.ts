@@ -4,6 +4,7 @@ import { registerConsentPage } from '../consentPage.ts';
 import type { Grant } from '../createFakeTokenIssuer.ts';
 import type { FakeResponse } from '../createStepResponder.ts';
 import { FAKE_CLIENT_CREDENTIALS } from '../FakePlatformContext.ts';
+import { createGrantRequestSchema, createNameListSchema, formHeadersSchema } from '../requestSchemas.ts';
 import type { FakeYouTubeState } from './FakeYouTubeState.ts';
 
 const CODE_LIFETIME_SECONDS = 600;
@@ -16,18 +17,13 @@ const clientSchema = z.object({
   client_id: z.literal(FAKE_CLIENT_CREDENTIALS.clientId),
   client_secret: z.literal(FAKE_CLIENT_CREDENTIALS.clientSecret),
 });
-const formHeadersSchema = z.object({ 'content-type': z.string().startsWith('application/x-www-form-urlencoded') });
 
 export function registerOAuthRoutes(server: FastifyInstance, state: FakeYouTubeState): void {
-  const { tokenIssuer, respondToStep, settingsByUsername, redirectUri } = state;
-
-  const grantRequestSchema = z.discriminatedUnion('grant_type', [
-    z.object({ grant_type: z.literal('authorization_code'), code: z.string(), redirect_uri: z.literal(redirectUri) }),
-    z.object({ grant_type: z.literal('refresh_token'), refresh_token: z.string() }),
-  ]);
+  const { tokenIssuer, respondToStep, buildGrant, getSettings, redirectUri } = state;
+  const grantRequestSchema = createGrantRequestSchema(redirectUri);
 
   function issueTokens(grant: Grant, isCodeExchange: boolean): FakeResponse {
-    const includesRefreshToken = isCodeExchange && !settingsByUsername.get(grant.username)?.omitsRefreshToken;
+    const includesRefreshToken = isCodeExchange && !getSettings(grant.username).omitsRefreshToken;
     const body = {
       token_type: 'Bearer',
       access_token: tokenIssuer.issueToken('access', grant, ACCESS_TOKEN_LIFETIME_SECONDS),
@@ -46,28 +42,23 @@ export function registerOAuthRoutes(server: FastifyInstance, state: FakeYouTubeS
       response_type: z.literal('code'),
       redirect_uri: z.literal(redirectUri),
       state: z.string(),
-      scope: z.string().refine((scope) => scope.split(' ').every((name) => KNOWN_SCOPES.includes(name))),
+      scope: createNameListSchema(' ', KNOWN_SCOPES),
       // Google accepts a request without these two, and then withholds the refresh token.
       access_type: z.literal('offline'),
       prompt: z.literal('consent'),
     }),
-    issueCode: (query, username) => {
-      const { declinedScope } = settingsByUsername.get(username) ?? {};
-      const grantedScopes = query.scope.split(' ').filter((scope) => scope !== declinedScope);
-      return tokenIssuer.issueToken('code', { username, scope: grantedScopes.join(' ') }, CODE_LIFETIME_SECONDS);
-    },
+    issueCode: (query, username) =>
+      tokenIssuer.issueToken('code', buildGrant(username, query.scope), CODE_LIFETIME_SECONDS),
   });
 
   server.post('/youtube/oauth/token', async (request, reply) => {
     formHeadersSchema.parse(request.headers);
     if (!clientSchema.safeParse(request.body).success) return reply.status(401).send({ error: 'invalid_client' });
-    const body = grantRequestSchema.parse(request.body);
-    const isCodeExchange = body.grant_type === 'authorization_code';
+    const { tokenKind, token } = grantRequestSchema.parse(request.body);
+    const isCodeExchange = tokenKind === 'code';
     return respondToStep(reply, {
       step: 'token',
-      grant: isCodeExchange
-        ? tokenIssuer.consumeToken('code', body.code)
-        : tokenIssuer.verifyToken('refresh', body.refresh_token),
+      grant: isCodeExchange ? tokenIssuer.consumeToken('code', token) : tokenIssuer.verifyToken('refresh', token),
       handleRequest: (grant) => issueTokens(grant, isCodeExchange),
     });
   });

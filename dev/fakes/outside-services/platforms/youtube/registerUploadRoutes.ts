@@ -1,12 +1,14 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { readBearerToken, type FakeResponse } from '../createStepResponder.ts';
+import type { FakeResponse } from '../createStepResponder.ts';
+import { createVideoReceiver } from '../createVideoReceiver.ts';
 import type { ProtocolStep } from '../platformFaults.ts';
 import type { FakeUploadSession, FakeYouTubeState } from './FakeYouTubeState.ts';
 import { buildApiError } from './youTubeResponses.ts';
 
 const UPLOAD_PATH = '/youtube/api/upload/youtube/v3/videos';
+const UPLOAD_SCOPE = 'https://www.googleapis.com/auth/youtube.upload';
 const CHUNK_ALIGNMENT_BYTE_COUNT = 262_144;
 const CONTENT_RANGE_PATTERN = /^bytes (?:\*|(\d+)-(\d+))\/(\d+)$/;
 
@@ -54,18 +56,19 @@ function findChunkDefect(session: FakeUploadSession, { range, totalByteCount, by
   if (bytes.length !== (range ? range.lastIndex - range.firstIndex + 1 : 0)) return 'The body differs from its range.';
   if (!range) return null;
   if (range.lastIndex >= totalByteCount) return 'The range ends after the file.';
-  if (range.firstIndex > session.receivedByteCount) return 'The range leaves a gap.';
+  if (range.firstIndex > session.receiver.getByteCount()) return 'The range leaves a gap.';
   const isAligned = range.lastIndex === totalByteCount - 1 || bytes.length % CHUNK_ALIGNMENT_BYTE_COUNT === 0;
   return isAligned ? null : `The chunk size is not a multiple of ${CHUNK_ALIGNMENT_BYTE_COUNT}.`;
 }
 
-function describeProgress({ videoId, receivedByteCount }: FakeUploadSession): FakeResponse {
+function describeProgress({ videoId, receiver }: FakeUploadSession): FakeResponse {
   if (videoId) return { statusCode: 200, body: { kind: 'youtube#video', id: videoId } };
+  const receivedByteCount = receiver.getByteCount();
   return { statusCode: 308, headers: receivedByteCount > 0 ? { Range: `bytes=0-${receivedByteCount - 1}` } : {} };
 }
 
 export function registerUploadRoutes(server: FastifyInstance, state: FakeYouTubeState): void {
-  const { clock, tokenIssuer, respondToStep, uploadSessionsById } = state;
+  const { clock, respondToBearer, uploadSessionsById } = state;
 
   function createSession(request: FastifyRequest, username: string): FakeResponse {
     const { headers, body } = sessionRequestSchema.parse(request);
@@ -81,56 +84,45 @@ export function registerUploadRoutes(server: FastifyInstance, state: FakeYouTube
       ...body,
       username,
       byteCount: headers['x-upload-content-length'],
-      receivedByteCount: 0,
-      checksum: createHash('sha256'),
+      receiver: createVideoReceiver(),
       videoId: null,
     });
     return { statusCode: 200, headers: { Location: `http://${request.host}${UPLOAD_PATH}?upload_id=${uploadId}` } };
   }
 
-  function createVideo(session: FakeUploadSession, processingMs: number): string {
-    const { username, snippet, status, byteCount, checksum } = session;
-    const id = randomBytes(8).toString('base64url');
-    const uploadedAt = clock.getCurrentTime();
-    state.videosById.set(id, {
-      id,
-      username,
-      title: snippet.title,
-      privacyStatus: state.settingsByUsername.get(username)?.forcedPrivacyStatus ?? status.privacyStatus,
-      uploadedAt,
-      processedAt: new Date(uploadedAt.getTime() + processingMs),
-    });
-    state.recordPost({
-      platform: 'youtube',
-      remotePostId: id,
+  function createVideo({ username, snippet, status, receiver }: FakeUploadSession): string {
+    const post = state.createPost({
+      ...receiver.describeVideo(),
+      remotePostId: randomBytes(8).toString('base64url'),
       username,
       title: snippet.title,
       caption: snippet.description,
       settings: status,
-      byteCount,
-      sha256: checksum.digest('hex'),
-      receivedAt: uploadedAt.toISOString(),
     });
-    return id;
+    state.videosById.set(post.remotePostId, {
+      post,
+      privacyStatus: state.getSettings(username).forcedPrivacyStatus ?? status.privacyStatus,
+      processedAtMs: clock.getCurrentTime().getTime() + state.consumeProcessingMs('youtube'),
+    });
+    return post.remotePostId;
   }
 
-  function receiveChunk(session: FakeUploadSession, chunk: Chunk, processingMs: number): FakeResponse {
+  function receiveChunk(session: FakeUploadSession, chunk: Chunk): FakeResponse {
     const defect = findChunkDefect(session, chunk);
     if (defect) return buildApiError(400, 'badContent', defect);
     if (chunk.range && !session.videoId) {
       // Bytes that the session already has are ignored.
-      const newBytes = chunk.bytes.subarray(session.receivedByteCount - chunk.range.firstIndex);
-      session.checksum.update(newBytes);
-      session.receivedByteCount += newBytes.length;
-      if (session.receivedByteCount === session.byteCount) session.videoId = createVideo(session, processingMs);
+      const { receiver } = session;
+      receiver.appendBytes(chunk.bytes.subarray(receiver.getByteCount() - chunk.range.firstIndex));
+      if (receiver.getByteCount() === session.byteCount) session.videoId = createVideo(session);
     }
     return describeProgress(session);
   }
 
   server.post(UPLOAD_PATH, (request, reply) =>
-    respondToStep(reply, {
+    respondToBearer(reply, {
       step: 'start',
-      grant: tokenIssuer.verifyToken('access', readBearerToken(request)),
+      requiredScope: UPLOAD_SCOPE,
       handleRequest: ({ username }) => createSession(request, username),
     }),
   );
@@ -138,14 +130,12 @@ export function registerUploadRoutes(server: FastifyInstance, state: FakeYouTube
   server.put(UPLOAD_PATH, (request, reply) => {
     const { query, headers, body } = chunkRequestSchema.parse(request);
     const chunk = parseChunk(headers['content-range'], body);
-    return respondToStep(reply, {
+    return respondToBearer(reply, {
       step: getProtocolStep(chunk),
-      grant: tokenIssuer.verifyToken('access', readBearerToken(request)),
-      handleRequest: ({ username }, processingMs) => {
+      requiredScope: UPLOAD_SCOPE,
+      handleRequest: ({ username }) => {
         const session = uploadSessionsById.get(query.upload_id);
-        return session?.username === username
-          ? receiveChunk(session, chunk, processingMs)
-          : { statusCode: 404, body: 'Not Found' };
+        return session?.username === username ? receiveChunk(session, chunk) : { statusCode: 404, body: 'Not Found' };
       },
     });
   });

@@ -11,6 +11,7 @@ export const YOUTUBE_ERROR_RESPONSES: ErrorResponses = {
   serverError: buildApiError(503, 'backendError', 'The service is currently unavailable.'),
   rateLimit: buildApiError(429, 'rateLimitExceeded', 'Too many requests were sent.'),
   invalidAccessToken: buildApiError(401, 'authError', 'The access token is invalid.'),
+  missingScope: buildApiError(403, 'insufficientPermissions', 'The user has not granted the scope.'),
   invalidGrant: { statusCode: 400, body: { error: 'invalid_grant' } },
   buildRejection: (message) => buildApiError(403, 'forbidden', message),
 };

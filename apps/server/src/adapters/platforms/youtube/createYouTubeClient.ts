@@ -2,6 +2,8 @@ import { z } from 'zod';
 import type { ClientCredentials, PlatformClient, PlatformTokens } from '../PlatformClient.ts';
 import { PlatformError } from '../PlatformError.ts';
 import { buildUrl, parseResponseBody, sendPlatformRequest } from '../platformHttp.ts';
+import { requireScopes } from '../requireScopes.ts';
+import { fetchYouTubeMetrics } from './fetchYouTubeMetrics.ts';
 import { publishToYouTube } from './publishToYouTube.ts';
 import { findOwnChannel, type YOUTUBE_BASE_URLS } from './youTubeApi.ts';
 
@@ -37,13 +39,11 @@ export function createYouTubeClient({ clientId, clientSecret, baseUrls }: YouTub
       throw new PlatformError(errorCode === 'invalid_grant' ? 'relinkRequired' : 'transient', message);
     }
     const body = parseResponseBody(response, tokenResponseSchema);
-    const grantedScopes = body.scope.split(' ');
-    if (!PUBLISHING_SCOPES.every((scope) => grantedScopes.includes(scope))) {
-      throw new PlatformError('relinkRequired', `scope (${body.scope}) lacks a publishing scope`, {
-        platformMessage:
-          'Publishing needs permission to view your channel and upload videos. Link again and allow both.',
-      });
-    }
+    requireScopes(
+      body.scope.split(' '),
+      PUBLISHING_SCOPES,
+      'Publishing needs permission to view your channel and upload videos. Link again and allow both.',
+    );
     return {
       accessToken: body.access_token,
       accessTokenLifetimeSeconds: body.expires_in,
@@ -92,5 +92,8 @@ export function createYouTubeClient({ clientId, clientSecret, baseUrls }: YouTub
 
     publishPost: (attempt) =>
       publishToYouTube({ apiUrl: baseUrls.api, accessToken: attempt.account.accessToken }, attempt),
+
+    fetchMetrics: ({ accessToken }, request) =>
+      fetchYouTubeMetrics({ apiUrl: baseUrls.api, analyticsUrl: baseUrls.analytics, accessToken }, request),
   };
 }

@@ -2,16 +2,14 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 import type { PublishAttempt, PublishResult } from '../PlatformClient.ts';
 import { isPlatformError } from '../PlatformError.ts';
+import { calculateElapsedMs, MAX_CLOCK_SKEW_MS, MIN_POLL_DELAY_MS, scheduleNextPoll } from '../polling.ts';
 import { createUploadSession, queryProgress, sendChunk, type UploadProgress } from './resumableUpload.ts';
 import { findVideoStatus, listRecentUploads, type YouTubeConnection } from './youTubeApi.ts';
 
 /** YouTube requires a multiple of 262,144. */
 export const CHUNK_BYTE_COUNT = 8 * 262_144;
-const MIN_POLL_DELAY_MS = 2000;
-const MAX_POLL_DELAY_MS = 60_000;
 /** How long a new video may be absent from YouTube's lists. */
 const LISTING_TIMEOUT_MS = 5 * 60_000;
-const MAX_CLOCK_SKEW_MS = 60_000;
 
 /** YouTube reports these as codes, without a message. */
 const REJECTION_MESSAGES: Record<string, string> = {
@@ -105,7 +103,7 @@ async function checkProcessing(
   const videoStatus = await findVideoStatus(connection, videoId);
   if (!videoStatus) return waitForListing(attempt);
   const { uploadStatus, privacyStatus, rejectionReason, failureReason } = videoStatus;
-  if (uploadStatus === 'uploaded') return { status: 'waiting', delayMs: calculatePollDelayMs(attempt) };
+  if (uploadStatus === 'uploaded') return scheduleNextPoll(attempt, attempt.publishRequestedAt);
   if (uploadStatus !== 'processed') {
     const reason = rejectionReason ?? failureReason ?? uploadStatus;
     return {
@@ -122,17 +120,8 @@ async function checkProcessing(
   return { status: 'published', remotePostId: videoId, permalink: `https://www.youtube.com/shorts/${videoId}` };
 }
 
-function calculateElapsedMs({ startedAt, publishRequestedAt }: PublishAttempt): number {
-  return dayjs(startedAt).diff(publishRequestedAt ?? startedAt);
-}
-
-/** The delay grows with the time since the final chunk. */
-function calculatePollDelayMs(attempt: PublishAttempt): number {
-  return Math.min(MAX_POLL_DELAY_MS, Math.max(MIN_POLL_DELAY_MS, calculateElapsedMs(attempt) / 4));
-}
-
 function waitForListing(attempt: PublishAttempt): PublishResult {
-  return calculateElapsedMs(attempt) < LISTING_TIMEOUT_MS
-    ? { status: 'waiting', delayMs: calculatePollDelayMs(attempt) }
+  return calculateElapsedMs(attempt, attempt.publishRequestedAt) < LISTING_TIMEOUT_MS
+    ? scheduleNextPoll(attempt, attempt.publishRequestedAt)
     : { status: 'unconfirmed', platformMessage: null };
 }

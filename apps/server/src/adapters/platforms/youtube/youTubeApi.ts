@@ -1,16 +1,23 @@
 import { z } from 'zod';
 import { PlatformError } from '../PlatformError.ts';
-import { parseResponseBody, readRetryAfterMs, sendPlatformRequest, type PlatformResponse } from '../platformHttp.ts';
+import {
+  isTransientStatusCode,
+  parseResponseBody,
+  QUOTA_RETRY_DELAY_MS,
+  readRetryAfterMs,
+  sendPlatformRequest,
+  type PlatformResponse,
+} from '../platformHttp.ts';
 
 export const YOUTUBE_BASE_URLS = {
   accounts: 'https://accounts.google.com',
   oauth: 'https://oauth2.googleapis.com',
   api: 'https://www.googleapis.com',
+  analytics: 'https://youtubeanalytics.googleapis.com',
 };
 
 export type YouTubeConnection = { apiUrl: string; accessToken: string };
 
-const QUOTA_RETRY_DELAY_MS = 30 * 60_000;
 const QUOTA_REASONS = ['quotaExceeded', 'uploadLimitExceeded'];
 const RATE_LIMIT_REASONS = ['rateLimitExceeded', 'userRateLimitExceeded'];
 
@@ -18,7 +25,7 @@ const errorBodySchema = z.object({
   error: z.object({ message: z.string(), errors: z.array(z.object({ reason: z.string() })).optional() }),
 });
 
-/** Classifies a failed response of the Data API. */
+/** Classifies a failed response of the Data API or the Analytics API. */
 export function toPlatformError(response: PlatformResponse): PlatformError {
   const { statusCode } = response;
   const error = errorBodySchema.safeParse(response.body).data?.error;
@@ -30,7 +37,7 @@ export function toPlatformError(response: PlatformResponse): PlatformError {
   if (QUOTA_REASONS.includes(reason) || JSON.stringify(response.body).includes('defaultVideoInsertPerDayPerProject')) {
     return new PlatformError('transient', message, { platformMessage, retryAfterMs: QUOTA_RETRY_DELAY_MS });
   }
-  if (statusCode >= 500 || statusCode === 408 || statusCode === 429 || RATE_LIMIT_REASONS.includes(reason)) {
+  if (isTransientStatusCode(statusCode) || RATE_LIMIT_REASONS.includes(reason)) {
     return new PlatformError('transient', message, { platformMessage, retryAfterMs: readRetryAfterMs(response) });
   }
   if (statusCode === 401 && reason !== 'youtubeSignupRequired') return new PlatformError('accessTokenRefused', message);
@@ -94,4 +101,15 @@ export async function findVideoStatus(
   const query = { part: 'status', id: videoId };
   const [video] = await listResources(connection, 'videos', query, z.object({ status: videoStatusSchema }));
   return video?.status;
+}
+
+const statisticsSchema = z.object({ viewCount: z.string().regex(/^\d+$/).transform(Number).optional() });
+
+export async function findVideoStatistics(
+  connection: YouTubeConnection,
+  videoId: string,
+): Promise<z.infer<typeof statisticsSchema> | undefined> {
+  const query = { part: 'statistics', id: videoId };
+  const [video] = await listResources(connection, 'videos', query, z.object({ statistics: statisticsSchema }));
+  return video?.statistics;
 }
