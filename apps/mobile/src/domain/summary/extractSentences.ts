@@ -1,7 +1,8 @@
 import { countWords } from '@creator/contracts/scripts';
 import { sanitizeText } from '../sanitizeText.ts';
 import { splitIntoSentences } from '../splitIntoSentences.ts';
-import type { LanguageRules } from './LanguageRules.ts';
+import { capitalizeSentence } from './capitalizeSentence.ts';
+import { SENTENCE_MARKERS, type LanguageRules, type SentenceMarker } from './LanguageRules.ts';
 import { listWords } from './patterns.ts';
 
 /** A longer sentence is treated as speech whose punctuation is missing. */
@@ -16,11 +17,7 @@ const TRAILING_OFF_PATTERN = /(?:\.{3}|…|—)$/;
 const FINAL_PUNCTUATION_PATTERN = /[^\p{L}\p{M}\p{N}%]$/u;
 const UNSPACED_END_PATTERN = /[\u3040-\u30FF\u3400-\u9FFF]$/;
 
-export type Sentence = {
-  text: string;
-  /** Whether the speaker introduced it as the topic or the point. */
-  isAnnounced: boolean;
-};
+export type Sentence = { text: string; marker: SentenceMarker | null };
 
 /** One of the commas around a filler stays where it separates clauses: "first, um, rest" but "about, um, rest". */
 function removeFillers(text: string, pattern: RegExp, rules: LanguageRules): string {
@@ -48,30 +45,43 @@ function removeDisfluencies(line: string, rules: LanguageRules): string {
   return removeRepetitions(withoutFillers.replace(BROKEN_WORD_PATTERN, ''), rules).replace(/ (?=[,.](?: |$))/g, '');
 }
 
+function selectStrongestMarker(markers: (SentenceMarker | null)[]): SentenceMarker | null {
+  return SENTENCE_MARKERS.find((marker) => markers.includes(marker)) ?? null;
+}
+
+/** Openers, markers and closers come in any order and number, as in "okay so video idea, so…". */
+function trimSentence(spokenText: string, rules: LanguageRules): Sentence {
+  const markers: SentenceMarker[] = [];
+  let text = spokenText;
+  let previousText = '';
+  while (text !== previousText) {
+    previousText = text;
+    text = text.replace(/^[,;:.…]+ |[,;]$/g, '');
+    for (const marker of SENTENCE_MARKERS) {
+      const pattern = rules.markerPatterns[marker];
+      if (!pattern?.test(text)) continue;
+      markers.push(marker);
+      text = text.replace(pattern, '');
+    }
+    text = text.replace(rules.openerPattern, '').replace(rules.closerPattern, '');
+  }
+  return { text, marker: selectStrongestMarker(markers) };
+}
+
+function isFragment(text: string, rules: LanguageRules): boolean {
+  return countWords(text) < MIN_SPLIT_WORD_COUNT && !rules.asidePattern.test(trimSentence(text, rules).text);
+}
+
 function splitRunOnSentence(sentence: string, rules: LanguageRules): string[] {
   if (countWords(sentence) <= MAX_SENTENCE_WORD_COUNT) return [sentence];
   const parts: string[] = [];
   for (const part of sentence.split(rules.sentenceBoundaryPattern)) {
     const previousPart = parts.at(-1);
-    if (previousPart !== undefined && countWords(previousPart) < MIN_SPLIT_WORD_COUNT)
+    if (previousPart !== undefined && isFragment(previousPart, rules))
       parts[parts.length - 1] = `${previousPart} ${part}`;
     else parts.push(part);
   }
   return parts;
-}
-
-/** Openers, lead-ins and closers come in any order and number, as in "okay so video idea, so…". */
-function trimSentence(spokenText: string, rules: LanguageRules): Sentence {
-  let text = spokenText;
-  let previousText = '';
-  let isAnnounced = false;
-  while (text !== previousText) {
-    previousText = text;
-    text = text.replace(/^[,;:.…]+ |[,;]$/g, '').replace(rules.openerPattern, '');
-    isAnnounced ||= rules.leadInPattern.test(text);
-    text = text.replace(rules.leadInPattern, '').replace(rules.closerPattern, '');
-  }
-  return { text, isAnnounced };
 }
 
 /** Whether the speaker abandoned `text`, or said it again at the start of `nextText`. */
@@ -82,9 +92,8 @@ function isFalseStart(text: string, nextText: string): boolean {
   return words.every((word, index) => word === nextWords[index]);
 }
 
-function formatSentence(text: string): string {
-  // A first word with a capital inside, such as "iPhone", keeps its spelling.
-  const capitalizedText = text.replace(/^\p{Ll}(?!\p{L}*\p{Lu})/u, (letter) => letter.toUpperCase());
+function formatSentence(text: string, rules: LanguageRules): string {
+  const capitalizedText = capitalizeSentence(text.replace(rules.capitalizedWordPattern, (word) => word.toUpperCase()));
   if (FINAL_PUNCTUATION_PATTERN.test(text)) return capitalizedText;
   return capitalizedText + (UNSPACED_END_PATTERN.test(text) ? '。' : '.');
 }
@@ -98,18 +107,22 @@ export function extractSentences(transcript: string, rules: LanguageRules): Sent
     .map((text) => trimSentence(text, rules));
 
   const sentences: Sentence[] = [];
-  let isAnnounced = false;
-  for (const { text, isAnnounced: hasLeadIn } of spokenSentences) {
-    // A lead-in that is a whole sentence announces the next one.
-    isAnnounced ||= hasLeadIn;
-    if (listWords(text).length === 0 || rules.asidePattern.test(text)) continue;
+  let marker: SentenceMarker | null = null;
+  for (const { text, marker: ownMarker } of spokenSentences) {
+    // A marker that is a whole sentence applies to the next one.
+    marker = selectStrongestMarker([marker, ownMarker]);
+    if (listWords(text).length === 0) continue;
+    if (rules.asidePattern.test(text)) {
+      if (marker !== 'topic') marker = null;
+      continue;
+    }
     const previousSentence = sentences.at(-1);
     if (previousSentence && isFalseStart(previousSentence.text, text)) {
-      isAnnounced ||= previousSentence.isAnnounced;
+      marker = selectStrongestMarker([marker, previousSentence.marker]);
       sentences.pop();
     }
-    sentences.push({ text: formatSentence(text), isAnnounced });
-    isAnnounced = false;
+    sentences.push({ text: formatSentence(text, rules), marker });
+    marker = null;
   }
   return sentences;
 }

@@ -33,6 +33,11 @@ export function createBoundaryPattern(...sources: string[]): RegExp {
   return new RegExp(` (?=${joinAlternatives(sources)}${WORD_END})`, 'giu');
 }
 
+/** Matches whole words with the spaces and commas around them. */
+export function createSeparatorPattern(...sources: string[]): RegExp {
+  return new RegExp(`,? ${joinAlternatives(sources)},? `, 'giu');
+}
+
 export function createWordSet(spaceSeparatedWords: string): ReadonlySet<string> {
   return new Set(spaceSeparatedWords.split(/\s+/));
 }

@@ -1,49 +1,81 @@
 import { countWords } from '@creator/contracts/scripts';
+import { capitalizeSentence } from './capitalizeSentence.ts';
 import type { LanguageRules } from './LanguageRules.ts';
+import { listKeywordStems } from './listKeywordStems.ts';
 import { listWords } from './patterns.ts';
 import type { ScoredSentence } from './scoreSentences.ts';
 import { shortenText } from './shortenText.ts';
 
-const MAX_PROPOSED_LENGTH = 64;
-const MAX_WORD_COUNT = 13;
+const MAX_PROPOSED_LENGTH = 80;
+const MAX_WORD_COUNT = 16;
 const MIN_WORD_COUNT = 4;
+const MIN_KEYWORD_COUNT = 2;
+const MAX_CLAUSE_COUNT = 4;
 
-const WEIGHTS = { announced: 3, first: 1.5, claim: 1.5, dependent: -2.5, truncated: -2, tooShort: -1.5 };
+const MARKER_WEIGHTS = { topic: 4, conclusion: 1.5, thought: 1.5, interjection: -1, continuation: 0 };
+const WEIGHTS = {
+  first: 1,
+  claim: 1.5,
+  laterClause: -0.5,
+  background: -2.5,
+  dependent: -2.5,
+  vague: -2,
+  tooShort: -1.5,
+  perBoundaryRank: -0.5,
+};
+
+/** `boundaryRank` is 0 for complete text, and grows as the position of the cut gets worse. */
+type Title = { text: string; boundaryRank: number };
 
 function fitsTitle(text: string): boolean {
   return text.length <= MAX_PROPOSED_LENGTH && countWords(text) <= MAX_WORD_COUNT;
 }
 
-/** The whole sentence when it fits, else its longest start that ends at the best kind of boundary. */
-function shortenToTitle(sentenceText: string, rules: LanguageRules): string {
-  const text = sentenceText.replace(/[.。:]+$/, '');
-  if (fitsTitle(text)) return text;
-  for (const pattern of rules.titleBoundaryPatterns) {
-    const title = [...text.matchAll(pattern)]
+/** The whole clause when it fits, else its longest start that ends at the best kind of boundary. */
+function shortenToTitle(clause: string, rules: LanguageRules): Title {
+  const text = clause.replace(/[.。:]+$/, '');
+  if (fitsTitle(text)) return { text, boundaryRank: 0 };
+  for (const [boundaryRank, pattern] of rules.titleBoundaryPatterns.entries()) {
+    const prefix = [...text.matchAll(pattern)]
       .map((match) => text.slice(0, match.index))
       .findLast(
-        (prefix) =>
-          fitsTitle(prefix) &&
-          countWords(prefix) >= MIN_WORD_COUNT &&
-          !rules.stopWords.has(listWords(prefix).at(-1) ?? ''),
+        (candidate) =>
+          fitsTitle(candidate) &&
+          countWords(candidate) >= MIN_WORD_COUNT &&
+          !rules.stopWords.has(listWords(candidate).at(-1) ?? ''),
       );
-    if (title !== undefined) return title;
+    if (prefix !== undefined) return { text: prefix, boundaryRank };
   }
-  return shortenText(text, MAX_PROPOSED_LENGTH);
+  return { text: shortenText(text, MAX_PROPOSED_LENGTH), boundaryRank: rules.titleBoundaryPatterns.length + 1 };
 }
 
-/** The opening of the sentence that best states the topic on its own. Empty without sentences. */
+/** The sentence from the start of each of its clauses. */
+function listClauses(text: string, rules: LanguageRules): string[] {
+  const startIndexes = [...text.matchAll(rules.clauseSeparatorPattern)].map((match) => match.index + match[0].length);
+  return [0, ...startIndexes]
+    .slice(0, MAX_CLAUSE_COUNT)
+    .map((index) => text.slice(index).replace(rules.claimLeadInPattern, ''));
+}
+
+function scoreWording({ text, boundaryRank }: Title, rules: LanguageRules): number {
+  let score = boundaryRank * WEIGHTS.perBoundaryRank;
+  if (rules.claimPattern.test(text)) score += WEIGHTS.claim;
+  if (rules.backgroundPattern.test(text) || rules.digressionPattern.test(text)) score += WEIGHTS.background;
+  if (rules.dependentStartPattern.test(text)) score += WEIGHTS.dependent;
+  if (listKeywordStems(text, rules).length < MIN_KEYWORD_COUNT) score += WEIGHTS.vague;
+  if (countWords(text) < MIN_WORD_COUNT) score += WEIGHTS.tooShort;
+  return score;
+}
+
+/** The clause that best states the topic on its own. Empty without sentences. */
 export function proposeTitle(sentences: readonly ScoredSentence[], rules: LanguageRules): string {
-  const candidates = sentences.map((sentence, index) => {
-    const title = shortenToTitle(sentence.text, rules);
-    let score = sentence.centrality;
-    if (sentence.isAnnounced) score += WEIGHTS.announced;
-    if (index === 0) score += WEIGHTS.first;
-    if (rules.claimPattern.test(title)) score += WEIGHTS.claim;
-    if (rules.dependentStartPattern.test(title)) score += WEIGHTS.dependent;
-    if (title.endsWith('…')) score += WEIGHTS.truncated;
-    if (countWords(title) < MIN_WORD_COUNT) score += WEIGHTS.tooShort;
-    return { title, score };
+  const candidates = sentences.flatMap(({ text, marker, centrality }, sentenceIndex) => {
+    const firstClauseScore = (marker ? MARKER_WEIGHTS[marker] : 0) + (sentenceIndex === 0 ? WEIGHTS.first : 0);
+    return listClauses(text, rules).map((clause, clauseIndex) => {
+      const title = shortenToTitle(clause, rules);
+      const positionScore = clauseIndex === 0 ? firstClauseScore : WEIGHTS.laterClause;
+      return { text: title.text, score: centrality + positionScore + scoreWording(title, rules) };
+    });
   });
-  return candidates.sort((left, right) => right.score - left.score)[0]?.title ?? '';
+  return capitalizeSentence(candidates.sort((left, right) => right.score - left.score)[0]?.text ?? '');
 }

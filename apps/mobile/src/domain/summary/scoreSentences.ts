@@ -1,10 +1,8 @@
 import type { Sentence } from './extractSentences.ts';
 import type { LanguageRules } from './LanguageRules.ts';
+import { listKeywordStems } from './listKeywordStems.ts';
 import { listWords } from './patterns.ts';
 
-/** Words count as the same when this many leading letters are, which joins "stretch" and "stretching". */
-const STEM_LENGTH = 5;
-const MIN_KEYWORD_LENGTH = 3;
 /** A capitalized word that does not start the sentence. */
 const NAME_PATTERN = / \p{Lu}\p{L}/u;
 
@@ -15,11 +13,6 @@ export type ScoredSentence = Sentence & {
   /** Whether it has a name or a number. */
   hasFact: boolean;
 };
-
-function listKeywordStems(text: string, rules: LanguageRules): string[] {
-  const keywords = listWords(text).filter((word) => word.length >= MIN_KEYWORD_LENGTH && !rules.stopWords.has(word));
-  return [...new Set(keywords.map((word) => word.replace(/s$/, '').slice(0, STEM_LENGTH)))];
-}
 
 export function scoreSentences(sentences: readonly Sentence[], rules: LanguageRules): ScoredSentence[] {
   const stemLists = sentences.map(({ text }) => listKeywordStems(text, rules));

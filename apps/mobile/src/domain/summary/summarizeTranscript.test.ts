@@ -73,7 +73,48 @@ describe('summary', () => {
   });
 });
 
+describe('digressions', () => {
+  const idea =
+    'Rinsing pasta washes off the starch. That starch is what makes the sauce stick to it. Save a cup of the pasta water, and finish everything together in the pan for one minute.';
+
+  it.each([
+    ['the speaker’s location', `I’m just leaving the dentist. ${idea}`],
+    ['talk about the memo', `Recording this before I forget. ${idea}`],
+    ['an exclamation', `${idea} Whoa, that truck nearly hit me.`],
+    ['an obligation', `${idea} I need to submit my expenses.`],
+    ['an event in progress', `${idea} The library’s closing.`],
+  ])('drops %s', (_description, transcript) => {
+    expect(getSummary(transcript)).toBe(idea);
+  });
+
+  it.each([
+    ['a remark that shares a keyword with the idea', `${idea} I need to buy better pasta.`],
+    ['a problem that is in progress', `My dinners are getting boring. ${idea}`],
+    ['the person whom the idea refers to', `I just left my aunt’s house. She ruins dinner. ${idea}`],
+    ['every sentence of a concise idea', 'I’m on the night shift. Blackout curtains help.'],
+  ])('keeps %s', (_description, transcript) => {
+    expect(getSummary(transcript)).toBe(transcript);
+  });
+
+  it('keeps the words after an interruption in unpunctuated speech', () => {
+    const transcript =
+      'you can freeze ginger and grate it straight from the freezer and you never have to peel any of it hang on yeah and it lasts for six months';
+    expect(getSummary(transcript)).toMatch(/any of it\. It lasts for six months\.$/);
+  });
+});
+
 describe('title', () => {
+  it.each([
+    ['a plan', 'It rained. I want to do a quick video on cotton paper for beginners.', 'Cotton paper for beginners'],
+    ['a conclusion', 'I shot a wedding there. So yeah, window light flatters faces.', 'Window light flatters faces'],
+    ['an anecdote', 'I was grading last night. Only factors can be cancelled.', 'Only factors can be cancelled'],
+    ['a filming note', 'I could show two pans. Cast iron survives dish soap.', 'Cast iron survives dish soap'],
+    ['a framing phrase', 'Something I tell my team is that short passes win games.', 'Short passes win games'],
+    ['a first clause', 'I was at the gym today and nobody wipes down the bench.', 'Nobody wipes down the bench'],
+  ])('is the point after %s', (_description, transcript, expectedTitle) => {
+    expect(getTitle(transcript)).toBe(expectedTitle);
+  });
+
   it('is the announced topic', () => {
     expect(getTitle('It rained all day. Video idea. Why your sourdough is dense. Feed the starter.')).toBe(
       'Why your sourdough is dense',
@@ -97,6 +138,6 @@ describe('title', () => {
   });
 
   it('is not cut inside an emoji', () => {
-    expect(getTitle('🔥'.repeat(100))).toBe(`${'🔥'.repeat(31)}…`);
+    expect(getTitle('🔥'.repeat(100))).toBe(`${'🔥'.repeat(39)}…`);
   });
 });

@@ -3,15 +3,25 @@ import { sanitizeText } from '../sanitizeText.ts';
 import { extractSentences } from './extractSentences.ts';
 import { getLanguageRules } from './getLanguageRules.ts';
 import { proposeTitle } from './proposeTitle.ts';
+import { removeDigressions } from './removeDigressions.ts';
 import { scoreSentences, type ScoredSentence } from './scoreSentences.ts';
 import { shortenText } from './shortenText.ts';
 
-const WEIGHTS = { announced: 3, fact: 1.25, claim: 0.75, first: 0.75 };
+const WEIGHTS = {
+  topic: 3,
+  conclusion: 1.5,
+  thought: 1.5,
+  interjection: 0,
+  continuation: 0,
+  fact: 1.25,
+  claim: 0.75,
+  first: 0.75,
+};
 const FALLBACK_TITLE = 'Untitled idea';
 
 function calculateImportance(sentence: ScoredSentence, index: number): number {
   let importance = sentence.centrality;
-  if (sentence.isAnnounced) importance += WEIGHTS.announced;
+  if (sentence.marker) importance += WEIGHTS[sentence.marker];
   if (sentence.hasFact) importance += WEIGHTS.fact;
   if (sentence.isClaim) importance += WEIGHTS.claim;
   if (index === 0) importance += WEIGHTS.first;
@@ -41,9 +51,9 @@ function selectSentences(sentences: readonly ScoredSentence[]): string[] {
 /** Distills a memo or typed idea. It only removes words, so every name and number in the result is the speaker's. */
 export function summarizeTranscript(transcript: string, locale: string): { title: string; summary: string } {
   const rules = getLanguageRules(locale);
-  const extractedSentences = extractSentences(transcript, rules);
+  const extractedSentences = removeDigressions(extractSentences(transcript, rules), rules);
   const sentences = scoreSentences(
-    extractedSentences.length > 0 ? extractedSentences : [{ text: sanitizeText(transcript), isAnnounced: false }],
+    extractedSentences.length > 0 ? extractedSentences : [{ text: sanitizeText(transcript), marker: null }],
     rules,
   );
   return {
