@@ -123,6 +123,7 @@ test('a busy month', async ({ page, preview }) => {
   await page.mouse.up();
   await expect(page.getByText('No posts yet')).toBeVisible();
   await preview.saveScreenshot('calendar-month-empty');
+  for (let index = 0; index < 7; index += 1) await preview.pressButton('Next month');
   await selectTab(page, 'Week');
   await preview.saveScreenshot('calendar-week-empty');
 });

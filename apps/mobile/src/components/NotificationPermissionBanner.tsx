@@ -12,7 +12,7 @@ export function NotificationPermissionBanner(): ReactNode {
     <StatusBanner
       severity="warning"
       icon={BellOff}
-      title="Reminders only show in the app"
+      title="Reminders are in-app only"
       action={{ label: 'Turn on', onPress: permissions.openSettings }}
     />
   );

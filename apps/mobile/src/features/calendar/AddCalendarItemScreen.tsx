@@ -64,7 +64,7 @@ export function AddCalendarItemScreen({ route }: StaticScreenProps<{ date: strin
     const slot = isFilming
       ? idea.filmSlots.find(({ isCompleted }) => !isCompleted)
       : postSlots.find((postSlot) => postSlot.idea?.id === idea.id);
-    return slot ? `${statusLabel} · Moves from ${formatPostTime(slot.scheduledAt, now)}` : statusLabel;
+    return slot ? `${statusLabel} · Planned: ${formatPostTime(slot.scheduledAt, now)}` : statusLabel;
   }
 
   return (

@@ -1,31 +1,28 @@
 import type { PaidTier } from '@creator/contracts/tiers';
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { DueReminderBanner } from '../../components/DueReminderBanner.tsx';
 import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner.tsx';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
 import { RelinkBanners } from '../../components/RelinkBanners.tsx';
-import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
-import { spacing } from '../../design-system/layout.ts';
+import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
-import { SegmentedControl, type Segment } from '../../design-system/SegmentedControl.tsx';
 import { useServices } from '../../device/useServices.ts';
 import { getLocalDate } from '../../domain/localDate.ts';
 import { isSchedulableDate } from '../../domain/postTime.ts';
 import { useDueReminders } from '../../operations/notifications/useDueReminders.ts';
-import { describeProgress, formatMonthTitle, formatPeriod, getPeriodRange, type PeriodUnit } from './calendarPeriod.ts';
+import { CalendarHeader } from './CalendarHeader.tsx';
+import { describeProgress, formatPeriod, getPeriodRange, type PeriodUnit } from './calendarPeriod.ts';
 import { MonthView } from './MonthView.tsx';
 import { PeriodPager } from './PeriodPager.tsx';
 import { PeriodToolbar } from './PeriodToolbar.tsx';
 import { useCalendarDays } from './useCalendarDays.ts';
 import { WeekView } from './WeekView.tsx';
 
-const UNIT_SEGMENTS: Segment<PeriodUnit>[] = [
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-];
+/** The largest offset of today's row, as a share of the window's height, at which the week opens unscrolled. */
+const MAX_TODAY_OFFSET_RATIO = 0.5;
 
 type CalendarViewProps = {
   today: string;
@@ -36,6 +33,8 @@ type CalendarViewProps = {
 export function CalendarView({ today, missingTier }: CalendarViewProps): ReactNode {
   const navigation = useNavigation();
   const { playHaptic } = useServices();
+  const { height: windowHeight } = useWindowDimensions();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [unit, setUnit] = useState<PeriodUnit>('week');
   // Null follows today, also past midnight.
   const [chosenDate, setChosenDate] = useState<string | null>(null);
@@ -52,6 +51,11 @@ export function CalendarView({ today, missingTier }: CalendarViewProps): ReactNo
     playHaptic('selection');
   }
 
+  function scrollToToday(todayOffset: number): void {
+    const y = Math.max(0, todayOffset - windowHeight * MAX_TODAY_OFFSET_RATIO);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }
+
   function addItem(): void {
     navigation.navigate('AddCalendarItem', { date: isSchedulableDate(selectedDate, today) ? selectedDate : today });
   }
@@ -60,10 +64,7 @@ export function CalendarView({ today, missingTier }: CalendarViewProps): ReactNo
     <Screen
       header={
         <>
-          <LargeTitleHeader
-            title={formatMonthTitle(selectedDate)}
-            trailing={<SegmentedControl segments={UNIT_SEGMENTS} selectedValue={unit} onSelect={setUnit} />}
-          />
+          <CalendarHeader date={selectedDate} unit={unit} onSelectUnit={setUnit} />
           <PeriodToolbar
             unit={unit}
             periodText={formatPeriod(range, unit)}
@@ -74,31 +75,46 @@ export function CalendarView({ today, missingTier }: CalendarViewProps): ReactNo
           />
         </>
       }
-      contentStyle={styles.content}
+      isScrollable={false}
     >
-      {missingTier && (
-        <ReadOnlyBanner requiredTier={missingTier} reason={missingTier === 'pro' ? 'calendar' : 'brands'} />
-      )}
-      <RelinkBanners />
-      <NotificationPermissionBanner />
-      {dueReminders.map((reminder) => (
-        <DueReminderBanner key={reminder.id} reminder={reminder} />
-      ))}
-      <PeriodPager onStep={stepPeriod}>
-        {unit === 'week' ? (
-          <WeekView days={days} today={today} isReadOnly={isReadOnly} />
-        ) : (
-          <MonthView
-            days={days}
-            today={today}
-            selectedDate={selectedDate}
-            isReadOnly={isReadOnly}
-            onSelect={setChosenDate}
-          />
+      <ScrollView
+        key={`${unit}/${range.startDate}`}
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {missingTier && (
+          <ReadOnlyBanner requiredTier={missingTier} reason={missingTier === 'pro' ? 'calendar' : 'brands'} />
         )}
-      </PeriodPager>
+        <RelinkBanners />
+        <NotificationPermissionBanner />
+        {dueReminders.map((reminder) => (
+          <DueReminderBanner key={reminder.id} reminder={reminder} />
+        ))}
+        <PeriodPager onStep={stepPeriod}>
+          {unit === 'week' ? (
+            <WeekView days={days} today={today} isReadOnly={isReadOnly} onTodayMeasured={scrollToToday} />
+          ) : (
+            <MonthView
+              days={days}
+              today={today}
+              selectedDate={selectedDate}
+              isReadOnly={isReadOnly}
+              onSelect={setChosenDate}
+            />
+          )}
+        </PeriodPager>
+      </ScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -36,7 +36,7 @@ export function LockedCalendar({ today }: { today: string }): ReactNode {
       requiredTier="pro"
       reason="calendar"
       illustration={<CalendarIllustration today={today} />}
-      title="Plan it once. We post it on time."
+      title={'Plan it once.\nWe post it on time.'}
       benefits={BENEFITS}
     />
   );

@@ -59,6 +59,12 @@ function ReminderLink(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dayHeading: { flexWrap: 'wrap', minHeight: MIN_TOUCH_SIZE, marginTop: spacing.sm, marginBottom: 2 },
+  dayHeading: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: spacing.sm,
+    marginBottom: 2,
+  },
   reminderLink: { flexDirection: 'row', alignItems: 'center', gap: 5, minHeight: MIN_TOUCH_SIZE },
 });

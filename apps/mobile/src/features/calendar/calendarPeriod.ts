@@ -4,19 +4,11 @@ import { DAYS_PER_WEEK, getLocalDate, getWeekStartDate } from '../../domain/loca
 
 export type PeriodUnit = 'week' | 'month';
 
-/** The longest month name that fits beside the Week and Month control on the smallest iPhone. */
-const MAX_MONTH_TITLE_LENGTH = 'January'.length;
-
 /** The week from Monday, or the month, that contains the local date `date`. */
 export function getPeriodRange(date: string, unit: PeriodUnit): DateRange {
   return unit === 'week'
     ? { startDate: getWeekStartDate(date), dayCount: DAYS_PER_WEEK }
     : { startDate: getLocalDate(dayjs(date).startOf('month')), dayCount: dayjs(date).daysInMonth() };
-}
-
-export function formatMonthTitle(date: string): string {
-  const monthName = dayjs(date).format('MMMM');
-  return monthName.length > MAX_MONTH_TITLE_LENGTH ? dayjs(date).format('MMM') : monthName;
 }
 
 /** What the month title leaves open: "18 to 24", "Dec 28 to Jan 3" or "2027". */

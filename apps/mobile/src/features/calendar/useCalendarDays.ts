@@ -6,6 +6,7 @@ import {
   type CalendarSources,
   type DateRange,
 } from '../../domain/buildCalendarDays.ts';
+import type { Post } from '../../domain/post.ts';
 import { selectPendingPostIds } from '../../operations/publishing/postRequests.ts';
 import { selectUserPosts } from '../../operations/publishing/selectUserPosts.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
@@ -16,8 +17,11 @@ import type { AppState } from '../../store/storeSchema.ts';
 function selectCalendarSources(state: AppState, today: string): CalendarSources {
   const { id: brandId, weekPlans } = selectActiveBrand(state);
   const queuedPostIds = selectPendingPostIds(state, 'confirmPost');
+  // After a reinstall, pending posts name a brand that this phone lacks. Hiding them would invite a second post.
+  const isShown = (post: Post): boolean =>
+    post.brandId === brandId || (!state.brands.has(post.brandId) && post.state !== 'published');
   const posts = selectUserPosts(state).filter(
-    (post) => post.brandId === brandId && (post.state !== 'draft' || queuedPostIds.has(post.id)),
+    (post) => isShown(post) && (post.state !== 'draft' || queuedPostIds.has(post.id)),
   );
   return { brandId, weekPlans, posts, ideas: state.ideas, today };
 }

@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { IdeaThumbnail } from '../../components/IdeaThumbnail.tsx';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
 import { VideoHookTile } from '../../components/VideoHookTile.tsx';
 import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
 import { BottomSheet } from '../../design-system/BottomSheet.tsx';
@@ -23,11 +24,14 @@ import { showUndoToast } from '../../design-system/UndoToast.tsx';
 import { useCurrentTime } from '../../device/system/useCurrentTime.ts';
 import { formatPostTime } from '../../domain/postTime.ts';
 import type { ResolvedPostSlot } from '../../domain/resolvePostSlots.ts';
+import { useIsBrandReadOnly } from '../../operations/brands/useIsBrandReadOnly.ts';
 import { startCapture, type CaptureMode } from '../../operations/capture/startCapture.ts';
 import { continueIdea } from '../../operations/ideas/continueIdea.ts';
 import { deletePostSlot, savePostSlot, updatePostSlot } from '../../operations/planning/updatePostSlot.ts';
 import { usePostSlots } from '../../operations/planning/usePostSlots.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
+import { selectProfile } from '../../store/selectors.ts';
+import { useAppState } from '../../store/useAppState.ts';
 
 const TILE_SIZE = { width: 56, height: 68 };
 
@@ -35,6 +39,7 @@ export function PostSlotScreen({ route }: StaticScreenProps<{ postSlotId: string
   const runtime = useRuntime();
   const now = useCurrentTime();
   const postSlot = usePostSlots().find(({ id }) => id === route.params.postSlotId);
+  const isReadOnly = useIsBrandReadOnly(useAppState((state) => selectProfile(state).activeBrandId));
   if (!postSlot) return null;
   const { id, idea, contentType, videoHookType, lengthSeconds, prompt, scheduledAt, isSkipped } = postSlot;
   const timeText = formatPostTime(scheduledAt, now);
@@ -52,16 +57,16 @@ export function PostSlotScreen({ route }: StaticScreenProps<{ postSlotId: string
         {idea ? <IdeaThumbnail idea={idea} {...TILE_SIZE} /> : <VideoHookTile type={videoHookType} {...TILE_SIZE} />}
         <Text style={commonStyles.fill}>{idea?.title ?? prompt}</Text>
       </Row>
-      {isSkipped ? (
+      {isReadOnly && <ReadOnlyBanner requiredTier="studio" reason="brands" />}
+      {!isReadOnly && isSkipped && (
         <>
           <Text variant="callout" color="textSecondary">
             Skipped. It won’t break your streak.
           </Text>
           <Button label="Put it back" icon={Undo2} onPress={() => updatePostSlot(runtime, id, { isSkipped: false })} />
         </>
-      ) : (
-        <SlotActions postSlot={postSlot} />
       )}
+      {!isReadOnly && !isSkipped && <SlotActions postSlot={postSlot} />}
     </BottomSheet>
   );
 }

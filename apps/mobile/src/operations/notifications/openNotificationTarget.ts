@@ -5,6 +5,7 @@ import { getLocalDate } from '../../domain/localDate.ts';
 import { selectIsOnboarded } from '../../store/selectors.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { switchBrand } from '../brands/switchBrand.ts';
 
 type ScreenParams = ReactNavigation.RootParamList;
 type ScreenRoute = { [Name in keyof ScreenParams]: { name: Name; params: ScreenParams[Name] } }[keyof ScreenParams];
@@ -48,7 +49,7 @@ function selectTarget(state: AppState, data: NotificationData, now: Date): Notif
     }
     case 'relinkRequired': {
       const linkedAccount = state.account?.linkedAccounts.find(({ id }) => id === data.linkedAccountId);
-      return { name: 'LinkedAccounts', params: undefined, brandId: linkedAccount?.brandId };
+      return { name: 'Tabs', params: { screen: 'Settings' }, brandId: linkedAccount?.brandId };
     }
     case 'reviewActivity': {
       const reviewLink = state.reviewLinks.get(data.reviewLinkId);
@@ -61,17 +62,24 @@ function selectTarget(state: AppState, data: NotificationData, now: Date): Notif
 }
 
 /** Opens what a notification is about above the current screen, so that a recording or unsaved text is not lost. */
-export function openNotificationTarget({ store, navigation, services }: AppRuntime, data: NotificationData): void {
+export function openNotificationTarget(runtime: AppRuntime, data: NotificationData): void {
+  const { store, navigation, services } = runtime;
   const state = store.getState();
   const target = selectIsOnboarded(state) ? selectTarget(state, data, services.clock.getCurrentTime()) : null;
   if (!target) return;
 
-  const { name, params, brandId } = target;
-  if (brandId !== undefined && state.brands.has(brandId)) {
-    store.updateValue('profile', (profile) => {
-      profile.activeBrandId = brandId;
-    });
+  if (target.brandId !== undefined) switchBrand(runtime, target.brandId);
+  if (target.name !== 'Tabs') {
+    pushScreen(runtime, target);
+  } else if (navigation.getRootState()?.routes.length === 1) {
+    navigation.navigate('Tabs', target.params);
+  } else {
+    // Reaching Settings would close the screens above it. The outbox offers the same relink.
+    pushScreen(runtime, { name: 'Outbox', params: undefined });
   }
+}
+
+function pushScreen({ navigation }: AppRuntime, { name, params }: ScreenRoute): void {
   const currentRoute = navigation.getCurrentRoute();
   const isOpen = currentRoute?.name === name && JSON.stringify(currentRoute.params) === JSON.stringify(params);
   if (!isOpen) navigation.dispatch(StackActions.push(name, params));

@@ -3,6 +3,7 @@ import { DEFAULT_CAPTION_SETTINGS } from '../../domain/captionSettings.ts';
 import { replanWeeks } from '../../domain/planWeeks.ts';
 import { createPostingSchedule } from '../../domain/postingSchedule.ts';
 import type { Profile } from '../../domain/profile.ts';
+import { selectBrands } from '../../store/selectors.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { buildPlanningInput } from './buildPlanningInput.ts';
@@ -15,8 +16,8 @@ export type OnboardingAnswers = Pick<Brand, 'niche' | 'topics'> &
 type OnboardingRuntime = Pick<AppRuntime, 'store' | 'services'>;
 
 /** The oldest brand. One exists before onboarding when the stored profile was unreadable. */
-export function selectDefaultBrand({ brands }: AppState): Brand | undefined {
-  return [...brands.values()].sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt))[0];
+export function selectDefaultBrand(state: AppState): Brand | undefined {
+  return selectBrands(state)[0];
 }
 
 /** The default brand with `answers` applied and its first weeks planned. Saves nothing. */

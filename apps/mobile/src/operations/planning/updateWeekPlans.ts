@@ -11,19 +11,22 @@ export function ensureWeekPlans(runtime: PlanningRuntime): void {
   applyPlanner(runtime, planMissingWeeks);
 }
 
-/** Saves `schedule`, and replans the active brand's open slots from it and the brand's current niche and topics. */
+/** Saves `schedule`, and replans every brand's open slots from it and that brand's current niche and topics. */
 export function savePostingSchedule(runtime: PlanningRuntime, schedule: PostingSchedule): void {
   runtime.store.updateValue('profile', (profile) => {
     profile.postsPerWeek = schedule.postsPerWeek;
     profile.postingDays = schedule.postingDays;
   });
-  applyPlanner(runtime, replanWeeks);
+  for (const brand of runtime.store.getState().brands.values()) applyPlanner(runtime, replanWeeks, brand);
 }
 
-/** Saves what `planWeeks` makes of the active brand's plans, unless it returns them unchanged. */
-export function applyPlanner(runtime: PlanningRuntime, planWeeks: typeof replanWeeks): void {
-  const state = runtime.store.getState();
-  const brand = selectActiveBrand(state);
-  const weekPlans = planWeeks(brand.weekPlans, buildPlanningInput(runtime, brand, selectProfile(state)));
+/** Saves what `planWeeks` makes of the plans of `brand`, unless it returns them unchanged. */
+export function applyPlanner(
+  runtime: PlanningRuntime,
+  planWeeks: typeof replanWeeks,
+  brand = selectActiveBrand(runtime.store.getState()),
+): void {
+  const schedule = selectProfile(runtime.store.getState());
+  const weekPlans = planWeeks(brand.weekPlans, buildPlanningInput(runtime, brand, schedule));
   if (weekPlans !== brand.weekPlans) runtime.store.saveRecord('brands', { ...brand, weekPlans });
 }

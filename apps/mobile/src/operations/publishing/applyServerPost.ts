@@ -1,5 +1,5 @@
 import type { ServerPost } from '@creator/contracts/postsApi';
-import { createPostDraft, getPostText } from '../../domain/post.ts';
+import { createPostDraft, getPostText, type Post } from '../../domain/post.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { deletePost } from './postRequests.ts';
 
@@ -21,24 +21,25 @@ export function applyCancellation(runtime: AppRuntime, postId: string): void {
   deletePost(runtime, postId);
 }
 
-/** Stores the server's copy of a post. Replies can arrive out of order, so an older revision is ignored. */
-export function applyServerPost(runtime: AppRuntime, { state, ...serverPost }: ServerPost): void {
+/** Stores the server's copies of distinct posts. Replies can arrive out of order, so an older revision is ignored. */
+export function applyServerPosts(runtime: AppRuntime, serverPosts: readonly ServerPost[]): void {
   const { store, services } = runtime;
   const { posts, account } = store.getState();
-  const storedPost = posts.get(serverPost.id);
-  if (!account || (storedPost && storedPost.revision >= serverPost.revision)) return;
-  if (state === 'cancelled') {
-    applyCancellation(runtime, serverPost.id);
-    return;
+  if (!account) return;
+  const newerPosts = serverPosts.filter(({ id, revision }) => revision > (posts.get(id)?.revision ?? -1));
+  const localDefaults = { createdAt: services.clock.getCurrentTime().toISOString(), source: null, metrics: null };
+  const updatedPosts: Post[] = [];
+  for (const { state, ...serverPost } of newerPosts) {
+    if (state === 'cancelled') {
+      applyCancellation(runtime, serverPost.id);
+    } else {
+      const storedPost = posts.get(serverPost.id) ?? localDefaults;
+      updatedPosts.push({ ...storedPost, ...serverPost, state, userId: account.userId, cancelledAt: null });
+    }
   }
-  store.saveRecord('posts', {
-    createdAt: services.clock.getCurrentTime().toISOString(),
-    source: null,
-    metrics: null,
-    ...storedPost,
-    ...serverPost,
-    state,
-    userId: account.userId,
-    cancelledAt: null,
-  });
+  store.saveRecords('posts', updatedPosts);
+}
+
+export function applyServerPost(runtime: AppRuntime, serverPost: ServerPost): void {
+  applyServerPosts(runtime, [serverPost]);
 }

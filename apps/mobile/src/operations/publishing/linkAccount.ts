@@ -6,7 +6,7 @@ import {
 } from '@creator/contracts/linkedAccountsApi';
 import type { ApiFailure } from '../../api/createApiClient.ts';
 import type { LinkTarget } from '../../domain/linkedAccount.ts';
-import { requireSession } from '../account/requireSession.ts';
+import { sendWithSession } from '../account/sendWithSession.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { requireTier } from '../billing/requireTier.ts';
 import { syncLinkedAccounts } from './syncPublishing.ts';
@@ -21,10 +21,11 @@ export type LinkOutcome =
 /** Links or relinks the brand's account on a platform, through the system browser session. */
 export async function linkAccount(runtime: AppRuntime, { brandId, platform }: LinkTarget): Promise<LinkOutcome> {
   const { api, store, services } = runtime;
-  if (!(await requireTier(runtime, 'pro', 'publishing')) || !(await requireSession(runtime)))
-    return { status: 'cancelled' };
+  if (!(await requireTier(runtime, 'pro', 'publishing'))) return { status: 'cancelled' };
 
-  const authorization = await api.sendRequest(startAccountLinkRoute, { body: { brandId, platform } });
+  const authorization = await sendWithSession(runtime, () =>
+    api.sendRequest(startAccountLinkRoute, { body: { brandId, platform } }),
+  );
   if (authorization.status !== 'succeeded') return authorization;
   const { authorizationUrl } = authorization.data;
   const redirectUrl = await services.oauthBrowser.openAuthorization(authorizationUrl, OAUTH_APP_REDIRECT_URL);

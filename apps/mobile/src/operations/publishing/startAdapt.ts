@@ -3,6 +3,7 @@ import { isManuallyPublished } from '../../domain/post.ts';
 import { selectProfile } from '../../store/selectors.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { requireTier } from '../billing/requireTier.ts';
+import { requireWritableBrand } from '../brands/requireWritableBrand.ts';
 import { generatePostDrafts } from './generatePostDrafts.ts';
 import { addPostDraft, moveDraftsToExport, selectCutPosts } from './postDrafts.ts';
 
@@ -16,7 +17,12 @@ export async function startAdapt(runtime: AppRuntime, { ideaId, cutId, cutExport
   const isFirstAdapt = (): boolean => selectCutPosts(store.getState(), cutId).every(isManuallyPublished);
   if (isFirstAdapt() && !(await requireTier(runtime, 'pro', 'publishing'))) return;
   const video = findExportedVideo(store.getState().ideas, ids);
-  if (!video) return;
+  if (!video || !(await requireWritableBrand(runtime, video.idea.brandId))) return;
+  // Storage cleanup deletes the file of an export and keeps its record.
+  if (runtime.services.files.getByteCount(video.cutExport.videoPath) === null) {
+    navigation.navigate('CutExport', { ideaId, cutId, destination: 'adapt' });
+    return;
+  }
 
   moveDraftsToExport(runtime, video);
   navigation.navigate('Adapt', ids);

@@ -1,7 +1,7 @@
 import { listLinkedAccountsRoute } from '@creator/contracts/linkedAccountsApi';
 import { listChangedPostsRoute } from '@creator/contracts/postsApi';
 import type { AppRuntime } from '../AppRuntime.ts';
-import { applyServerPost } from './applyServerPost.ts';
+import { applyServerPosts } from './applyServerPost.ts';
 
 export async function syncLinkedAccounts({ api, store }: AppRuntime): Promise<void> {
   const accountsBeforeRequest = store.getState().account?.linkedAccounts;
@@ -16,12 +16,14 @@ export async function syncLinkedAccounts({ api, store }: AppRuntime): Promise<vo
 /** Resolves to whether every change that the server has is now stored. */
 export async function syncPosts(runtime: AppRuntime): Promise<boolean> {
   const { api, store } = runtime;
-  const query = { cursor: store.getState().account?.syncCursors.posts };
+  const requestAccount = store.getState().account;
+  const query = { cursor: requestAccount?.syncCursors.posts };
   const result = await api.sendRequest(listChangedPostsRoute, { query });
-  if (result.status !== 'succeeded') return false;
+  // Another user can have signed in while the request was pending.
+  if (result.status !== 'succeeded' || store.getState().account?.userId !== requestAccount?.userId) return false;
   const { posts, cursor, hasMore } = result.data;
   // The cursor is stored last, so a page that fails to store is requested again.
-  for (const post of posts) applyServerPost(runtime, post);
+  applyServerPosts(runtime, posts);
   store.updateValue('account', (account) => {
     account.syncCursors.posts = cursor;
   });

@@ -2,6 +2,7 @@ import { unlinkAccountRoute, type LinkedAccount } from '@creator/contracts/linke
 import { PLATFORM_NAMES } from '@creator/contracts/platforms';
 import { describeScheduledPosts } from '../../domain/describeScheduledPosts.ts';
 import { requireSession } from '../account/requireSession.ts';
+import { sendWithSession } from '../account/sendWithSession.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 
 /** Asks first, naming the scheduled posts that depend on the link. It needs a connection. */
@@ -25,7 +26,10 @@ export async function unlinkAccount(
   });
   if (!isConfirmed) return 'cancelled';
 
-  const result = await api.sendRequest(unlinkAccountRoute, { params: { linkedAccountId: linkedAccount.id } });
+  const result = await sendWithSession(runtime, () =>
+    api.sendRequest(unlinkAccountRoute, { params: { linkedAccountId: linkedAccount.id } }),
+  );
+  if (result.status === 'cancelled') return 'cancelled';
   const isAlreadyUnlinked = result.status === 'failed' && result.error.code === 'notFound';
   if (result.status !== 'succeeded' && !isAlreadyUnlinked) return 'failed';
   store.updateValue('account', (account) => {

@@ -1,16 +1,15 @@
 import { includesTier } from '@creator/contracts/tiers';
 import type { StaticScreenProps } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ReadOnlyBanner } from '../../../components/ReadOnlyBanner.tsx';
 import { Button } from '../../../design-system/Button.tsx';
 import { IconButton } from '../../../design-system/IconButton.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { Screen } from '../../../design-system/Screen.tsx';
 import { Separator } from '../../../design-system/Separator.tsx';
-import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
 import { findExportedVideo, type CutExportIds } from '../../../domain/exportedVideo.ts';
 import { formatCount } from '../../../domain/formatCount.ts';
 import { hasPostText, type Post } from '../../../domain/post.ts';
@@ -101,14 +100,7 @@ export function AdaptScreen({ route: { params } }: StaticScreenProps<CutExportId
       }
     >
       <AdaptHeading posts={posts} />
-      {isLocked && (
-        <StatusBanner
-          severity="neutral"
-          icon={Lock}
-          title="Read-only on the free plan"
-          action={{ label: 'See plans', onPress: requirePro }}
-        />
-      )}
+      {isLocked && <ReadOnlyBanner requiredTier="pro" reason="publishing" />}
       {posts.map((post, index) => (
         <Fragment key={post.id}>
           {index > 0 && post !== openDraft && posts[index - 1] !== openDraft && <Separator />}

@@ -32,6 +32,8 @@ type PostFormSectionProps = {
   creatorInfoQuery: CreatorInfoQuery;
   isEditing: boolean;
   onChange: (changes: PostFormChanges) => void;
+  /** Gives every post this one's time. Without it, they already share one. */
+  onApplyTimeToAll?: () => void;
 };
 
 /** Where one post goes, when, with which text, and the platform's own controls. */
@@ -42,6 +44,7 @@ export function PostFormSection({
   creatorInfoQuery,
   isEditing,
   onChange,
+  onApplyTimeToAll,
 }: PostFormSectionProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { post, form, linkedAccount, linkStatus, isSelected } = entry;
@@ -77,6 +80,9 @@ export function PostFormSection({
               scheduledAt={form.scheduledAt}
               onChange={(scheduledAt) => onChange({ scheduledAt })}
             />
+          )}
+          {isPickerOpen && onApplyTimeToAll && (
+            <Button label="Use this time for all" size="small" variant="secondary" onPress={onApplyTimeToAll} />
           )}
           {isEditing ? (
             <Card>

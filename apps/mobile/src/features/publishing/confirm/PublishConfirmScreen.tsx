@@ -42,11 +42,17 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
   const markTextSaved = useDiscardPrompt(hasEditedText, 'Discard your changes?');
   const isConfirmedRef = useRef(false);
   const selectedEntries = entries.filter(({ isSelected }) => isSelected);
+  const hasDifferentTimes = new Set(selectedEntries.map(({ form }) => form.scheduledAt)).size > 1;
   const invalidEntry = entries.find((entry) => findProblem(entry) !== null);
 
   useEffect(() => {
     syncLinkedAccounts(runtime).catch(errorReporter.reportError);
   }, [runtime, errorReporter]);
+
+  function applyTimeToAll(scheduledAt: string): void {
+    for (const { post } of entries) changeForm(post.id, { scheduledAt });
+    playHaptic('selection');
+  }
 
   function submitPosts(mode: PublishMode): void {
     if (isConfirmedRef.current) return;
@@ -114,6 +120,7 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
             creatorInfoQuery={creatorInfoQuery}
             isEditing={isEditing}
             onChange={(changes) => changeForm(entry.post.id, changes)}
+            onApplyTimeToAll={hasDifferentTimes ? () => applyTimeToAll(entry.form.scheduledAt) : undefined}
           />
         </Fragment>
       ))}

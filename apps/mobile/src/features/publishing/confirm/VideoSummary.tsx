@@ -11,6 +11,7 @@ import { radii, spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { buildPostSource, type ExportedVideo } from '../../../domain/exportedVideo.ts';
+import { formatByteCount } from '../../../domain/formatByteCount.ts';
 import { formatDuration } from '../../../domain/formatDuration.ts';
 
 /** The export that goes out. Its thumbnail opens a player. */
@@ -41,7 +42,7 @@ export function VideoSummary({ video }: { video: ExportedVideo }): ReactNode {
           {ideaTitle}
         </Text>
         <Text variant="footnote" color="textSecondary">
-          {`${formatDuration(durationMs)} · ${Math.ceil(byteCount / 1_000_000)} MB`}
+          {`${formatDuration(durationMs)} · ${formatByteCount(byteCount)}`}
         </Text>
         {videoHookType && (
           <Row gap={6} style={[styles.badge, { backgroundColor: VIDEO_HOOK_TYPE_STYLES[videoHookType].fill }]}>

@@ -19,6 +19,7 @@ import { GenerationRow } from './GenerationRow.tsx';
 import { selectFailedPosts, selectOutgoingPosts, selectRecentPosts } from './outboxSelectors.ts';
 import { PostRow } from './PostRow.tsx';
 import { RefusedChangeCard } from './RefusedChangeCard.tsx';
+import { ReviewRequestRow } from './ReviewRequestRow.tsx';
 
 export function OutboxScreen(): ReactNode {
   const runtime = useRuntime();
@@ -27,9 +28,13 @@ export function OutboxScreen(): ReactNode {
   const failedPosts = useAppState(selectFailedPosts);
   const outgoingPosts = useAppState(selectOutgoingPosts);
   const recentPosts = useAppState((state) => selectRecentPosts(state, now));
-  const generations = requests.filter(({ payload }) => 'ideaId' in payload);
+  const reviewRequests = requests.filter(
+    ({ payload }) => payload.type === 'createReviewLink' || payload.type === 'revokeReviewLink',
+  );
+  const generations = requests.filter((request) => 'ideaId' in request.payload && !reviewRequests.includes(request));
   const refusedChanges = requests.filter(({ payload, failure }) => 'postId' in payload && failure !== null);
-  const hasWaitingItems = generations.length + outgoingPosts.length > 0;
+  const requestRowCount = generations.length + reviewRequests.length;
+  const hasWaitingItems = requestRowCount + outgoingPosts.length > 0;
   const isEmpty = !hasWaitingItems && failedPosts.length + refusedChanges.length === 0;
 
   useEffect(() => {
@@ -52,8 +57,11 @@ export function OutboxScreen(): ReactNode {
           {generations.map((request, index) => (
             <GenerationRow key={request.id} request={request} hasSeparator={index > 0} />
           ))}
+          {reviewRequests.map((request, index) => (
+            <ReviewRequestRow key={request.id} request={request} hasSeparator={generations.length + index > 0} />
+          ))}
           {outgoingPosts.map((post, index) => (
-            <PostRow key={post.id} post={post} now={now} hasSeparator={generations.length + index > 0} />
+            <PostRow key={post.id} post={post} now={now} hasSeparator={requestRowCount + index > 0} />
           ))}
           {outgoingPosts.some(({ state }) => state === 'scheduled') && (
             <Text variant="footnote" color="textTertiary">
