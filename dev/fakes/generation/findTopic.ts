@@ -1,26 +1,33 @@
-const FUNCTION_WORDS = new Set(
-  `a about actually after all also always am an and any are as at be beat beats because been before being but by can could did do does
-  doing even every everyone feel feels for from get gets go got had has have he her here him his how i if in into is it its just keep know
-  last like make makes me more most my need never no not now of on only or our out people put ready really she should so some start
-  stop than that the their them then there these they thing think this to too up us use very want was we were what when which who why
-  will with wonders would you your one two three four five six seven eight nine ten twenty minutes month week day pounds`.split(
-    /\s+/,
-  ),
-);
-const MAX_TOPIC_WORD_COUNT = 3;
+import { COMMON_WORDS, NUMBER_WORDS } from './vocabulary.ts';
 
-/** A run of content words, such as "ramp-up sets". Compound terms are preferred. */
-export function findTopic(summary: string): string {
-  const phrases = summary
-    .toLowerCase()
-    .replace(/[\p{L}\p{N}'’-]+/gu, (word) => (FUNCTION_WORDS.has(word) || /['’\d]|ed$/.test(word) ? '|' : word))
-    .split(/[^\p{L} -]+/u)
-    .map((phrase) => phrase.trim().split(/ +/).slice(0, MAX_TOPIC_WORD_COUNT).join(' ').slice(0, 60))
-    .filter((phrase) => phrase !== '');
+const MAX_TOPIC_WORD_COUNT = 2;
+const TOKEN_PATTERN = /[\p{L}\p{M}\p{N}'’-]{1,24}|[^\s]/gu;
+// A noun phrase usually follows a determiner or a preposition, and a verb follows a subject.
+const DETERMINER_PATTERN = /^(?:a|an|the|my|your|their|her|his|our)$/;
+const PREPOSITION_PATTERN = /^(?:about|of|on|for|with)$/;
+const SUBJECT_PATTERN = /^(?:i|you|we|they|he|she|it|to|people|always|never|just|can|should|don['’]t)$/;
+
+function isContentWord(token: string): boolean {
   return (
-    phrases.find((phrase) => phrase.includes('-')) ??
-    phrases.find((phrase) => phrase.includes(' ')) ??
-    phrases[0] ??
-    'this'
+    /^\p{L}[\p{L}\p{M}-]+$/u.test(token) &&
+    !/(?:ed|ly)$/.test(token) &&
+    !COMMON_WORDS.has(token) &&
+    !NUMBER_WORDS.includes(token)
   );
+}
+
+/** The likeliest noun phrase, such as "ramp-up sets". Repeated words and compound terms are preferred. */
+export function findTopic(summary: string): string {
+  const tokens: string[] = summary.toLowerCase().match(TOKEN_PATTERN) ?? [];
+  const candidates = tokens.flatMap((token, index) => {
+    const previousToken = tokens[index - 1] ?? '';
+    if (!isContentWord(token) || isContentWord(previousToken) || SUBJECT_PATTERN.test(previousToken)) return [];
+    const words = tokens.slice(index, index + MAX_TOPIC_WORD_COUNT).filter(isContentWord);
+    const occurrenceCount = tokens.filter((otherToken) => words.includes(otherToken)).length;
+    const hasDeterminer = DETERMINER_PATTERN.test(previousToken);
+    const nounWeight = hasDeterminer || PREPOSITION_PATTERN.test(previousToken) ? 2 : 1;
+    const text = (hasDeterminer ? ['the', ...words] : words).join(' ');
+    return [{ text, score: occurrenceCount * (token.includes('-') ? 3 : nounWeight) }];
+  });
+  return candidates.sort((left, right) => right.score - left.score)[0]?.text ?? 'this';
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import { writeFakeVideoHooks } from '../../../../../dev/fakes/generation/fakeReplies.ts';
+import { writeFakeVideoHooks } from '../../../../../dev/fakes/generation/writeFakeVideoHooks.ts';
 import {
   buildBeat,
   buildPostDraftsRequest,
