@@ -3,6 +3,8 @@ export const OUTPUT_HEIGHT = 1920;
 export const OUTPUT_FRAME_RATE = 30;
 /** One frame spans exactly 1,600 samples, so audio and video cannot drift apart. */
 export const OUTPUT_SAMPLE_RATE = 48_000;
+/** The platforms ask for stereo. Both channels carry the same signal. */
+export const OUTPUT_CHANNEL_COUNT = 2;
 
 /** In pixels. The origin is the bottom-left corner, as in Core Image. */
 export type Rect = { x: number; y: number; width: number; height: number };
@@ -28,7 +30,7 @@ export type RenderOverlay = {
 
 /** Everything that a renderer needs. It executes the plan and decides nothing. */
 export type RenderPlan = {
-  /** The finished sound track: a 16-bit WAV at `OUTPUT_SAMPLE_RATE`, as long as all segments together. */
+  /** The finished sound track: a stereo 16-bit WAV at `OUTPUT_SAMPLE_RATE`, as long as all segments together. */
   audioUri: string;
   outputUri: string;
   width: number;

@@ -1,3 +1,4 @@
+export * from './alignment/index.ts';
 export * from './audio/index.ts';
 export * from './planning/index.ts';
 export * from './RenderPlan.ts';

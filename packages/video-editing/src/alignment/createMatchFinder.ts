@@ -1,3 +1,4 @@
+import { findPartitionIndex } from '../timeline/findPartitionIndex.ts';
 import type { ScriptWord } from './parseScript.ts';
 import { convertNumberWord, convertToSoundKey } from './wordKeys.ts';
 
@@ -13,6 +14,11 @@ export type WordMatch = {
 };
 
 type ScriptSpan = Pick<WordMatch, 'startScriptIndex' | 'endScriptIndex'>;
+
+/** Limits a search to the nearest `maxOccurrenceCount` occurrences on each side of `scriptIndex`. */
+type Vicinity = { scriptIndex: number; maxOccurrenceCount: number };
+
+type MatchFinder = (spokenKeys: readonly string[], startWordIndex: number, vicinity?: Vicinity) => WordMatch[];
 
 const MAX_SPAN_WORD_COUNT = 4;
 /** Shorter names sound like too many other words. */
@@ -47,11 +53,13 @@ function addSpan(
   spansByKey.set(key, spans);
 }
 
+function selectNearestSpans(spans: ScriptSpan[], { scriptIndex, maxOccurrenceCount }: Vicinity): ScriptSpan[] {
+  const index = findPartitionIndex(spans, (span) => span.startScriptIndex < scriptIndex);
+  return spans.slice(Math.max(0, index - maxOccurrenceCount), index + maxOccurrenceCount);
+}
+
 /** Returns a function that lists every match that starts at a spoken word. Only names match by their sound. */
-export function createMatchFinder(
-  scriptWords: readonly ScriptWord[],
-  spokenKeys: readonly string[],
-): (startWordIndex: number) => WordMatch[] {
+export function createMatchFinder(scriptWords: readonly ScriptWord[]): MatchFinder {
   const scriptKeys = scriptWords.map(({ key }) => key);
   const spansByKey = new Map<string, ScriptSpan[]>();
   const namesBySoundKey = new Map<string, ScriptSpan[]>();
@@ -66,10 +74,11 @@ export function createMatchFinder(
     spansByKey.get(convertNumberWord(key)) ??
     (namesBySoundKey.size > 0 ? namesBySoundKey.get(convertToSoundKey(key)) : undefined);
 
-  return (startWordIndex) => {
+  return (spokenKeys, startWordIndex, vicinity) => {
     const matches: WordMatch[] = [];
     listSpanKeys(spokenKeys, startWordIndex).forEach((key, offset) => {
-      for (const { startScriptIndex, endScriptIndex } of findSpans(key) ?? []) {
+      const spans = findSpans(key) ?? [];
+      for (const { startScriptIndex, endScriptIndex } of vicinity ? selectNearestSpans(spans, vicinity) : spans) {
         if (offset > 0 && endScriptIndex - startScriptIndex > 1) continue;
         matches.push({ startWordIndex, endWordIndex: startWordIndex + offset + 1, startScriptIndex, endScriptIndex });
       }

@@ -18,7 +18,7 @@ const WORD_PATTERN = new RegExp(`(?:[${UNSPACED_CHARACTERS}][、。，！？]*|[
 
 export const endsSentence = (text: string): boolean => /[.!?…。！？؟।]["'”’»)]*\s*$/u.test(text);
 
-function splitIntoWords(spokenText: string): string[] {
+export function splitIntoWords(spokenText: string): string[] {
   return splitAtPlaceholders(spokenText)
     .filter(({ isPlaceholder }) => !isPlaceholder)
     .flatMap(({ text }) => `${text} `.replace(/[\s[\]—]+/g, ' ').match(WORD_PATTERN) ?? []);

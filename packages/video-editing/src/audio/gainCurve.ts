@@ -1,3 +1,4 @@
+import { OUTPUT_CHANNEL_COUNT } from '../RenderPlan.ts';
 import { BLOCK_SAMPLE_COUNT, calculateLoudness, type Envelope } from './loudness.ts';
 
 const convertToGain = (decibels: number): number => 10 ** (decibels / 20);
@@ -57,20 +58,26 @@ export async function planGainCurve(
   return limitGain(peaks, convertToGain(gainDb));
 }
 
-/** Must receive the same chunks, in the same order, that the envelope of its gain curve measured. */
+/**
+ * Returns interleaved stereo samples. It must receive the same chunks, in the same order, that the envelope of its
+ * gain curve measured.
+ */
 export type Amplifier = (chunk: Float32Array) => Int16Array<ArrayBuffer>;
 
 export function createAmplifier(gainCurve: Float32Array): Amplifier {
   let blockIndex = 0;
   return (chunk) => {
-    const pcm = new Int16Array(chunk.length);
+    const pcm = new Int16Array(OUTPUT_CHANNEL_COUNT * chunk.length);
+    let pcmIndex = 0;
     for (let startIndex = 0; startIndex < chunk.length; startIndex += BLOCK_SAMPLE_COUNT) {
       const endIndex = Math.min(chunk.length, startIndex + BLOCK_SAMPLE_COUNT);
       let gain = gainCurve[blockIndex] ?? 0;
       blockIndex++;
       const gainStep = ((gainCurve[blockIndex] ?? 0) - gain) / (endIndex - startIndex);
       for (let index = startIndex; index < endIndex; index++) {
-        pcm[index] = (chunk[index] ?? 0) * gain;
+        const sample = (chunk[index] ?? 0) * gain;
+        pcm[pcmIndex++] = sample;
+        pcm[pcmIndex++] = sample;
         gain += gainStep;
       }
     }

@@ -1,11 +1,14 @@
-import { OUTPUT_SAMPLE_RATE } from '../RenderPlan.ts';
+import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE } from '../RenderPlan.ts';
 import { createBiquadFilter, type BiquadCoefficients } from './biquadFilter.ts';
 import { PCM16_FULL_SCALE } from './wav.ts';
 
 /** Loudness is measured, and gain is planned, in blocks of 10 ms. */
 export const BLOCK_SAMPLE_COUNT = OUTPUT_SAMPLE_RATE / 100;
 
-/** One value per block, relative to full scale: the largest magnitude, and the K-weighted mean square. */
+/**
+ * One value per block, relative to full scale: the largest magnitude, and the K-weighted mean square summed over the
+ * output's channels.
+ */
 export type Envelope = { peaks: number[]; powers: number[] };
 
 // The constants below are those of ITU-R BS.1770 at 48 kHz.
@@ -41,7 +44,7 @@ export function createEnvelopeMeter(envelope: Envelope): (chunk: Float32Array) =
         energy += weightedSample * weightedSample;
       }
       envelope.peaks.push(Math.max(maxSample, -minSample) / PCM16_FULL_SCALE);
-      envelope.powers.push(energy / BLOCK_SAMPLE_COUNT / PCM16_FULL_SCALE ** 2);
+      envelope.powers.push((OUTPUT_CHANNEL_COUNT * energy) / BLOCK_SAMPLE_COUNT / PCM16_FULL_SCALE ** 2);
     }
   };
 }

@@ -24,11 +24,15 @@ async function renderFile(segments, options = {}) {
   return new Uint8Array(Buffer.concat(chunks));
 }
 
-const renderSamples = async (segments) => new Int16Array((await renderFile(segments)).buffer, WAV_HEADER_BYTES);
+async function renderSamples(segments, channelIndex = 0) {
+  const pcm = new Int16Array((await renderFile(segments)).buffer, WAV_HEADER_BYTES);
+  return pcm.filter((_, index) => index % 2 === channelIndex);
+}
+
 const measurePeak = (pcm) => pcm.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
-/** For a 1 kHz tone, the RMS level in dBFS equals the loudness in LUFS. */
+/** For a 1 kHz tone, the summed power of two such channels in dBFS equals the loudness in LUFS. */
 const measureLevelDb = (pcm) =>
-  10 * Math.log10(pcm.reduce((sum, sample) => sum + (sample / 32_768) ** 2, 0) / pcm.length);
+  10 * Math.log10(pcm.reduce((sum, sample) => sum + 2 * (sample / 32_768) ** 2, 0) / pcm.length);
 
 describe('loudness', () => {
   it.each([300, 30_000])('brings a tone of amplitude %i to -14 LUFS', async (amplitude) => {
@@ -92,6 +96,11 @@ describe('cleanup', () => {
 });
 
 describe('streaming', () => {
+  it('writes the same signal to the left and the right channel', async () => {
+    const segments = [buildSegment(synthesizeTone(1000), { sampleCount: 4800 })];
+    expect(await renderSamples(segments, 1)).toEqual(await renderSamples(segments, 0));
+  });
+
   it('renders a source without audio as silence', async () => {
     expect([...(await renderSamples([buildSegment(new Int16Array(0), { sampleCount: 1600 })]))]).toEqual(
       Array(1600).fill(0),
@@ -151,8 +160,8 @@ describe('for any segments', () => {
       fc.asyncProperty(segmentsArbitrary, async (segments) => {
         const sampleCount = segments.reduce((sum, segment) => sum + segment.sampleCount, 0);
         const bytes = await renderFile(segments);
-        expect(bytes.length).toBe(WAV_HEADER_BYTES + 2 * sampleCount);
-        expect(bytes.slice(0, WAV_HEADER_BYTES)).toEqual(encodeWavHeader(sampleCount, SAMPLE_RATE));
+        expect(bytes.length).toBe(WAV_HEADER_BYTES + 4 * sampleCount);
+        expect(bytes.slice(0, WAV_HEADER_BYTES)).toEqual(encodeWavHeader(sampleCount, SAMPLE_RATE, 2));
       }),
       parameters,
     ));

@@ -1,4 +1,4 @@
-import { OUTPUT_SAMPLE_RATE } from '../RenderPlan.ts';
+import { OUTPUT_CHANNEL_COUNT, OUTPUT_SAMPLE_RATE } from '../RenderPlan.ts';
 import {
   createCheckpoint,
   scaleCheckpoint,
@@ -77,7 +77,7 @@ async function measureSources(segments: AudioSegment[], checkpoint: Checkpoint):
 }
 
 /**
- * Streams a mono 48 kHz 16-bit WAV file exactly as long as `segments`: high-pass filtered, faded at joins, and with
+ * Streams a stereo 48 kHz 16-bit WAV file exactly as long as `segments`: high-pass filtered, faded at joins, and with
  * each source normalized to -14 LUFS. It reads the segments twice, to measure and to write, one chunk at a time.
  */
 export async function renderAudio({ segments, writeBytes, ...options }: RenderAudioInput): Promise<void> {
@@ -88,7 +88,7 @@ export async function renderAudio({ segments, writeBytes, ...options }: RenderAu
 
   const sampleCount = countSamples(segments);
   const countChunk = createChunkCounter(sampleCount, scaleCheckpoint(checkpoint, MEASURING_PROGRESS, 1));
-  await writeBytes(encodeWavHeader(sampleCount, OUTPUT_SAMPLE_RATE));
+  await writeBytes(encodeWavHeader(sampleCount, OUTPUT_SAMPLE_RATE, OUTPUT_CHANNEL_COUNT));
   for (const segment of mergedSegments) {
     const amplifyChunk = amplifiers.get(segment.sourceId);
     if (!amplifyChunk) throw new Error(`sourceId (${segment.sourceId}) was not measured`);

@@ -1,5 +1,5 @@
 import { expect, it } from '@jest/globals';
-import { decodePcm16, encodeWav, WAV_HEADER_BYTES } from './wav.ts';
+import { decodePcm16, encodeWav, encodeWavHeader, WAV_HEADER_BYTES } from './wav.ts';
 
 it('writes a canonical mono 16-bit header', () => {
   const header = Buffer.from(encodeWav(new Float32Array(2), 16_000).subarray(0, WAV_HEADER_BYTES));
@@ -9,6 +9,15 @@ it('writes a canonical mono 16-bit header', () => {
     '64617461 04000000',
   ];
   expect(header.toString('hex')).toBe(expectedChunks.join('').replaceAll(' ', ''));
+});
+
+it('counts both channels in the sizes of a stereo header', () => {
+  const expectedChunks = [
+    '52494646 2c000000 57415645',
+    '666d7420 10000000 0100 0200 80bb0000 00ee0200 0400 1000',
+    '64617461 08000000',
+  ];
+  expect(Buffer.from(encodeWavHeader(2, 48_000, 2)).toString('hex')).toBe(expectedChunks.join('').replaceAll(' ', ''));
 });
 
 it('clamps samples beyond full scale', () => {

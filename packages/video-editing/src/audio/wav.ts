@@ -6,21 +6,26 @@ export const PCM16_FULL_SCALE = 32_768;
 const BYTES_PER_SAMPLE = 2;
 const CHUNK_SAMPLE_COUNT = 16_384;
 
-/** Returns the header of a mono 16-bit PCM file. */
-export function encodeWavHeader(sampleCount: number, sampleRate: number): Uint8Array<ArrayBuffer> {
+/** Returns the header of a 16-bit PCM file with `sampleCount` samples in each channel. */
+export function encodeWavHeader(
+  sampleCount: number,
+  sampleRate: number,
+  channelCount: number,
+): Uint8Array<ArrayBuffer> {
   const header = new Uint8Array(WAV_HEADER_BYTES);
   const view = new DataView(header.buffer);
   const textEncoder = new TextEncoder();
-  const dataByteCount = sampleCount * BYTES_PER_SAMPLE;
+  const frameByteCount = channelCount * BYTES_PER_SAMPLE;
+  const dataByteCount = sampleCount * frameByteCount;
   header.set(textEncoder.encode('RIFF'), 0);
   view.setUint32(4, WAV_HEADER_BYTES - 8 + dataByteCount, true);
   header.set(textEncoder.encode('WAVEfmt '), 8);
   view.setUint32(16, 16, true); // Size of the format chunk.
   view.setUint16(20, 1, true); // Format: linear PCM.
-  view.setUint16(22, 1, true); // Channel count.
+  view.setUint16(22, channelCount, true);
   view.setUint32(24, sampleRate, true);
-  view.setUint32(28, sampleRate * BYTES_PER_SAMPLE, true);
-  view.setUint16(32, BYTES_PER_SAMPLE, true);
+  view.setUint32(28, sampleRate * frameByteCount, true);
+  view.setUint16(32, frameByteCount, true);
   view.setUint16(34, 8 * BYTES_PER_SAMPLE, true);
   header.set(textEncoder.encode('data'), 36);
   view.setUint32(40, dataByteCount, true);
@@ -30,7 +35,7 @@ export function encodeWavHeader(sampleCount: number, sampleRate: number): Uint8A
 /** Returns a mono 16-bit WAV file, clamping `samples` to -1 to 1. It is synchronous, so it suits short recordings. */
 export function encodeWav(samples: Float32Array, sampleRate: number): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(WAV_HEADER_BYTES + samples.length * BYTES_PER_SAMPLE);
-  bytes.set(encodeWavHeader(samples.length, sampleRate));
+  bytes.set(encodeWavHeader(samples.length, sampleRate, 1));
   const pcm = new Int16Array(bytes.buffer, WAV_HEADER_BYTES);
   for (let index = 0; index < samples.length; index++) {
     const value = Math.round((samples[index] ?? 0) * PCM16_FULL_SCALE);

@@ -1,4 +1,4 @@
-import { MAX_MISMATCH_WORD_COUNT } from '../alignment/alignScript.ts';
+import { MAX_MISMATCH_WORD_COUNT } from '../alignment/createPathSearch.ts';
 import type { Checkpoint } from '../scheduling/createCheckpoint.ts';
 import { MIN_SYLLABLE_MS } from '../speech-detection/detectSpeech.ts';
 import { isSustainedVowel } from '../speech-detection/isSustainedVowel.ts';

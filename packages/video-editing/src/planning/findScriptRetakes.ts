@@ -1,4 +1,5 @@
-import { MAX_MISMATCH_WORD_COUNT, type ScriptAlignment } from '../alignment/alignScript.ts';
+import type { ScriptAlignment } from '../alignment/alignScript.ts';
+import { MAX_MISMATCH_WORD_COUNT } from '../alignment/createPathSearch.ts';
 import { listAttempts, type Attempt } from './listAttempts.ts';
 import { isPhraseBoundary, type Transcript, type WordSpan } from './parseTranscript.ts';
 

@@ -1,4 +1,5 @@
-import { MAX_MISMATCH_WORD_COUNT, type ScriptAlignment } from '../alignment/alignScript.ts';
+import type { ScriptAlignment } from '../alignment/alignScript.ts';
+import { MAX_MISMATCH_WORD_COUNT } from '../alignment/createPathSearch.ts';
 import { groupIntoPassages, type Passage } from '../alignment/groupIntoPassages.ts';
 import { isSentenceBoundary, type ScriptWord } from '../alignment/parseScript.ts';
 import {

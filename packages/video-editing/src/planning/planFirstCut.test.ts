@@ -85,6 +85,13 @@ describe('a take without usable speech', () => {
   });
 });
 
+it.each([
+  [0.012, false],
+  [0.06, true],
+])('with noiseAmplitude %f, reports isTooNoisy as %s', async (noiseAmplitude, expected) => {
+  expect((await planTake('one <2000> two', { noiseAmplitude })).isTooNoisy).toBe(expected);
+});
+
 describe('input', () => {
   it('orders words, separates overlapping ones and rounds their times', async () => {
     const words = [

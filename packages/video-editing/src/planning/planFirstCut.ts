@@ -29,6 +29,8 @@ export type FirstCutPlan = {
   words: AlignedWord[];
   /** Ordered and disjoint. They never cover the whole take. */
   removedRanges: RemovedRange[];
+  /** No pauses were removed, because speech is too close to the level of the background. */
+  isTooNoisy: boolean;
 };
 
 const MIN_SAMPLE_RATE = 8000;
@@ -59,5 +61,5 @@ export async function planFirstCut(input: FirstCutInput, options: TaskOptions = 
   await checkpoint(0.98);
   const words = applyScript(take.transcript, take.alignment);
   await checkpoint(1);
-  return { words, removedRanges };
+  return { words, removedRanges, isTooNoisy: take.activity.isTooNoisy };
 }

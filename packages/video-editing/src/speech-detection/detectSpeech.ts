@@ -18,6 +18,8 @@ export type SpeechActivity = FrameLevels & {
   nuclei: TimeRange[];
   /** The nuclei together with the quiet consonants around them. */
   speechRanges: TimeRange[];
+  /** Speech is too close to the level of the background. */
+  isTooNoisy: boolean;
   /** False when no voice stands out from the background, so that pauses cannot be told from quiet words. */
   isReliable: boolean;
 };
@@ -125,8 +127,7 @@ export async function detectSpeech(
     nuclei.map((nucleus) => extendOverMaskedEdges(extendOverConsonants(nucleus, audibleSounds), reference)),
   );
   await checkpoint(1);
-  const isReliable =
-    reference.speechDb - reference.noiseDb >= MIN_DYNAMIC_RANGE_DB &&
-    (words.length > 0 || nuclei.slice(0, MAX_VOICE_SEARCH_COUNT).some(isVoiced));
-  return { levelsDb, trebleLevelsDb, nuclei, speechRanges, isReliable };
+  const isTooNoisy = reference.speechDb - reference.noiseDb < MIN_DYNAMIC_RANGE_DB;
+  const isReliable = !isTooNoisy && (words.length > 0 || nuclei.slice(0, MAX_VOICE_SEARCH_COUNT).some(isVoiced));
+  return { levelsDb, trebleLevelsDb, nuclei, speechRanges, isTooNoisy, isReliable };
 }

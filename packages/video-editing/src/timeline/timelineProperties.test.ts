@@ -130,7 +130,7 @@ it('gives audio and video of equal length after any edits', async () => {
       segments: buildAudioSegments(segments, async (_takeId, _startSample, sampleCount) => new Int16Array(sampleCount)),
       writeBytes: async (bytes) => (byteCount += bytes.length),
     });
-    expect((byteCount - WAV_HEADER_BYTES) / 2 / 48_000).toBeCloseTo(countOutputFrames(segments) / 30, 6);
+    expect((byteCount - WAV_HEADER_BYTES) / 4 / 48_000).toBeCloseTo(countOutputFrames(segments) / 30, 6);
   });
   await fc.assert(property, { ...OPTIONS, numRuns: 20 });
 }, 60_000);
