@@ -99,6 +99,8 @@ test('watch time', async ({ page, preview }) => {
     .getByRole('radio', { name: /By quarter/ })
     .first()
     .click();
+  await preview.saveScreenshot('watch-time-quartiles-even');
+  await openPost('x', 1);
   await preview.saveScreenshot('watch-time-quartiles');
   await openPost('instagram');
   await preview.saveScreenshot('watch-time-average');

@@ -1,5 +1,5 @@
 import { formatCount } from '../domain/formatCount.ts';
-import { formatViewCount } from '../domain/formatViewCount.ts';
+import { formatCompactCount } from '../domain/formatViewCount.ts';
 import { hasEnoughPosts } from '../domain/insights/groupViewCounts.ts';
 import type { RankedVideoHookType } from '../domain/insights/rankBrandVideoHookTypes.ts';
 
@@ -9,7 +9,7 @@ export function describeRanking(rankedType: RankedVideoHookType): string {
   const viewText =
     medianViewCount === null
       ? 'You haven’t posted one yet.'
-      : `Their median is ${formatViewCount(medianViewCount)} over ${formatCount(postCount, 'post')}.`;
+      : `${formatCompactCount(medianViewCount)} median views over ${formatCount(postCount, 'post')}.`;
   const keepText = keepRate === null ? '' : ` You keep ${Math.round(keepRate * 100)}% of them.`;
   return `${viewText}${keepText}${hasEnoughPosts(rankedType) ? '' : ' It’s an early read.'}`;
 }

@@ -10,7 +10,7 @@ export function formatCompactCount(count: number): string {
   const unit = COMPACT_UNITS.find(({ size }) => Number(count.toPrecision(3)) >= size);
   if (!unit) return String(Math.round(count));
   const value = count / unit.size;
-  return `${Number(value.toFixed(value < 100 ? 1 : 0))}${unit.suffix}`;
+  return `${value < 100 ? Math.round(value * 10) / 10 : Math.round(value)}${unit.suffix}`;
 }
 
 /** Such as "1 view" or "19.6K views". */

@@ -1,12 +1,12 @@
 import type { VideoHookType } from '@creator/contracts/videoHookTypes';
-import { groupViewCounts } from './insights/groupViewCounts.ts';
+import { groupViewCounts, type ViewSample } from './insights/groupViewCounts.ts';
 
 export const MIN_RANKED_POST_COUNT = 3;
 const KEEP_RATE_WEIGHT = 0.5;
 const VIEW_COUNT_WEIGHT = 0.5;
 
 type ValuesByType = Partial<Record<VideoHookType, number>>;
-export type PostViewCount = { videoHookType: VideoHookType; viewCount: number };
+export type PostViewCount = ViewSample & { videoHookType: VideoHookType };
 
 type RankingInput = {
   /** The niche's order. It also breaks ties. */

@@ -57,7 +57,7 @@ export function buildSampleIdea(
   const hasReached = (stage: IdeaStatus): boolean => IDEA_STATUSES.indexOf(status) >= IDEA_STATUSES.indexOf(stage);
   const videoHook = buildVideoHook({ type, text: title.endsWith('?') ? title : `${title}.` });
   const script = buildScript({ videoHookId: videoHook.id, currentVersion: buildScriptVersion({ createdAt }) });
-  const thumbnailPath = THUMBNAIL_PATHS[title.length % THUMBNAIL_PATHS.length] ?? null;
+  const thumbnailPath = THUMBNAIL_PATHS[new Date(createdAt).getDate() % THUMBNAIL_PATHS.length] ?? null;
   const take = buildTake(script, { createdAt, thumbnailPath, durationMs: TAKE_DURATION_MS });
   return buildIdea({
     createdAt,

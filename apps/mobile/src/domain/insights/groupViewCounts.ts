@@ -1,9 +1,13 @@
-/** A group needs this many posts before its median is compared with another's. */
+/** A median is compared only when it has this many posts. One video on several platforms is still one attempt. */
 export const MIN_GROUP_POST_COUNT = 3;
+export const MIN_GROUP_VIDEO_COUNT = 2;
 /** A winner's median is at least this multiple of the next one. */
 const MIN_WINNING_RATIO = 1.1;
 
-export type ViewGroup<Key> = { key: Key; medianViewCount: number; postCount: number };
+/** One post's views. The posts of one video share its `videoId`. */
+export type ViewSample = { viewCount: number; videoId: string };
+export type SampleSize = { postCount: number; videoCount: number };
+export type ViewGroup<Key> = SampleSize & { key: Key; medianViewCount: number };
 
 export type GroupComparison<Key> =
   { status: 'decided'; winner: ViewGroup<Key> } | { status: 'tied' } | { status: 'insufficientData' };
@@ -16,25 +20,30 @@ export function calculateMedian(values: readonly number[]): number {
   return ((sortedValues[Math.floor(middleIndex)] ?? 0) + (sortedValues[Math.ceil(middleIndex)] ?? 0)) / 2;
 }
 
-export function hasEnoughPosts({ postCount }: { postCount: number }): boolean {
-  return postCount >= MIN_GROUP_POST_COUNT;
+export function hasEnoughPosts({ postCount, videoCount }: SampleSize): boolean {
+  return postCount >= MIN_GROUP_POST_COUNT && videoCount >= MIN_GROUP_VIDEO_COUNT;
 }
 
-/** Highest median first, with the groups that have too few posts last. An item whose key is null is ignored. */
-export function groupViewCounts<Item extends { viewCount: number }, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key | null,
+/** Highest median first, with the groups that have too few posts last. A sample whose key is null is ignored. */
+export function groupViewCounts<Sample extends ViewSample, Key>(
+  samples: readonly Sample[],
+  getKey: (sample: Sample) => Key | null,
 ): ViewGroup<Key>[] {
-  const viewCountsByKey = new Map<Key, number[]>();
-  for (const item of items) {
-    const key = getKey(item);
+  const samplesByKey = new Map<Key, Sample[]>();
+  for (const sample of samples) {
+    const key = getKey(sample);
     if (key === null) continue;
-    const viewCounts = viewCountsByKey.get(key);
-    if (viewCounts) viewCounts.push(item.viewCount);
-    else viewCountsByKey.set(key, [item.viewCount]);
+    const groupSamples = samplesByKey.get(key);
+    if (groupSamples) groupSamples.push(sample);
+    else samplesByKey.set(key, [sample]);
   }
-  return [...viewCountsByKey]
-    .map(([key, viewCounts]) => ({ key, medianViewCount: calculateMedian(viewCounts), postCount: viewCounts.length }))
+  return [...samplesByKey]
+    .map(([key, groupSamples]) => ({
+      key,
+      medianViewCount: calculateMedian(groupSamples.map(({ viewCount }) => viewCount)),
+      postCount: groupSamples.length,
+      videoCount: new Set(groupSamples.map(({ videoId }) => videoId)).size,
+    }))
     .sort(
       (left, right) =>
         Number(hasEnoughPosts(right)) - Number(hasEnoughPosts(left)) || right.medianViewCount - left.medianViewCount,

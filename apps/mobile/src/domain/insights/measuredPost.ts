@@ -1,8 +1,9 @@
 import type { Post } from '../post.ts';
 import { getLatestViewCount, type PostMetrics } from '../postMetrics.ts';
+import type { ViewSample } from './groupViewCounts.ts';
 
 /** A published post whose platform has reported a view count. `viewCount` is the latest total. */
-export type MeasuredPost = { post: Post; publishedAt: string; metrics: PostMetrics; viewCount: number };
+export type MeasuredPost = ViewSample & { post: Post; publishedAt: string; metrics: PostMetrics };
 
 export function listMeasuredPosts(posts: Iterable<Post>): MeasuredPost[] {
   const measuredPosts: MeasuredPost[] = [];
@@ -10,7 +11,7 @@ export function listMeasuredPosts(posts: Iterable<Post>): MeasuredPost[] {
     const { publishedAt, metrics } = post;
     const viewCount = getLatestViewCount(post);
     if (publishedAt !== null && metrics && viewCount !== null)
-      measuredPosts.push({ post, publishedAt, metrics, viewCount });
+      measuredPosts.push({ post, publishedAt, metrics, viewCount, videoId: post.source?.cutId ?? post.id });
   }
   return measuredPosts;
 }

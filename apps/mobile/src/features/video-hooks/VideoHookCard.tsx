@@ -12,10 +12,9 @@ import { Text } from '../../design-system/Text.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import type { Action } from '../../design-system/useActionRunner.ts';
-import { formatCount } from '../../domain/formatCount.ts';
-import { formatCompactCount } from '../../domain/formatViewCount.ts';
-import type { VideoHook, VideoHookTypeResults } from '../../domain/videoHook.ts';
+import type { VideoHook } from '../../domain/videoHook.ts';
 import { CardIconButton } from './CardIconButton.tsx';
+import { TypeResultsLabel } from './TypeResultsLabel.tsx';
 
 export type CardSize = { width: number; height: number };
 
@@ -33,11 +32,6 @@ function estimateFontSize(text: string, { width, height }: CardSize): number {
     if (lineCount * Math.round(fontSize * LINE_HEIGHT_RATIO) <= height) return fontSize;
   }
   return MIN_FONT_SIZE;
-}
-
-function describeTypeResults({ medianViewCount, postCount }: VideoHookTypeResults): string {
-  if (medianViewCount === null) return 'No views yet';
-  return `${formatCompactCount(medianViewCount)} median · ${formatCount(postCount, 'post')}`;
 }
 
 type VideoHookCardProps = { videoHook: VideoHook; size: CardSize; onEdit: Action };
@@ -63,22 +57,11 @@ export function VideoHookCard({ videoHook, size, onEdit }: VideoHookCardProps): 
       ]}
     >
       <View accessible style={commonStyles.fill}>
-        <Row align="baseline" justify="space-between" style={styles.header}>
+        <Row align="flex-start" justify="space-between" style={styles.header}>
           <Text variant="headline" color="textOnFill" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
             {label}
           </Text>
-          {videoHook.typeResults && (
-            <Text
-              variant="footnote"
-              color="textOnFill"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-              style={commonStyles.shrink}
-            >
-              {describeTypeResults(videoHook.typeResults)}
-            </Text>
-          )}
+          {videoHook.typeResults && <TypeResultsLabel {...videoHook.typeResults} />}
         </Row>
         <PlaceholderText
           variant="title1"

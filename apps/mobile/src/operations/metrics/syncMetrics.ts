@@ -14,7 +14,7 @@ function saveMetrics({ store }: AppRuntime, entries: readonly MetricsEntry[]): v
     if (!post || (post.metrics && post.metrics.fetchedAt > entry.fetchedAt)) return [];
     return [{ ...post, metrics: encodePostMetrics(entry) }];
   });
-  if (updatedPosts.length > 0) store.saveRecords('posts', updatedPosts);
+  store.saveRecords('posts', updatedPosts);
 }
 
 /** Resolves to whether another page follows. */

@@ -27,7 +27,11 @@ export function ChartTooltip({ label, detail, icon, centerX, top, chartWidth }: 
     <Row
       gap={spacing.xs}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.tooltip, { top, transform: [{ translateX: left }], backgroundColor: colors.textPrimary }]}
+      style={[
+        styles.tooltip,
+        width === 0 && styles.unmeasured,
+        { top, transform: [{ translateX: left }], backgroundColor: colors.textPrimary },
+      ]}
     >
       {icon && <Icon icon={icon} size={14} color="textInverse" strokeWidth={2.5} />}
       <Text variant="footnoteStrong" color="textInverse" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
@@ -51,4 +55,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     pointerEvents: 'none',
   },
+  unmeasured: { opacity: 0 },
 });

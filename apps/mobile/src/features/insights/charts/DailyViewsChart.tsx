@@ -21,11 +21,11 @@ const MIN_BAR_HEIGHT = 2;
 /** The share of a day's column that its bar fills. */
 const BAR_WIDTH_RATIO = 0.7;
 const GRID_LINE_RATIOS = [1, 0.5, 0];
-/** Even, so that the middle grid line is a whole number too. */
-const AXIS_MULTIPLIERS = [2, 4, 6, 8, 10];
+/** From a magnitude of 10, each gives an even maximum, so the middle grid line is a whole number too. */
+const AXIS_MULTIPLIERS = [1, 1.2, 1.6, 2, 2.4, 3, 4, 5, 6, 8, 10];
 
 function calculateAxisMaximum(maxViewCount: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, maxViewCount)));
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(10, maxViewCount)));
   return magnitude * (AXIS_MULTIPLIERS.find((multiplier) => multiplier * magnitude >= maxViewCount) ?? 10);
 }
 

@@ -1,6 +1,6 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { useServices } from '../../../device/useServices.ts';
@@ -16,6 +16,8 @@ import { createVerticalScale, listDropOffPoints, RetentionPlot, type RetentionPo
 
 /** VoiceOver's steps and the haptic ticks divide a detailed curve into this many parts. */
 const STEP_COUNT = 20;
+/** It leaves room for the finding below the chart. */
+const WINDOW_HEIGHT_RATIO = 0.195;
 
 function findNearestIndex(curve: RetentionCurve, positionRatio: number): number {
   const distances = curve.map((point) => Math.abs(point.positionRatio - positionRatio));
@@ -23,8 +25,7 @@ function findNearestIndex(curve: RetentionCurve, positionRatio: number): number 
 }
 
 /** Above the point, or below it when it is near the top. */
-function calculateTooltipTop(point: RetentionPoint, curve: RetentionCurve): number {
-  const pointY = createVerticalScale(curve)(point);
+function calculateTooltipTop(pointY: number): number {
   const top = pointY - TOOLTIP_HEIGHT - spacing.md;
   return top >= 0 ? top : pointY + spacing.md;
 }
@@ -34,12 +35,14 @@ type RetentionChartProps = { curve: RetentionCurve; videoAxis: VideoAxis; dropOf
 /** The share of viewers along a video, with `dropOff` highlighted. Scrubbing snaps to the reported points. */
 export function RetentionChart({ curve, videoAxis, dropOff }: RetentionChartProps): ReactNode {
   const { playHaptic } = useServices();
+  const plotHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [firstPoint, lastPoint] = [curve[0], curve.at(-1)];
   if (!firstPoint || !lastPoint) return null;
   const selectedPoint = selectedIndex === null ? undefined : curve[selectedIndex];
   const [dropOffStartPoint] = listDropOffPoints(curve, dropOff);
   const dropOffCenterRatio = dropOff && (dropOff.startRatio + dropOff.endRatio) / 2;
+  const calculateY = createVerticalScale(curve, plotHeight);
   const stepSize = Math.max(1, Math.round(curve.length / STEP_COUNT));
   const describePoint = ({ viewerRatio, positionRatio }: RetentionPoint): string =>
     `${formatPercentage(viewerRatio)} watching at ${formatVideoPosition(positionRatio, videoAxis.durationMs)}`;
@@ -59,13 +62,14 @@ export function RetentionChart({ curve, videoAxis, dropOff }: RetentionChartProp
         dropOff={dropOff}
         selectedPoint={selectedPoint}
         width={width}
+        height={plotHeight}
       />
       <BeatAxis {...videoAxis} selectedRatio={selectedPoint?.positionRatio ?? dropOffCenterRatio} />
       {selectedPoint && (
         <ChartTooltip
           label={describePoint(selectedPoint)}
           centerX={selectedPoint.positionRatio * width}
-          top={calculateTooltipTop(selectedPoint, curve)}
+          top={calculateTooltipTop(calculateY(selectedPoint))}
           chartWidth={width}
         />
       )}
@@ -74,7 +78,7 @@ export function RetentionChart({ curve, videoAxis, dropOff }: RetentionChartProp
           icon={TrendingDown}
           label={`${formatPercentage(dropOff.lossRatio)} leave here`}
           centerX={dropOff.endRatio * width}
-          top={calculateTooltipTop(dropOffStartPoint, curve)}
+          top={calculateTooltipTop(calculateY(dropOffStartPoint))}
           chartWidth={width}
         />
       )}

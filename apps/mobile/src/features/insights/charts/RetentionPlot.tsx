@@ -7,7 +7,6 @@ import { isDetailedCurve, type DropOff } from '../../../domain/insights/findDrop
 import type { RetentionCurve } from '../../../domain/postMetrics.ts';
 import { getBeatColumnStyle, type VideoAxis } from './BeatAxis.tsx';
 
-const PLOT_HEIGHT = 190;
 /** The space above the curve's highest point. */
 const TOP_PADDING = 20;
 /** The drawing extends this far past the plot, for the markers at its edges. */
@@ -16,9 +15,9 @@ const OVERFLOW = 8;
 export type RetentionPoint = RetentionCurve[number];
 
 /** Returns a function that gives a point's distance from the top of the plot. Replays can lift a curve above 100%. */
-export function createVerticalScale(curve: RetentionCurve): (point: RetentionPoint) => number {
+export function createVerticalScale(curve: RetentionCurve, height: number): (point: RetentionPoint) => number {
   const maxViewerRatio = Math.max(1, ...curve.map(({ viewerRatio }) => viewerRatio));
-  return ({ viewerRatio }) => PLOT_HEIGHT - (viewerRatio / maxViewerRatio) * (PLOT_HEIGHT - TOP_PADDING);
+  return ({ viewerRatio }) => height - (viewerRatio / maxViewerRatio) * (height - TOP_PADDING);
 }
 
 export function listDropOffPoints(curve: RetentionCurve, dropOff: DropOff | null): RetentionCurve {
@@ -41,13 +40,21 @@ type RetentionPlotProps = {
   dropOff: DropOff | null;
   selectedPoint?: RetentionPoint;
   width: number;
+  height: number;
 };
 
 /** A curve of a few points is drawn as markers joined by dashes, because nothing between them was measured. */
-export function RetentionPlot({ curve, videoAxis, dropOff, selectedPoint, width }: RetentionPlotProps): ReactNode {
+export function RetentionPlot({
+  curve,
+  videoAxis,
+  dropOff,
+  selectedPoint,
+  width,
+  height,
+}: RetentionPlotProps): ReactNode {
   const { colors } = useTheme();
   const gradientId = useId();
-  const calculateY = createVerticalScale(curve);
+  const calculateY = createVerticalScale(curve, height);
   const isDetailed = isDetailedCurve(curve);
   const dropOffPoints = listDropOffPoints(curve, dropOff);
   const dropOffEnds = [dropOffPoints[0], dropOffPoints.at(-1)];
@@ -56,17 +63,17 @@ export function RetentionPlot({ curve, videoAxis, dropOff, selectedPoint, width 
   const buildLinePath = (points: RetentionCurve): string =>
     `M${points.map((point) => `${point.positionRatio * width} ${calculateY(point)}`).join('L')}`;
   const buildAreaPath = (points: RetentionCurve): string =>
-    `${buildLinePath(points)}V${PLOT_HEIGHT}H${(points[0]?.positionRatio ?? 0) * width}Z`;
+    `${buildLinePath(points)}V${height}H${(points[0]?.positionRatio ?? 0) * width}Z`;
   const lineProps = {
     fill: 'none',
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
     strokeDasharray: isDetailed ? undefined : '1 7',
   } as const;
-  const drawingSize = { width: width + 2 * OVERFLOW, height: PLOT_HEIGHT + OVERFLOW };
+  const drawingSize = { width: width + 2 * OVERFLOW, height: height + OVERFLOW };
 
   return (
-    <View style={styles.plot}>
+    <View style={[styles.plot, { height }]}>
       <BeatColumns {...videoAxis} />
       <Svg
         {...drawingSize}
@@ -102,6 +109,6 @@ export function RetentionPlot({ curve, videoAxis, dropOff, selectedPoint, width 
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT, pointerEvents: 'none' },
+  plot: { pointerEvents: 'none' },
   drawing: { position: 'absolute', left: -OVERFLOW },
 });

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { LinkedAccountList } from '../../../components/LinkedAccountList.tsx';
 import { Button } from '../../../design-system/Button.tsx';
 import { EmptyState } from '../../../design-system/EmptyState.tsx';
-import { formatCount } from '../../../domain/formatCount.ts';
 import { listWatchTimePosts } from '../../../domain/insights/listWatchTimePosts.ts';
 import type { Post } from '../../../domain/post.ts';
 import { InsightsIllustration } from './InsightsIllustration.tsx';
@@ -23,7 +22,7 @@ export function EmptyInsights({ publishedPosts }: { publishedPosts: readonly Pos
       <EmptyState
         illustration={<InsightsIllustration />}
         title={'Your first results\ngo here'}
-        message="Publish a video from the app, and see which hooks, series and platforms get the views."
+        message="Publish a video from the app to see which hooks get the views."
       >
         <Button label="Pick an idea" onPress={() => navigation.navigate('Tabs', { screen: 'Ideas' })} />
       </EmptyState>
@@ -35,7 +34,7 @@ export function EmptyInsights({ publishedPosts }: { publishedPosts: readonly Pos
         <EmptyState
           icon={Link}
           title={'Publish from here\nto see your views'}
-          message={`We can’t read the views of the ${formatCount(publishedPosts.length, 'post')} you shared yourself. Send the next one through a linked account.`}
+          message="We can’t read the views of posts you share yourself. Send the next one through a linked account."
         />
         <LinkedAccountList />
       </>
@@ -49,7 +48,7 @@ export function EmptyInsights({ publishedPosts }: { publishedPosts: readonly Pos
         message="We check every 6 hours. A platform can take two days to report its first numbers."
       />
       <PostResultList
-        title="Just posted"
+        title="Posted"
         rows={pendingPosts.slice(0, MAX_PENDING_ROW_COUNT).map((post) => ({ post, detail: 'Waiting for views' }))}
       />
     </>

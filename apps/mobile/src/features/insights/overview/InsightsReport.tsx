@@ -20,10 +20,8 @@ export function InsightsReport({ measuredPosts, today, dayCount }: InsightsRepor
       <NextVideoCard />
       <PostResultList
         title="Top posts"
-        rows={trend.topPosts.map(({ post, viewCount }) => ({
-          post,
-          detail: `${formatViewCount(viewCount)} in ${dayCount} days`,
-        }))}
+        caption={`Views in these ${dayCount} days`}
+        rows={trend.topPosts.map(({ post, viewCount }) => ({ post, detail: formatViewCount(viewCount) }))}
       />
     </>
   );

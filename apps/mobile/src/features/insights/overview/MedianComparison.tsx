@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonStyles } from '../../../design-system/commonStyles.ts';
-import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
-import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
-import { compareGroups, MIN_GROUP_POST_COUNT, type ViewGroup } from '../../../domain/insights/groupViewCounts.ts';
+import {
+  compareGroups,
+  MIN_GROUP_POST_COUNT,
+  MIN_GROUP_VIDEO_COUNT,
+  type ViewGroup,
+} from '../../../domain/insights/groupViewCounts.ts';
+import { SectionHeading } from '../SectionHeading.tsx';
 import { MedianRow, type GroupAppearance } from './MedianRow.tsx';
 
 const UNDECIDED_TITLES = { tied: 'Too close to call', insufficientData: 'Too early to call' };
@@ -26,23 +29,17 @@ export function MedianComparison<Key>({
 }: MedianComparisonProps<Key>): ReactNode {
   const comparison = compareGroups(groups);
   const maxViewCount = Math.max(...groups.map(({ medianViewCount }) => medianViewCount));
+  const title =
+    comparison.status === 'decided'
+      ? `${getAppearance(comparison.winner.key).label} is winning`
+      : UNDECIDED_TITLES[comparison.status];
   return (
     <View style={styles.list}>
-      <Row align="baseline" justify="space-between">
-        <Text role="heading" variant="title2" style={commonStyles.fill}>
-          {comparison.status === 'decided'
-            ? `${getAppearance(comparison.winner.key).label} is winning`
-            : UNDECIDED_TITLES[comparison.status]}
-        </Text>
-        {groups.length > 0 && (
-          <Text variant="footnote" color="textTertiary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-            Median views
-          </Text>
-        )}
-      </Row>
+      <SectionHeading title={title} caption={groups.length > 0 ? 'Median views' : undefined} />
       {comparison.status === 'insufficientData' && (
         <Text variant="callout" color="textSecondary">
-          It takes two {pluralNoun} with {MIN_GROUP_POST_COUNT} posts each in these {dayCount} days.
+          Two {pluralNoun} each need {MIN_GROUP_POST_COUNT} posts, from {MIN_GROUP_VIDEO_COUNT} or more videos, in these{' '}
+          {dayCount} days.
         </Text>
       )}
       {groups.map((group, index) => (

@@ -8,7 +8,7 @@ import { Text } from '../../../design-system/Text.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
 import { formatCount } from '../../../domain/formatCount.ts';
 import { formatCompactCount } from '../../../domain/formatViewCount.ts';
-import { hasEnoughPosts, type ViewGroup } from '../../../domain/insights/groupViewCounts.ts';
+import { hasEnoughPosts, type SampleSize, type ViewGroup } from '../../../domain/insights/groupViewCounts.ts';
 
 export const TILE_SIZE = 40;
 
@@ -23,12 +23,19 @@ export function NeutralTile({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+function describeSample(sampleSize: SampleSize): string {
+  const { postCount, videoCount } = sampleSize;
+  const postText = formatCount(postCount, 'post');
+  if (hasEnoughPosts(sampleSize)) return postText;
+  return postCount > videoCount ? `${postText} of ${formatCount(videoCount, 'video')}` : `only ${postText}`;
+}
+
 type MedianRowProps = GroupAppearance & { group: ViewGroup<unknown>; maxViewCount: number };
 
 export function MedianRow({ label, tile, fill, group, maxViewCount }: MedianRowProps): ReactNode {
   const { colors } = useTheme();
   const isComparable = hasEnoughPosts(group);
-  const sampleText = formatCount(group.postCount, 'post');
+  const sampleText = describeSample(group);
   const barStyle = {
     width: `${(group.medianViewCount / Math.max(1, maxViewCount)) * 100}%`,
     backgroundColor: applyOpacity(fill ?? colors.textSecondary, isComparable ? 1 : 0.35),
@@ -46,7 +53,7 @@ export function MedianRow({ label, tile, fill, group, maxViewCount }: MedianRowP
             {label}
           </Text>
           <Text variant="footnote" color="textTertiary" style={styles.sampleSize}>
-            {isComparable ? sampleText : `only ${sampleText}`}
+            {sampleText}
           </Text>
           <Text variant="title2" color={isComparable ? 'textPrimary' : 'textTertiary'}>
             {formatCompactCount(group.medianViewCount)}

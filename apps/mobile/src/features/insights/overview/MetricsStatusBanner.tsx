@@ -77,7 +77,7 @@ export function MetricsStatusBanner({ measuredPosts, now }: MetricsStatusBannerP
       severity="warning"
       icon={TriangleAlert}
       title={`${stalePlatforms.length > 1 ? 'Your' : PLATFORM_NAMES[stalePlatform.platform]} views are out of date`}
-      message={`${describeLastUpdate(stalePlatform.fetchedAt, now)} We’ll keep trying.`}
+      message={`${describeLastUpdate(stalePlatform.fetchedAt, now)}\nWe check again every 6 hours.`}
     />
   );
 }

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 import { formatDuration } from '../../../domain/formatDuration.ts';
-import type { DropOff } from '../../../domain/insights/findDropOffs.ts';
+import { MIN_DROP_OFF_VIEW_COUNT, type DropOff } from '../../../domain/insights/findDropOffs.ts';
 import type { Post } from '../../../domain/post.ts';
 import { formatVideoPosition } from '../formatVideoPosition.ts';
 import type { DropOffSpeech, SentenceTrim } from './analyzeDropOff.ts';
@@ -18,7 +18,7 @@ function describeTrim(trim: SentenceTrim): FindingNote {
     case 'available':
       return { icon: Scissors, text: `New length ${formatDuration(trim.durationMs)}. Your post stays as it is.` };
     case 'applied':
-      return { icon: Check, text: `Out of your new ${formatDuration(trim.durationMs)} cut. Your post is unchanged.` };
+      return { icon: Check, text: `Trimmed to ${formatDuration(trim.durationMs)}. Your post is unchanged.` };
     case 'replaced':
       return { icon: Check, text: 'You’ve reshot this beat since. Your post is unchanged.' };
     case 'essential':
@@ -26,6 +26,32 @@ function describeTrim(trim: SentenceTrim): FindingNote {
     case 'footageMissing':
       return { icon: Info, text: 'The footage is no longer on this iPhone, so it can’t be trimmed.' };
   }
+}
+
+function describeQuartiles({ platform }: Post): FindingNote {
+  const text = `${PLATFORM_NAMES[platform]} counts viewers only at each quarter, so it can’t point to one sentence.`;
+  return { icon: Info, text };
+}
+
+type NoDropOffCardProps = { post: Post; hasEnoughViews: boolean; isDetailed: boolean };
+
+export function NoDropOffCard({ post, hasEnoughViews, isDetailed }: NoDropOffCardProps): ReactNode {
+  if (!hasEnoughViews) {
+    return (
+      <FindingCard title="Too early to call">
+        Under {MIN_DROP_OFF_VIEW_COUNT} views, a few people leaving looks like a drop-off.
+      </FindingCard>
+    );
+  }
+  return isDetailed ? (
+    <FindingCard title="No sharp drop-off">
+      After the opening, no moment loses viewers much faster than the rest.
+    </FindingCard>
+  ) : (
+    <FindingCard title="No quarter stands out" note={describeQuartiles(post)}>
+      After the opening decline, none loses far more viewers than the others.
+    </FindingCard>
+  );
 }
 
 type DropOffCardProps = { post: Post; video: PublishedVideo | null; dropOff: DropOff; speech: DropOffSpeech };
@@ -43,9 +69,8 @@ export function DropOffCard({ post, video, dropOff, speech }: DropOffCardProps):
     );
   }
   if (speech.kind === 'passage') {
-    const text = `${PLATFORM_NAMES[post.platform]} counts viewers only at each quarter, so it can’t point to one sentence.`;
     return (
-      <FindingCard title="Somewhere in here" timeText={timeText} note={{ icon: Info, text }}>
+      <FindingCard title="Somewhere in here" timeText={timeText} note={describeQuartiles(post)}>
         {speech.text}
       </FindingCard>
     );

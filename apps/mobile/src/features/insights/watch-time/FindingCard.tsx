@@ -6,7 +6,7 @@ import { Icon, type IconComponent } from '../../../design-system/Icon.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
-import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
+import { SectionHeading } from '../SectionHeading.tsx';
 
 export type FindingNote = { icon: IconComponent; text: string };
 
@@ -23,16 +23,7 @@ type FindingCardProps = {
 export function FindingCard({ title, timeText, note, spokenText, children }: FindingCardProps): ReactNode {
   return (
     <Card style={styles.card}>
-      <Row align="baseline">
-        <Text role="heading" variant="title2" style={commonStyles.fill}>
-          {title}
-        </Text>
-        {timeText !== undefined && (
-          <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-            {timeText}
-          </Text>
-        )}
-      </Row>
+      <SectionHeading title={title} caption={timeText} />
       <Text color="textSecondary" aria-label={spokenText}>
         {children}
       </Text>

@@ -9,13 +9,14 @@ import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { RetentionPlot } from '../charts/RetentionPlot.tsx';
 
 const BENEFITS = [
-  { icon: TrendingDown, label: 'YouTube and X retention, beat by beat' },
-  { icon: MessageSquareQuote, label: 'The line you were saying when they left' },
+  { icon: TrendingDown, label: 'Your Shorts retention, beat by beat' },
+  { icon: MessageSquareQuote, label: 'What you said when they left' },
   { icon: Scissors, label: 'A tighter cut in one tap' },
 ];
 
 const ILLUSTRATED_PERCENTAGES = [100, 92, 87, 85, 84, 83, 82, 81, 80, 72, 62, 54, 53, 52, 51, 50, 49, 48, 47, 45, 43];
 const ILLUSTRATION = {
+  height: 200,
   curve: ILLUSTRATED_PERCENTAGES.map((percentage, index) => ({
     positionRatio: index / (ILLUSTRATED_PERCENTAGES.length - 1),
     viewerRatio: percentage / 100,

@@ -8,8 +8,7 @@ import { RetentionChart } from '../charts/RetentionChart.tsx';
 import { formatPercentage } from '../formatPercentage.ts';
 import { formatVideoPosition } from '../formatVideoPosition.ts';
 import { analyzeDropOff, type DropOffSpeech } from './analyzeDropOff.ts';
-import { DropOffCard } from './DropOffCard.tsx';
-import { FindingCard } from './FindingCard.tsx';
+import { DropOffCard, NoDropOffCard } from './DropOffCard.tsx';
 import { TrimButton } from './TrimButton.tsx';
 import type { PublishedVideo } from './usePublishedVideo.ts';
 import { AverageFigure, WatchFigure } from './WatchFigure.tsx';
@@ -20,21 +19,6 @@ function renderTrimButton(video: PublishedVideo | null, speech: DropOffSpeech | 
   const { trim } = speech;
   if (trim.status !== 'available' && trim.status !== 'applied') return null;
   return <TrimButton reference={{ ideaId: video.idea.id, cutId: video.cut.id }} trim={trim} />;
-}
-
-function NoDropOffCard({ hasEnoughViews, isDetailed }: { hasEnoughViews: boolean; isDetailed: boolean }): ReactNode {
-  if (!hasEnoughViews) {
-    return (
-      <FindingCard title="Too early to call">
-        Under {MIN_DROP_OFF_VIEW_COUNT} views, a few people leaving looks like a drop-off.
-      </FindingCard>
-    );
-  }
-  return (
-    <FindingCard title="No sharp drop-off">
-      After the opening, no {isDetailed ? 'moment' : 'quarter'} loses viewers much faster than the rest.
-    </FindingCard>
-  );
 }
 
 type RetentionReportProps = { post: Post; metrics: PostMetrics; video: PublishedVideo | null };
@@ -76,7 +60,7 @@ export function RetentionReport({ post, metrics, video }: RetentionReportProps):
       {dropOff && speech ? (
         <DropOffCard post={post} video={video} dropOff={dropOff} speech={speech} />
       ) : (
-        <NoDropOffCard hasEnoughViews={hasEnoughViews} isDetailed={isDetailed} />
+        <NoDropOffCard post={post} hasEnoughViews={hasEnoughViews} isDetailed={isDetailed} />
       )}
     </WatchTimeLayout>
   );

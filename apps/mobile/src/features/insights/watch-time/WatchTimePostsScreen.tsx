@@ -29,7 +29,7 @@ export function WatchTimePostsScreen({ route }: StaticScreenProps<{ selectedPost
   const publishedPosts = usePublishedPosts();
   const posts = useMemo(() => listWatchTimePosts(publishedPosts), [publishedPosts]);
   return (
-    <PageSheet title="Pick a post" subtitle="Each platform shares a different amount." isScrollable={false}>
+    <PageSheet title="Pick a post" subtitle="Shorts shares the most detail." isScrollable={false}>
       <FlashList
         data={posts}
         keyExtractor={({ id }) => id}
