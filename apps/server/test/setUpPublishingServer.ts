@@ -1,5 +1,4 @@
 import { hash, randomUUID } from 'node:crypto';
-import fs from 'node:fs/promises';
 import {
   completeAccountLinkRoute,
   listLinkedAccountsRoute,
@@ -9,6 +8,7 @@ import {
 import { prepareUploadRoute } from '@creator/contracts/mediaApi';
 import { cancelPostRoute, confirmPostRoute, listChangedPostsRoute, retryPostRoute } from '@creator/contracts/postsApi';
 import { afterEach, jest } from '@jest/globals';
+import { padVideo, SAMPLE_VIDEO } from '../../../dev/server/sampleVideo.ts';
 import { runPublishJob } from '../src/features/publishing/runPublishJob.ts';
 import { setUpTestServer } from './setUpTestServer.ts';
 
@@ -16,15 +16,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export const SAMPLE_VIDEO = await fs.readFile(new URL('../../../dev/preview/public/samples/take.mp4', import.meta.url));
-
-/** A valid MP4 file of exactly `byteCount` bytes: the sample, followed by a `free` box. */
-export function padVideo(byteCount) {
-  const freeBox = Buffer.alloc(byteCount - SAMPLE_VIDEO.length, 'padding');
-  freeBox.writeUInt32BE(freeBox.length);
-  freeBox.write('free', 4);
-  return Buffer.concat([SAMPLE_VIDEO, freeBox]);
-}
+export { padVideo, SAMPLE_VIDEO };
 
 /** `setUpTestServer`, with functions for the steps that the app takes to link, upload and confirm. */
 export async function setUpPublishingServer(options) {

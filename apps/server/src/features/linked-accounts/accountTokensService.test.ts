@@ -54,9 +54,18 @@ it('marks the account expired when its refresh token is refused', async () => {
   expect(await getAccountStatus(post.creator)).toBe('expired');
 });
 
-it('marks the account expired when a refreshed access token is refused too', async () => {
+it('publishes when a refreshed access token expires too', async () => {
   const post = await schedulePost();
-  platforms.setFaults([{ kind: 'expiredToken', step: 'start', requestCount: 2 }]);
+  platforms.setFaults([
+    { kind: 'expiredToken', step: 'start' },
+    { kind: 'expiredToken', step: 'status' },
+  ]);
+  expect((await runAllAttempts(post)).state).toBe('published');
+});
+
+it('marks the account expired when every refreshed access token is refused', async () => {
+  const post = await schedulePost();
+  platforms.setFaults([{ kind: 'expiredToken', step: 'start', requestCount: null }]);
   await runAllAttempts(post);
   expect(await getAccountStatus(post.creator)).toBe('expired');
 });

@@ -21,6 +21,8 @@ import {
 
 /** An access token with less time left is refreshed before it is used. */
 const MIN_ACCESS_TOKEN_LIFETIME_MINUTES = 5;
+/** More than one, because the token that a concurrent refresh supplied can itself expire during a long upload. */
+const MAX_REFRESH_COUNT = 3;
 const LINK_RENEWAL_WINDOW_DAYS = 30;
 const UPCOMING_POST_WINDOW_DAYS = 2;
 /** YouTube requires checking an authorization every 30 days. */
@@ -94,7 +96,7 @@ async function decryptTokens(
 }
 
 /**
- * Runs `sendRequests` with a valid access token, and once more with a new one if the platform refuses the first.
+ * Runs `sendRequests` with a valid access token, and again with a new one when the platform refuses it.
  * When the authorization is gone, it marks the account expired and rejects with a `relinkRequired` error.
  */
 export async function callPlatform<Result>(
@@ -114,12 +116,14 @@ export async function callPlatform<Result>(
   try {
     const lifetimeMinutes = dayjs(account.accessTokenExpiresAt).diff(clock.getCurrentTime(), 'minute');
     if (lifetimeMinutes < MIN_ACCESS_TOKEN_LIFETIME_MINUTES) account = await refreshAccount(dependencies, account);
-    try {
-      return await sendAs(account);
-    } catch (error) {
-      if (!isPlatformError(error, 'accessTokenRefused')) throw error;
+    for (let refreshCount = 0; refreshCount < MAX_REFRESH_COUNT; refreshCount++) {
+      try {
+        return await sendAs(account);
+      } catch (error) {
+        if (!isPlatformError(error, 'accessTokenRefused')) throw error;
+      }
+      account = await refreshAccount(dependencies, account);
     }
-    account = await refreshAccount(dependencies, account);
     return await sendAs(account);
   } catch (error) {
     if (!isPlatformError(error, 'accessTokenRefused') && !isPlatformError(error, 'relinkRequired')) throw error;
