@@ -8,17 +8,20 @@ import { setUpServerProcess } from './support/setUpServerProcess.ts';
 
 const { createPhone } = setUpServerProcess();
 
-it('drafts three distinct captions for three platforms with one generation', async () => {
-  const video = buildExportedIdea();
-  const platforms = ['tiktok', 'instagram', 'youtube'];
-  const seed = { ideas: [video.idea], profile: buildProfile({ platforms }) };
-  const { runtime, store } = await createPhone({ tier: 'pro', seed });
-  await renderApp(runtime);
-  await startAdapt(runtime, buildPostSource(video));
-  await waitFor(() => expect(store.getState().queuedRequests.size).toBe(0));
+it.each([{ platforms: ['tiktok', 'instagram', 'youtube'] }, { platforms: ['tiktok', 'instagram', 'youtube', 'x'] }])(
+  'drafts a distinct caption for each of $platforms with one generation',
+  async ({ platforms }) => {
+    const video = buildExportedIdea();
+    const seed = { ideas: [video.idea], profile: buildProfile({ platforms }) };
+    const { runtime, store, device } = await createPhone({ tier: 'pro', seed });
+    device.disk.files.set(video.cutExport.videoPath, new Uint8Array([1]));
+    await renderApp(runtime);
+    await startAdapt(runtime, buildPostSource(video));
+    await waitFor(() => expect(store.getState().queuedRequests.size).toBe(0));
 
-  const posts = [...store.getState().posts.values()];
-  expect(posts.map(({ platform }) => platform)).toEqual(platforms);
-  expect(new Set(posts.map(({ caption }) => caption)).size).toBe(3);
-  expect(store.getState().account.generationUsage.generationCount).toBe(1);
-});
+    const posts = [...store.getState().posts.values()];
+    expect(posts.map(({ platform }) => platform)).toEqual(platforms);
+    expect(new Set(posts.map(({ caption }) => caption)).size).toBe(platforms.length);
+    expect(store.getState().account.generationUsage.generationCount).toBe(1);
+  },
+);

@@ -91,13 +91,19 @@ test('from Adapt to published', async ({ page, preview, server }) => {
   releaseGeneration();
   await preview.pressButton('Review 4 posts');
   await preview.saveScreenshot('publish-confirm-unlinked');
-  await preview.pressButton('Link YouTube');
-  await preview.pressButton('Schedule 1 post');
+  for (const name of ['TikTok', 'Instagram', 'YouTube', 'X']) await preview.pressButton(`Link ${name}`);
+  await preview.pressButton('Schedule 4 posts');
   await preview.saveScreenshot('publish-confirm-unanswered');
   await preview.pressButton('Not made for kids');
+  await page.getByRole('button', { name: /^Who can view/ }).click();
+  await preview.pressButton('Everyone');
+  await page.getByRole('button', { name: /^Change the TikTok time/ }).click();
+  await page.getByLabel('TikTok date and time').fill('2027-01-21T19:30');
+  await preview.saveScreenshot('publish-confirm-time');
+  await preview.pressButton('Use this time for all');
 
   const releaseConfirmation = await holdRequests(page, '**/v1/posts/*');
-  await preview.pressButton('Schedule 1 post');
+  await preview.pressButton('Schedule 4 posts');
   await preview.saveScreenshot('published-uploading');
   releaseConfirmation();
   await waitForHeading(page, 'Scheduled');
@@ -116,7 +122,14 @@ test('from Adapt to published', async ({ page, preview, server }) => {
 
   await preview.pressButton('Going out');
   await preview.pressButton('Retry');
+  await expect(page.getByText('Last 7 days')).toBeVisible({ timeout: 30_000 });
+  const scheduledAt = '2027-01-21T19:30:00.000Z';
+  server.clock.setCurrentTime(scheduledAt);
+  await page.evaluate((time) => window.preview.device.system.clock.setCurrentTime(time), scheduledAt);
+  await server.sweepDuePosts();
   await expect(page.getByText('Nothing waiting')).toBeVisible({ timeout: 30_000 });
+  await preview.saveScreenshot('outbox-push');
+  await expect(page.locator('.system-notification')).toBeHidden({ timeout: 15_000 });
   await preview.saveScreenshot('outbox-recent');
   const postIds = await page.evaluate(() =>
     [...window.preview.runtime.store.getState().posts.values()].filter((post) => post.revision > 0).map(({ id }) => id),

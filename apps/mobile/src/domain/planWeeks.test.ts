@@ -1,7 +1,7 @@
 import { nicheSchema } from '@creator/contracts/niches';
 import { addDays, getLocalDate } from './localDate.ts';
 import { NICHE_LIBRARY } from './niches/nicheLibrary.ts';
-import { planMissingWeeks, replanWeeks } from './planWeeks.ts';
+import { createPostSlot, insertPostSlot, planMissingWeeks, replanWeeks } from './planWeeks.ts';
 import { createPostingSchedule } from './postingSchedule.ts';
 import { listPostSlots } from './weekPlan.ts';
 
@@ -113,5 +113,20 @@ describe('replanWeeks', () => {
     const saturdaySlot = Object.assign(weekPlans[0].postSlots[4], changes);
     const slots = listPostSlots(replanWeeks(weekPlans, input));
     expect(slots.filter(({ scheduledAt }) => getLocalDate(scheduledAt) === '2027-01-23')).toEqual([saturdaySlot]);
+  });
+});
+
+describe('a slot in a week that has no plan', () => {
+  function insertLaterSlot() {
+    const input = buildInput();
+    return insertPostSlot([], createPostSlot([], new Date('2027-03-03T09:00'), input), input);
+  }
+
+  it('is added to the usual slots of that week', () => {
+    expect(insertLaterSlot()[0].postSlots).toHaveLength(6);
+  });
+
+  it('leaves that week subject to replanning', () => {
+    expect(replanWeeks(insertLaterSlot(), buildInput({ postsPerWeek: 2 })).at(-1).postSlots).toHaveLength(2);
   });
 });

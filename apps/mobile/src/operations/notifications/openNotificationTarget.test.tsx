@@ -13,7 +13,7 @@ const unscriptedIdea = buildIdea();
 const post = buildScheduledPost({ source: SOURCE });
 const secondPost = buildScheduledPost({ source: SOURCE, platform: 'x' });
 const failedPost = buildFailedPost(FAILURE);
-const reviewLink = buildReviewLink({ ideaId: SOURCE.ideaId, cutId: SOURCE.cutId });
+const reviewLink = buildReviewLink(SOURCE);
 
 const createPhone = (seed) =>
   createPublishingContext({

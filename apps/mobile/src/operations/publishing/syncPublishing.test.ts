@@ -1,5 +1,6 @@
 import { listLinkedAccountsRoute } from '@creator/contracts/linkedAccountsApi';
 import { listChangedPostsRoute } from '@creator/contracts/postsApi';
+import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildLinkedAccount, buildScheduledPost } from '../../../../../dev/fakes/records/buildPost.ts';
 import { createPublishingContext, CURRENT_TIME, SOURCE } from '../../../test/createPublishingContext.ts';
 import { startPostPolling } from './startPostPolling.ts';
@@ -84,4 +85,14 @@ describe('startPostPolling', () => {
     context.device.system.isInForeground.setValue(false);
     expect(await countPolls(context, 10_000)).toBe(0);
   });
+});
+
+it('drops a reply that arrives after another user has signed in', async () => {
+  const { runtime, store, api, listPosts } = createPublishingContext();
+  api.stubResponse(listChangedPostsRoute, () => {
+    store.saveValue('account', buildAccount({ userId: crypto.randomUUID() }));
+    return { posts: [buildScheduledPost()], cursor: '1', hasMore: false };
+  });
+  await syncPosts(runtime);
+  expect(listPosts()).toEqual([]);
 });

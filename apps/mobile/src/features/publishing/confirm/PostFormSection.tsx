@@ -1,6 +1,7 @@
 import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../design-system/Button.tsx';
 import { Card } from '../../../design-system/Card.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { GroupedList } from '../../../design-system/GroupedList.tsx';

@@ -85,6 +85,17 @@ it('queues no post while one of them has a problem', async () => {
   expect(listPosts()).toEqual([xDraft, draft]);
 });
 
+it('applies the time of one platform to all', async () => {
+  const { listPosts } = await openConfirm({ posts: [xDraft, draft], account: buildLinkedUser(['youtube', 'x']) });
+  const scheduledAt = '2027-01-23T09:25:00.000Z';
+  await pressButton(/Change the X time/);
+  await fireEvent.changeText(await screen.findByLabelText('X date and time'), scheduledAt);
+  await pressButton('Use this time for all');
+  await pressButton('Not made for kids');
+  await pressButton('Schedule 2 posts');
+  expect(listPosts()).toMatchObject([{ scheduledAt }, { scheduledAt }]);
+});
+
 it('leaves an unchecked platform as a draft', async () => {
   const { listPosts } = await openConfirm({ posts: [xDraft, draft], account: buildLinkedUser(['youtube', 'x']) });
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Include Shorts' }));
