@@ -1,6 +1,7 @@
 import { instantSchema } from '@creator/contracts/primitives';
 import { serverReviewLinkSchema } from '@creator/contracts/reviewApi';
 import { z } from 'zod';
+import { areCutEditsEqual, type Cut } from './cut.ts';
 
 /** The device's copy of a link with its comments. It stays after the server has deleted the link. */
 export const reviewLinkSchema = serverReviewLinkSchema.extend({
@@ -21,4 +22,9 @@ export function listUnreadTimes({ comments, decision, readUntil }: ReviewLink): 
     .filter((feedback) => isFeedbackUnread(feedback, readUntil))
     .map(({ createdAt }) => createdAt)
     .sort();
+}
+
+/** False once the cut has been edited after the link was created. */
+export function isLinkToCurrentCut({ cutExportId }: ReviewLink, cut: Cut): boolean {
+  return cut.exports.some(({ id, edit }) => id === cutExportId && areCutEditsEqual(edit, cut));
 }

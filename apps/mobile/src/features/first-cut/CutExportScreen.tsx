@@ -4,6 +4,7 @@ import { hasTranscript, type CutExport, type CutReference } from '../../domain/c
 import { exportCut, type ExportProgress, type ExportStep } from '../../operations/first-cut/exportCut.ts';
 import { findCut, listCutTakes, type IdeaCut } from '../../operations/first-cut/findCut.ts';
 import { startAdapt } from '../../operations/publishing/startAdapt.ts';
+import { enqueueLinkCreation } from '../../operations/review/createReviewLink.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { ExportResult } from './ExportResult.tsx';
@@ -19,7 +20,7 @@ const STEPS: TaskStep<ExportStep>[] = [
 ];
 
 /** Where the user goes with the finished video. */
-type ExportDestination = 'share' | 'adapt';
+type ExportDestination = 'share' | 'adapt' | 'review';
 
 function CutExporter({ idea, cut, destination }: IdeaCut & { destination: ExportDestination }): ReactNode {
   const runtime = useRuntime();
@@ -27,9 +28,16 @@ function CutExporter({ idea, cut, destination }: IdeaCut & { destination: Export
   const { state, retryTask } = useMediaTask<ExportProgress, CutExport>({
     runTask: (options) => exportCut(runtime, { idea, cut }, options),
     onSuccess: async (cutExport) => {
-      if (destination !== 'adapt') return;
+      if (destination === 'share') return;
+      const reference = { ideaId: idea.id, cutId: cut.id };
+      const source = { ...reference, cutExportId: cutExport.id };
       navigation.goBack();
-      await startAdapt(runtime, { ideaId: idea.id, cutId: cut.id, cutExportId: cutExport.id });
+      if (destination === 'adapt') {
+        await startAdapt(runtime, source);
+      } else {
+        enqueueLinkCreation(runtime, source);
+        runtime.navigation.navigate('ReviewComments', reference);
+      }
     },
   });
 

@@ -1,11 +1,13 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Captions from 'lucide-react-native/icons/captions';
 import Eye from 'lucide-react-native/icons/eye';
+import Link from 'lucide-react-native/icons/link';
 import Scissors from 'lucide-react-native/icons/scissors';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonStyles } from '../../design-system/commonStyles.ts';
+import { IconButton } from '../../design-system/IconButton.tsx';
 import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { Row } from '../../design-system/Row.tsx';
@@ -13,11 +15,13 @@ import { Screen } from '../../design-system/Screen.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import { hasTranscript, type CutReference } from '../../domain/cut.ts';
 import { clearUndoHistory } from '../../operations/first-cut/editCut.ts';
+import type { SeekRequest } from '../../operations/review/seekOpenCut.ts';
 import { MissingCaptionsBanner } from './captions/MissingCaptionsBanner.tsx';
 import { CutEditorProvider } from './editor/CutEditorProvider.tsx';
 import { UndoButton } from './editor/UndoButton.tsx';
 import { useCutEditor } from './editor/useCutEditor.ts';
 import { ExportActions } from './ExportActions.tsx';
+import { CommentsButton } from './preview/CommentsButton.tsx';
 import { CutPreview } from './preview/CutPreview.tsx';
 import { DurationSummary } from './preview/DurationSummary.tsx';
 import { ToolButton } from './preview/ToolButton.tsx';
@@ -30,10 +34,30 @@ import { TimelineTrack } from './timeline/TimelineTrack.tsx';
 
 const TITLE = 'First Cut';
 
-function FirstCutEditor(): ReactNode {
+type FirstCutEditorProps = {
+  /** Each new object moves the player once. */
+  seekRequest?: SeekRequest;
+};
+
+function HeaderActions(): ReactNode {
+  const navigation = useNavigation();
+  const { reference } = useCutEditor();
+  return (
+    <>
+      <UndoButton />
+      <IconButton
+        icon={Link}
+        accessibilityLabel="Review link"
+        onPress={() => navigation.navigate('ReviewComments', reference)}
+      />
+    </>
+  );
+}
+
+function FirstCutEditor({ seekRequest }: FirstCutEditorProps): ReactNode {
   const navigation = useNavigation();
   const { cut, reference } = useCutEditor();
-  const playback = useCutPlayback({ shouldAutoplay: true });
+  const playback = useCutPlayback({ shouldAutoplay: useIsFocused() });
   const [isOriginal, setIsOriginal] = useState(false);
   const [entryIndex, setEntryIndex] = useState<number | null>(null);
   const hasLargeText = useWindowDimensions().fontScale > CONTROL_MAX_FONT_SCALE;
@@ -41,6 +65,13 @@ function FirstCutEditor(): ReactNode {
   const entry = entryIndex === null ? undefined : entries[entryIndex];
 
   useEffect(() => () => clearUndoHistory(cut.id), [cut.id]);
+
+  useEffect(() => {
+    if (!seekRequest) return;
+    playback.pause();
+    if (seekRequest.shouldPlay) playback.playFrom(seekRequest.position);
+    else playback.seekTo(seekRequest.position);
+  }, [playback, seekRequest]);
 
   function selectEntry(newIndex: number | null): void {
     setEntryIndex(newIndex);
@@ -58,7 +89,7 @@ function FirstCutEditor(): ReactNode {
   return (
     <Screen
       isScrollable={hasLargeText}
-      header={<NavigationBar title={TITLE} trailing={<UndoButton />} />}
+      header={<NavigationBar title={TITLE} trailing={<HeaderActions />} />}
       footer={entry ? <RangeActions entry={entry} onDone={() => selectEntry(null)} /> : <ExportActions />}
       contentStyle={styles.content}
     >
@@ -69,6 +100,7 @@ function FirstCutEditor(): ReactNode {
         style={hasLargeText ? styles.fixedStage : commonStyles.fill}
       >
         <View style={styles.tools}>
+          <CommentsButton />
           {entries.length > 0 && (
             <ToolButton label="Trim" icon={Scissors} isSelected={entry !== undefined} onPress={toggleRangeEditor} />
           )}
@@ -108,10 +140,10 @@ function FirstCutEditor(): ReactNode {
   );
 }
 
-export function FirstCutScreen({ route }: StaticScreenProps<CutReference>): ReactNode {
+export function FirstCutScreen({ route }: StaticScreenProps<CutReference & FirstCutEditorProps>): ReactNode {
   return (
     <CutEditorProvider key={route.params.cutId} reference={route.params} title={TITLE}>
-      <FirstCutEditor />
+      <FirstCutEditor seekRequest={route.params.seekRequest} />
     </CutEditorProvider>
   );
 }
@@ -119,6 +151,6 @@ export function FirstCutScreen({ route }: StaticScreenProps<CutReference>): Reac
 const styles = StyleSheet.create({
   content: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
   fixedStage: { height: 300 },
-  tools: { minWidth: 48, gap: spacing.lg },
+  tools: { minWidth: 58, gap: spacing.lg },
   controls: { gap: spacing.lg },
 });

@@ -3,6 +3,7 @@ import { findExportedVideo, type CutExportIds } from '../../domain/exportedVideo
 import type { RequestPayload } from '../../domain/queuedRequest.ts';
 import { sanitizeText } from '../../domain/sanitizeText.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { requestNotificationPermission } from '../notifications/requestNotificationPermission.ts';
 import { MISSING_VIDEO_FAILURE, uploadVideo } from '../publishing/uploadVideo.ts';
 import type { RequestOutcome } from '../request-queue/createRequestQueue.ts';
 import type { AttemptOf } from '../request-queue/RequestHandlers.ts';
@@ -21,6 +22,7 @@ export function cancelLinkCreation({ requestQueue }: AppRuntime, cutId: string):
 export function enqueueLinkCreation(runtime: AppRuntime, source: CutExportIds): void {
   cancelLinkCreation(runtime, source.cutId);
   runtime.requestQueue.enqueueRequest(source.cutExportId, { type: 'createReviewLink', source });
+  requestNotificationPermission(runtime);
 }
 
 export async function sendLinkCreation(

@@ -13,6 +13,9 @@
   min-height: 100%;
 }
 #feedback ol {
+  display: flex;
+  flex-direction: column;
+  gap: 2px;
   list-style: none;
 }
 h2 {

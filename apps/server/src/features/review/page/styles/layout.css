@@ -1,10 +1,9 @@
 /* The page fills the window and only the comments scroll, so the video and the form stay in view. */
 .review {
   display: grid;
-  grid-template: 'header' auto 'player' minmax(220px, 43%) 'decision' auto 'feedback' minmax(
-      96px,
-      1fr
-    ) 'form' auto / minmax(0, 1fr);
+  grid-template:
+    'header' auto 'player' minmax(220px, 43%) 'decision' auto 'feedback' minmax(96px, 1fr)
+    'form' auto / minmax(0, 1fr);
   height: 100dvh;
 }
 header {

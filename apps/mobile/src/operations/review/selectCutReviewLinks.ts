@@ -1,0 +1,9 @@
+import type { ReviewLink } from '../../domain/reviewLink.ts';
+import type { AppState } from '../../store/storeSchema.ts';
+
+/** Newest first. */
+export function selectCutReviewLinks({ reviewLinks }: AppState, cutId: string): ReviewLink[] {
+  return [...reviewLinks.values()]
+    .filter((reviewLink) => reviewLink.cutId === cutId)
+    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+}
