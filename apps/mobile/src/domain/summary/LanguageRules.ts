@@ -29,6 +29,10 @@ export type LanguageRules = {
   clauseSeparatorPattern: RegExp;
   /** Wording that marks a claim or advice. */
   claimPattern: RegExp;
+  /** The start of a clause that tells the viewer what to do. */
+  advicePattern: RegExp;
+  /** The start of a clause that reports an event. */
+  pastTensePattern: RegExp;
   /** The start of a title that is unclear on its own, such as "it" or "because". */
   dependentStartPattern: RegExp;
   /** The start of a sentence about someone whom the previous one named, such as "she". */

@@ -33,19 +33,21 @@ const SCENE_REMARKS = [
 export const DIGRESSIONS = [
   ...SCENE_REMARKS,
   // Errands and appointments.
+  '^(?:back to|time (?:to|for)) (?:\\S+ ){0,2}\\S+$|^add .* to (?:the|my) (?:\\S+ )?list',
   `${OBLIGATION} ${ERRAND}|^i (?:forgot|left|lost|can't find) (?:my|the)|^(?:we're|i'm) (?:almost )?out of`,
   `^(?:also,? |don't forget ).*(?:again|tomorrow|tonight|due|${WEEKDAY})|^(?:where|did) (?:did )?i (?:park|put|leave|lock)|^where(?:'s| is| are) my`,
-  "(?:i've got|i have|i got) (?:a|an|another) (?:meeting|call|class|client|appointment)|what time is it|(?:is that|that's|this is) my (?:exit|stop|train|bus|ride|turn|timer)",
+  "(?:i've got|i have|i got) (?:a|an|another) (?:meeting|call|class|client|appointment)|what time is it|(?:is that|is this|that's|this is) my (?:exit|floor|stop|train|bus|ride|turn|timer)",
   `^(?:(?:also|still),? (?:i |we )?|(?:i|we) (?:also|still) )(?:need|have to|gotta|owe)|be right (?:there|back)|don't forget[.!]|gotta (?:go|run)[.!]|^is it ${WEEKDAY}`,
   // The speaker's condition and surroundings.
   "^(?:(?:i )?had an? |what an? |it's been an? )?(?:long|weird|rough|crazy|busy|slow) (?:day|week|morning|night|shift)|^still \\S+ing|(?:is|are|'s) finally",
   "i'm (?:so |really |super |kind of |gonna be |going to be |running )?(?:late|tired|exhausted|starving|hungry|freezing|sore|out of breath|half asleep)(?! of)|^can't sleep",
-  "it's (?:so |really |super |still |starting to )?(?:rain(?:ing)?|snow(?:ing)?|pouring|freezing|windy|(?:hot|cold|loud|nice) (?:out|in here|today))|traffic is",
+  "it's (?:so |really |super |still |starting to )?(?:rain(?:ing)?|snow(?:ing)?|pouring|freezing|windy|(?:hot|cold|loud|nice) (?:out|in here|today))|traffic is|^it's (?:like |almost )?(?:midnight|late|early|\\S+ (?:[ap]\\.?m|in the morning))",
   "my (?:battery|phone|voice|coffee|tea|uber|ride|food|order|neighbou?r|next \\S+)(?:'s| is) (?:at|about|going|gonna|getting|dying|gone|shot|cold|here|ready)",
   "(?:is|'s|are) (?:barking|crying|ringing|beeping|calling|honking|knocking|waking up|awake|here)[,.!]|(?:at|get) the door|cut me off|light's green",
   // Talk about the memo, or to someone else.
+  `^that(?:'s|'d be| would be) an? (?:\\S+ ){0,2}${VIDEO}`,
   "bear with me|(?:can|can't) hear (?:this|me)|before i forget|(?:don't|i'll) forget this|record(?:ing)? this|voice memo|one sec(?:ond)?[,.!]|ignore the noise",
-  "i'll (?:\\S+ ){1,5}(?:later|tomorrow)|^(?:sorry|hold on|hang on|wait,)|^this(?: one)?(?: is|'s) for (?:(?:the|my) .*(?:account|channel|page)|\\S+day|next week|later)",
+  "i'll (?:\\S+ ){1,5}(?:later|tomorrow)|sorry (?:if|about|for)|^(?:sorry|hold on|hang on|wait,)|^this(?: one)?(?: is|'s) for (?:(?:the|my) .*(?:account|channel|page)|\\S+day|next week|later)",
   '^\\S+, (?:can|could|will) you|^(?:no|yes|not now),? (?:sweetie|honey|buddy|babe|thanks)|on the phone[.!]|^\\S+, (?:no|stop|leave it|get down|drop it|come here)',
 ];
 
@@ -53,10 +55,11 @@ export const DIGRESSIONS = [
 export const SITUATIONAL_REMARKS = [
   // An action in progress, or one that just happened.
   "^(?:\\S+ ){0,3}\\S+(?:'s|'re|'m| is| are) (?:(?:still|just|already|finally) )?(?!\\S*thing)\\S{2,}ing",
-  '^(?:\\S+ ){1,3}just (?:\\S+ed|got|went|fell|came|woke|ran|hit|put|saw|left|threw|ate)|^some(?:one|body)',
+  '^(?:\\S+ ){1,3}just (?:\\S+[^e]ed|got|went|fell|came|woke|ran|hit|put|saw|left|threw|ate)|^some(?:one|body)',
   // A plan for later.
   `^(?:i|we) (?:really )?(?:need|have to|gotta|owe)|i'll be|tomorrow|tonight|o'clock|(?:is|'s|by|for|it) ${WEEKDAY}`,
   // The state of something nearby.
+  "^(?:that|there)'s (?:the|my) (?:\\S+ )?\\S+$|^that \\S+ was|by the way|^(?:\\S+ ){1,6}(?:here|today|though)[.!]$",
   "^(?:this|these) (?:\\S+ )?\\S+(?:'s| is| are) (?:so|still|already|almost|really|taking)|^(?:where|did i|is (?:that|it)|why is (?:it|this)|who's|what's that)",
 ];
 

@@ -1,11 +1,13 @@
 import { ASIDES, DIGRESSIONS, NARRATION, PRODUCTION_NOTES, SITUATIONAL_REMARKS } from './englishAsides.ts';
 import { CLAIM_LEAD_INS, THOUGHT_LEAD_INS, TOPIC_LEAD_INS } from './englishLeadIns.ts';
 import {
+  AUXILIARY,
   CONTRACTION,
   GENERIC_WORDS,
   INTERJECTION,
   NUMBER,
   NUMBER_WORDS,
+  PAST_VERB,
   POINT,
   PRONOUN,
   RECENT_TIME,
@@ -22,11 +24,11 @@ import {
   createPrefixPattern,
   createSeparatorPattern,
   createSuffixPattern,
-  createWordSet,
 } from './patterns.ts';
 
+const CONTENT_WORD = `(?!(?:${[...STOP_WORDS].join('|')}) )\\S+`;
 /** A word that a clause can follow within one sentence, as in "the mistake I made" or "she realized it's late". */
-const CLAUSE_INTRODUCER = `(?:${[...STOP_WORDS].filter((word) => !['it', 'them', 'up', 'out'].includes(word)).join('|')}|${POINT}s?|time|day|advice|question|everything|anything|once|thought|thinks|knows|tells? you|says|swears?|means?|feels?|wish|guess|sure|reali[sz]ed?|noticed?|learned|assumes?|(?:the|every) \\S+|(?:and|but|so) ${RECENT_TIME})`;
+const CLAUSE_INTRODUCER = `(?:${[...STOP_WORDS].filter((word) => !['it', 'them', 'up', 'out', 'too'].includes(word)).join('|')}|${POINT}s?|time|day|advice|question|everything|anything|once|thought|thinks|knows|tells? (?:you|them)|(?:figured|found|turns) out|explain|ask|asked|see|wonder|reasons?|says|swears?|means?|feels?|wish|guess|sure|reali[sz]ed?|noticed?|learned|assumes?|(?:the|every) \\S+|(?:and|but|so) ${RECENT_TIME})`;
 
 export const ENGLISH_RULES: LanguageRules = {
   fillerPatterns: [
@@ -48,7 +50,7 @@ export const ENGLISH_RULES: LanguageRules = {
   ],
   capitalizedWordPattern: /(?<!\S)i(?=['’ ])/g,
   openerPattern: createPrefixPattern(
-    '(?:ha)+|(?:dude|man|guys|(?:good )?morning)(?=[,.!])',
+    '(?:ha)+|dude|(?:hi|man|guys|(?:good )?morning)(?=[,.!])',
     'ok(?:ay)?|alright|all right|yeah|yep|oh|ah|hey|(?:hello|testing)(?=,? (?:hello|testing|okay|so)\\b)|anyways?|honestly|and(?: also)?',
     "you know what's (?:crazy|wild|funny|weird)(?: is)?\\??",
     'so(?! (?:many|much|far|few|little|often)\\b)',
@@ -83,26 +85,33 @@ export const ENGLISH_RULES: LanguageRules = {
   claimLeadInPattern: createPrefixPattern(...CLAIM_LEAD_INS),
   claimPattern: createPhrasePattern(
     `the (?:\\S+ )?${POINT} (?:is|was|i|people|that)`,
-    "(?<!\\b(?:i|we) )should(?:n't)?|(?:don't|do not) (?:need|have to)|stop(?:ped)?|never|instead|myth|mistakes?|wrong|better than|beats",
+    "(?<!\\b(?:i|we) )should(?:n't)?|(?:don't|do not) (?:need|have to)|stop(?:ped)?|never|instead|myth|(?<!was a )mistakes?|wrong|better than|beats",
     'nobody|every(?:one|body)|most people|turns out|why|how to|waste|overrated|underrated|biggest|worst|best',
     '^(?:people|beginners|most \\S+|new \\S+s|your)|always|(?:is|are) actually',
     "^(?:\\S+ )?\\S+s (?:don't|can't|aren't)|(?:things|ways|questions|signs|reasons|tips|rules|places) (?:to|that|you|your|for)",
   ),
+  advicePattern: createPrefixPattern(
+    "you (?:should|need to|have to|can|don't (?:need|have to))|you're \\S+ing|never|always|stop|don't|how to|why",
+  ),
+  pastTensePattern: createPrefixPattern(`(?:\\S+ ){0,7}${PAST_VERB}`),
   dependentStartPattern: createPrefixPattern(
-    `(?:it|they|he|she|that|this|those|these)${CONTRACTION}`,
+    `(?:it|they|he|she|that|this|those|these)(?!'s an? )${CONTRACTION}`,
     'then|because|which|if|when|after|before|every time|or|plus|now|first|second|third|number \\S+',
     'all|both|same|no|not|just|like|his|her|their|otherwise',
   ),
   personReferencePattern: createPrefixPattern(`(?:he|she|they)${CONTRACTION}|his|her|their`),
   sentenceBoundaryPattern: createBoundaryPattern(
-    `(?<!\\b(?:and|but|okay|yeah|anyway) )(?:(?:and )?(?:so|then)|but) (?:${SUBJECT}|yeah|instead|just|don't|stop)`,
+    `(?<!\\b(?:and|but|okay|yeah|anyway) )(?:(?:and )?(?:so|then)|but) (?:${SUBJECT}|yeah|instead|just|don't|stop|never|always)`,
     `and (?:${PRONOUN}|that's|now|nobody|every(?:one|body)|honestly|the ${POINT} is|(?:the|my) (?:\\S+ ){1,2}(?:said|told|asked|tried))`,
-    "(?<!\\b(?:so|but) )anyways? \\S+|oh and|okay (?:so|that's|bye|where|i|i'm|gotta)|remind me to|maybe (?:i|that|this)",
+    "(?<!\\b(?:so|but) )anyways? \\S+|oh and|okay (?:so|that's|bye|where|i|i'm|my|gotta)|remind me to|maybe (?:i|that|this)",
     `${INTERJECTION}|(?:hold|hang) on(?! to)|wait (?:is|where|what|did)|no (?:okay|sweetie|honey|buddy)|actually yeah|so anyways?`,
     "(?:oh|god|shoot) (?:the|this|my|i)|so maybe|(?<!\\b(?:and|when|if|because) )(?:i'm about to|(?:the|my) (?:cat|dog|baby|phone) just)|(?<!\\b(?:i|you|we) )gotta go",
     `and ${RECENT_TIME} ${PRONOUN}|(?<!\\b${CLAUSE_INTRODUCER} )(?:my \\S+(?:'s (?:at|about|here|dying)| thought| said)|${VIDEO} idea|also (?:i|we)${CONTRACTION})`,
     `(?<!\\b${CLAUSE_INTRODUCER} )(?:the (?:whole )?${POINT} is|number (?:one|two|three|four|five)|turns out)`,
-    `(?<!\\b${CLAUSE_INTRODUCER} )(?:(?:i|we|they|he|she)${CONTRACTION}|(?:it|that|there|here)'s|it (?:was|takes|took|costs?)|you (?:just|don't|can|should|need|have)|most people|nobody)`,
+    `(?<!\\b${CLAUSE_INTRODUCER} )(?:(?:i|we|they|he|she)${CONTRACTION}|(?:it|that|there|here)'s|you're|is (?:this|that) my|it (?:was|takes|took|costs?)|you (?:just|don't|can|should|need|have)|most people|nobody)`,
+    `(?<!\\b(?:${CLAUSE_INTRODUCER}|looks?|totally) )(?:okay|alright|dude) \\S+`,
+    // A noun phrase with its own verb, unless it is the object of a gerund, as in "rinsing your pasta is".
+    `(?<!\\b(?:${CLAUSE_INTRODUCER}|\\S*(?<!th)ing|(?:who|that) \\S+) )(?:my|your|the) (?:${CONTENT_WORD} ){1,2}${AUXILIARY}`,
   ),
   clauseSeparatorPattern: createSeparatorPattern(`(?:and|but|so|because)(?= ${SUBJECT} )`),
   titleBoundaryPatterns: [

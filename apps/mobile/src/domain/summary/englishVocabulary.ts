@@ -17,7 +17,7 @@ export const STOP_WORDS =
 /** Content words that occur in a memo on any subject, so they do not show that two sentences are related. */
 export const GENERIC_WORDS =
   createWordSet(`again ago almost already always anything around back bad big came come day days
-  down everybody everyone everything first good great guy hour hours keep last later let little long look many might minute
+  down enough everybody everyone everything first good great guy hour hours keep last later let little long look many might minute
   minutes month morning need needs never new next night nobody nothing people pretty probably put same second seconds see
   show take talk tell time times today told tomorrow tonight took try video week whole won't year years yesterday yet`);
 
@@ -33,3 +33,6 @@ export const INTERJECTION =
   '(?:oh my (?:god|gosh)|ugh+|whew|phew|oof|oops|whoops|whoa|ooh|ow|ouch|jeez|yikes|excuse me|oh (?:no|shoot|crap|wow|man|look))';
 export const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 export const RECENT_TIME = `(?:today|yesterday|tonight|earlier|the other (?:day|night)|this (?:morning|afternoon|week(?:end)?)|last (?:night|week(?:end)?)|on ${WEEKDAY})`;
+export const AUXILIARY = "(?:is|are|was|were|has|should|can|will|isn't|aren't|doesn't|won't|can't)";
+export const PAST_VERB =
+  "(?:\\S{2,}[^e\\s]ed|was|were|had|got|went|came|saw|said|told|took|made|did|kept|found|bought|thought|spent|didn't|couldn't|wasn't)";

@@ -42,7 +42,10 @@ function removeDisfluencies(line: string, rules: LanguageRules): string {
     (text, pattern) => sanitizeText(removeFillers(text, pattern, rules)),
     line,
   );
-  return removeRepetitions(withoutFillers.replace(BROKEN_WORD_PATTERN, ''), rules).replace(/ (?=[,.](?: |$))/g, '');
+  return removeRepetitions(withoutFillers.replace(BROKEN_WORD_PATTERN, ''), rules).replace(
+    /(?<![.!?]) (?=[,.](?: |$))/g,
+    '',
+  );
 }
 
 function selectStrongestMarker(markers: (SentenceMarker | null)[]): SentenceMarker | null {

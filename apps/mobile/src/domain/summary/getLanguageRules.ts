@@ -16,6 +16,8 @@ const DEFAULT_RULES: LanguageRules = {
   closerPattern: NO_MATCH_PATTERN,
   capitalizedWordPattern: NO_MATCH_PATTERN,
   markerPatterns: {},
+  advicePattern: NO_MATCH_PATTERN,
+  pastTensePattern: NO_MATCH_PATTERN,
   situationalPattern: NO_MATCH_PATTERN,
   substancePattern: NO_MATCH_PATTERN,
   personReferencePattern: NO_MATCH_PATTERN,

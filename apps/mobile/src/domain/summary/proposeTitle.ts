@@ -16,6 +16,10 @@ const MARKER_WEIGHTS = { topic: 4, conclusion: 1.5, thought: 1.5, interjection: 
 const WEIGHTS = {
   first: 1,
   claim: 1.5,
+  advice: 1.5,
+  pastTense: -1,
+  centrality: 1,
+  topicality: 1,
   laterClause: -0.5,
   background: -2.5,
   dependent: -2.5,
@@ -60,6 +64,8 @@ function listClauses(text: string, rules: LanguageRules): string[] {
 function scoreWording({ text, boundaryRank }: Title, rules: LanguageRules): number {
   let score = boundaryRank * WEIGHTS.perBoundaryRank;
   if (rules.claimPattern.test(text)) score += WEIGHTS.claim;
+  if (rules.advicePattern.test(text)) score += WEIGHTS.advice;
+  if (rules.pastTensePattern.test(text)) score += WEIGHTS.pastTense;
   if (rules.backgroundPattern.test(text) || rules.digressionPattern.test(text)) score += WEIGHTS.background;
   if (rules.dependentStartPattern.test(text)) score += WEIGHTS.dependent;
   if (listKeywordStems(text, rules).length < MIN_KEYWORD_COUNT) score += WEIGHTS.vague;
@@ -67,14 +73,23 @@ function scoreWording({ text, boundaryRank }: Title, rules: LanguageRules): numb
   return score;
 }
 
+/** The keywords that occur in several sentences, which are the likeliest to name the topic. */
+function listRepeatedStems(sentences: readonly ScoredSentence[], rules: LanguageRules): Set<string> {
+  const stems = sentences.flatMap(({ text }) => listKeywordStems(text, rules));
+  return new Set(stems.filter((stem, index) => stems.indexOf(stem) !== index));
+}
+
 /** The clause that best states the topic on its own. Empty without sentences. */
 export function proposeTitle(sentences: readonly ScoredSentence[], rules: LanguageRules): string {
+  const repeatedStems = listRepeatedStems(sentences, rules);
   const candidates = sentences.flatMap(({ text, marker, centrality }, sentenceIndex) => {
     const firstClauseScore = (marker ? MARKER_WEIGHTS[marker] : 0) + (sentenceIndex === 0 ? WEIGHTS.first : 0);
     return listClauses(text, rules).map((clause, clauseIndex) => {
       const title = shortenToTitle(clause, rules);
       const positionScore = clauseIndex === 0 ? firstClauseScore : WEIGHTS.laterClause;
-      return { text: title.text, score: centrality + positionScore + scoreWording(title, rules) };
+      const namesTopic = listKeywordStems(title.text, rules).some((stem) => repeatedStems.has(stem));
+      const topicScore = centrality * WEIGHTS.centrality + (namesTopic ? WEIGHTS.topicality : 0);
+      return { text: title.text, score: topicScore + positionScore + scoreWording(title, rules) };
     });
   });
   return capitalizeSentence(candidates.sort((left, right) => right.score - left.score)[0]?.text ?? '');

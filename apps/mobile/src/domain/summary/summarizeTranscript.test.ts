@@ -7,6 +7,7 @@ const getTitle = (transcript) => summarizeTranscript(transcript, 'en-US').title;
 describe('summary', () => {
   it.each([
     ['hesitations', 'Um, I do, uh, three sets.', 'I do three sets.'],
+    ['a hesitation between sentences', 'Skip the mat. Um. Load the bar.', 'Skip the mat. Load the bar.'],
     ['parenthetical fillers', 'It is, like, the best lift, you know?', 'It is the best lift.'],
     ['stutters', 'I I was, I was str- stretching too long.', 'I was stretching too long.'],
     ['a restarted sentence', 'The best warm-up. The best warm-up is the lift.', 'The best warm-up is the lift.'],
@@ -37,6 +38,12 @@ describe('summary', () => {
     expect(getSummary(transcript)).toBe(
       'My toddler refused vegetables for six months. Then we let her pick them at the store. Now she eats broccoli every night.',
     );
+  });
+
+  it('splits unpunctuated speech before a noun phrase that has its own verb', () => {
+    const transcript =
+      'every small shop writes some vague line about passion and quality and it tells me nothing your bio should name the product and the town';
+    expect(getSummary(transcript)).toMatch(/nothing\. Your bio should/);
   });
 
   it('treats CRLF like a line break', () => {
