@@ -3,7 +3,7 @@ import { completeAccountLinkRoute, unlinkAccountRoute } from '@creator/contracts
 import { describe, expect, it, jest } from '@jest/globals';
 import { PLATFORMS, setUpPlatformServer } from '../../../test/setUpPlatformServer.ts';
 import { DAY_MS, MINUTE_MS } from '../../../test/setUpPublishingServer.ts';
-import { renewExpiringLinks } from '../../features/linked-accounts/accountTokensService.ts';
+import { renewLinks } from '../../features/linked-accounts/accountTokensService.ts';
 
 const testServer = await setUpPlatformServer();
 const { callRoute, createUser, authorizeAccount, linkAccount, configureAccount, dependencies, clock } = testServer;
@@ -132,7 +132,7 @@ describe("Instagram's token", () => {
   it('lasts beyond 60 days when it is renewed', async () => {
     const post = await schedulePlatformPost('instagram', { delayMs: 61 * DAY_MS });
     clock.advanceTime(31 * DAY_MS);
-    await renewExpiringLinks(dependencies);
+    await renewLinks(dependencies);
     expect((await runAllAttempts(post)).state).toBe('published');
   });
 });

@@ -17,6 +17,7 @@ type Fallback = z.infer<typeof fallbackSchema>;
 const requestRecordSchema = z.object({
   firstBegunAt: z.iso.datetime(),
   fallback: fallbackSchema,
+  platformCode: z.string().nullable(),
   platformMessage: z.string().nullable(),
   /** When a search first missed the post of the latest request. */
   firstMissedAt: z.iso.datetime().nullable(),
@@ -27,12 +28,19 @@ type RequestRecord = z.infer<typeof requestRecordSchema>;
 export type PublishFailure =
   { isConclusive: true; fallback: 'restartRequired' | 'rejected' } | { isConclusive: false; fallback: Fallback };
 
+export type PostSearch = {
+  /** The post cannot be older, even on the platform's clock. */
+  earliestTime: Date;
+  /** Of the latest request's error; null when no response is known. */
+  platformCode: string | null;
+};
+
 type PublishOperation = {
   checkpoint: Checkpoint;
   sendRequest: () => Promise<PublishResult>;
   classifyFailure: (error: PlatformError) => PublishFailure;
-  /** Resolves to null when the platform shows no sign of the post after `earliestTime`. */
-  findPost: (earliestTime: Date) => Promise<PublishResult | null>;
+  /** Resolves to null when the platform shows no sign of the post. */
+  findPost: (search: PostSearch) => Promise<PublishResult | null>;
 };
 
 /**
@@ -45,7 +53,7 @@ export async function publishAtMostOnce(attempt: PublishAttempt, operation: Publ
 
   const record = requestRecordSchema.parse(attempt.checkpoint?.publishRequest);
   const earliestTime = dayjs(record.firstBegunAt).subtract(MAX_CLOCK_SKEW_MS, 'millisecond').toDate();
-  const result = await operation.findPost(earliestTime);
+  const result = await operation.findPost({ earliestTime, platformCode: record.platformCode });
   if (result) return result;
 
   if (!record.firstMissedAt) {
@@ -65,7 +73,13 @@ async function sendRecordedRequest(
   { checkpoint, sendRequest, classifyFailure }: PublishOperation,
   firstBegunAt: string,
 ): Promise<PublishResult> {
-  const record: RequestRecord = { firstBegunAt, fallback: 'unconfirmed', platformMessage: null, firstMissedAt: null };
+  const record: RequestRecord = {
+    firstBegunAt,
+    fallback: 'unconfirmed',
+    platformCode: null,
+    platformMessage: null,
+    firstMissedAt: null,
+  };
   const sendDeadlineMs = Date.now() + MAX_SEND_DELAY_MS;
   await attempt.beginPublishRequest({ ...checkpoint, publishRequest: record });
   try {
@@ -75,12 +89,15 @@ async function sendRecordedRequest(
     return await sendRequest();
   } catch (error) {
     if (!(error instanceof PlatformError)) throw error;
-    const { platformMessage } = error;
+    const { platformCode, platformMessage } = error;
     const { isConclusive, fallback } = classifyFailure(error);
     const isOnlyRequest = attempt.publishRequestedAt === null;
     if (isConclusive && isOnlyRequest) return toPublishResult(fallback, platformMessage);
 
-    await attempt.saveCheckpoint({ ...checkpoint, publishRequest: { ...record, fallback, platformMessage } });
+    await attempt.saveCheckpoint({
+      ...checkpoint,
+      publishRequest: { ...record, fallback, platformCode, platformMessage },
+    });
     // Throwing a `rejected` error would end the post before the search for it.
     if (error.kind === 'rejected') return scheduleNextPoll(attempt, null);
     throw error;

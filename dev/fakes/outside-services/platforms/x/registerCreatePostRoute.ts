@@ -1,5 +1,5 @@
-import type { FastifyInstance } from 'fastify';
 import { PLATFORM_RULES } from '@creator/contracts/platformRules';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { FakeResponse } from '../createStepResponder.ts';
 import { createLargeId } from '../largeIds.ts';
@@ -9,6 +9,7 @@ import { buildInvalidRequest, buildProblem } from './xResponses.ts';
 
 const postRequestSchema = z.object({
   headers: z.object({
+    'x-api-minor-version': z.literal('175'),
     'idempotency-key': z
       .string()
       .regex(/^[!-~]{1,255}$/)

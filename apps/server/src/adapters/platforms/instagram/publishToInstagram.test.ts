@@ -19,7 +19,7 @@ it('stores a user_id above 2^53 exactly', async () => {
 it('sends the cover time', async () => {
   const post = await schedulePost();
   await runAllAttempts(post);
-  expect(listReceivedPosts(post)[0].settings).toEqual({ share_to_feed: true, thumb_offset: 1500 });
+  expect(listReceivedPosts(post)[0].settings).toEqual({ media_type: 'REELS', share_to_feed: true, thumb_offset: 1500 });
 });
 
 describe('subcode 2207051', () => {
@@ -62,6 +62,13 @@ it('accepts a published container as proof when the Reel is not listed', async (
   const post = await runUntilFault('instagram', { kind: 'lostResponse' }, { settings: { listingDelayMs: DAY_MS } });
   expect(await runAllAttempts(post)).toMatchObject({ state: 'published', permalink: null });
   expect(listReceivedPosts(post)).toHaveLength(1);
+});
+
+it("does not report a post as published because of another post's identical caption", async () => {
+  const otherPost = await schedulePost();
+  await runAllAttempts(otherPost);
+  const post = await runUntilFault('instagram', { kind: 'lostRequest' }, { creator: otherPost.creator });
+  expect((await runAllAttempts(post)).failure.failureKind).toBe('unconfirmed');
 });
 
 it('gets the link with the metrics when its first request has failed', async () => {

@@ -3,7 +3,12 @@ import type { PublishAttempt, PublishResult } from '../PlatformClient.ts';
 import { PlatformError } from '../PlatformError.ts';
 import { QUOTA_RETRY_DELAY_MS } from '../platformHttp.ts';
 import { calculateElapsedMs, scheduleNextPoll } from '../polling.ts';
-import { publishAtMostOnce, RECONCILIATION_TIMEOUT_MS, type PublishFailure } from '../publishAtMostOnce.ts';
+import {
+  publishAtMostOnce,
+  RECONCILIATION_TIMEOUT_MS,
+  type PostSearch,
+  type PublishFailure,
+} from '../publishAtMostOnce.ts';
 import {
   ACTION_BLOCKED_SUBCODE,
   DAILY_LIMIT_MESSAGE,
@@ -42,7 +47,7 @@ export async function publishToInstagram(
   return publishAtMostOnce(attempt, {
     checkpoint,
     classifyFailure,
-    findPost: (earliestTime) => findReel(connection, attempt, containerId, earliestTime),
+    findPost: (search) => findReel(connection, attempt, containerId, search),
     sendRequest: async () => {
       const mediaId = await publishContainer(connection, attempt.account.remoteAccountId, containerId);
       return { status: 'published', remotePostId: mediaId, permalink: await findPermalink(connection, mediaId) };
@@ -90,20 +95,25 @@ async function findReel(
   connection: InstagramConnection,
   attempt: PublishAttempt,
   containerId: string,
-  earliestTime: Date,
+  { earliestTime, platformCode }: PostSearch,
 ): Promise<PublishResult | null> {
   const { statusCode } = await fetchContainerStatus(connection, containerId);
   const expectedCaption = normalizeCaption(attempt.text.caption);
   const [match, ...otherMatches] = (await listRecentMedia(connection, attempt.account.remoteAccountId)).filter(
     ({ caption, timestamp }) => timestamp >= earliestTime && normalizeCaption(caption) === expectedCaption,
   );
-  if (match && otherMatches.length === 0) {
+  const isContainerPublished = statusCode === 'PUBLISHED';
+  if (!match && !isContainerPublished) return null;
+
+  // A caption alone proves nothing, because another post can have the same one.
+  const isReelExpected = isContainerPublished || platformCode === ACTION_BLOCKED_SUBCODE;
+  if (isReelExpected && match && otherMatches.length === 0) {
     return { status: 'published', remotePostId: match.id, permalink: match.permalink };
   }
-  if (statusCode !== 'PUBLISHED') return match ? { status: 'unconfirmed', platformMessage: null } : null;
-
-  const canStillAppear = !match && calculateElapsedMs(attempt, attempt.publishRequestedAt) < RECONCILIATION_TIMEOUT_MS;
-  return canStillAppear
-    ? scheduleNextPoll(attempt, attempt.publishRequestedAt)
-    : { status: 'published', remotePostId: null, permalink: null };
+  if (calculateElapsedMs(attempt, attempt.publishRequestedAt) < RECONCILIATION_TIMEOUT_MS) {
+    return scheduleNextPoll(attempt, attempt.publishRequestedAt);
+  }
+  return isContainerPublished
+    ? { status: 'published', remotePostId: null, permalink: null }
+    : { status: 'unconfirmed', platformMessage: null };
 }

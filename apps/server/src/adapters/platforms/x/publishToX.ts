@@ -36,7 +36,7 @@ export async function publishToX(connection: XConnection, attempt: PublishAttemp
     classifyFailure: (error) => classifyFailure(attempt, error),
     sendRequest: async () =>
       describePost(account.handle, await createPost(connection, text.caption, checkpoint.mediaId)),
-    findPost: async (earliestTime) => {
+    findPost: async ({ earliestTime }) => {
       const postId = await findPostId(connection, account.remoteAccountId, checkpoint.mediaKey, earliestTime);
       return postId ? describePost(account.handle, postId) : null;
     },
