@@ -36,9 +36,10 @@ test('brands', async ({ page, preview }) => {
   await preview.pressButton('Edit');
   await preview.pressButton('Edit Ironworks Gym');
   await preview.saveScreenshot('brands-edit');
-  await page.getByRole('radio', { name: 'Loud' }).click();
-  await preview.saveScreenshot('brands-edit-end');
-  await page.getByRole('radio', { name: 'Pop' }).click();
+  await page.getByRole('button', { name: /^Topics/ }).click();
+  await page.getByLabel('Brand name').fill('maya lifts');
+  await preview.saveScreenshot('brands-edit-invalid');
+  await page.getByLabel('Brand name').fill('Ironworks Gym');
   await preview.pressButton('Delete this brand');
   await preview.saveScreenshot('brands-delete');
   for (let index = 0; index < 3; index++) await preview.pressButton('Back');
@@ -55,6 +56,10 @@ test('brands', async ({ page, preview }) => {
 
   await saveAccount(page, buildAccount({ tier: 'pro' }));
   await preview.saveScreenshot('brands-read-only-idea');
+  await preview.pressButton('Back');
+  await preview.saveScreenshot('brands-read-only-today');
+  await preview.openScreen('Tabs', { screen: 'Ideas' });
+  await preview.saveScreenshot('brands-read-only-ideas');
   await preview.openScreen('Brands');
   await preview.saveScreenshot('brands-read-only');
 });

@@ -102,6 +102,9 @@ test('settings for a subscriber', async ({ page, preview }) => {
     entitlement: { ...proEntitlement, syncedAt: '2027-01-10T00:00:00.000Z' },
   });
   await preview.saveScreenshot('settings-unconfirmed-plan');
+  await preview.pressButton('See plans');
+  await preview.saveScreenshot('paywall-unconfirmed-plan');
+  await preview.pressButton('Close');
   await saveAccount(page, { ...STUDIO_ACCOUNT, isSessionExpired: true });
   await preview.saveScreenshot('settings-session-expired');
 });
@@ -152,4 +155,14 @@ test('settings without an account', async ({ page, preview }) => {
   await preview.saveScreenshot('settings-storage');
   await page.getByText('Deleting an idea frees').scrollIntoViewIfNeeded();
   await preview.saveScreenshot('settings-storage-end');
+
+  await saveAccount(page, buildAccount({ isSessionExpired: true }));
+  await preview.openScreen('SignIn', { reason: 'other' });
+  await preview.saveScreenshot('sign-in-expired');
+  await preview.pressButton('Close');
+
+  // React logs the error that the next step causes on purpose.
+  page.removeAllListeners('console');
+  await preview.openScreen('ProfileAnswer');
+  await preview.saveScreenshot('error-boundary');
 });

@@ -25,7 +25,7 @@ import { useAppState } from '../store/useAppState.ts';
 
 export type DeletionEffect = { icon: IconComponent; title: string; subtitle?: string };
 
-const MAX_LISTED_NAME_COUNT = 3;
+const MAX_LISTED_NAME_COUNT = 4;
 
 function listNames(names: string[]): string {
   const distinctNames = [...new Set(names)];
@@ -101,7 +101,7 @@ export function DeletionScreen({
           severity="warning"
           icon={CloudOff}
           title="You’re offline"
-          message="Connect first, so nothing stays scheduled or linked."
+          message="Connect first, so nothing is left running."
         />
       )}
       {hasFailed && !isBlocked && (

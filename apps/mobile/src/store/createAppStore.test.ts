@@ -18,6 +18,21 @@ it('loads a saved record after a restart', () => {
   expect(reopenStore().getState().ideas.get(idea.id)).toEqual(idea);
 });
 
+it('notifies subscribers once when it saves several records', () => {
+  const { store } = createStoreWithIdea();
+  const ideaCounts = [];
+  store.subscribe(({ ideas }) => ideaCounts.push(ideas.size));
+  store.saveRecords('ideas', [buildIdea(), buildIdea()]);
+  expect(ideaCounts).toEqual([3]);
+});
+
+it('still returns an unreadable entry after a write has replaced it', () => {
+  const { disk, reopenStore } = createStoreWithIdea();
+  disk.values.set('captureDraft', '{"version');
+  reopenStore().saveValue('captureDraft', null);
+  expect(reopenStore().readUnreadableEntries()).toEqual({ captureDraft: '{"version' });
+});
+
 it('writes only the key of an edited record', () => {
   const { keyValueStorage, store, idea, renameIdea } = createStoreWithIdea();
   store.saveRecord('ideas', buildIdea());

@@ -45,17 +45,25 @@ export function BrandsScreen(): ReactNode {
     />
   );
 
+  const footer =
+    hasStudio || hasOneBrand ? (
+      <>
+        {isAtLimit && (
+          <StatusBanner
+            severity="warning"
+            icon={TriangleAlert}
+            title={`${MAX_BRAND_COUNT} brands is the limit`}
+            message="Remove one to add another."
+          />
+        )}
+        <Button label="Add a brand" icon={Plus} isDisabled={isAtLimit} onPress={addBrand} />
+      </>
+    ) : (
+      <Button label="Unlock with Studio" onPress={requireStudio} />
+    );
+
   return (
-    <Screen
-      header={<NavigationBar trailing={!hasOneBrand && editButton} />}
-      footer={
-        hasStudio || hasOneBrand ? (
-          <Button label="Add a brand" icon={Plus} isDisabled={isAtLimit} onPress={addBrand} />
-        ) : (
-          <Button label="Unlock with Studio" onPress={requireStudio} />
-        )
-      }
-    >
+    <Screen header={<NavigationBar trailing={!hasOneBrand && editButton} />} footer={footer}>
       <Row align="baseline" justify="space-between">
         <Title>Brands</Title>
         {hasStudio && (
@@ -82,20 +90,12 @@ export function BrandsScreen(): ReactNode {
           ),
         )}
       </GroupedList>
-      {hasStudio && isAtLimit && (
-        <StatusBanner
-          severity="warning"
-          icon={TriangleAlert}
-          title={`${MAX_BRAND_COUNT} brands is the limit`}
-          message="Remove one to add another."
-        />
-      )}
       {!hasStudio && !hasOneBrand && (
         <StatusBanner
           severity="neutral"
           icon={Lock}
           title="Extra brands are read-only"
-          message="Everything is kept, and scheduled posts still go out."
+          message="Nothing is lost, and their posts still go out."
         />
       )}
       {!hasStudio && hasOneBrand && <StudioBrandsCard />}

@@ -4,15 +4,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
-import { NicheGrid } from '../../components/NicheGrid.tsx';
 import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
-import { TopicsField } from '../../components/TopicsField.tsx';
 import { useDiscardPrompt } from '../../components/useDiscardPrompt.ts';
 import { Button } from '../../design-system/Button.tsx';
-import { GroupedList } from '../../design-system/GroupedList.tsx';
 import { IconButton } from '../../design-system/IconButton.tsx';
 import { spacing } from '../../design-system/layout.ts';
-import { ListRow } from '../../design-system/ListRow.tsx';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
 import { TextField } from '../../design-system/TextField.tsx';
@@ -24,13 +20,13 @@ import {
   type BrandDetails,
 } from '../../domain/brandDetails.ts';
 import { DEFAULT_CAPTION_SETTINGS } from '../../domain/captionSettings.ts';
-import { NICHE_LIBRARY } from '../../domain/niches/nicheLibrary.ts';
 import { useTier } from '../../operations/billing/useTier.ts';
 import { requireWritableBrand } from '../../operations/brands/requireWritableBrand.ts';
 import { createBrand, updateBrand } from '../../operations/brands/saveBrand.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { selectBrands } from '../../store/selectors.ts';
 import { useAppState } from '../../store/useAppState.ts';
+import { BrandContentFields } from './BrandContentFields.tsx';
 import { CaptionStyleOptions } from './CaptionStyleOptions.tsx';
 import { FormSection } from './FormSection.tsx';
 import { VoiceSampleFields } from './VoiceSampleFields.tsx';
@@ -55,7 +51,6 @@ function BrandEditor({ brand }: { brand: Brand | null }): ReactNode {
   );
   const [initialForm] = useState<BrandForm>(brand ?? EMPTY_FORM);
   const [form, setForm] = useState(initialForm);
-  const [isChoosingNiche, setIsChoosingNiche] = useState(false);
   const [nameProblem, setNameProblem] = useState<string | null>(null);
   const hasChanges = JSON.stringify(form) !== JSON.stringify(initialForm);
   const allowLeaving = useDiscardPrompt(hasChanges, brand ? 'Discard your changes?' : 'Discard this brand?');
@@ -66,11 +61,6 @@ function BrandEditor({ brand }: { brand: Brand | null }): ReactNode {
   function editName(name: string): void {
     updateForm({ name });
     setNameProblem(findBrandNameProblem(name, otherNames));
-  }
-
-  function selectNiche(selectedNiche: Niche): void {
-    updateForm({ niche: selectedNiche });
-    setIsChoosingNiche(false);
   }
 
   function showProblem(message: string): void {
@@ -134,20 +124,7 @@ function BrandEditor({ brand }: { brand: Brand | null }): ReactNode {
           onChangeText={editName}
         />
       </FormSection>
-      <FormSection title="Niche">
-        {niche === null || isChoosingNiche ? (
-          <NicheGrid selectedNiche={niche} onSelect={selectNiche} />
-        ) : (
-          <GroupedList>
-            <ListRow title={NICHE_LIBRARY[niche].label} value="Change" onPress={() => setIsChoosingNiche(true)} />
-          </GroupedList>
-        )}
-      </FormSection>
-      {niche !== null && (
-        <FormSection title="Topics" note="The week plan is built from these.">
-          <TopicsField niche={niche} topics={form.topics} onChange={(topics) => updateForm({ topics })} />
-        </FormSection>
-      )}
+      <BrandContentFields niche={niche} topics={form.topics} onChange={updateForm} />
       {(tier === 'studio' || initialForm.voiceSamples.length > 0) && (
         <FormSection title="Voice samples" note="Scripts follow their style. The words stay on this iPhone.">
           <VoiceSampleFields
@@ -172,4 +149,4 @@ export function EditBrandScreen({ route }: StaticScreenProps<{ brandId: string |
   return brand === undefined ? null : <BrandEditor key={brandId} brand={brand} />;
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.xxxl } });
+const styles = StyleSheet.create({ content: { gap: spacing.xxl } });

@@ -2,6 +2,7 @@ import { getEntitlementRoute, submitTransactionRoute, type Entitlement } from '@
 import type { ApiResult } from '../../api/createApiClient.ts';
 import type { StoreTransaction } from '../../device/account/AccountServices.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { syncUsage } from './syncUsage.ts';
 
 function saveEntitlement({ store, services }: AppRuntime, entitlement: Entitlement): void {
   store.updateValue('account', (account) => {
@@ -20,6 +21,8 @@ export async function submitTransaction(
   if (result.status === 'succeeded') {
     saveEntitlement(runtime, result.data);
     await transaction.finishTransaction().catch(runtime.services.errorReporter.reportError);
+    // The usage meter's limit and period follow the tier.
+    if (result.data.tier !== 'free') await syncUsage(runtime);
   }
   return result;
 }

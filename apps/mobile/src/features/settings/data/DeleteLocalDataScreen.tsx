@@ -31,14 +31,14 @@ export function DeleteLocalDataScreen(): ReactNode {
 
   return (
     <DeletionScreen
-      title="Delete everything on this iPhone?"
+      title="Delete this app’s data?"
       message={
         account
           ? 'This signs you out. Your account, your plan and videos in Photos stay.'
           : 'The app starts over. Videos in Photos stay.'
       }
       effects={[...localEffects, ...serverEffects]}
-      buttonLabel="Delete everything"
+      buttonLabel="Delete data"
       needsConnection={serverEffects.length > 0}
       onDelete={() => deleteLocalData(runtime)}
     />

@@ -22,8 +22,7 @@ export function ReferralCodeForm(): ReactNode {
     const result = await enterReferralCode(runtime, code);
     if (result.status === 'cancelled') return;
     runtime.services.playHaptic(result.status === 'succeeded' ? 'success' : 'error');
-    if (result.status === 'unreachable')
-      setErrorMessage('Can’t reach the server. Check your connection and try again.');
+    if (result.status === 'unreachable') setErrorMessage('Can’t reach the server. Check your connection.');
     if (result.status === 'failed')
       setErrorMessage(result.error.userMessage ?? 'That code didn’t work. Check it and try again in a minute.');
   });
