@@ -54,5 +54,21 @@ export async function readUserData(
       .select(['state', 'scheduledAt', 'publishedAt', 'permalink', 'failure'])
       .where('userId', '=', userId)
       .execute(),
+    postMetrics: await database
+      .selectFrom('postMetrics')
+      .select(['postId', 'viewSnapshots', 'averageWatchMs', 'retentionCurve'])
+      .where('userId', '=', userId)
+      .execute(),
+    reviewLinks: await database
+      .selectFrom('reviewLinks')
+      .select(['id', 'title', 'brandName', 'createdAt', 'expiresAt', 'revokedAt', 'decision'])
+      .where('userId', '=', userId)
+      .execute(),
+    reviewComments: await database
+      .selectFrom('reviewComments')
+      .innerJoin('reviewLinks', 'reviewLinks.id', 'reviewLinkId')
+      .select(['reviewLinkId', 'authorName', 'text', 'outputMs', 'reviewComments.createdAt'])
+      .where('userId', '=', userId)
+      .execute(),
   };
 }
