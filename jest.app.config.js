@@ -2,7 +2,7 @@ import preset from 'jest-expo/ios/jest-preset.js';
 
 /** Packages that publish untranspiled or ES module code. */
 const TRANSFORMED_PACKAGES =
-  'sonner-native|lucide-react-native|@shopify/flash-list|@shopify/react-native-skia|@noble|immer';
+  'sonner-native|lucide-react-native|@shopify/flash-list|@shopify/react-native-skia|@noble|@sentry|immer';
 
 export default {
   rootDir: import.meta.dirname,

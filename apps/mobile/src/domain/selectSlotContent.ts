@@ -11,6 +11,8 @@ export type ContentPreferences = {
   topics: string;
   /** All nine types, best first. */
   rankedVideoHookTypes: readonly VideoHookType[];
+  /** The type that the creator's results rank first. A week that lacks it takes it next. */
+  leadingVideoHookType?: VideoHookType | null;
 };
 
 /** The slots of earlier weeks, and those that the week being planned already has. Both are earliest first. */
@@ -39,14 +41,17 @@ export function selectSlotContent(preferences: ContentPreferences, history: Slot
  * for longest. Rank weights that interval, so the best type recurs about twice as often as the worst.
  */
 function selectContentType(
-  { niche, rankedVideoHookTypes }: ContentPreferences,
+  { niche, rankedVideoHookTypes, leadingVideoHookType = null }: ContentPreferences,
   { earlierSlots, weekSlots }: SlotHistory,
 ): ContentType {
   const { contentTypes } = NICHE_LIBRARY[niche];
   const slots = [...earlierSlots, ...weekSlots];
   const countWeekUses = (type: VideoHookType): number => weekSlots.filter((slot) => slot.videoHookType === type).length;
   const minimumUseCount = Math.min(...rankedVideoHookTypes.map(countWeekUses));
-  const candidates = contentTypes.filter(({ videoHookType }) => countWeekUses(videoHookType) === minimumUseCount);
+  const isLeadingTypeMissing = leadingVideoHookType !== null && countWeekUses(leadingVideoHookType) === 0;
+  const candidates = contentTypes.filter(({ videoHookType }) =>
+    isLeadingTypeMissing ? videoHookType === leadingVideoHookType : countWeekUses(videoHookType) === minimumUseCount,
+  );
 
   return findMaximum(candidates, ({ title, videoHookType }) => {
     const lastUseIndex = slots.findLastIndex((slot) => slot.contentType === title);

@@ -1,4 +1,5 @@
 import { hasActiveSession } from '../domain/account.ts';
+import { revokeSignedOutSession } from './account/signOut.ts';
 import type { AppRuntime } from './AppRuntime.ts';
 import { submitTransaction } from './billing/syncBilling.ts';
 import { startNotificationTasks } from './notifications/startNotificationTasks.ts';
@@ -18,6 +19,7 @@ export function startBackgroundTasks(runtime: AppRuntime): () => void {
     // The first call of this listener is the sync at launch.
     network.subscribeToConnectivity((isOnline) => {
       store.setTransientState({ isOnline });
+      if (isOnline) revokeSignedOutSession(runtime).catch(errorReporter.reportError);
       void syncServerState(runtime);
     }),
     appState.subscribeToForeground((isInForeground) => {
