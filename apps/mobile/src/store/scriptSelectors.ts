@@ -1,7 +1,7 @@
 import type { Script, ScriptReference, ScriptSettings } from '../domain/script.ts';
 import { suggestScriptSettings } from '../domain/suggestScriptSettings.ts';
 import type { VideoHook } from '../domain/videoHook.ts';
-import { selectActiveBrand, selectBrandIdeas } from './selectors.ts';
+import { selectActiveBrand } from './selectors.ts';
 import type { AppState } from './storeSchema.ts';
 
 export function selectScript({ ideas }: AppState, { ideaId, scriptId }: ScriptReference): Script | undefined {
@@ -16,5 +16,7 @@ export function selectVideoHook(
 }
 
 export function selectSuggestedScriptSettings(state: AppState, ideaId: string): ScriptSettings {
-  return suggestScriptSettings(selectActiveBrand(state), selectBrandIdeas(state), ideaId);
+  const brand = state.brands.get(state.ideas.get(ideaId)?.brandId ?? '') ?? selectActiveBrand(state);
+  const brandIdeas = [...state.ideas.values()].filter((idea) => idea.brandId === brand.id);
+  return suggestScriptSettings(brand, brandIdeas, ideaId);
 }
