@@ -47,11 +47,32 @@ test('editing a cut', async ({ page, preview }) => {
   await preview.pressButton('wait, (retake, cut)');
   await preview.saveScreenshot('first-cut-words');
   await preview.pressButton('Restore word');
+  await preview.pressButton('muscles');
+  await preview.saveScreenshot('first-cut-word-actions');
+  await preview.pressButton('Cut word');
   await preview.pressButton('Done');
 
   await preview.pressButton('Captions');
   await page.getByRole('radio', { name: 'Boxed' }).click();
   await preview.saveScreenshot('first-cut-captions');
+
+  await preview.pressButton('Back');
+  await page.evaluate(() => {
+    const { store } = window.preview.runtime;
+    store.updateRecord('ideas', [...store.getState().ideas.keys()][0], ({ cuts: [{ clips, takeAnalyses }] }) => {
+      takeAnalyses[0].isTooNoisy = true;
+      clips[0].removedRanges = clips[0].removedRanges.filter(({ reason }) => reason !== 'pause');
+    });
+  });
+  await preview.saveScreenshot('first-cut-too-noisy');
+
+  await page.evaluate(() => {
+    const { store } = window.preview.runtime;
+    store.updateRecord('ideas', [...store.getState().ideas.keys()][0], ({ takes }) => {
+      takes[0].videoPath = 'documents/removed.mov';
+    });
+  });
+  await preview.saveScreenshot('first-cut-video-removed');
 });
 
 test('processing, and a cut without captions', async ({ page, preview }) => {

@@ -14,12 +14,13 @@ const FIXTURE_WORDS = [
 ];
 
 /** A test runtime with a 6 s take that is cut to 3 s: two pauses and one filler of 1 s each are removed. */
-export async function createCutFixture({ seed, transcriptStatus = 'transcribed' } = {}) {
+export async function createCutFixture({ seed, transcriptStatus = 'transcribed', isTooNoisy = false } = {}) {
   const { idea, take } = buildFilmedIdea();
   take.durationMs = 6000;
   const analysis = {
     takeId: take.id,
     transcriptStatus,
+    isTooNoisy,
     wordsPath: 'documents/words.json',
     waveformPath: 'documents/waveform.json',
   };
@@ -33,6 +34,7 @@ export async function createCutFixture({ seed, transcriptStatus = 'transcribed' 
   const context = createTestRuntime({ seed: { ideas: [{ ...idea, cuts: [cut] }], ...seed } });
   const { files } = context.runtime.services;
   context.device.composition.videoMetadata.durationMs = take.durationMs;
+  await files.writeText(take.videoPath, 'mov');
   await files.writeText(analysis.wordsPath, JSON.stringify(transcriptStatus === 'transcribed' ? FIXTURE_WORDS : []));
   await files.writeText(analysis.waveformPath, '[1, 0, 1, 1, 1, 0]');
 

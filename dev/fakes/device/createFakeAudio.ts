@@ -3,15 +3,25 @@ import type {
   AudioRecorder,
   AudioRecordingListener,
   AudioServices,
+  LiveRecognitionOutcome,
+  LiveSpeechRecognizer,
   PlaybackState,
   SpeechModelStatus,
   SpeechTranscriber,
   TranscriptionResult,
+  TranscriptionUnavailableReason,
 } from '../../../apps/mobile/src/device/audio/AudioServices.ts';
 import type { FileStorage } from '../../../apps/mobile/src/device/storage/StorageServices.ts';
 
 const RECORDING_PATH = 'cache/recording.m4a';
 const WORD_DURATION_MS = 400;
+
+type FakeLiveRecognition = {
+  /** Sends one partial result for each word of `text`. */
+  emitSpeech: (text: string) => void;
+  /** As the system does. */
+  stopRecognition: () => void;
+};
 
 export type FakeAudioControls = {
   speechModelStatus: SpeechModelStatus;
@@ -29,6 +39,10 @@ export type FakeAudioControls = {
   interruptRecording: () => void;
   /** Null while no audio is loaded. */
   playbackState: PlaybackState | null;
+  /** When set, a live recognition ends at once with this outcome. */
+  liveRecognitionFailure: TranscriptionUnavailableReason | null;
+  /** Null while the live recognizer is not listening. */
+  liveRecognition: FakeLiveRecognition | null;
 };
 
 function createFakePlayer(controls: FakeAudioControls): AudioPlayer {
@@ -68,6 +82,30 @@ function createFakeTranscriber(controls: FakeAudioControls): SpeechTranscriber {
   };
 }
 
+function createFakeLiveRecognizer(controls: FakeAudioControls): LiveSpeechRecognizer {
+  return {
+    recognizeSpeech: async ({ signal, onWords }) =>
+      controls.liveRecognitionFailure ??
+      new Promise((resolve) => {
+        const words: string[] = [];
+        const endRecognition = (outcome: LiveRecognitionOutcome): void => {
+          controls.liveRecognition = null;
+          resolve(outcome);
+        };
+        signal.addEventListener('abort', () => endRecognition('cancelled'));
+        controls.liveRecognition = {
+          emitSpeech: (text) => {
+            for (const word of text.split(' ')) {
+              words.push(word);
+              onWords([...words]);
+            }
+          },
+          stopRecognition: () => endRecognition('stopped'),
+        };
+      }),
+  };
+}
+
 export function createFakeAudio(files: FileStorage): { services: AudioServices; controls: FakeAudioControls } {
   let activeListener: AudioRecordingListener | null = null;
 
@@ -78,6 +116,8 @@ export function createFakeAudio(files: FileStorage): { services: AudioServices; 
     recordingDurationMs: 20_000,
     recorderStatus: 'idle',
     playbackState: null,
+    liveRecognitionFailure: null,
+    liveRecognition: null,
     setSpokenText: (spokenText) => {
       const words = spokenText
         .split(' ')
@@ -119,6 +159,7 @@ export function createFakeAudio(files: FileStorage): { services: AudioServices; 
       audioRecorder,
       audioPlayer: createFakePlayer(controls),
       speechTranscriber: createFakeTranscriber(controls),
+      liveSpeechRecognizer: createFakeLiveRecognizer(controls),
     },
     controls,
   };

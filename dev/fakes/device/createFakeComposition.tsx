@@ -17,6 +17,8 @@ export type FakeCompositionControls = {
   videoMetadata: VideoMetadata;
   /** Where extracted audio has a voice. Null is phrases with pauses between them; an empty array is silence. */
   speechRanges: TimeRange[] | null;
+  /** Of the background in extracted audio. The voice peaks near 0.2. */
+  noiseAmplitude: number;
   renderOutcome: RenderOutcome;
   renderedPlans: RenderPlan[];
 };
@@ -34,6 +36,7 @@ export function createFakeComposition(files: FileStorage): {
   const controls: FakeCompositionControls = {
     videoMetadata: { durationMs: 12_000, width: 1080, height: 1920, hasAudio: true },
     speechRanges: null,
+    noiseAmplitude: 0.0005,
     renderOutcome: 'completed',
     renderedPlans: [],
   };
@@ -50,6 +53,7 @@ export function createFakeComposition(files: FileStorage): {
           durationMs,
           controls.speechRanges ?? listDefaultSpeechRanges(durationMs),
           sampleRate,
+          controls.noiseAmplitude,
         );
         return files.writeBytes(parseFakeUri(outputUri), encodeWav(samples, sampleRate));
       },

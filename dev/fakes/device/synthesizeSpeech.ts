@@ -1,7 +1,6 @@
 import type { TimeRange } from '@creator/video-editing';
 
 const AMPLITUDE = 0.2;
-const NOISE_AMPLITUDE = 0.0005;
 const SYLLABLES_PER_SECOND = 4;
 const PHRASE_INTERVAL_MS = 4000;
 
@@ -13,11 +12,16 @@ export function listDefaultSpeechRanges(durationMs: number): TimeRange[] {
   }));
 }
 
-/** Faint noise, and in `speechRanges` a voice whose pitch and loudness change with each syllable. */
-export function synthesizeSpeech(durationMs: number, speechRanges: TimeRange[], sampleRate: number): Float32Array {
+/** Noise, and in `speechRanges` a voice whose pitch and loudness change with each syllable. */
+export function synthesizeSpeech(
+  durationMs: number,
+  speechRanges: TimeRange[],
+  sampleRate: number,
+  noiseAmplitude: number,
+): Float32Array {
   const { sin, abs, round, min, PI } = Math;
   const convertToIndex = (timeMs: number): number => round((timeMs * sampleRate) / 1000);
-  const samples = new Float32Array(convertToIndex(durationMs)).map((_, index) => NOISE_AMPLITUDE * sin(index * index));
+  const samples = new Float32Array(convertToIndex(durationMs)).map((_, index) => noiseAmplitude * sin(index * index));
   for (const { startMs, endMs } of speechRanges) {
     const endIndex = min(samples.length, convertToIndex(endMs));
     let phase = 0;

@@ -11,6 +11,7 @@ export function buildCut(take: Take, overrides: Partial<Cut> = {}): Cut {
     scriptId: take.scriptId,
     createdAt: '2027-01-20T10:35:00.000Z',
     clips: [{ takeId: take.id, sourceRange: { startMs: 0, endMs: take.durationMs }, removedRanges: [] }],
+    replacedClips: [],
     captionEdits: [],
     captionSettings: DEFAULT_CAPTION_SETTINGS,
     isZoomEnabled: true,

@@ -1,9 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { commonStyles } from '../design-system/commonStyles.ts';
+import { Icon } from '../design-system/Icon.tsx';
 import { IconButton } from '../design-system/IconButton.tsx';
 import { radii, spacing } from '../design-system/layout.ts';
 import { Slider } from '../design-system/Slider.tsx';
@@ -15,6 +17,7 @@ import type { PlayerHandle } from '../device/PlayerProps.ts';
 import { useServices } from '../device/useServices.ts';
 import type { FilePath } from '../domain/filePath.ts';
 import { formatDuration } from '../domain/formatDuration.ts';
+import { isVideoMissing } from '../operations/takes/isVideoMissing.ts';
 
 type TakePlayerProps = {
   videoPath: FilePath;
@@ -24,8 +27,7 @@ type TakePlayerProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** A stored video with a play button and a scrubber. `style` sets its size. Give each video its own `key`. */
-export function TakePlayer({ videoPath, durationMs, isCropRaised, style }: TakePlayerProps): ReactNode {
+function StoredVideoPlayer({ videoPath, durationMs, isCropRaised, style }: TakePlayerProps): ReactNode {
   const { VideoPlayer, files, appState } = useServices();
   const { colors } = useTheme();
   const playerRef = useRef<PlayerHandle>(null);
@@ -83,8 +85,27 @@ export function TakePlayer({ videoPath, durationMs, isCropRaised, style }: TakeP
   );
 }
 
+/** A stored video with a play button and a scrubber. `style` sets its size. Give each video its own `key`. */
+export function TakePlayer(props: TakePlayerProps): ReactNode {
+  const { files } = useServices();
+  const { colors } = useTheme();
+  if (!isVideoMissing(files, props)) return <StoredVideoPlayer {...props} />;
+  return (
+    <View style={[commonStyles.centered, styles.notice, { backgroundColor: colors.surface }, props.style]}>
+      <Icon icon={VideoOff} size={34} color="textSecondary" />
+      <Text variant="headline" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        This video was removed
+      </Text>
+      <Text variant="footnote" color="textSecondary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        It’s no longer on this iPhone.
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   player: { justifyContent: 'flex-end', borderRadius: radii.sheet, overflow: 'hidden' },
+  notice: { gap: spacing.sm, padding: spacing.xl, borderRadius: radii.sheet },
   raisedCrop: { bottom: '-26%' },
   controls: {
     flexDirection: 'row',

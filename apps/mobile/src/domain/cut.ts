@@ -1,7 +1,7 @@
 import { instantSchema } from '@creator/contracts/primitives';
 import { z } from 'zod';
 import { captionSettingsSchema } from './captionSettings.ts';
-import { filePathSchema } from './filePath.ts';
+import { filePathSchema, type FilePath } from './filePath.ts';
 
 /** In the source time of a take; `endMs` is exclusive. */
 const sourceRangeSchema = z.object({ startMs: z.int().nonnegative(), endMs: z.int().nonnegative() });
@@ -24,6 +24,8 @@ const takeAnalysisSchema = z.object({
     'permissionDenied',
     'failed',
   ]),
+  /** No pauses were removed, because speech is too close to the level of the background. */
+  isTooNoisy: z.boolean().default(false),
   /** A JSON array of `AlignedWord`. */
   wordsPath: filePathSchema,
   /** A JSON array of levels from 0 to 1, evenly spaced over the take. */
@@ -35,6 +37,9 @@ export type TranscriptStatus = TakeAnalysis['transcriptStatus'];
 /** Everything that determines the video: equal edits of a cut give the same export. */
 const cutEditSchema = z.object({
   clips: z.array(clipSchema).min(1),
+  /** The parts of the original take that reshoots replace, with their edits. */
+  replacedClips: z.array(clipSchema),
+  /** Includes reshoots that are no longer in `clips`, since undo can bring them back. */
   takeAnalyses: z.array(takeAnalysisSchema),
   /** Replaces the caption of one of a take's words. An empty `text` hides it. */
   captionEdits: z.array(z.object({ takeId: z.uuid(), wordIndex: z.int().nonnegative(), text: z.string() })),
@@ -75,6 +80,18 @@ export function copyCutEdit(edit: CutEdit): CutEdit {
 
 export function areCutEditsEqual(left: CutEdit, right: CutEdit): boolean {
   return JSON.stringify(copyCutEdit(left)) === JSON.stringify(copyCutEdit(right));
+}
+
+/** The analyses of the takes that play in the cut. */
+export function listPlayedAnalyses({ clips, takeAnalyses }: CutEdit): TakeAnalysis[] {
+  return takeAnalyses.filter((analysis) => clips.some(({ takeId }) => takeId === analysis.takeId));
+}
+
+/** Those of the cut and of its exports. */
+export function listAnalysisPaths(cut: Cut): FilePath[] {
+  return [cut, ...cut.exports.map(({ edit }) => edit)]
+    .flatMap(({ takeAnalyses }) => takeAnalyses)
+    .flatMap(({ wordsPath, waveformPath }) => [wordsPath, waveformPath]);
 }
 
 export function hasTranscript({ takeAnalyses }: CutEdit): boolean {

@@ -1,4 +1,3 @@
-import { DEFAULT_WORDS_PER_MINUTE } from '@creator/contracts/scripts';
 import { z } from 'zod';
 
 export const WORDS_PER_MINUTE_RANGE = { minimumValue: 80, maximumValue: 220, step: 5 };
@@ -7,13 +6,16 @@ export const FONT_SIZE_RANGE = { minimumValue: 22, maximumValue: 48, step: 2 };
 
 export const teleprompterSettingsSchema = z.object({
   mode: z.enum(['script', 'cueNotes']),
-  wordsPerMinute: z.int().min(WORDS_PER_MINUTE_RANGE.minimumValue).max(WORDS_PER_MINUTE_RANGE.maximumValue),
+  isSpeechTrackingEnabled: z.boolean(),
+  /** Null uses the brand's measured speaking rate. */
+  wordsPerMinute: z.int().min(WORDS_PER_MINUTE_RANGE.minimumValue).max(WORDS_PER_MINUTE_RANGE.maximumValue).nullable(),
   fontSize: z.int().min(FONT_SIZE_RANGE.minimumValue).max(FONT_SIZE_RANGE.maximumValue),
 });
 export type TeleprompterSettings = z.infer<typeof teleprompterSettingsSchema>;
 
 export const DEFAULT_TELEPROMPTER_SETTINGS: TeleprompterSettings = {
   mode: 'script',
-  wordsPerMinute: DEFAULT_WORDS_PER_MINUTE,
+  isSpeechTrackingEnabled: false,
+  wordsPerMinute: null,
   fontSize: 32,
 };

@@ -49,8 +49,27 @@ export type SpeechTranscriber = {
   transcribeFile: (request: TranscriptionRequest) => Promise<TranscriptionResult>;
 };
 
+export type LiveRecognitionRequest = {
+  locale: string;
+  /** Uncommon words that the speaker is expected to say. */
+  expectedWords: string[];
+  signal: AbortSignal;
+  /** Receives every word heard since the start. A later call can revise the last few. */
+  onWords: (words: string[]) => void;
+};
+
+/** `cancelled`: by the request's `signal`. `stopped`: by the system, as for a phone call. */
+export type LiveRecognitionOutcome = 'cancelled' | 'stopped' | TranscriptionUnavailableReason;
+
+/** Listens to the microphone beside the camera, always on the device. */
+export type LiveSpeechRecognizer = {
+  /** Resolves when recognition ends. */
+  recognizeSpeech: (request: LiveRecognitionRequest) => Promise<LiveRecognitionOutcome>;
+};
+
 export type AudioServices = {
   audioRecorder: AudioRecorder;
   audioPlayer: AudioPlayer;
   speechTranscriber: SpeechTranscriber;
+  liveSpeechRecognizer: LiveSpeechRecognizer;
 };

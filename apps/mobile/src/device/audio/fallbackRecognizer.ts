@@ -1,30 +1,16 @@
 import type { TimedWord } from '@creator/video-editing';
 import { ExpoSpeechRecognitionModule, type ExpoSpeechRecognitionErrorCode } from 'expo-speech-recognition';
-import { speechTranscriberModule } from '../../../modules/speech-transcriber/index.ts';
-import type { TranscriptionRequest, TranscriptionResult, TranscriptionUnavailableReason } from './AudioServices.ts';
+import type { TranscriptionRequest, TranscriptionResult } from './AudioServices.ts';
 import { convertRunsToWords } from './convertRunsToWords.ts';
+import {
+  buildRecognitionOptions,
+  enqueueRecognition,
+  findOnDeviceLocale,
+  UNAVAILABLE_REASONS,
+} from './sharedRecognizer.ts';
 
-/** Apple's limit for `contextualStrings`. */
-const MAX_EXPECTED_WORD_COUNT = 100;
 /** The library only logs a failure to read the file, and then never sends `end`. */
 const INACTIVITY_TIMEOUT_MS = 90_000;
-
-const UNAVAILABLE_REASONS: Partial<Record<ExpoSpeechRecognitionErrorCode, TranscriptionUnavailableReason>> = {
-  'not-allowed': 'permissionDenied',
-  'service-not-allowed': 'modelNotInstalled',
-  'language-not-supported': 'unsupportedLocale',
-};
-
-/** The locale in the same language that `SFSpeechRecognizer` processes without a server, preferring the same region. */
-export async function findOnDeviceLocale(locale: string): Promise<string | undefined> {
-  const [language = '', ...subtags] = locale.split('-');
-  const { locales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
-  const sameLanguageTags = locales.filter((tag) => tag.startsWith(`${language}-`));
-  const sameRegionTags = sameLanguageTags.filter((tag) => subtags.some((subtag) => tag === `${language}-${subtag}`));
-  return [...sameRegionTags, ...sameLanguageTags].find((tag) =>
-    speechTranscriberModule.supportsOnDeviceRecognition(tag),
-  );
-}
 
 /**
  * The recognizer sends one final result per utterance. A result can also repeat the words from an
@@ -86,28 +72,17 @@ function runRecognizer({ audioUri, locale, expectedWords = [] }: TranscriptionRe
     }
 
     ExpoSpeechRecognitionModule.start({
-      lang: locale,
+      ...buildRecognitionOptions(locale, expectedWords),
       audioSource: { uri: audioUri },
-      requiresOnDeviceRecognition: true,
-      // iOS delivers each utterance before the last as a partial result, which the library marks as final.
-      interimResults: true,
-      continuous: true,
       addsPunctuation: true,
-      maxAlternatives: 1,
-      contextualStrings: expectedWords.slice(0, MAX_EXPECTED_WORD_COUNT),
     });
   });
 }
 
-/** The library has one recognizer and global events, so requests run one at a time. */
-let lastRecognition: Promise<unknown> = Promise.resolve();
-
 /** Transcribes with `SFSpeechRecognizer`. It never starts for a locale whose audio would go to Apple's servers. */
-export async function recognizeFile(request: TranscriptionRequest): Promise<TranscriptionResult> {
-  const recognition = lastRecognition.then(async (): Promise<TranscriptionResult> => {
+export function recognizeFile(request: TranscriptionRequest): Promise<TranscriptionResult> {
+  return enqueueRecognition(async (): Promise<TranscriptionResult> => {
     const locale = await findOnDeviceLocale(request.locale);
     return locale ? runRecognizer({ ...request, locale }) : { status: 'unavailable', reason: 'unsupportedLocale' };
   });
-  lastRecognition = Promise.allSettled([recognition]);
-  return recognition;
 }

@@ -1,7 +1,8 @@
 import { speechTranscriberModule } from '../../../modules/speech-transcriber/index.ts';
 import type { SpeechTranscriber } from './AudioServices.ts';
 import { convertRunsToWords } from './convertRunsToWords.ts';
-import { findOnDeviceLocale, recognizeFile } from './fallbackRecognizer.ts';
+import { recognizeFile } from './fallbackRecognizer.ts';
+import { findOnDeviceLocale } from './sharedRecognizer.ts';
 
 /** Uses Apple's `SpeechTranscriber` when its model is installed, and otherwise the older recognizer. */
 export const speechTranscriber: SpeechTranscriber = {

@@ -5,8 +5,12 @@ import type { Beat } from '../script.ts';
 /** The unit that the teleprompter's speed counts. `text` includes its punctuation. */
 export type PrompterWord = { text: string; beatIndex: number; hasSpaceAfter: boolean; isPlaceholder: boolean };
 
-/** Matches white space, up to two Chinese or Japanese characters (as `countWords` counts them), or a run of anything else. */
-const TOKEN_PATTERN = /\s+|[\u3040-\u30FF\u3400-\u9FFF]{1,2}|[^\s\u3040-\u30FF\u3400-\u9FFF]+/gu;
+/**
+ * Matches white space, up to two Chinese or Japanese characters or four Southeast Asian letters (as `countWords` counts
+ * them), or a run of anything else.
+ */
+const TOKEN_PATTERN =
+  /\s+|[\u3040-\u30FF\u3400-\u9FFF]{1,2}|(?:(?=\p{L})[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF]\p{M}*){1,4}|[^\s\u3040-\u30FF\u3400-\u9FFF]+/gu;
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08FF]/u;
 
 function splitBeat(spokenText: string, beatIndex: number): PrompterWord[] {
@@ -36,6 +40,13 @@ export function splitPrompterWords(beats: readonly Pick<Beat, 'spokenText'>[]): 
 /** The index of the first word in or after the beat; `words.length` when nothing is spoken from there on. */
 export function findBeatStartIndex(words: PrompterWord[], beatIndex: number): number {
   return words.filter((word) => word.beatIndex < beatIndex).length;
+}
+
+/** The cue to show when the word at `wordIndex` is next. After a beat ends it is the following one, even without words. */
+export function findCueIndex(words: PrompterWord[], wordIndex: number, beatCount: number): number {
+  const previousBeatIndex = words[wordIndex - 1]?.beatIndex ?? -1;
+  const hasBeatEnded = words[wordIndex]?.beatIndex !== previousBeatIndex;
+  return Math.min(beatCount - 1, hasBeatEnded ? previousBeatIndex + 1 : previousBeatIndex);
 }
 
 /** The first words of a beat take about as long as a second tap, which must go back further. */

@@ -22,6 +22,7 @@ import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import { useServices } from '../../device/useServices.ts';
 import { buildShareCaption } from '../../domain/buildShareCaption.ts';
 import type { CutExport } from '../../domain/cut.ts';
+import { formatByteCount } from '../../domain/formatByteCount.ts';
 import { formatDuration } from '../../domain/formatDuration.ts';
 import type { IdeaCut } from '../../operations/first-cut/findCut.ts';
 import { saveExportToPhotos, shareExport } from '../../operations/first-cut/shareExport.ts';
@@ -60,7 +61,6 @@ export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: Cu
   const playerHeight = Math.max(MIN_PLAYER_HEIGHT, useWindowDimensions().height * PLAYER_HEIGHT_RATIO);
   const hasRoomForTitle = outcome === null || playerHeight > MIN_PLAYER_HEIGHT;
   const isDelivered = outcome === 'saved' || outcome === 'shared';
-  const megabyteCount = Math.max(1, Math.round(cutExport.byteCount / 1_000_000));
 
   async function saveToPhotos(): Promise<void> {
     setIsSaving(true);
@@ -115,7 +115,7 @@ export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: Cu
         <View style={styles.labels}>
           <Title align="center">Ready to post</Title>
           <Text variant="callout" color="textSecondary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-            {`${formatDuration(cutExport.durationMs)} · ${OUTPUT_WIDTH}p · ${megabyteCount} MB`}
+            {`${formatDuration(cutExport.durationMs)} · ${OUTPUT_WIDTH}p · ${formatByteCount(cutExport.byteCount)}`}
           </Text>
         </View>
       )}

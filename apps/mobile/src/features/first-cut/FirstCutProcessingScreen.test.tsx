@@ -9,6 +9,7 @@ async function setUpTake({ hasAudio = true, firstCutCount = 0 } = {}) {
   const { idea, take } = buildFilmedIdea();
   take.hasAudio = hasAudio;
   const context = createTestRuntime({ seed: { ideas: [idea], lifetimeCounts: { ideaCount: 1, firstCutCount } } });
+  context.device.disk.files.set(take.videoPath, new Uint8Array(1));
   await renderApp(context.runtime);
   return { ...context, startFirstCut: () => void openFirstCut(context.runtime, idea.id, take.id) };
 }
@@ -31,6 +32,13 @@ it('says at once that a take has no sound', async () => {
   const { startFirstCut } = await setUpTake({ hasAudio: false });
   startFirstCut();
   expect(await screen.findByText('This take has no sound')).toBeOnTheScreen();
+});
+
+it('says that the video of a take was removed', async () => {
+  const { device, startFirstCut } = await setUpTake();
+  device.disk.files.clear();
+  startFirstCut();
+  expect(await screen.findByText('This video was removed')).toBeOnTheScreen();
 });
 
 it('succeeds on a retry after a failure', async () => {

@@ -7,6 +7,7 @@ import { PageSheet } from '../../design-system/PageSheet.tsx';
 import type { ScriptReference } from '../../domain/script.ts';
 import { listScriptVersions } from '../../domain/scriptVersions.ts';
 import { restoreScriptVersion } from '../../operations/scripts/updateScript.ts';
+import { useSpeakingRate } from '../../operations/takes/useSpeakingRate.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { selectScript } from '../../store/scriptSelectors.ts';
 import { useAppState } from '../../store/useAppState.ts';
@@ -17,6 +18,7 @@ export function ScriptHistoryScreen({ route }: StaticScreenProps<ScriptReference
   const navigation = useNavigation();
   const script = useAppState((state) => selectScript(state, route.params));
   const takes = useAppState((state) => state.ideas.get(route.params.ideaId)?.takes ?? []);
+  const { wordsPerMinute } = useSpeakingRate(route.params.ideaId);
   const [chosenVersionId, setChosenVersionId] = useState<string | null>(null);
   if (!script) return null;
   const currentVersionId = script.currentVersion.id;
@@ -47,6 +49,7 @@ export function ScriptHistoryScreen({ route }: StaticScreenProps<ScriptReference
           <VersionCard
             key={version.id}
             version={version}
+            wordsPerMinute={wordsPerMinute}
             takeCount={takes.filter((take) => take.scriptVersionId === version.id).length}
             isCurrent={version.id === currentVersionId}
             isSelected={version.id === selectedVersionId}

@@ -9,6 +9,7 @@ import { SelectionMark } from '../../design-system/SelectionMark.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
 import { calculateSpokenDurationMs } from '../../domain/calculateSpokenDurationMs.ts';
+import { formatClockTime } from '../../domain/clockTime.ts';
 import { formatCount } from '../../domain/formatCount.ts';
 import { formatDuration } from '../../domain/formatDuration.ts';
 import type { ScriptVersion } from '../../domain/script.ts';
@@ -25,6 +26,7 @@ const ORIGIN_LABELS: Record<ScriptVersion['origin'], string> = {
 
 type VersionCardProps = {
   version: ScriptVersion;
+  wordsPerMinute: number;
   takeCount: number;
   isCurrent: boolean;
   isSelected: boolean;
@@ -32,11 +34,18 @@ type VersionCardProps = {
 };
 
 /** Shows the start of the version's text, and all of it while selected. */
-export function VersionCard({ version, takeCount, isCurrent, isSelected, onSelect }: VersionCardProps): ReactNode {
+export function VersionCard({
+  version,
+  wordsPerMinute,
+  takeCount,
+  isCurrent,
+  isSelected,
+  onSelect,
+}: VersionCardProps): ReactNode {
   const details = [
-    dayjs(version.createdAt).format('MMM D, h:mm A'),
+    `${dayjs(version.createdAt).format('MMM D')}, ${formatClockTime(version.createdAt)}`,
     TONE_STYLES[version.tone].label,
-    formatDuration(calculateSpokenDurationMs(version.beats)),
+    formatDuration(calculateSpokenDurationMs(version.beats, wordsPerMinute)),
   ];
   return (
     <OptionCard role="radio" isSelected={isSelected} onPress={onSelect} style={styles.card}>

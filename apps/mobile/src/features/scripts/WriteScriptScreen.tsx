@@ -14,6 +14,7 @@ import { formatCount } from '../../domain/formatCount.ts';
 import { formatDuration } from '../../domain/formatDuration.ts';
 import { splitIntoBeats } from '../../domain/splitIntoBeats.ts';
 import { saveWrittenScript } from '../../operations/scripts/saveWrittenScript.ts';
+import { useSpeakingRate } from '../../operations/takes/useSpeakingRate.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { selectVideoHook } from '../../store/scriptSelectors.ts';
 import { useAppState } from '../../store/useAppState.ts';
@@ -26,6 +27,7 @@ export function WriteScriptScreen({
   const navigation = useNavigation();
   const hasIdea = useAppState((state) => state.ideas.has(ideaId));
   const videoHook = useAppState((state) => selectVideoHook(state, route.params));
+  const { wordsPerMinute } = useSpeakingRate(ideaId);
   const initialText = videoHook ? `${videoHook.text}\n` : '';
   const [text, setText] = useState(initialText);
   const selectionProps = usePlaceholderSelection(initialText);
@@ -38,7 +40,7 @@ export function WriteScriptScreen({
   const statistics = [
     formatCount(beats.length, 'beat'),
     formatCount(countSpokenWords(beats), 'word'),
-    formatDuration(calculateSpokenDurationMs(beats)),
+    formatDuration(calculateSpokenDurationMs(beats, wordsPerMinute)),
   ];
 
   function saveAndOpen(): void {

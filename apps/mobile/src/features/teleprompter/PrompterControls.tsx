@@ -14,6 +14,7 @@ import { spacing } from '../../design-system/layout.ts';
 import { Row } from '../../design-system/Row.tsx';
 import { VideoOverlaySurface } from '../../design-system/VideoOverlaySurface.tsx';
 import { OverlayIconButton } from './OverlayIconButton.tsx';
+import { PacePicker } from './PacePicker.tsx';
 import { SettingSlider } from './SettingSlider.tsx';
 import type { Prompter } from './usePrompter.ts';
 
@@ -25,8 +26,13 @@ function getScrollLabel({ isScrolling, wordIndex, words }: Prompter, isRecording
   return wordIndex === 0 && !isRecording ? 'Rehearse' : 'Resume';
 }
 
-function ScrollButtons({ prompter, isRecording }: PrompterControlsProps): ReactNode {
+function ScrollControls({ prompter, isRecording }: PrompterControlsProps): ReactNode {
   const label = getScrollLabel(prompter, isRecording);
+  const toggleProps = {
+    icon: prompter.isScrolling ? Pause : Play,
+    accessibilityLabel: `${label} script`,
+    onPress: prompter.toggleScrolling,
+  };
   return (
     <>
       <OverlayIconButton
@@ -35,15 +41,14 @@ function ScrollButtons({ prompter, isRecording }: PrompterControlsProps): ReactN
         isDisabled={prompter.wordIndex === 0}
         onPress={prompter.rewindBeat}
       />
-      <Button
-        label={label}
-        accessibilityLabel={`${label} script`}
-        icon={prompter.isScrolling ? Pause : Play}
-        variant="inverse"
-        size="small"
-        onPress={prompter.toggleScrolling}
-        style={commonStyles.fill}
-      />
+      {prompter.isTrackingSpeech ? (
+        <Button {...toggleProps} label={label} variant="inverse" size="small" style={commonStyles.fill} />
+      ) : (
+        <>
+          <OverlayIconButton {...toggleProps} />
+          <SettingSlider prompter={prompter} settingName="wordsPerMinute" />
+        </>
+      )}
     </>
   );
 }
@@ -73,14 +78,15 @@ function CueButtons({ prompter: { beats, beatIndex, showBeat } }: { prompter: Pr
 export function PrompterControls({ prompter, isRecording }: PrompterControlsProps): ReactNode {
   const [isAdjustingSize, setIsAdjustingSize] = useState(false);
   const isScriptMode = prompter.settings.mode === 'script';
+  const modeControls = isScriptMode ? (
+    <ScrollControls prompter={prompter} isRecording={isRecording} />
+  ) : (
+    <CueButtons prompter={prompter} />
+  );
   return (
     <VideoOverlaySurface style={styles.panel}>
       <Row>
-        {isScriptMode ? (
-          <ScrollButtons prompter={prompter} isRecording={isRecording} />
-        ) : (
-          <CueButtons prompter={prompter} />
-        )}
+        <PacePicker prompter={prompter} />
         <OverlayIconButton
           icon={ALargeSmall}
           accessibilityLabel="Adjust text size"
@@ -93,10 +99,9 @@ export function PrompterControls({ prompter, isRecording }: PrompterControlsProp
           onPress={prompter.toggleMode}
         />
       </Row>
-      {isAdjustingSize && <SettingSlider prompter={prompter} settingName="fontSize" />}
-      {!isAdjustingSize && isScriptMode && <SettingSlider prompter={prompter} settingName="wordsPerMinute" />}
+      <Row>{isAdjustingSize ? <SettingSlider prompter={prompter} settingName="fontSize" /> : modeControls}</Row>
     </VideoOverlaySurface>
   );
 }
 
-const styles = StyleSheet.create({ panel: { gap: spacing.xs, padding: spacing.sm, borderRadius: 30 } });
+const styles = StyleSheet.create({ panel: { gap: spacing.sm, padding: spacing.sm, borderRadius: 30 } });

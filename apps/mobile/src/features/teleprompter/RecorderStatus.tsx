@@ -1,5 +1,6 @@
 import { MAX_TAKE_DURATION_MS } from '@creator/contracts/limits';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import EarOff from 'lucide-react-native/icons/ear-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -11,9 +12,13 @@ import { useTheme } from '../../design-system/theme.tsx';
 import { VideoOverlaySurface } from '../../design-system/VideoOverlaySurface.tsx';
 import { formatDuration } from '../../domain/formatDuration.ts';
 import { TAKE_FAILURE_TEXTS, type TakeFailure } from './takeFailures.ts';
+import { TRACKING_FAILURE_MESSAGES } from './trackingFailures.ts';
+import type { Prompter } from './usePrompter.ts';
 import type { RecorderState } from './useTakeRecorder.ts';
 
-function getBannerProps(limitMs: number, failure: TakeFailure | null): ComponentProps<typeof StatusBanner> | null {
+type BannerProps = ComponentProps<typeof StatusBanner>;
+
+function getRecorderBanner(limitMs: number, failure: TakeFailure | null): BannerProps | null {
   if (failure) return { severity: 'danger', icon: CircleAlert, ...TAKE_FAILURE_TEXTS[failure] };
   if (limitMs >= MAX_TAKE_DURATION_MS) return null;
   if (limitMs === 0) {
@@ -22,6 +27,12 @@ function getBannerProps(limitMs: number, failure: TakeFailure | null): Component
   }
   const message = `There’s room for a take of up to ${formatDuration(limitMs)}.`;
   return { severity: 'warning', icon: HardDrive, title: 'Storage is running low', message };
+}
+
+function getTrackingBanner({ trackingFailure, settings }: Prompter): BannerProps | null {
+  if (!trackingFailure) return null;
+  const title = settings.mode === 'script' ? 'Switched to set speed' : 'Tap for the next cue';
+  return { severity: 'warning', icon: EarOff, title, message: TRACKING_FAILURE_MESSAGES[trackingFailure] };
 }
 
 function Countdown({ remainingSeconds }: { remainingSeconds: number }): ReactNode {
@@ -43,9 +54,10 @@ function Countdown({ remainingSeconds }: { remainingSeconds: number }): ReactNod
 }
 
 /** Fills the space between the script and the controls with the countdown, the saving state or a problem. */
-export function RecorderStatus({ state }: { state: RecorderState }): ReactNode {
+export function RecorderStatus({ state, prompter }: { state: RecorderState; prompter: Prompter }): ReactNode {
   const { colors } = useTheme();
-  const bannerProps = state.status === 'idle' ? getBannerProps(state.limitMs, state.failure) : null;
+  const recorderBanner = state.status === 'idle' ? getRecorderBanner(state.limitMs, state.failure) : null;
+  const bannerProps = recorderBanner ?? getTrackingBanner(prompter);
   return (
     <View style={[commonStyles.fill, commonStyles.centered]}>
       {state.status === 'countingDown' && <Countdown remainingSeconds={state.remainingSeconds} />}

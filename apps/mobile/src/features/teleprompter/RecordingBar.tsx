@@ -13,7 +13,8 @@ import { useTheme } from '../../design-system/theme.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
 import type { CameraProps } from '../../device/camera/CameraServices.ts';
 import { formatCount } from '../../domain/formatCount.ts';
-import { getNextTakeNumber, type Take } from '../../domain/take.ts';
+import { getNextTakeNumber } from '../../domain/take.ts';
+import type { FilmingSetup } from './FilmingSetup.ts';
 import { OverlayIconButton } from './OverlayIconButton.tsx';
 import { OverlayLabel } from './OverlayLabel.tsx';
 import { RecordingTimer } from './RecordingTimer.tsx';
@@ -28,21 +29,23 @@ const RECORD_BUTTON_LABELS: Record<RecorderState['status'], string> = {
 
 type RecordingBarProps = {
   state: RecorderState;
-  /** The script's takes, oldest first. */
-  takes: Take[];
+  setup: FilmingSetup;
   facing: CameraProps['facing'];
   isCameraReady: boolean;
   onToggleRecording: Action;
   onSwitchCamera: Action;
   onImport: Action;
-  onOpenTakes: Action;
   onClose: Action;
 };
 
 /** The record button and what stands beside it. Only the script is at the top of the screen, near the lens. */
-export function RecordingBar({ state, takes, facing, isCameraReady, ...actions }: RecordingBarProps): ReactNode {
+export function RecordingBar({ state, setup, facing, isCameraReady, ...actions }: RecordingBarProps): ReactNode {
   const { colors } = useTheme();
-  const lastTake = takes.at(-1);
+  const { earlierTakes, fixedFacing, subject } = setup;
+  const lastTake = earlierTakes.at(-1);
+  const takeLabel = subject.reshootTarget
+    ? `Beat ${subject.reshootTarget.beatIndex + 1}`
+    : `Take ${getNextTakeNumber(earlierTakes)}`;
   const isIdle = state.status === 'idle';
   const isActive = state.status === 'countingDown' || state.status === 'recording';
   const canStart = isIdle && isCameraReady && state.limitMs > 0;
@@ -51,7 +54,7 @@ export function RecordingBar({ state, takes, facing, isCameraReady, ...actions }
     <Row>
       <Row gap={spacing.md} style={commonStyles.fill}>
         {isIdle && <OverlayIconButton icon={X} accessibilityLabel="Close" onPress={actions.onClose} />}
-        {isIdle && (
+        {isIdle && !fixedFacing && (
           <OverlayIconButton
             icon={SwitchCamera}
             accessibilityLabel={facing === 'front' ? 'Use the rear camera' : 'Use the front camera'}
@@ -68,19 +71,19 @@ export function RecordingBar({ state, takes, facing, isCameraReady, ...actions }
         onPress={actions.onToggleRecording}
       />
       <Row gap={spacing.md} justify="flex-end" style={commonStyles.fill}>
-        {isIdle && (
+        {isIdle && !fixedFacing && (
           <OverlayIconButton icon={ImagePlus} accessibilityLabel="Import from Photos" onPress={actions.onImport} />
         )}
         {isIdle && lastTake && (
           <PressableScale
-            aria-label={`Show ${formatCount(takes.length, 'take')}`}
-            onPress={actions.onOpenTakes}
+            aria-label={`Show ${formatCount(earlierTakes.length, 'take')}`}
+            onPress={setup.onOpenTakes}
             style={[styles.thumbnailFrame, { borderColor: colors.textPrimary }]}
           >
             <Thumbnail path={lastTake.thumbnailPath} width={40} height={40} borderRadius={radii.thumbnail - 2} />
           </PressableScale>
         )}
-        {isActive && <OverlayLabel label={`Take ${getNextTakeNumber(takes)}`} />}
+        {(isActive || (fixedFacing && !lastTake)) && <OverlayLabel label={takeLabel} />}
       </Row>
     </Row>
   );

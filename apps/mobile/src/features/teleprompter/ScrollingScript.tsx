@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { interpolate, useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { radii, SCREEN_MARGIN } from '../../design-system/layout.ts';
 import { useTheme } from '../../design-system/theme.tsx';
 import { buildScrollCurve, type PrompterLine } from '../../domain/teleprompter/prompterLines.ts';
@@ -48,7 +49,7 @@ function ScriptLine({ prompter, line, fontSize, scrollOffset }: ScriptLineProps)
 
 /** The lines around the word position. A tap pauses or resumes, and a drag moves the position. */
 export function ScrollingScript({ prompter }: { prompter: Prompter }): ReactNode {
-  const { beats, beatIndex, words, wordIndex, wordPosition, settings, showBeat, toggleScrolling } = prompter;
+  const { beats, beatIndex, words, wordIndex, wordPosition, settings, showBeat, toggleScrolling, endDrag } = prompter;
   const { colors } = useTheme();
   const [{ fontSize, lines }, setLayout] = useState<ScriptLayout>({ fontSize: settings.fontSize, lines: [] });
   const lineHeight = getLineHeight(fontSize);
@@ -60,6 +61,10 @@ export function ScrollingScript({ prompter }: { prompter: Prompter }): ReactNode
       'worklet';
       const offset = interpolate(wordPosition.get(), wordPositions, offsets, 'clamp');
       wordPosition.set(interpolate(offset - changeY, offsets, wordPositions, 'clamp'));
+    },
+    onDeactivate: () => {
+      'worklet';
+      scheduleOnRN(endDrag, Math.floor(wordPosition.get()));
     },
   });
   const tapGesture = useTapGesture({ runOnJS: true, onActivate: toggleScrolling });

@@ -8,7 +8,7 @@ import { useTheme } from '../../design-system/theme.tsx';
 import type { Take } from '../../domain/take.ts';
 import { TakeProblemBanner } from './TakeProblemBanner.tsx';
 
-const PLAYER_HEIGHT_RATIO = 0.4;
+const PLAYER_HEIGHT_RATIO = 0.345;
 
 /** A mounted player can block the camera's microphone, so a still frame replaces it behind other screens. */
 export function SelectedTake({ take }: { take: Take }): ReactNode {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { spacing } from '../../design-system/layout.ts';
 import { Row } from '../../design-system/Row.tsx';
@@ -20,34 +20,49 @@ const LABEL_PROPS = { 'aria-hidden': true, maxFontSizeMultiplier: CONTROL_MAX_FO
 type SettingSliderProps = { prompter: Prompter; settingName: keyof typeof SLIDERS };
 
 export function SettingSlider({ prompter, settingName }: SettingSliderProps): ReactNode {
+  const { settings, speakingRate, updateSettings } = prompter;
   const { label, unit, spokenUnit, range } = SLIDERS[settingName];
-  const value = prompter.settings[settingName];
+  const value = settings[settingName];
+  const isSpeakingRate = (candidate: number): boolean =>
+    settingName === 'wordsPerMinute' && candidate === speakingRate.wordsPerMinute;
+  const isMeasuredRate = speakingRate.isMeasured && isSpeakingRate(value);
+
+  /** Back at the speaking rate, the speed follows that rate again as it changes. */
+  function saveValue(newValue: number): void {
+    updateSettings({ [settingName]: isSpeakingRate(newValue) ? null : newValue });
+  }
+
   return (
     <Row style={styles.row}>
-      <Row gap={spacing.xs} align="baseline" style={styles.value}>
-        <Text variant="title2" {...LABEL_PROPS}>
-          {value}
-        </Text>
-        <Text variant="footnote" color="textSecondary" {...LABEL_PROPS}>
-          {unit}
-        </Text>
-      </Row>
-      <Text variant="caption" color="textSecondary" {...LABEL_PROPS}>
-        {range.minimumValue}
-      </Text>
+      <View style={styles.value}>
+        <Row gap={spacing.xs} align="baseline">
+          <Text variant="title2" {...LABEL_PROPS}>
+            {value}
+          </Text>
+          <Text variant="footnote" color="textSecondary" {...LABEL_PROPS}>
+            {unit}
+          </Text>
+        </Row>
+        {isMeasuredRate && (
+          <Text variant="caption" color="success" {...LABEL_PROPS} style={styles.note}>
+            Your pace
+          </Text>
+        )}
+      </View>
       <Slider
         {...range}
         accessibilityLabel={label}
-        valueText={`${value} ${spokenUnit}`}
+        valueText={`${value} ${spokenUnit}${isMeasuredRate ? ', your pace' : ''}`}
         value={value}
-        onValueChange={(newValue) => prompter.updateSettings({ [settingName]: Math.round(newValue) })}
+        onValueChange={(newValue) => saveValue(Math.round(newValue))}
         style={commonStyles.fill}
       />
-      <Text variant="caption" color="textSecondary" {...LABEL_PROPS}>
-        {range.maximumValue}
-      </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.md }, value: { minWidth: 80 } });
+const styles = StyleSheet.create({
+  row: { flex: 1, paddingHorizontal: spacing.sm },
+  value: { minWidth: 72 },
+  note: { marginTop: -3 },
+});

@@ -9,6 +9,7 @@ async function openTakes(secondTakeOverrides = {}) {
   const { idea, script, take } = buildFilmedIdea();
   const secondTake = buildTake(script, { takeNumber: 2, videoPath: 'documents/second.mov', ...secondTakeOverrides });
   const context = createTestRuntime({ seed: { ideas: [{ ...idea, takes: [take, secondTake] }] } });
+  for (const { videoPath } of [take, secondTake]) context.device.disk.files.set(videoPath, new Uint8Array(1));
   await renderApp(context.runtime, 'Takes', { ideaId: idea.id, scriptId: script.id });
   return { ...context, secondTake, readIdea: () => context.store.getState().ideas.get(idea.id) };
 }
@@ -68,6 +69,21 @@ it('offers no First Cut for a take without sound', async () => {
   await openTakes({ hasAudio: false });
   await selectSecondTake();
   expect(screen.queryByRole('button', { name: 'Make First Cut' })).toBeNull();
+});
+
+it('says that the video of a take was removed, and offers no First Cut', async () => {
+  const { device, secondTake } = await openTakes();
+  device.disk.files.delete(secondTake.videoPath);
+  await selectSecondTake();
+  await screen.findByText('This video was removed');
+  expect(screen.queryByRole('button', { name: 'Make First Cut' })).toBeNull();
+});
+
+it('says why a take could not be checked against the script', async () => {
+  const { device } = await openTakes();
+  device.audio.transcriptionResult = { status: 'unavailable', reason: 'unsupportedLocale' };
+  await selectSecondTake();
+  expect(await screen.findByText('Your iPhone can’t check takes in this language yet.')).toBeOnTheScreen();
 });
 
 it('adds and selects a video from Photos', async () => {

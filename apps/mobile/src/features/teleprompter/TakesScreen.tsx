@@ -17,12 +17,15 @@ import { Screen } from '../../design-system/Screen.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
 import type { MenuItem } from '../../device/system/SystemServices.ts';
+import { getReshotCoverage, suggestBestTake } from '../../domain/beatCoverage.ts';
 import type { Take } from '../../domain/take.ts';
 import { findCutOfTake } from '../../operations/first-cut/findCut.ts';
 import { openFirstCut } from '../../operations/first-cut/openFirstCut.ts';
 import { deleteTake } from '../../operations/takes/deleteTake.ts';
+import { isVideoMissing } from '../../operations/takes/isVideoMissing.ts';
 import { selectTake } from '../../operations/takes/selectTake.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
+import { CoverageBar } from './reshoot/CoverageBar.tsx';
 import { SelectedTake } from './SelectedTake.tsx';
 import { TakeRow } from './TakeRow.tsx';
 import { useScriptTakes, type ScriptParams, type ScriptTakes } from './useScriptTakes.ts';
@@ -30,12 +33,18 @@ import { useTakeImport } from './useTakeImport.ts';
 
 type MenuAction = MenuItem & { action: Action };
 
-function Takes({ idea, script, takes }: ScriptTakes): ReactNode {
+function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const { isImporting, importTake } = useTakeImport(idea.id, script);
+  const { isImporting, importTake } = useTakeImport(subject);
   const selectedTake = takes.find(({ id }) => id === script.selectedTakeId) ?? takes.at(-1);
   const hasCut = (take: Take): boolean => Boolean(findCutOfTake(idea, take.id));
+  const hasVideo = (take: Take): boolean => !isVideoMissing(runtime.services.files, take);
+  const isOutdated = (take: Take): boolean => take.scriptVersionId !== script.currentVersion.id;
+  const bestTake = suggestBestTake(
+    idea,
+    takes.filter((take) => hasVideo(take) && !isOutdated(take)),
+  );
   const openTeleprompter = (): void => navigation.navigate('Teleprompter', { ideaId: idea.id, scriptId: script.id });
 
   async function showMenu(items: MenuAction[]): Promise<void> {
@@ -80,9 +89,11 @@ function Takes({ idea, script, takes }: ScriptTakes): ReactNode {
         trailing={<IconButton icon={Ellipsis} accessibilityLabel="More" onPress={() => showMenu(menuItems)} />}
       />
       <SelectedTake take={selectedTake} />
+      <CoverageBar idea={idea} take={selectedTake} />
     </>
   );
-  const footer = selectedTake.hasAudio ? (
+  const canBeCut = selectedTake.hasAudio && hasVideo(selectedTake);
+  const footer = canBeCut ? (
     <Row>
       <Button label="New take" variant="secondary" onPress={openTeleprompter} />
       <Button
@@ -106,7 +117,10 @@ function Takes({ idea, script, takes }: ScriptTakes): ReactNode {
             take={take}
             isSelected={take.id === selectedTake.id}
             hasCut={hasCut(take)}
-            isOutdated={take.scriptVersionId !== script.currentVersion.id}
+            hasVideo={hasVideo(take)}
+            coverage={getReshotCoverage(idea, take)}
+            isBest={take === bestTake}
+            isOutdated={isOutdated(take)}
             onSelect={() => selectTake(runtime, idea.id, take)}
             onOpenMenu={() => showMenu([createDeleteItem(take)])}
           />

@@ -7,60 +7,57 @@ import { Screen } from '../../design-system/Screen.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
 import type { CameraHandle, CameraProps } from '../../device/camera/CameraServices.ts';
 import { useServices } from '../../device/useServices.ts';
-import type { Script } from '../../domain/script.ts';
-import type { Take } from '../../domain/take.ts';
+import { useSpeakingRate } from '../../operations/takes/useSpeakingRate.ts';
 import { CueNote } from './CueNote.tsx';
+import type { FilmingSetup } from './FilmingSetup.ts';
 import { PrompterControls } from './PrompterControls.tsx';
 import { RecorderStatus } from './RecorderStatus.tsx';
 import { RecordingBar } from './RecordingBar.tsx';
 import { Scrim } from './Scrim.tsx';
 import { ScrollingScript } from './ScrollingScript.tsx';
 import { usePrompter } from './usePrompter.ts';
+import { useSpeechTracking } from './useSpeechTracking.ts';
 import { useTakeRecorder, type RecorderState } from './useTakeRecorder.ts';
 
 const TEXT_SCRIM_OPACITY = 0.76;
 
 type TeleprompterCameraProps = {
-  ideaId: string;
-  script: Script;
-  takes: Take[];
+  setup: FilmingSetup;
   isImporting: boolean;
   onImport: Action;
-  onOpenTakes: () => void;
   onCameraError: (error: Error) => void;
 };
 
 export function TeleprompterCamera({
-  ideaId,
-  script,
-  takes,
+  setup,
   isImporting,
   onImport,
-  onOpenTakes,
   onCameraError,
 }: TeleprompterCameraProps): ReactNode {
+  const { subject, beats, locale, fixedFacing, onTakeSaved } = setup;
   const { Camera, keepScreenAwake } = useServices();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const cameraRef = useRef<CameraHandle>(null);
-  const [facing, setFacing] = useState<CameraProps['facing']>('front');
+  const [facing, setFacing] = useState<CameraProps['facing']>(fixedFacing ?? 'front');
   const [isCameraReady, setIsCameraReady] = useState(false);
-  const prompter = usePrompter(script.currentVersion.beats);
+  const prompter = usePrompter(beats, useSpeakingRate(subject.ideaId));
   const recorder = useTakeRecorder({
     cameraRef,
     facing,
-    ideaId,
-    script,
+    subject,
     onCountdownStart: () => {
       prompter.setIsPlaying(false);
+      prompter.setTrackingFailure(null);
       prompter.showBeat(0);
     },
     onRecordingChange: prompter.setIsPlaying,
-    onTakeSaved: onOpenTakes,
+    onTakeSaved,
   });
   const state: RecorderState = isImporting ? { status: 'saving' } : recorder.state;
   const isRecording = state.status === 'recording';
 
+  useSpeechTracking(prompter, locale, state.status);
   useEffect(() => keepScreenAwake(), [keepScreenAwake]);
 
   const backdrop = (
@@ -88,17 +85,16 @@ export function TeleprompterCamera({
         )}
       </View>
       <View style={styles.controls}>
-        <RecorderStatus state={state} />
+        <RecorderStatus state={state} prompter={prompter} />
         {(state.status === 'idle' || isRecording) && <PrompterControls prompter={prompter} isRecording={isRecording} />}
         <RecordingBar
           state={state}
-          takes={takes}
+          setup={setup}
           facing={facing}
           isCameraReady={isCameraReady}
           onToggleRecording={recorder.toggleRecording}
           onSwitchCamera={() => setFacing(facing === 'front' ? 'back' : 'front')}
           onImport={onImport}
-          onOpenTakes={onOpenTakes}
           onClose={() => navigation.goBack()}
         />
       </View>

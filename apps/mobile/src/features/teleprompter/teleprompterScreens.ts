@@ -1,4 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { BeatReshootScreen } from './reshoot/BeatReshootScreen.tsx';
+import { TakeBeatsScreen } from './reshoot/TakeBeatsScreen.tsx';
 import { TakesScreen } from './TakesScreen.tsx';
 import { TeleprompterScreen } from './TeleprompterScreen.tsx';
 
@@ -8,4 +10,6 @@ const teleprompterOptions: NativeStackNavigationOptions = { animation: 'slide_fr
 export const teleprompterScreens = {
   Teleprompter: { screen: TeleprompterScreen, options: teleprompterOptions },
   Takes: TakesScreen,
+  TakeBeats: TakeBeatsScreen,
+  BeatReshoot: { screen: BeatReshootScreen, options: teleprompterOptions },
 };

@@ -1,9 +1,11 @@
 import { useMemo, useState } from 'react';
-import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Beat } from '../../domain/script.ts';
+import type { SpeakingRate } from '../../domain/speakingRate.ts';
 import {
   findBeatStartIndex,
+  findCueIndex,
   findRewindIndex,
   splitPrompterWords,
   type PrompterWord,
@@ -11,19 +13,37 @@ import {
 import type { TeleprompterSettings } from '../../domain/teleprompterSettings.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
+import type { TrackingFailure } from './trackingFailures.ts';
 import { useConstantSpeed } from './useConstantSpeed.ts';
+
+/** Shorter than a spoken word, so that the text adds little to the recognizer's own delay. */
+const FOLLOW_DURATION_MS = 250;
 
 export type Prompter = {
   beats: Beat[];
   words: PrompterWord[];
-  settings: TeleprompterSettings;
+  /** `wordsPerMinute` is the user's own choice, or else `speakingRate`. */
+  settings: TeleprompterSettings & { wordsPerMinute: number };
+  speakingRate: SpeakingRate;
   /** The number of words spoken so far, with a fraction. The text follows it, whatever sets it. */
   wordPosition: SharedValue<number>;
   /** The whole part of `wordPosition`. It is `words.length` at the end. */
   wordIndex: number;
   /** The beat that is being read, or the cue that is shown. */
   beatIndex: number;
+  /** A new object each time that the user moves the position. */
+  lastSeek: { wordIndex: number };
+  isPlaying: boolean;
+  /** The script is shown, playing and not at its end. */
   isScrolling: boolean;
+  /** Speech tracking is enabled and has not failed. */
+  isTrackingSpeech: boolean;
+  trackingFailure: TrackingFailure | null;
+  setTrackingFailure: (failure: TrackingFailure | null) => void;
+  /** Moves smoothly to the word that the speaker will say next. */
+  scrollToWord: (wordIndex: number) => void;
+  /** Reports where a drag has left `wordPosition`. */
+  endDrag: (wordIndex: number) => void;
   setIsPlaying: (isPlaying: boolean) => void;
   /** Pauses or resumes. At the end, it starts again from the first word. */
   toggleScrolling: () => void;
@@ -34,23 +54,27 @@ export type Prompter = {
 };
 
 /** The reading position in a script, for both the scrolling text and Cue Notes. */
-export function usePrompter(beats: Beat[]): Prompter {
+export function usePrompter(beats: Beat[], speakingRate: SpeakingRate): Prompter {
   const { store } = useRuntime();
-  const settings = useAppState((state) => state.teleprompterSettings);
+  const storedSettings = useAppState((state) => state.teleprompterSettings);
+  const settings = { ...storedSettings, wordsPerMinute: storedSettings.wordsPerMinute ?? speakingRate.wordsPerMinute };
   const words = useMemo(() => splitPrompterWords(beats), [beats]);
   const wordPosition = useSharedValue(0);
   const [wordIndex, setWordIndex] = useState(0);
   // A beat can have a cue and no words, so the word position cannot identify every cue.
   const [cueIndex, setCueIndex] = useState(0);
   const [isPlaying, setIsPlaying] = useState(false);
+  const [lastSeek, setLastSeek] = useState({ wordIndex: 0 });
+  const [trackingFailure, setTrackingFailure] = useState<TrackingFailure | null>(null);
 
   const isScriptMode = settings.mode === 'script';
   const hasEnded = wordIndex >= words.length;
   const isScrolling = isPlaying && isScriptMode && !hasEnded;
+  const isTrackingSpeech = settings.isSpeechTrackingEnabled && trackingFailure === null;
   const beatIndex = isScriptMode ? ((words[wordIndex] ?? words.at(-1))?.beatIndex ?? 0) : cueIndex;
 
   useConstantSpeed(wordPosition, {
-    isActive: isScrolling,
+    isActive: isScrolling && !isTrackingSpeech,
     wordCount: words.length,
     wordsPerMinute: settings.wordsPerMinute,
   });
@@ -64,6 +88,7 @@ export function usePrompter(beats: Beat[]): Prompter {
   function seekToWord(index: number): void {
     wordPosition.set(index);
     setWordIndex(index);
+    setLastSeek({ wordIndex: index });
   }
 
   function showBeat(newBeatIndex: number): void {
@@ -79,13 +104,24 @@ export function usePrompter(beats: Beat[]): Prompter {
     beats,
     words,
     settings,
+    speakingRate,
     wordPosition,
     wordIndex,
     beatIndex,
+    lastSeek,
+    isPlaying,
     isScrolling,
+    isTrackingSpeech,
+    trackingFailure,
+    setTrackingFailure,
     setIsPlaying,
     showBeat,
     updateSettings,
+    scrollToWord: (index) => {
+      if (index !== wordIndex) setCueIndex(findCueIndex(words, index, beats.length));
+      wordPosition.set(withTiming(index, { duration: FOLLOW_DURATION_MS }));
+    },
+    endDrag: (index) => setLastSeek({ wordIndex: index }),
     rewindBeat: () => seekToWord(findRewindIndex(words, wordIndex)),
     toggleScrolling: () => {
       if (hasEnded) seekToWord(0);

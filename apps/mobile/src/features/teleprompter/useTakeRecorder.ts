@@ -2,9 +2,9 @@ import { MAX_TAKE_DURATION_MS } from '@creator/contracts/limits';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { toast } from 'sonner-native';
 import type { CameraHandle, CameraProps } from '../../device/camera/CameraServices.ts';
-import type { Script } from '../../domain/script.ts';
+import type { Take } from '../../domain/take.ts';
 import { calculateRecordingLimitMs } from '../../domain/teleprompter/calculateRecordingLimitMs.ts';
-import { saveTake } from '../../operations/takes/saveTake.ts';
+import { saveTake, type TakeSubject } from '../../operations/takes/saveTake.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { MAX_TAKE_MINUTES, type TakeFailure } from './takeFailures.ts';
 
@@ -19,11 +19,10 @@ export type RecorderState =
 type TakeRecorderOptions = {
   cameraRef: RefObject<CameraHandle | null>;
   facing: CameraProps['facing'];
-  ideaId: string;
-  script: Script;
+  subject: TakeSubject;
   onCountdownStart: () => void;
   onRecordingChange: (isRecording: boolean) => void;
-  onTakeSaved: () => void;
+  onTakeSaved: (take: Take) => void;
 };
 
 type TakeRecorder = {
@@ -41,7 +40,7 @@ function showLimitToast(limitMs: number): void {
 }
 
 export function useTakeRecorder(options: TakeRecorderOptions): TakeRecorder {
-  const { cameraRef, facing, ideaId, script, onCountdownStart, onRecordingChange, onTakeSaved } = options;
+  const { cameraRef, facing, subject, onCountdownStart, onRecordingChange, onTakeSaved } = options;
   const runtime = useRuntime();
   const { appState, clock, errorReporter, files, playHaptic } = runtime.services;
   const readLimitMs = (): number => calculateRecordingLimitMs(files.getAvailableByteCount());
@@ -70,14 +69,14 @@ export function useTakeRecorder(options: TakeRecorderOptions): TakeRecorder {
   async function saveRecording(videoUri: string, reachedLimitMs: number | null): Promise<void> {
     const source = facing === 'front' ? 'frontCamera' : 'backCamera';
     const wasInterrupted = !isStopRequestedRef.current && reachedLimitMs === null;
-    const result = await saveTake(runtime, { ideaId, script, videoUri, source, wasInterrupted });
+    const result = await saveTake(runtime, { ...subject, videoUri, source, wasInterrupted });
     if (result.status !== 'saved') {
       resetState(result.status);
       return;
     }
     playHaptic(result.take.hasAudio ? 'success' : 'error');
     if (reachedLimitMs !== null) showLimitToast(reachedLimitMs);
-    onTakeSaved();
+    onTakeSaved(result.take);
   }
 
   const advanceCountdown = useEffectEvent(() => {

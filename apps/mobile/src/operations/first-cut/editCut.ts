@@ -40,7 +40,7 @@ export function undoCutEdit(store: AppStore, reference: CutReference): void {
   const history = undoHistoryStore.getState()[reference.cutId] ?? [];
   const previousEdit = history.at(-1);
   if (!ideaCut || !previousEdit) return;
-  // No edit changes `takeAnalyses`. Keeping its identity prevents the screens from reading its files again.
+  // The current analyses cover every earlier edit, and keeping them spares the screens from reading the files again.
   saveEdit(store, ideaCut, { ...previousEdit, takeAnalyses: ideaCut.cut.takeAnalyses });
   undoHistoryStore.setState({ [reference.cutId]: history.slice(0, -1) });
 }

@@ -48,7 +48,7 @@ it('gives audio and video the same length after 40 cuts between frames', async (
   }));
   editCut(store, reference, { clips: [{ ...getIdeaCut().cut.clips[0], removedRanges }] });
   let sampleCount;
-  observeNextRender((plan) => (sampleCount = (device.disk.files.get(parseFakeUri(plan.audioUri)).length - 44) / 2));
+  observeNextRender((plan) => (sampleCount = (device.disk.files.get(parseFakeUri(plan.audioUri)).length - 44) / 4));
   await runExport();
   const frameCount = device.composition.renderedPlans[0].segments.reduce((sum, segment) => sum + segment.frameCount, 0);
   expect(sampleCount).toBe(frameCount * 1600);

@@ -3,6 +3,7 @@ import {
   buildSegments,
   calculateOutputDurationMs,
   convertFrameToMs,
+  OUTPUT_CHANNEL_COUNT,
   OUTPUT_SAMPLE_RATE,
 } from '@creator/video-editing';
 import type { Services } from '../../device/Services.ts';
@@ -15,11 +16,12 @@ import { writeOverlayImages } from './overlays/writeOverlayImages.ts';
 import { readCutAnalysis } from './readCutAnalysis.ts';
 import { renderVerifiedVideo } from './renderVerifiedVideo.ts';
 import { resolveRenderSegments } from './resolveRenderSegments.ts';
-import { runMediaTask, throwIfAborted, type MediaTask, type MediaTaskResult } from './runMediaTask.ts';
+import { runMediaTask, type MediaTask, type MediaTaskResult } from './runMediaTask.ts';
 import { writeCutAudio } from './writeCutAudio.ts';
 
 /** About 16 Mbit/s, which 1080p H.264 from an iPhone stays under. */
 const VIDEO_BYTES_PER_MS = 2000;
+/** Of one 16-bit channel. */
 const AUDIO_BYTES_PER_MS = (2 * OUTPUT_SAMPLE_RATE) / 1000;
 const THUMBNAIL_HEIGHT = 960;
 
@@ -46,7 +48,8 @@ export function findCurrentExport({ files }: Services, cut: Cut): CutExport | un
 function estimateRequiredByteCount(ideaCut: IdeaCut): number {
   const sourceDurationMs = listCutTakes(ideaCut).reduce((sum, { durationMs }) => sum + durationMs, 0);
   const outputDurationMs = calculateOutputDurationMs(buildSegments(ideaCut.cut.clips));
-  return sourceDurationMs * AUDIO_BYTES_PER_MS + outputDurationMs * (AUDIO_BYTES_PER_MS + VIDEO_BYTES_PER_MS);
+  const outputBytesPerMs = OUTPUT_CHANNEL_COUNT * AUDIO_BYTES_PER_MS + VIDEO_BYTES_PER_MS;
+  return sourceDurationMs * AUDIO_BYTES_PER_MS + outputDurationMs * outputBytesPerMs;
 }
 
 /** Uses a frame with the first caption on it. An export is still usable without a thumbnail. */
@@ -95,7 +98,7 @@ async function saveExport(
       byteCount: files.getByteCount(videoPath) ?? 0,
       edit: copyCutEdit(cut),
     };
-    throwIfAborted(signal);
+    signal.throwIfAborted();
     store.updateRecord('ideas', idea.id, (draft) => {
       draft.cuts.find((candidate) => candidate.id === cut.id)?.exports.push(cutExport);
     });
@@ -118,9 +121,10 @@ export async function exportCut(
   const currentExport = findCurrentExport(services, cut);
   if (currentExport) return { status: 'succeeded', value: currentExport };
 
+  const takes = listCutTakes(ideaCut);
   return runMediaTask(
     services,
-    { signal, requiredByteCount: estimateRequiredByteCount(ideaCut) },
+    { signal, takes, requiredByteCount: estimateRequiredByteCount(ideaCut) },
     async (temporaryDirectory) => {
       function startStep(step: ExportStep): MediaTask {
         const [startProgress, endProgress] = STEP_PROGRESS_RANGES[step];
@@ -130,7 +134,6 @@ export async function exportCut(
         return { services, temporaryDirectory, signal, onProgress: reportProgress };
       }
 
-      const takes = listCutTakes(ideaCut);
       const { wordsByTakeId } = await readCutAnalysis(files, cut.takeAnalyses);
       const timeline = buildCutTimeline(idea, cut, wordsByTakeId);
       const audioPath = await writeCutAudio(startStep('audio'), takes, timeline.segments);

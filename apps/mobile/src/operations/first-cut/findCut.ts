@@ -12,7 +12,13 @@ export function findCut({ ideas }: AppState, { ideaId, cutId }: CutReference): I
 }
 
 export function findCutOfTake(idea: Idea, takeId: string): Cut | undefined {
-  return idea.cuts.find((cut) => cut.clips.some((clip) => clip.takeId === takeId));
+  return idea.cuts.find((cut) => [...cut.clips, ...cut.replacedClips].some((clip) => clip.takeId === takeId));
+}
+
+/** The take that the cut was made from, as opposed to its reshoots. */
+export function getOriginalTakeId({ idea, cut }: IdeaCut): string {
+  const { id, reshootTarget } = getTake(idea, cut.clips[0]?.takeId ?? '');
+  return reshootTarget?.originalTakeId ?? id;
 }
 
 /** A take is never deleted while a cut uses it, so a missing one is a defect. */

@@ -8,11 +8,13 @@ import { processTake } from './processTake.ts';
 function setUpTake(seed) {
   const { idea, take } = buildFilmedIdea();
   const context = createTestRuntime({ seed: { ideas: [idea], ...seed } });
+  context.device.disk.files.set(take.videoPath, new Uint8Array(1));
   const controller = new AbortController();
   const getIdea = () => context.store.getState().ideas.get(idea.id);
   const runProcessing = () =>
     processTake(context.runtime, getIdea(), take, { signal: controller.signal, onProgress: () => undefined });
-  return { ...context, controller, getIdea, runProcessing };
+  const listAnalysisFiles = () => [...context.device.disk.files.keys()].filter((path) => path.includes('/analyses/'));
+  return { ...context, take, listAnalysisFiles, controller, getIdea, runProcessing };
 }
 
 it('removes pauses without a transcript', async () => {
@@ -54,16 +56,26 @@ it('does not spend the free First Cut', async () => {
 });
 
 it('replaces the cut and its files when a take is processed again', async () => {
-  const { device, getIdea, runProcessing } = setUpTake();
+  const { listAnalysisFiles, getIdea, runProcessing } = setUpTake();
   await runProcessing();
   const { value } = await runProcessing();
   const [{ wordsPath, waveformPath }] = value.takeAnalyses;
-  expect([getIdea().cuts, [...device.disk.files.keys()]]).toEqual([[value], [wordsPath, waveformPath]]);
+  expect([getIdea().cuts, listAnalysisFiles()]).toEqual([[value], [wordsPath, waveformPath]]);
 });
 
 it('saves nothing when it is cancelled', async () => {
-  const { device, controller, getIdea, runProcessing } = setUpTake();
+  const { device, take, controller, getIdea, runProcessing } = setUpTake();
   const resultPromise = runProcessing();
   controller.abort();
-  expect([(await resultPromise).status, getIdea().cuts, device.disk.files.size]).toEqual(['cancelled', [], 0]);
+  expect([(await resultPromise).status, getIdea().cuts, [...device.disk.files.keys()]]).toEqual([
+    'cancelled',
+    [],
+    [take.videoPath],
+  ]);
+});
+
+it('reports a take whose video is missing', async () => {
+  const { device, take, runProcessing } = setUpTake();
+  device.disk.files.delete(take.videoPath);
+  expect(await runProcessing()).toEqual({ status: 'videoMissing' });
 });

@@ -2,10 +2,9 @@ import type { AlignedWord, WordsByTakeId } from '@creator/video-editing';
 import { z } from 'zod';
 import type { FileStorage } from '../../device/storage/StorageServices.ts';
 import type { TakeAnalysis } from '../../domain/cut.ts';
+import { timedWordSchema } from '../takes/transcribeTake.ts';
 
-const wordsSchema = z.array(
-  z.object({ text: z.string(), startMs: z.number(), endMs: z.number(), beatIndex: z.int().nullable() }),
-);
+const wordsSchema = z.array(timedWordSchema.extend({ beatIndex: z.int().nullable() }));
 const waveformSchema = z.array(z.number());
 
 export type CutAnalysis = { wordsByTakeId: WordsByTakeId; waveformsByTakeId: ReadonlyMap<string, number[]> };

@@ -1,7 +1,7 @@
 import { convertFrameToMs, type RenderPlan } from '@creator/video-editing';
 import type { Services } from '../../device/Services.ts';
 import type { FilePath } from '../../domain/filePath.ts';
-import { DiskFullError, throwIfAborted, type MediaTask } from './runMediaTask.ts';
+import { DiskFullError, type MediaTask } from './runMediaTask.ts';
 import { waitForForeground } from './waitForForeground.ts';
 
 /** The AAC encoder pads the sound track by a few dozen milliseconds. */
@@ -32,11 +32,11 @@ export async function renderVerifiedVideo(
 ): Promise<void> {
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
     await waitForForeground(services.appState, signal);
-    throwIfAborted(signal);
+    signal.throwIfAborted();
     services.files.deletePath(outputPath);
     onProgress(0);
     const outcome = await services.videoRenderer.renderVideo(plan, { signal, onProgress });
-    throwIfAborted(signal);
+    signal.throwIfAborted();
     if (outcome === 'diskFull') throw new DiskFullError('renderVideo ran out of disk space');
     if (outcome === 'completed') return verifyVideo(services, plan, outputPath);
   }

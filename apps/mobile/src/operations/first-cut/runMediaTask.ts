@@ -1,5 +1,7 @@
 import type { Services } from '../../device/Services.ts';
 import type { FilePath } from '../../domain/filePath.ts';
+import type { Take } from '../../domain/take.ts';
+import { isVideoMissing } from '../takes/isVideoMissing.ts';
 import { waitForForeground } from './waitForForeground.ts';
 
 const TASKS_DIRECTORY = 'cache/first-cut-tasks';
@@ -16,17 +18,15 @@ export type MediaTask = {
   onProgress: (progress: number) => void;
 };
 
-export type MediaTaskFailure = 'cancelled' | 'diskFull' | 'failed';
+export type MediaTaskFailure = 'cancelled' | 'diskFull' | 'videoMissing' | 'failed';
 export type MediaTaskResult<Value> = { status: 'succeeded'; value: Value } | { status: MediaTaskFailure };
+
+/** `takes` are those whose videos the task reads. */
+type MediaTaskRequirements = { signal: AbortSignal; takes: Take[]; requiredByteCount: number };
 
 let runningTaskCount = 0;
 
 export class DiskFullError extends Error {}
-
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The task was aborted by its signal');
-}
 
 /** iOS also stops media readers in the background, so an attempt that fails after the app was there runs again. */
 async function retryAfterBackground<Value>(
@@ -44,19 +44,20 @@ async function retryAfterBackground<Value>(
     unsubscribe();
   }
   await waitForForeground(appState, signal);
-  throwIfAborted(signal);
+  signal.throwIfAborted();
   return retryAfterBackground(appState, signal, runAttempt);
 }
 
 /** Runs `execute` with the screen awake and a temporary directory, and converts what it throws to a result. */
 export async function runMediaTask<Value>(
   services: Services,
-  { signal, requiredByteCount }: { signal: AbortSignal; requiredByteCount: number },
+  { signal, takes, requiredByteCount }: MediaTaskRequirements,
   execute: (temporaryDirectory: FilePath) => Promise<Value>,
 ): Promise<MediaTaskResult<Value>> {
   const { files } = services;
   // A task that was running when iOS ended the app has left its files.
   if (runningTaskCount === 0) files.deletePath(TASKS_DIRECTORY);
+  if (takes.some((take) => isVideoMissing(files, take))) return { status: 'videoMissing' };
   if (files.getAvailableByteCount() < requiredByteCount) return { status: 'diskFull' };
   const temporaryDirectory: FilePath = `${TASKS_DIRECTORY}/${services.generateUuid()}`;
   const allowScreenSleep = services.keepScreenAwake();

@@ -7,7 +7,7 @@ import {
 } from '@creator/video-editing';
 import type { FilePath } from '../../domain/filePath.ts';
 import type { Take } from '../../domain/take.ts';
-import { throwIfAborted, type MediaTask } from './runMediaTask.ts';
+import type { MediaTask } from './runMediaTask.ts';
 
 const BYTES_PER_SAMPLE = Int16Array.BYTES_PER_ELEMENT;
 
@@ -33,7 +33,7 @@ export async function writeCutAudio(task: MediaTask, takes: Take[], segments: Cu
       files.prepareOutputUri(getSourcePath(id)),
       OUTPUT_SAMPLE_RATE,
     );
-    throwIfAborted(signal);
+    signal.throwIfAborted();
   }
   await files.writeBytes(outputPath, new Uint8Array());
   await renderAudio({

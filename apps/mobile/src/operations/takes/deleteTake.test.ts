@@ -43,6 +43,12 @@ it('selects the newest remaining take', async () => {
   expect(storedIdea.scripts[0].selectedTakeId).toBe(takes[2].id);
 });
 
+it('deletes the reshoots of the take', async () => {
+  const { idea, script, take } = buildFilmedIdea();
+  const reshoot = buildTake(script, { reshootTarget: { originalTakeId: take.id, beatIndex: 0 } });
+  expect((await runDeletion({ ...idea, takes: [take, reshoot] })).storedIdea.takes).toEqual([]);
+});
+
 it('deletes the cut of the take after a confirmation', async () => {
   const { storedIdea } = await runDeletion(buildExportedIdea().idea);
   expect(storedIdea).toMatchObject({ takes: [], cuts: [] });

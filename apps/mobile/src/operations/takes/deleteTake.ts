@@ -1,30 +1,54 @@
-import type { Cut } from '../../domain/cut.ts';
+import { listAnalysisPaths, type Cut } from '../../domain/cut.ts';
 import type { FilePath } from '../../domain/filePath.ts';
 import type { Idea } from '../../domain/idea.ts';
-import type { Take } from '../../domain/take.ts';
+import { listReshoots, listScriptTakes, type Reshoot, type Take } from '../../domain/take.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { restoreOriginalBeat } from '../first-cut/beatReshoots.ts';
+import { clearUndoHistory } from '../first-cut/editCut.ts';
+import { findCutOfTake } from '../first-cut/findCut.ts';
 
 /** `hasPendingPost`: a confirmed post that is not published yet depends on a cut of the take. */
 export type DeleteTakeResult = 'deleted' | 'cancelled' | 'hasPendingPost';
 
-function listMediaPaths({ takes, cuts }: Pick<Idea, 'takes' | 'cuts'>): FilePath[] {
+type Media = { takes: Take[]; cuts: Cut[] };
+
+function listMediaPaths({ takes, cuts }: Media): FilePath[] {
   return [
     ...[...takes, ...cuts.flatMap((cut) => cut.exports)].flatMap((video) => [video.videoPath, video.thumbnailPath]),
-    ...cuts.flatMap((cut) => cut.takeAnalyses).flatMap((analysis) => [analysis.wordsPath, analysis.waveformPath]),
+    ...takes.map(({ transcript }) => transcript?.wordsPath ?? null),
+    ...cuts.flatMap(listAnalysisPaths),
   ].filter((path) => path !== null);
 }
 
-/** Deletes a take. When cuts use it, it asks first, and deletes them with their draft posts. */
-export async function deleteTake({ store, services }: AppRuntime, idea: Idea, take: Take): Promise<DeleteTakeResult> {
-  const usesTake = (cut: Cut): boolean => cut.clips.some((clip) => clip.takeId === take.id);
-  const cuts = idea.cuts.filter(usesTake);
-  const posts = [...store.getState().posts.values()].filter(({ source }) =>
-    cuts.some(({ id }) => id === source?.cutId),
-  );
+/** Deletes the records, and then those of their files that no other record references. */
+function deleteMedia({ store, services }: AppRuntime, ideaId: string, { takes, cuts }: Media): void {
+  const deletedIds = new Set([...takes, ...cuts].map(({ id }) => id));
+  const previousIdea = store.getState().ideas.get(ideaId);
+  if (!previousIdea) return;
+  store.updateRecord('ideas', ideaId, (draft) => {
+    draft.takes = draft.takes.filter(({ id }) => !deletedIds.has(id));
+    draft.cuts = draft.cuts.filter(({ id }) => !deletedIds.has(id));
+    const script = draft.scripts.find(
+      ({ selectedTakeId }) => selectedTakeId !== null && deletedIds.has(selectedTakeId),
+    );
+    if (script) script.selectedTakeId = listScriptTakes(draft.takes, script.id).at(-1)?.id ?? null;
+  });
+
+  const referencedPaths = new Set([...store.getState().ideas.values()].flatMap(listMediaPaths));
+  for (const path of listMediaPaths(previousIdea)) {
+    if (!referencedPaths.has(path)) services.files.deletePath(path);
+  }
+}
+
+/** Deletes a take with its reshoots. When a cut uses it, it asks first, and deletes the cut with its draft posts. */
+export async function deleteTake(runtime: AppRuntime, idea: Idea, take: Take): Promise<DeleteTakeResult> {
+  const { store, services } = runtime;
+  const cut = findCutOfTake(idea, take.id);
+  const posts = [...store.getState().posts.values()].filter(({ source }) => cut && source?.cutId === cut.id);
   if (posts.some(({ state }) => state !== 'draft' && state !== 'published')) return 'hasPendingPost';
   const draftPosts = posts.filter(({ state }) => state === 'draft');
 
-  if (cuts.length > 0) {
+  if (cut) {
     const isConfirmed = await services.dialogs.confirmAction({
       title: `Delete Take ${take.takeNumber} and its First Cut?`,
       message: `Your edits${draftPosts.length > 0 ? ' and draft posts' : ''} go with it. Videos that you saved to Photos or posted stay.`,
@@ -35,16 +59,25 @@ export async function deleteTake({ store, services }: AppRuntime, idea: Idea, ta
   }
 
   for (const post of draftPosts) store.deleteRecord('posts', post.id);
-  store.updateRecord('ideas', idea.id, (draft) => {
-    draft.takes = draft.takes.filter(({ id }) => id !== take.id);
-    draft.cuts = draft.cuts.filter((cut) => !usesTake(cut));
-    const script = draft.scripts.find(({ selectedTakeId }) => selectedTakeId === take.id);
-    if (script) script.selectedTakeId = draft.takes.findLast(({ scriptId }) => scriptId === script.id)?.id ?? null;
-  });
-
-  const referencedPaths = new Set([...store.getState().ideas.values()].flatMap(listMediaPaths));
-  for (const path of listMediaPaths({ takes: [take], cuts })) {
-    if (!referencedPaths.has(path)) services.files.deletePath(path);
-  }
+  deleteMedia(runtime, idea.id, { takes: [take, ...listReshoots(idea.takes, take.id)], cuts: cut ? [cut] : [] });
   return 'deleted';
+}
+
+/** Deletes a reshoot. When a cut uses it, it asks first, and returns that beat to the original take. */
+export async function deleteReshoot(runtime: AppRuntime, idea: Idea, reshoot: Reshoot): Promise<void> {
+  const { reshootTarget } = reshoot;
+  const cut = findCutOfTake(idea, reshootTarget.originalTakeId);
+  if (cut?.clips.some(({ takeId }) => takeId === reshoot.id)) {
+    const isConfirmed = await runtime.services.dialogs.confirmAction({
+      title: `Delete Reshoot ${reshoot.takeNumber}?`,
+      message: `Your First Cut uses it. Beat ${reshootTarget.beatIndex + 1} goes back to the original take.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await restoreOriginalBeat(runtime, { ideaId: idea.id, cutId: cut.id }, reshootTarget);
+  }
+  // An earlier edit can reference the reshoot.
+  if (cut) clearUndoHistory(cut.id);
+  deleteMedia(runtime, idea.id, { takes: [reshoot], cuts: [] });
 }

@@ -7,10 +7,11 @@ function setUpIdea(overrides) {
   const { idea, script } = buildScriptedIdea(overrides);
   const { runtime, store, device } = createTestRuntime({ seed: { ideas: [idea] } });
 
-  async function saveVideo({ source = 'frontCamera', path = 'cache/recording.mov' } = {}) {
+  async function saveVideo({ source = 'frontCamera', path = 'cache/recording.mov', reshootTarget = null } = {}) {
     device.disk.files.set(path, new Uint8Array(1));
     const videoUri = runtime.services.files.getUri(path);
-    return saveTake(runtime, { ideaId: idea.id, script, videoUri, source, wasInterrupted: false });
+    const subject = { ideaId: idea.id, scriptId: script.id, scriptVersionId: script.currentVersion.id, reshootTarget };
+    return saveTake(runtime, { ...subject, videoUri, source, wasInterrupted: false });
   }
 
   return { store, device, script, saveVideo, readIdea: () => store.getState().ideas.get(idea.id) };
@@ -21,6 +22,21 @@ it('selects the new take', async () => {
   await saveVideo();
   const { take } = await saveVideo();
   expect(readIdea().scripts[0].selectedTakeId).toBe(take.id);
+});
+
+it('keeps the original selected after a reshoot', async () => {
+  const { saveVideo, readIdea } = setUpIdea();
+  const { take } = await saveVideo();
+  await saveVideo({ reshootTarget: { originalTakeId: take.id, beatIndex: 1 } });
+  expect(readIdea().scripts[0].selectedTakeId).toBe(take.id);
+});
+
+it('numbers takes, and the reshoots of each beat, separately', async () => {
+  const { saveVideo, readIdea } = setUpIdea();
+  const { take } = await saveVideo();
+  for (const beatIndex of [1, 1, 2]) await saveVideo({ reshootTarget: { originalTakeId: take.id, beatIndex } });
+  await saveVideo();
+  expect(readIdea().takes.map(({ takeNumber }) => takeNumber)).toEqual([1, 1, 2, 1, 2]);
 });
 
 it('completes the film slot', async () => {

@@ -1,8 +1,7 @@
 import { MAX_TAKE_DURATION_MS } from '@creator/contracts/limits';
 import type { Services } from '../../device/Services.ts';
-import { getIdeaDirectory, type FilePath } from '../../domain/filePath.ts';
-import type { Script } from '../../domain/script.ts';
-import { getNextTakeNumber, type Take } from '../../domain/take.ts';
+import type { FilePath } from '../../domain/filePath.ts';
+import { getNextTakeNumber, getTakeFilePath, listBeatReshoots, listScriptTakes, type Take } from '../../domain/take.ts';
 import { calculateRecordingLimitMs } from '../../domain/teleprompter/calculateRecordingLimitMs.ts';
 import type { AppStore } from '../../store/createAppStore.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
@@ -11,19 +10,16 @@ import { detectSound } from './detectSound.ts';
 const THUMBNAIL_TIME_MS = 1000;
 const THUMBNAIL_MAX_HEIGHT = 960;
 
-type NewTake = Pick<Take, 'source' | 'wasInterrupted'> & {
-  ideaId: string;
-  /** The script as it was filmed. */
-  script: Script;
-  /** A temporary file, which is moved. */
-  videoUri: string;
-};
+/** What is being filmed. */
+export type TakeSubject = Pick<Take, 'scriptId' | 'scriptVersionId' | 'reshootTarget'> & { ideaId: string };
+
+type NewTake = TakeSubject &
+  Pick<Take, 'source' | 'wasInterrupted'> & {
+    /** A temporary file, which is moved. */
+    videoUri: string;
+  };
 
 export type SaveTakeResult = { status: 'saved'; take: Take } | { status: 'tooLong' | 'unreadable' | 'diskFull' };
-
-function getTakeFilePath(ideaId: string, takeId: string, extension: string): FilePath {
-  return `${getIdeaDirectory(ideaId)}/takes/${takeId}.${extension}`;
-}
 
 /** AVFoundation identifies a file's container by its extension. */
 function getFileExtension(videoUri: string): string {
@@ -62,17 +58,14 @@ async function checkSound(services: Services, videoPath: FilePath): Promise<bool
 }
 
 function addTake(store: AppStore, ideaId: string, unnumberedTake: Omit<Take, 'takeNumber'>): Take {
-  const { scriptId } = unnumberedTake;
-  const scriptTakes =
-    store
-      .getState()
-      .ideas.get(ideaId)
-      ?.takes.filter((take) => take.scriptId === scriptId) ?? [];
-  const take = { ...unnumberedTake, takeNumber: getNextTakeNumber(scriptTakes) };
+  const { scriptId, reshootTarget } = unnumberedTake;
+  const takes = store.getState().ideas.get(ideaId)?.takes ?? [];
+  const earlierTakes = reshootTarget ? listBeatReshoots(takes, reshootTarget) : listScriptTakes(takes, scriptId);
+  const take = { ...unnumberedTake, takeNumber: getNextTakeNumber(earlierTakes) };
   store.updateRecord('ideas', ideaId, (idea) => {
     idea.takes.push(take);
     const script = idea.scripts.find(({ id }) => id === scriptId);
-    if (script) script.selectedTakeId = take.id;
+    if (script && !reshootTarget) script.selectedTakeId = take.id;
     for (const filmSlot of idea.filmSlots) filmSlot.isCompleted = true;
   });
   return take;
@@ -81,7 +74,7 @@ function addTake(store: AppStore, ideaId: string, unnumberedTake: Omit<Take, 'ta
 /** Moves the video into the idea's directory and adds its record. A failure leaves no file. */
 async function storeVideo(
   { services, store }: AppRuntime,
-  { ideaId, script, videoUri, source, wasInterrupted }: NewTake,
+  { ideaId, videoUri, ...takeFields }: NewTake,
 ): Promise<SaveTakeResult> {
   const { files, mediaReader, errorReporter } = services;
   const id = services.generateUuid();
@@ -91,20 +84,18 @@ async function storeVideo(
     await files.moveFile(videoUri, videoPath);
     const metadata = await mediaReader.readVideoMetadata(files.getUri(videoPath));
     // The camera stops at the limit by itself, a few frames late.
-    if (source === 'photoLibrary' && metadata.durationMs > MAX_TAKE_DURATION_MS) {
+    if (takeFields.source === 'photoLibrary' && metadata.durationMs > MAX_TAKE_DURATION_MS) {
       files.deletePath(videoPath);
       return { status: 'tooLong' };
     }
     const take = addTake(store, ideaId, {
       ...metadata,
+      ...takeFields,
       id,
-      scriptId: script.id,
-      scriptVersionId: script.currentVersion.id,
       createdAt: services.clock.getCurrentTime().toISOString(),
-      source,
       videoPath,
       thumbnailPath: null,
-      wasInterrupted,
+      transcript: null,
     });
     return { status: 'saved', take };
   } catch (error) {
@@ -116,8 +107,8 @@ async function storeVideo(
 }
 
 /**
- * Stores a video as the script's selected take and completes the idea's film slots. The record is
- * written before any decoding, because iOS can end the app soon after an interrupted recording.
+ * Stores a video as a reshoot or as the script's selected take, and completes the idea's film slots. The record
+ * is written before any decoding, because iOS can end the app soon after an interrupted recording.
  */
 export async function saveTake(runtime: AppRuntime, newTake: NewTake): Promise<SaveTakeResult> {
   const result = await storeVideo(runtime, newTake);
@@ -125,13 +116,14 @@ export async function saveTake(runtime: AppRuntime, newTake: NewTake): Promise<S
 
   const { services, store } = runtime;
   const { id, videoPath, durationMs, hasAudio } = result.take;
-  const take: Take = {
-    ...result.take,
+  const decodedFields = {
     thumbnailPath: await createThumbnail(services, videoPath, getTakeFilePath(newTake.ideaId, id, 'jpg'), durationMs),
     hasAudio: hasAudio && (await checkSound(services, videoPath)),
   };
   store.updateRecord('ideas', newTake.ideaId, (idea) => {
-    idea.takes = idea.takes.map((storedTake) => (storedTake.id === id ? take : storedTake));
+    idea.takes = idea.takes.map((storedTake) =>
+      storedTake.id === id ? { ...storedTake, ...decodedFields } : storedTake,
+    );
   });
-  return { status: 'saved', take };
+  return { status: 'saved', take: { ...result.take, ...decodedFields } };
 }

@@ -1,6 +1,7 @@
 import { OUTPUT_WIDTH } from '@creator/video-editing';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CAPTION_STYLE_NAMES } from '../../../components/captionStyleNames.ts';
 import { Thumbnail } from '../../../components/Thumbnail.tsx';
 import { radii, spacing } from '../../../design-system/layout.ts';
 import { PressableScale } from '../../../design-system/PressableScale.tsx';
@@ -8,18 +9,12 @@ import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
-import { DEFAULT_CAPTION_SETTINGS, type CaptionStyle } from '../../../domain/captionSettings.ts';
+import { captionSettingsSchema, DEFAULT_CAPTION_SETTINGS, type CaptionStyle } from '../../../domain/captionSettings.ts';
 import { listCutTakes } from '../../../operations/first-cut/findCut.ts';
 import { SAFE_ZONE_WIDTH, type Overlay } from '../../../operations/first-cut/overlays/Overlay.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';
 import { OverlayCanvas } from '../preview/OverlayCanvas.tsx';
 
-const STYLE_OPTIONS: { style: CaptionStyle; label: string }[] = [
-  { style: 'highlight', label: 'Pop' },
-  { style: 'singleWord', label: 'Loud' },
-  { style: 'underline', label: 'Clean' },
-  { style: 'boxed', label: 'Boxed' },
-];
 /** A tile is 3:4 and shows only the safe zone, with the default caption position near its bottom. */
 const TILE_VIEWPORT = { left: (OUTPUT_WIDTH - SAFE_ZONE_WIDTH) / 2, top: 480, width: SAFE_ZONE_WIDTH };
 const RING_INSET = 4;
@@ -46,7 +41,8 @@ export function CaptionStylePicker(): ReactNode {
 
   return (
     <Row role="radiogroup" aria-label="Caption style" gap={spacing.md}>
-      {STYLE_OPTIONS.map(({ style, label }) => {
+      {captionSettingsSchema.shape.style.options.map((style) => {
+        const label = CAPTION_STYLE_NAMES[style];
         const isSelected = style === cut.captionSettings.style;
         return (
           <PressableScale

@@ -2,7 +2,8 @@ import CaptionsOff from 'lucide-react-native/icons/captions-off';
 import type { ReactNode } from 'react';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
 import { usePermission } from '../../../device/system/usePermission.ts';
-import type { TranscriptStatus } from '../../../domain/cut.ts';
+import { listPlayedAnalyses, type TranscriptStatus } from '../../../domain/cut.ts';
+import { getTake } from '../../../operations/first-cut/findCut.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { rebuildCut } from '../editor/rebuildCut.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';
@@ -20,21 +21,26 @@ export function MissingCaptionsBanner(): ReactNode {
   const runtime = useRuntime();
   const editor = useCutEditor();
   const permission = usePermission('speechRecognition');
-  const status = editor.cut.takeAnalyses
-    .map((analysis) => analysis.transcriptStatus)
-    .find((candidate) => candidate !== 'transcribed');
-  if (!status) return null;
+  const analysis = listPlayedAnalyses(editor.cut).find(({ transcriptStatus }) => transcriptStatus !== 'transcribed');
+  if (!analysis || analysis.transcriptStatus === 'transcribed') return null;
+  const { transcriptStatus: status, takeId } = analysis;
+  const { reshootTarget } = getTake(editor.idea, takeId);
+
+  async function processAgain(): Promise<void> {
+    if (reshootTarget) runtime.navigation.navigate('FirstCutProcessing', { ideaId: editor.idea.id, takeId });
+    else await rebuildCut(runtime, editor);
+  }
 
   const needsSettings = status === 'permissionDenied' && permission.status === 'denied';
   const action = needsSettings
     ? { label: 'Settings', onPress: runtime.services.permissions.openSettings }
-    : { label: 'Try again', onPress: () => rebuildCut(runtime, editor) };
+    : { label: 'Try again', onPress: processAgain };
   const hasRemedy = status !== 'noWords' && status !== 'unsupportedLocale';
   return (
     <StatusBanner
       severity="warning"
       icon={CaptionsOff}
-      title="No captions"
+      title={reshootTarget ? `No captions in beat ${reshootTarget.beatIndex + 1}` : 'No captions'}
       message={MESSAGES[status]}
       action={hasRemedy ? action : undefined}
     />

@@ -1,9 +1,11 @@
 import { buildOriginalSegments } from '@creator/video-editing';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Video from 'lucide-react-native/icons/video';
 import { useMemo, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { toast } from 'sonner-native';
+import { MissingVideoNotice } from '../../../components/MissingVideoNotice.tsx';
 import { Button } from '../../../design-system/Button.tsx';
 import { SCREEN_COLORS } from '../../../design-system/colors.ts';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
@@ -13,7 +15,9 @@ import { Screen } from '../../../design-system/Screen.tsx';
 import { buildCutTimeline } from '../../../domain/buildCutTimeline.ts';
 import type { CutEdit, CutReference } from '../../../domain/cut.ts';
 import { editCut } from '../../../operations/first-cut/editCut.ts';
-import { findCut, type IdeaCut } from '../../../operations/first-cut/findCut.ts';
+import { findCut, listCutTakes, type IdeaCut } from '../../../operations/first-cut/findCut.ts';
+import { isVideoMissing } from '../../../operations/takes/isVideoMissing.ts';
+import { startFilming } from '../../../operations/takes/startFilming.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { rebuildCut } from './rebuildCut.ts';
@@ -58,6 +62,15 @@ export function CutEditorProvider({ reference, title, children }: CutEditorProvi
   const resources = useEditorResources(ideaCut?.cut.takeAnalyses);
   if (!ideaCut) return null;
 
+  if (listCutTakes(ideaCut).some((take) => isVideoMissing(runtime.services.files, take))) {
+    const filmAgain = (): Promise<void> => startFilming(runtime, reference.ideaId, ideaCut.cut.scriptId);
+    return (
+      <MissingVideoNotice
+        navigationTitle={title}
+        footer={<Button label="Film it again" icon={Video} onPress={filmAgain} />}
+      />
+    );
+  }
   if (resources === 'loading') {
     return (
       <Screen header={<NavigationBar title={title} />} contentStyle={commonStyles.centered}>

@@ -1,8 +1,8 @@
 import { StackActions } from '@react-navigation/native';
 import type { AppRuntime } from '../../../operations/AppRuntime.ts';
-import type { IdeaCut } from '../../../operations/first-cut/findCut.ts';
+import { getOriginalTakeId, type IdeaCut } from '../../../operations/first-cut/findCut.ts';
 
-/** After a confirmation, replaces the editing screens with the processing of the cut's first take. */
+/** After a confirmation, replaces the editing screens with the processing of the cut's original take. */
 export async function rebuildCut({ services, navigation }: AppRuntime, { idea, cut }: IdeaCut): Promise<void> {
   const isConfirmed = await services.dialogs.confirmAction({
     title: 'Make this First Cut again?',
@@ -10,6 +10,7 @@ export async function rebuildCut({ services, navigation }: AppRuntime, { idea, c
     confirmLabel: 'Make it again',
   });
   if (!isConfirmed) return;
+  const takeId = getOriginalTakeId({ idea, cut });
   navigation.dispatch(StackActions.popTo('FirstCut', { ideaId: idea.id, cutId: cut.id }));
-  navigation.dispatch(StackActions.replace('FirstCutProcessing', { ideaId: idea.id, takeId: cut.clips[0]?.takeId }));
+  navigation.dispatch(StackActions.replace('FirstCutProcessing', { ideaId: idea.id, takeId }));
 }

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
+import { MissingVideoNotice } from '../../../components/MissingVideoNotice.tsx';
 import { Button } from '../../../design-system/Button.tsx';
 import { EmptyState } from '../../../design-system/EmptyState.tsx';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
@@ -11,6 +12,7 @@ import type { MediaTaskFailure } from '../../../operations/first-cut/runMediaTas
 type TaskFailureProps = { navigationTitle: string; title: string; failure: MediaTaskFailure; onRetry: () => void };
 
 export function TaskFailure({ navigationTitle, title, failure, onRetry }: TaskFailureProps): ReactNode {
+  if (failure === 'videoMissing') return <MissingVideoNotice navigationTitle={navigationTitle} />;
   return (
     <Screen
       header={<NavigationBar title={navigationTitle} isModal />}

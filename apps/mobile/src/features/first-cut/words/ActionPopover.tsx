@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
   menu: {
     position: 'absolute',
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '97%',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.thumbnail,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.5)',
@@ -78,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     transform: [{ rotate: '45deg' }],
   },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
 });

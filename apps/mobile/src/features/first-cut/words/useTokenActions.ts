@@ -1,10 +1,13 @@
 import { removeWord, restoreWord, setRangeRestored, type ClipWord } from '@creator/video-editing';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCcw from 'lucide-react-native/icons/refresh-ccw';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { IconComponent } from '../../../design-system/Icon.tsx';
 import type { Action } from '../../../design-system/useActionRunner.ts';
-import { useServices } from '../../../device/useServices.ts';
+import { getTake } from '../../../operations/first-cut/findCut.ts';
+import { startBeatReshoot } from '../../../operations/takes/startBeatReshoot.ts';
+import { useRuntime } from '../../../operations/useRuntime.ts';
 import { formatToggleLabel } from '../editor/removalStyles.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';
 import type { RangeEntry } from '../timeline/rangeSelection.ts';
@@ -17,8 +20,9 @@ export type TokenAction = { label: string; icon: IconComponent; run: Action };
 
 /** Returns a function that lists what the user can do with a token. */
 export function useTokenActions(): (token: TranscriptToken) => TokenAction[] {
-  const { dialogs } = useServices();
-  const { cut, wordsByTakeId, applyEdit, replaceClip } = useCutEditor();
+  const runtime = useRuntime();
+  const { dialogs } = runtime.services;
+  const { idea, cut, reference, wordsByTakeId, applyEdit, replaceClip } = useCutEditor();
 
   async function promptForCaption(defaultText: string, message: string): Promise<string | null> {
     const input = await dialogs.promptForText({ title: 'Edit caption', message, defaultText, confirmLabel: 'Save' });
@@ -42,6 +46,17 @@ export function useTokenActions(): (token: TranscriptToken) => TokenAction[] {
     };
   }
 
+  /** A beat that has been reshot leads to its versions, where it can also be filmed again. */
+  function listReshootActions(takeId: string, { beatIndex }: ClipWord): TokenAction[] {
+    const { reshootTarget } = getTake(idea, takeId);
+    if (reshootTarget) {
+      const params = { ideaId: idea.id, originalTakeId: reshootTarget.originalTakeId };
+      return [{ label: 'Versions', icon: RefreshCcw, run: () => runtime.navigation.navigate('TakeBeats', params) }];
+    }
+    if (beatIndex === null) return [];
+    return [{ label: 'Reshoot', icon: RefreshCcw, run: () => startBeatReshoot(runtime, { ...reference, beatIndex }) }];
+  }
+
   return ({ clip, clipIndex, word, entry }) => {
     const rangeActions = entry ? [buildRangeAction(entry)] : [];
     if (!word) return rangeActions;
@@ -54,6 +69,7 @@ export function useTokenActions(): (token: TranscriptToken) => TokenAction[] {
           run: () => replaceClip(clipIndex, removeWord(clip, takeWords, word.wordIndex)),
         },
         { label: 'Edit caption', icon: Pencil, run: () => editCaption(clip.takeId, word) },
+        ...listReshootActions(clip.takeId, word),
       ];
     }
     const wordAction = {

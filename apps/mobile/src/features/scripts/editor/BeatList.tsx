@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -11,6 +11,7 @@ import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { spacing } from '../../../design-system/layout.ts';
 import { useActionRunner } from '../../../design-system/useActionRunner.ts';
 import { useServices } from '../../../device/useServices.ts';
+import { useSpeakingRate } from '../../../operations/takes/useSpeakingRate.ts';
 import { BeatRow } from './BeatRow.tsx';
 import { useBeats, useScriptEditor } from './useScriptEditor.ts';
 
@@ -18,8 +19,6 @@ import { useBeats, useScriptEditor } from './useScriptEditor.ts';
 const CARET_CLEARANCE = 120;
 /** Longer than the sortable grid's layout animation. */
 const LAYOUT_SETTLING_MS = 350;
-
-const renderBeat: SortableGridRenderItem<string> = ({ item, index }) => <BeatRow beatId={item} index={index} />;
 
 type BeatListProps = { header: ReactNode; footer: ReactNode };
 
@@ -30,6 +29,11 @@ export function BeatList({ header, footer }: BeatListProps): ReactNode {
   const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const beatIds = useBeats((beats) => beats.map(({ id }) => id));
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { wordsPerMinute } = useSpeakingRate(editor.reference.ideaId);
+  const renderBeat = useCallback<SortableGridRenderItem<string>>(
+    ({ item, index }) => <BeatRow beatId={item} index={index} wordsPerMinute={wordsPerMinute} />,
+    [wordsPerMinute],
+  );
 
   // The grid positions an added or moved beat after its field is focused, which can leave it behind the keyboard.
   useEffect(() => {

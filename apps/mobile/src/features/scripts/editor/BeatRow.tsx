@@ -20,9 +20,9 @@ import { useBeats, useEditorState, useScriptEditor } from './useScriptEditor.ts'
 /** These fields wrap, but Return closes the keyboard. */
 const SHORT_FIELD_PROPS = { returnKeyType: 'done', submitBehavior: 'blurAndSubmit' } as const;
 
-type BeatRowProps = { beatId: string; index: number };
+type BeatRowProps = { beatId: string; index: number; wordsPerMinute: number };
 
-export const BeatRow = memo(function BeatRow({ beatId, index }: BeatRowProps): ReactNode {
+export const BeatRow = memo(function BeatRow({ beatId, index, wordsPerMinute }: BeatRowProps): ReactNode {
   const editor = useScriptEditor();
   const { colors } = useTheme();
   const beat = useBeats((beats) => beats.find(({ id }) => id === beatId));
@@ -48,7 +48,7 @@ export const BeatRow = memo(function BeatRow({ beatId, index }: BeatRowProps): R
           {index + 1}
         </Text>
         <Text variant="footnote" color="textTertiary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-          {Math.round(calculateSpokenDurationMs([beat]) / 1000)}s
+          {Math.round(calculateSpokenDurationMs([beat], wordsPerMinute) / 1000)}s
         </Text>
       </View>
       <View style={styles.fields}>

@@ -6,17 +6,17 @@ import { useTheme } from '../../../design-system/theme.tsx';
 import { calculateSpokenDurationMs } from '../../../domain/calculateSpokenDurationMs.ts';
 import type { Beat } from '../../../domain/script.ts';
 
-type DurationMeterProps = { beats: readonly Beat[]; targetMs: number; activeIndex: number };
+type DurationMeterProps = { beats: readonly Beat[]; wordsPerMinute: number; targetMs: number; activeIndex: number };
 
 /** A segment for each beat, as wide as its share of the time, with a mark at the target. */
-export function DurationMeter({ beats, targetMs, activeIndex }: DurationMeterProps): ReactNode {
+export function DurationMeter({ beats, wordsPerMinute, targetMs, activeIndex }: DurationMeterProps): ReactNode {
   const { colors } = useTheme();
-  const durationMs = calculateSpokenDurationMs(beats);
+  const durationMs = calculateSpokenDurationMs(beats, wordsPerMinute);
   const toPercentage = (timeMs: number): `${number}%` => `${(timeMs / Math.max(durationMs, targetMs)) * 100}%`;
   return (
     <Row gap={0} style={styles.meter}>
       {beats.map((beat, index) => (
-        <View key={beat.id} style={{ width: toPercentage(calculateSpokenDurationMs([beat])) }}>
+        <View key={beat.id} style={{ width: toPercentage(calculateSpokenDurationMs([beat], wordsPerMinute)) }}>
           <View
             style={[styles.segment, { backgroundColor: index === activeIndex ? colors.textPrimary : colors.separator }]}
           />

@@ -7,7 +7,9 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '../../../design-system/Chip.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
+import { formatClockTime } from '../../../domain/clockTime.ts';
 import { formatCount } from '../../../domain/formatCount.ts';
+import { listScriptTakes } from '../../../domain/take.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { useScriptEditor } from './useScriptEditor.ts';
 
@@ -15,9 +17,7 @@ import { useScriptEditor } from './useScriptEditor.ts';
 export function FilmingLinks(): ReactNode {
   const navigation = useNavigation();
   const { ideaId, scriptId } = useScriptEditor().reference;
-  const takeCount = useAppState(
-    (state) => state.ideas.get(ideaId)?.takes.filter((take) => take.scriptId === scriptId).length ?? 0,
-  );
+  const takeCount = useAppState((state) => listScriptTakes(state.ideas.get(ideaId)?.takes ?? [], scriptId).length);
   const filmSlot = useAppState((state) => state.ideas.get(ideaId)?.filmSlots.find((slot) => !slot.isCompleted));
   if (takeCount === 0 && !filmSlot) return null;
   return (
@@ -32,7 +32,7 @@ export function FilmingLinks(): ReactNode {
       {filmSlot && (
         <Chip
           icon={CalendarClock}
-          label={`Film ${dayjs(filmSlot.scheduledAt).format('MMM D, h:mm A')}`}
+          label={`Film ${dayjs(filmSlot.scheduledAt).format('MMM D')}, ${formatClockTime(filmSlot.scheduledAt)}`}
           onPress={() => navigation.navigate('ScheduleFilming', { ideaId, filmSlotId: filmSlot.id })}
         />
       )}

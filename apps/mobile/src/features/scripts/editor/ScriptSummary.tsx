@@ -12,6 +12,7 @@ import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
 import type { Action } from '../../../design-system/useActionRunner.ts';
 import { calculateSpokenDurationMs } from '../../../domain/calculateSpokenDurationMs.ts';
 import { formatDuration } from '../../../domain/formatDuration.ts';
+import { useSpeakingRate } from '../../../operations/takes/useSpeakingRate.ts';
 import { selectScript, selectVideoHook } from '../../../store/scriptSelectors.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { TONE_STYLES } from '../toneStyles.ts';
@@ -37,11 +38,12 @@ export function ScriptSummary({ onPressTone }: { onPressTone: Action }): ReactNo
   const videoHook = useAppState((state) =>
     selectVideoHook(state, { ideaId: reference.ideaId, videoHookId: script?.videoHookId ?? null }),
   );
+  const { wordsPerMinute } = useSpeakingRate(reference.ideaId);
   const { width, fontScale } = useWindowDimensions();
   if (!script) return null;
 
   const { beats, tone, lengthSeconds } = script.currentVersion;
-  const durationMs = calculateSpokenDurationMs(beats);
+  const durationMs = calculateSpokenDurationMs(beats, wordsPerMinute);
   const deviation = describeDeviation(Math.round(durationMs / 1000) - lengthSeconds);
   const hasRoomForTile = width / fontScale >= MIN_WIDTH_FOR_TILE;
   const toneLabel = TONE_STYLES[tone].label;
@@ -71,7 +73,12 @@ export function ScriptSummary({ onPressTone }: { onPressTone: Action }): ReactNo
           </View>
         )}
       </Row>
-      <DurationMeter beats={beats} targetMs={lengthSeconds * 1000} activeIndex={activeIndex} />
+      <DurationMeter
+        beats={beats}
+        wordsPerMinute={wordsPerMinute}
+        targetMs={lengthSeconds * 1000}
+        activeIndex={activeIndex}
+      />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { Skia, type SkSurface, type SkTypefaceFontProvider } from '@shopify/reac
 import type { CutTimeline } from '../../../domain/buildCutTimeline.ts';
 import type { CaptionSettings } from '../../../domain/captionSettings.ts';
 import type { FilePath } from '../../../domain/filePath.ts';
-import { throwIfAborted, type MediaTask } from '../runMediaTask.ts';
+import type { MediaTask } from '../runMediaTask.ts';
 import { drawOverlay } from './drawOverlay.ts';
 import { getOverlayOrigin, OVERLAY_IMAGE_SIZE, type Overlay } from './Overlay.ts';
 import { loadOverlayFonts } from './overlayFonts.ts';
@@ -44,7 +44,7 @@ export async function writeOverlayImages(
   const images: OverlayImage[] = [];
   try {
     for (const [index, { cue, overlay }] of entries.entries()) {
-      throwIfAborted(task.signal);
+      task.signal.throwIfAborted();
       const path: FilePath = `${task.temporaryDirectory}/overlay-${index}.png`;
       await files.writeBytes(path, encodeOverlay(surface, overlay, fonts));
       const { startFrame, endFrame } = cue;
