@@ -4,7 +4,7 @@ import { callPlatform } from '../src/features/linked-accounts/accountTokensServi
 import { findPost } from '../src/features/publishing/postsRepository.ts';
 import { setUpPublishingServer } from './setUpPublishingServer.ts';
 
-export const OPTIONS_BY_PLATFORM = {
+const OPTIONS_BY_PLATFORM = {
   tiktok: {
     platform: 'tiktok',
     privacyLevel: 'PUBLIC_TO_EVERYONE',
