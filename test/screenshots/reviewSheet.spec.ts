@@ -52,6 +52,9 @@ test('creating and revoking a review link', async ({ page, preview }) => {
   await setOnline(page, false);
   await preview.pressButton('Create review link');
   await preview.saveScreenshot('review-offline');
+  await preview.openScreen('Outbox');
+  await preview.saveScreenshot('review-outbox');
+  await preview.pressButton('Back');
 
   await setOnline(page, true);
   await expect(page.getByText('42%')).toBeVisible();

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { CommonActions, useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Captions from 'lucide-react-native/icons/captions';
 import Eye from 'lucide-react-native/icons/eye';
 import Link from 'lucide-react-native/icons/link';
@@ -35,7 +35,7 @@ import { TimelineTrack } from './timeline/TimelineTrack.tsx';
 const TITLE = 'First Cut';
 
 type FirstCutEditorProps = {
-  /** Each new object moves the player once. */
+  /** Moves the player, and is then cleared. */
   seekRequest?: SeekRequest;
 };
 
@@ -71,7 +71,8 @@ function FirstCutEditor({ seekRequest }: FirstCutEditorProps): ReactNode {
     playback.pause();
     if (seekRequest.shouldPlay) playback.playFrom(seekRequest.position);
     else playback.seekTo(seekRequest.position);
-  }, [playback, seekRequest]);
+    navigation.dispatch(CommonActions.setParams({ seekRequest: undefined }));
+  }, [navigation, playback, seekRequest]);
 
   function selectEntry(newIndex: number | null): void {
     setEntryIndex(newIndex);
@@ -100,7 +101,6 @@ function FirstCutEditor({ seekRequest }: FirstCutEditorProps): ReactNode {
         style={hasLargeText ? styles.fixedStage : commonStyles.fill}
       >
         <View style={styles.tools}>
-          <CommentsButton />
           {entries.length > 0 && (
             <ToolButton label="Trim" icon={Scissors} isSelected={entry !== undefined} onPress={toggleRangeEditor} />
           )}
@@ -108,6 +108,7 @@ function FirstCutEditor({ seekRequest }: FirstCutEditorProps): ReactNode {
         </View>
         <CutPreview playback={playback} isOriginal={isOriginal} />
         <View style={styles.tools}>
+          {!entry && <CommentsButton />}
           <ToolButton label="Captions" icon={Captions} onPress={() => navigation.navigate('CutCaptions', reference)} />
           {hasTranscript(cut) && (
             <ToolButton

@@ -1,6 +1,6 @@
 import { prepareUploadRoute } from '@creator/contracts/mediaApi';
 import { createReviewLinkRoute, revokeReviewLinkRoute } from '@creator/contracts/reviewApi';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildExportedIdea } from '../../../../../dev/fakes/records/buildCut.ts';
 import { buildReviewComment, buildReviewLink } from '../../../../../dev/fakes/records/buildReviewLink.ts';
@@ -98,6 +98,16 @@ describe('sharing', () => {
     await screen.findByText('Offline — queued');
     device.system.isOnline.setValue(true);
     expect(await screen.findByText('Review link is live')).toBeOnTheScreen();
+  });
+
+  it('opens the sheet of a queued link from the outbox', async () => {
+    const { runtime, device, getRoute } = await openSheet();
+    device.system.isOnline.setValue(false);
+    await pressButton('Create review link');
+    await screen.findByText('Offline — queued');
+    runtime.navigation.navigate('Outbox');
+    await fireEvent.press(await screen.findByText('Queued'));
+    await waitFor(() => expect(getRoute().name).toBe('ReviewComments'));
   });
 
   it('copies the link', async () => {

@@ -11,11 +11,11 @@ import { useTier } from '../../operations/billing/useTier.ts';
 import type { IdeaCut } from '../../operations/first-cut/findCut.ts';
 import { useRequestStatus } from '../../operations/request-queue/useRequestStatus.ts';
 import { cancelLinkCreation, isLinkCreation } from '../../operations/review/createReviewLink.ts';
+import { selectIsRevocationQueued } from '../../operations/review/revokeReviewLink.ts';
 import { startLinkCreation } from '../../operations/review/startLinkCreation.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
-import { UploadStatus } from './UploadStatus.tsx';
 import { useAppState } from '../../store/useAppState.ts';
-import { selectIsRevocationQueued } from '../../operations/review/revokeReviewLink.ts';
+import { UploadStatus } from './UploadStatus.tsx';
 
 type ShareActionsProps = { ideaCut: IdeaCut; newestLink: ReviewLink | undefined; now: Date };
 

@@ -30,3 +30,10 @@ it('drops a link that has not been created yet', () => {
   revokeIdeaReviewLinks(runtime, idea.id);
   expect(store.getState().queuedRequests.size).toBe(0);
 });
+
+it('keeps the links of the idea’s other cuts when one cut is deleted', () => {
+  const otherLink = buildReviewLink({ ...source, cutId: crypto.randomUUID() });
+  const { runtime, store } = createTestRuntime({ seed: { reviewLinks: [link, otherLink] } });
+  revokeIdeaReviewLinks(runtime, idea.id, cut.id);
+  expect([...store.getState().reviewLinks.values()]).toEqual([otherLink]);
+});

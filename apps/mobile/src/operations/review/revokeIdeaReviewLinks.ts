@@ -1,12 +1,17 @@
+import type { CutReference } from '../../domain/cut.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { revokeReviewLink } from './revokeReviewLink.ts';
 
-/** For an idea that is being deleted: stops its uploads, queues the revocation of its links and deletes their comments. */
-export function revokeIdeaReviewLinks(runtime: AppRuntime, ideaId: string): void {
+/**
+ * For an idea that is being deleted, or with `cutId` for one of its cuts: stops the uploads, queues the
+ * revocation of the links, and deletes their comments from the device.
+ */
+export function revokeIdeaReviewLinks(runtime: AppRuntime, ideaId: string, cutId?: string): void {
   const { store, requestQueue } = runtime;
-  requestQueue.removeRequests(({ payload }) => payload.type === 'createReviewLink' && payload.source.ideaId === ideaId);
-  for (const reviewLink of store.getState().reviewLinks.values()) {
-    if (reviewLink.ideaId !== ideaId) continue;
+  const isDeleted = (source: CutReference): boolean =>
+    source.ideaId === ideaId && (cutId === undefined || source.cutId === cutId);
+  requestQueue.removeRequests(({ payload }) => payload.type === 'createReviewLink' && isDeleted(payload.source));
+  for (const reviewLink of [...store.getState().reviewLinks.values()].filter(isDeleted)) {
     revokeReviewLink(runtime, reviewLink);
     store.deleteRecord('reviewLinks', reviewLink.id);
   }

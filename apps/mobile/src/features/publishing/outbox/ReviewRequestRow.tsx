@@ -38,7 +38,10 @@ export function ReviewRequestRow({
 
   /** The revocation of a deleted idea's link has no sheet, and is sent again instead. */
   function openRequest(): void {
-    if (!source) return requestQueue.retryRequest(request.id);
+    if (!source) {
+      requestQueue.retryRequest(request.id);
+      return;
+    }
     const reference = { ideaId: source.ideaId, cutId: source.cutId };
     navigation.navigate('FirstCut', reference);
     navigation.navigate('ReviewComments', reference);
