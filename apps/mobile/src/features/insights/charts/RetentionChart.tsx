@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { useServices } from '../../../device/useServices.ts';
-import type { DropOff } from '../../../domain/insights/findDropOffs.ts';
+import { isDetailedCurve, type DropOff } from '../../../domain/insights/findDropOffs.ts';
 import type { RetentionCurve } from '../../../domain/postMetrics.ts';
 import { formatPercentage } from '../formatPercentage.ts';
 import { formatVideoPosition } from '../formatVideoPosition.ts';
@@ -41,7 +41,8 @@ export function RetentionChart({ curve, videoAxis, dropOff }: RetentionChartProp
   if (!firstPoint || !lastPoint) return null;
   const selectedPoint = selectedIndex === null ? undefined : curve[selectedIndex];
   const [dropOffStartPoint] = listDropOffPoints(curve, dropOff);
-  const dropOffCenterRatio = dropOff && (dropOff.startRatio + dropOff.endRatio) / 2;
+  // A quarter can span several beats, so it highlights none.
+  const dropOffCenterRatio = dropOff && isDetailedCurve(curve) ? (dropOff.startRatio + dropOff.endRatio) / 2 : null;
   const calculateY = createVerticalScale(curve, plotHeight);
   const stepSize = Math.max(1, Math.round(curve.length / STEP_COUNT));
   const describePoint = ({ viewerRatio, positionRatio }: RetentionPoint): string =>

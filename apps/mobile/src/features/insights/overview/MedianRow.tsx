@@ -38,7 +38,7 @@ export function MedianRow({ label, tile, fill, group, maxViewCount }: MedianRowP
   const sampleText = describeSample(group);
   const barStyle = {
     width: `${(group.medianViewCount / Math.max(1, maxViewCount)) * 100}%`,
-    backgroundColor: applyOpacity(fill ?? colors.textSecondary, isComparable ? 1 : 0.35),
+    backgroundColor: isComparable ? (fill ?? colors.textSecondary) : applyOpacity(colors.textTertiary, 0.45),
   } as const;
   return (
     <Row

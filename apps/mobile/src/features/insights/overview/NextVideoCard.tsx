@@ -44,7 +44,7 @@ export function NextVideoCard(): ReactNode {
       </Row>
       <View style={styles.labels}>
         <Text role="heading" variant="title2">
-          {VIDEO_HOOK_TYPE_STYLES[leadingType.type].label} hooks now come first
+          {VIDEO_HOOK_TYPE_STYLES[leadingType.type].label} hooks come first
         </Text>
         <Text variant="callout" color="textSecondary">
           {describeRanking(leadingType)}
