@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 export const SAMPLE_SUMMARY = 'I just do three ramp-up sets. Dana switched and put twenty pounds on her squat.';
 
-export function buildBeat(spokenText) {
+export function buildBeat(spokenText: string) {
   return { cueText: 'Straight to lens', spokenText, overlayText: '' };
 }
 
