@@ -10,6 +10,7 @@ const Navigation = createStaticNavigation(RootStack);
 
 export function AppNavigation(): ReactNode {
   const runtime = useRuntime();
+  const { navigation } = runtime;
   const runAction = useActionRunner();
   const [isReady, setIsReady] = useState(false);
   const { colors, colorScheme } = useTheme();
@@ -36,5 +37,5 @@ export function AppNavigation(): ReactNode {
     });
   }, [isReady, runtime, runAction]);
 
-  return <Navigation ref={runtime.navigation} theme={navigationTheme} onReady={() => setIsReady(true)} />;
+  return <Navigation ref={navigation} theme={navigationTheme} onReady={() => setIsReady(true)} />;
 }

@@ -37,5 +37,5 @@ export function CalendarHeader({ date, unit, onSelectUnit }: CalendarHeaderProps
 const styles = StyleSheet.create({
   header: { minHeight: 60 },
   title: { paddingVertical: 4 },
-  wideTitle: { fontSize: 31 },
+  wideTitle: { fontSize: 30 },
 });

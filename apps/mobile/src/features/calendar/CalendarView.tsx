@@ -52,6 +52,8 @@ export function CalendarView({ today, missingTier }: CalendarViewProps): ReactNo
   }
 
   function scrollToToday(todayOffset: number): void {
+    // Scrolling would hide these banners.
+    if (isReadOnly || dueReminders.length > 0) return;
     const y = Math.max(0, todayOffset - windowHeight * MAX_TODAY_OFFSET_RATIO);
     scrollViewRef.current?.scrollTo({ y, animated: false });
   }

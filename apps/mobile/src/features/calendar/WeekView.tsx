@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { Fragment, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Chip } from '../../design-system/Chip.tsx';

@@ -91,7 +91,9 @@ describe('next action', () => {
   });
 
   it('opens Adapt for the exported cut of a Pro user', async () => {
-    const { runtime } = await openToday({ ideas: [buildExportedIdea().idea], account: buildAccount({ tier: 'pro' }) });
+    const { idea, cutExport } = buildExportedIdea();
+    const { runtime } = await openToday({ ideas: [idea], account: buildAccount({ tier: 'pro' }) });
+    await runtime.services.files.writeText(cutExport.videoPath, 'video');
     await pressButton('Post it');
     await expectRoute(runtime, { name: 'Adapt' });
   });

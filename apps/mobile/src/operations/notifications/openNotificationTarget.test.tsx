@@ -66,6 +66,15 @@ it('opens the post slot of an inactive brand', async () => {
   expect(await screen.findByRole('heading', { name: postSlot.contentType })).toBeOnTheScreen();
 });
 
+it('keeps the active brand during a capture', async () => {
+  const brand = buildBrand({ id: crypto.randomUUID() });
+  const idea = buildIdea({ brandId: brand.id });
+  const { runtime, store, device } = createPhone({ brands: [buildBrand(), brand], ideas: [idea] });
+  await renderApp(runtime, 'Capture', { mode: 'text' });
+  device.notifications.tapNotification({ type: 'filmSlot', ideaId: idea.id });
+  expect(store.getState().profile.activeBrandId).toBe(buildBrand().id);
+});
+
 it('keeps the open screen when a relink push is tapped', async () => {
   const { runtime, device } = createPhone();
   await renderApp(runtime, 'WeekPlan');

@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
+import { getLocalDate } from '../../domain/localDate.ts';
 import type { NotificationData } from '../../domain/notificationData.ts';
 import { findPostSlot } from '../../domain/weekPlan.ts';
-import { getLocalDate } from '../../domain/localDate.ts';
 import { selectIsOnboarded } from '../../store/selectors.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
@@ -68,10 +68,16 @@ export function openNotificationTarget(runtime: AppRuntime, data: NotificationDa
   const target = selectIsOnboarded(state) ? selectTarget(state, data, services.clock.getCurrentTime()) : null;
   if (!target) return;
 
-  if (target.brandId !== undefined) switchBrand(runtime, target.brandId);
+  const openScreenNames = navigation.getRootState()?.routes.map(({ name }) => name) ?? [];
+  if (target.brandId !== undefined && target.brandId !== state.profile?.activeBrandId) {
+    // A capture is saved to the active brand, so that must not change during one.
+    if (openScreenNames.includes('Capture')) return;
+    switchBrand(runtime, target.brandId);
+  }
+
   if (target.name !== 'Tabs') {
     pushScreen(runtime, target);
-  } else if (navigation.getRootState()?.routes.length === 1) {
+  } else if (openScreenNames.length === 1) {
     navigation.navigate('Tabs', target.params);
   } else {
     // Reaching Settings would close the screens above it. The outbox offers the same relink.

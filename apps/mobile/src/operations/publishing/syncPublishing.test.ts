@@ -93,6 +93,6 @@ it('drops a reply that arrives after another user has signed in', async () => {
     store.saveValue('account', buildAccount({ userId: crypto.randomUUID() }));
     return { posts: [buildScheduledPost()], cursor: '1', hasMore: false };
   });
-  await syncPosts(runtime);
+  await syncPublishing(runtime);
   expect(listPosts()).toEqual([]);
 });

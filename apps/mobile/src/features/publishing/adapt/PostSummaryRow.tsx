@@ -1,6 +1,8 @@
 import { countPostText, findPostProblems } from '@creator/contracts/platformRules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
+import { StatusLabel } from '../../../components/StatusLabel.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import { PressableScale } from '../../../design-system/PressableScale.tsx';
 import { Row } from '../../../design-system/Row.tsx';
@@ -12,9 +14,7 @@ import { selectIsEditableDraft, selectPostStatus } from '../../../operations/pub
 import { useAppState } from '../../../store/useAppState.ts';
 import { CharacterCounter } from '../CharacterCounter.tsx';
 import { AVATAR_INDENT } from '../PlatformAvatar.tsx';
-import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 import { ProblemMessage } from '../ProblemMessage.tsx';
-import { StatusLabel } from '../../../components/StatusLabel.tsx';
 import { PlatformHeading } from './PlatformHeading.tsx';
 
 type PostSummaryRowProps = { post: Post; cutExportId: string; isGenerating: boolean; onPress: Action };

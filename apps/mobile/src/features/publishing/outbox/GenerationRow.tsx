@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { IdeaThumbnail } from '../../../components/IdeaThumbnail.tsx';
+import { POST_STATUS_STYLES, type StatusStyle } from '../../../components/postStatusStyles.ts';
 import type { QueuedRequest, RequestPayload } from '../../../domain/queuedRequest.ts';
 import { cancelGeneration, retryGeneration } from '../../../operations/generation/requestGeneration.ts';
 import { selectRequestStatus, type RequestStatus } from '../../../operations/request-queue/useRequestStatus.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
-import { POST_STATUS_STYLES, type StatusStyle } from '../../../components/postStatusStyles.ts';
 import { OutboxRow, ROW_THUMBNAIL_SIZE } from './OutboxRow.tsx';
 
 const GENERATION_TITLES: Record<Extract<RequestPayload, { ideaId: string }>['type'], string> = {

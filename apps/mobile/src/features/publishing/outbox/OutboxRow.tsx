@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { StatusStyle } from '../../../components/postStatusStyles.ts';
+import { StatusLabel } from '../../../components/StatusLabel.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { spacing } from '../../../design-system/layout.ts';
 import { PressableScale } from '../../../design-system/PressableScale.tsx';
@@ -8,8 +10,6 @@ import { Row } from '../../../design-system/Row.tsx';
 import { Separator } from '../../../design-system/Separator.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import type { Action } from '../../../design-system/useActionRunner.ts';
-import type { StatusStyle } from '../../../components/postStatusStyles.ts';
-import { StatusLabel } from '../../../components/StatusLabel.tsx';
 
 export const ROW_THUMBNAIL_SIZE = { width: 40, height: 48 };
 

@@ -1,12 +1,12 @@
 import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 import { getPostEventTime } from '../../../domain/groupPosts.ts';
 import { getPostName, type Post } from '../../../domain/post.ts';
 import { formatPostTime } from '../../../domain/postTime.ts';
 import { selectPostStatus, selectUploadProgress } from '../../../operations/publishing/selectPostStatus.ts';
 import { useAppState } from '../../../store/useAppState.ts';
-import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 import { PostThumbnail } from '../PostThumbnail.tsx';
 import { OutboxRow, ROW_THUMBNAIL_SIZE } from './OutboxRow.tsx';
 

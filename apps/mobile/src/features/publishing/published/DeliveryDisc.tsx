@@ -7,13 +7,13 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 import { applyOpacity } from '../../../design-system/colors.ts';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { Icon } from '../../../design-system/Icon.tsx';
 import { radii } from '../../../design-system/layout.ts';
 import { Text } from '../../../design-system/Text.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
-import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 import type { DeliveryPhase } from './selectDeliveryPhase.ts';
 
 const MAX_DIAMETER = 304;

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PlatformIcon } from '../../../components/PlatformIcon.tsx';
+import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 import { Icon } from '../../../design-system/Icon.tsx';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../design-system/layout.ts';
 import { PressableScale } from '../../../design-system/PressableScale.tsx';
@@ -10,7 +11,6 @@ import { useTheme } from '../../../design-system/theme.tsx';
 import type { Post } from '../../../domain/post.ts';
 import { selectPostStatus } from '../../../operations/publishing/selectPostStatus.ts';
 import { useAppState } from '../../../store/useAppState.ts';
-import { POST_STATUS_STYLES } from '../../../components/postStatusStyles.ts';
 
 export function PostStatusChip({ post }: { post: Post }): ReactNode {
   const navigation = useNavigation();
