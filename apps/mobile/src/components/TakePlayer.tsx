@@ -106,7 +106,7 @@ export function TakePlayer(props: TakePlayerProps): ReactNode {
 const styles = StyleSheet.create({
   player: { justifyContent: 'flex-end', borderRadius: radii.sheet, overflow: 'hidden' },
   notice: { gap: spacing.sm, padding: spacing.xl, borderRadius: radii.sheet },
-  raisedCrop: { bottom: '-26%' },
+  raisedCrop: { bottom: '-44%' },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

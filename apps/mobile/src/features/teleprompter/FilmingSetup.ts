@@ -1,4 +1,5 @@
 import type { CameraProps } from '../../device/camera/CameraServices.ts';
+import type { FilePath } from '../../domain/filePath.ts';
 import type { Beat } from '../../domain/script.ts';
 import type { Take } from '../../domain/take.ts';
 import type { TakeSubject } from '../../operations/takes/saveTake.ts';
@@ -13,6 +14,8 @@ export type FilmingSetup = {
   earlierTakes: Take[];
   /** Null lets the user choose. */
   fixedFacing: CameraProps['facing'] | null;
+  /** A frame that the new recording should match. */
+  framingGuidePath: FilePath | null;
   /** It must leave the screen, which releases the camera. */
   onTakeSaved: (take: Take) => void;
   onOpenTakes: () => void;

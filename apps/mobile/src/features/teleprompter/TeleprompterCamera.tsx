@@ -10,6 +10,7 @@ import { useServices } from '../../device/useServices.ts';
 import { useSpeakingRate } from '../../operations/takes/useSpeakingRate.ts';
 import { CueNote } from './CueNote.tsx';
 import type { FilmingSetup } from './FilmingSetup.ts';
+import { FramingGuide } from './FramingGuide.tsx';
 import { PrompterControls } from './PrompterControls.tsx';
 import { RecorderStatus } from './RecorderStatus.tsx';
 import { RecordingBar } from './RecordingBar.tsx';
@@ -34,7 +35,7 @@ export function TeleprompterCamera({
   onImport,
   onCameraError,
 }: TeleprompterCameraProps): ReactNode {
-  const { subject, beats, locale, fixedFacing, onTakeSaved } = setup;
+  const { subject, beats, locale, fixedFacing, framingGuidePath, onTakeSaved } = setup;
   const { Camera, keepScreenAwake } = useServices();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -69,6 +70,9 @@ export function TeleprompterCamera({
         onError={onCameraError}
         style={StyleSheet.absoluteFill}
       />
+      {framingGuidePath && state.status === 'idle' && (
+        <FramingGuide path={framingGuidePath} isMirrored={facing === 'front'} />
+      )}
       <Scrim bottom={0} height={320} topOpacity={0} bottomOpacity={0.85} />
     </>
   );

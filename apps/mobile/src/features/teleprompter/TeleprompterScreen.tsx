@@ -21,6 +21,7 @@ export function TeleprompterScreen({ route }: StaticScreenProps<ScriptParams>): 
         locale={idea.locale}
         earlierTakes={takes}
         fixedFacing={null}
+        framingGuidePath={null}
         onTakeSaved={openTakes}
         onOpenTakes={openTakes}
       />

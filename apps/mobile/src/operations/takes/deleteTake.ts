@@ -28,6 +28,7 @@ function deleteMedia({ store, services }: AppRuntime, ideaId: string, { takes, c
   store.updateRecord('ideas', ideaId, (draft) => {
     draft.takes = draft.takes.filter(({ id }) => !deletedIds.has(id));
     draft.cuts = draft.cuts.filter(({ id }) => !deletedIds.has(id));
+    for (const cut of draft.cuts) cut.takeAnalyses = cut.takeAnalyses.filter(({ takeId }) => !deletedIds.has(takeId));
     const script = draft.scripts.find(
       ({ selectedTakeId }) => selectedTakeId !== null && deletedIds.has(selectedTakeId),
     );

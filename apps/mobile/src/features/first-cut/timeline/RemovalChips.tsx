@@ -1,13 +1,11 @@
 import { setReasonRestored } from '@creator/video-editing';
 import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { Icon } from '../../../design-system/Icon.tsx';
 import { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
 import { PressableScale } from '../../../design-system/PressableScale.tsx';
-import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
@@ -15,6 +13,7 @@ import { formatCount } from '../../../domain/formatCount.ts';
 import { summarizeRemovals, type RemovalSummary } from '../../../domain/summarizeRemovals.ts';
 import { REMOVAL_STYLES } from '../editor/removalStyles.ts';
 import { useCutEditor } from '../editor/useCutEditor.ts';
+import { RemovalBanner } from './RemovalBanner.tsx';
 
 const MARK_SIZE = 16;
 
@@ -62,20 +61,22 @@ function RemovalChip({ reason, rangeCount, removedCount, removedDurationMs }: Re
 export function RemovalChips(): ReactNode {
   const { cut } = useCutEditor();
   const summaries = summarizeRemovals(cut.clips);
-  if (summaries.length === 0)
-    return <StatusBanner severity="success" icon={CircleCheck} title="There was nothing to cut" />;
+  if (summaries.length === 0) return <RemovalBanner hasRemovals={false} />;
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={[styles.listContent, summaries.length > 1 && styles.stretched]}
-    >
-      {summaries.map((summary) => (
-        <RemovalChip key={summary.reason} {...summary} />
-      ))}
-    </ScrollView>
+    <>
+      <RemovalBanner hasRemovals />
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={[styles.listContent, summaries.length > 1 && styles.stretched]}
+      >
+        {summaries.map((summary) => (
+          <RemovalChip key={summary.reason} {...summary} />
+        ))}
+      </ScrollView>
+    </>
   );
 }
 

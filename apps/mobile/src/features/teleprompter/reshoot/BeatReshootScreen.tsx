@@ -36,6 +36,7 @@ export function BeatReshootScreen({ route }: StaticScreenProps<OriginalTakeParam
         locale={idea.locale}
         earlierTakes={listBeatReshoots(idea.takes, reshootTarget)}
         fixedFacing={FACINGS_BY_SOURCE[take.source]}
+        framingGuidePath={take.thumbnailPath}
         onTakeSaved={({ id }) =>
           navigation.dispatch(StackActions.replace('FirstCutProcessing', { ideaId, takeId: id }))
         }
