@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../test/createTestRuntime.ts';
 import { pressButton } from '../../test/pressButton.ts';
 import { renderApp } from '../../test/renderApp.tsx';
@@ -27,13 +27,11 @@ it('returns to a working screen', async () => {
   expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
-it('keeps the text that was being typed', async () => {
+it('keeps the unsaved text of the screen below', async () => {
   const { runtime } = createTestRuntime();
-  await renderApp(runtime, 'Capture', { mode: 'text' });
-  await fireEvent.changeText(await screen.findByLabelText('Your idea'), 'Half of a thought');
+  await renderApp(runtime, 'EditBrand', { brandId: null });
+  await fireEvent.changeText(await screen.findByLabelText('Brand name'), 'Good Dog');
   await openFailingScreen(runtime);
   await pressButton('Keep going');
-  await waitFor(() => expect(runtime.navigation.isReady()).toBe(true));
-  runtime.navigation.navigate('Capture', { mode: 'text' });
-  expect(await screen.findByDisplayValue('Half of a thought')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Good Dog')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { ScrollView, StyleSheet } from 'react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../design-system/Button.tsx';
 import { EmptyState } from '../design-system/EmptyState.tsx';

@@ -1,5 +1,5 @@
-import { StyleSheet, View, type TextStyle } from 'react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { CAPTION_STYLE_NAMES } from '../../components/captionStyleNames.ts';
 import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
 import { SCREEN_COLORS } from '../../design-system/colors.ts';

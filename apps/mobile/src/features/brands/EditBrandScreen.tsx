@@ -126,7 +126,7 @@ function BrandEditor({ brand }: { brand: Brand | null }): ReactNode {
       </FormSection>
       <BrandContentFields niche={niche} topics={form.topics} onChange={updateForm} />
       {(tier === 'studio' || initialForm.voiceSamples.length > 0) && (
-        <FormSection title="Voice samples" note="Scripts follow their style. The words stay on this iPhone.">
+        <FormSection title="Voice samples" note="Scripts match their style. The text is never sent.">
           <VoiceSampleFields
             voiceSamples={form.voiceSamples}
             onChange={(voiceSamples) => updateForm({ voiceSamples })}

@@ -31,7 +31,7 @@ export function SpeechLanguageScreen(): ReactNode {
           <ListRow
             key={locale ?? 'device'}
             title={getSpeechLanguageName(locale)}
-            subtitle={locale === null ? SPEECH_LANGUAGES[deviceLocale] : undefined}
+            subtitle={locale === null ? `Same as your iPhone: ${getSpeechLanguageName(deviceLocale)}` : undefined}
             isSelected={locale === speechLocale}
             onPress={() => selectLocale(locale)}
           />
