@@ -142,7 +142,7 @@ test('reshooting a beat', async ({ page, preview }) => {
     beatStatuses: ['spoken', 'missing', 'spoken', 'reworded', 'partial'],
     numberMismatches: [{ beatIndex: 2, scriptText: 'three', spokenText: 'six' }],
   });
-  const take = buildTake(script, { transcript });
+  const take = buildTake(script, { transcript, thumbnailPath: SAMPLE_PATHS.portrait3 });
   const reshootTarget = { originalTakeId: take.id, beatIndex: 1 };
   const reshoot = buildTake(script, { reshootTarget, durationMs: 6000, thumbnailPath: SAMPLE_PATHS.portrait2 });
   const cut = buildCut(take, { clips: [take, reshoot].flatMap((clipTake) => buildCut(clipTake).clips) });
