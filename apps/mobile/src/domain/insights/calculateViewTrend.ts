@@ -7,7 +7,7 @@ import { findLatestFetchTime, type MeasuredPost } from './measuredPost.ts';
 const TOP_POST_COUNT = 5;
 
 export type DailyViewCount = { date: string; viewCount: number };
-export type PostViewGain = { post: Post; viewCount: number };
+type PostViewGain = { post: Post; viewCount: number };
 
 /** Every count is of views gained within a period, whenever the post was published. */
 export type ViewTrend = {

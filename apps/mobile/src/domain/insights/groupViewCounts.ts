@@ -9,7 +9,7 @@ export type ViewSample = { viewCount: number; videoId: string };
 export type SampleSize = { postCount: number; videoCount: number };
 export type ViewGroup<Key> = SampleSize & { key: Key; medianViewCount: number };
 
-export type GroupComparison<Key> =
+type GroupComparison<Key> =
   { status: 'decided'; winner: ViewGroup<Key> } | { status: 'tied' } | { status: 'insufficientData' };
 
 /** 0 for no values. */

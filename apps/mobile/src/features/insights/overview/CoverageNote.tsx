@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Text } from '../../../design-system/Text.tsx';
+import { formatClockTime } from '../../../domain/clockTime.ts';
 import { formatCount } from '../../../domain/formatCount.ts';
 import { findLatestFetchTime, type MeasuredPost } from '../../../domain/insights/measuredPost.ts';
 import { isManuallyPublished, type Post } from '../../../domain/post.ts';
@@ -11,8 +12,9 @@ type CoverageNoteProps = { publishedPosts: readonly Post[]; measuredPosts: reado
 export function CoverageNote({ publishedPosts, measuredPosts }: CoverageNoteProps): ReactNode {
   const manualCount = publishedPosts.filter(isManuallyPublished).length;
   const pendingCount = publishedPosts.length - manualCount - measuredPosts.length;
+  const fetchedAt = findLatestFetchTime(measuredPosts);
   const sentences = [
-    `Updated ${dayjs(findLatestFetchTime(measuredPosts)).format('MMM D [at] h:mm A')}.`,
+    `Updated ${dayjs(fetchedAt).format('MMM D')} at ${formatClockTime(fetchedAt)}.`,
     'Views between two updates are spread evenly over the time between them.',
     pendingCount > 0 && `${formatCount(pendingCount, 'post has', 'posts have')} no view count yet.`,
     manualCount > 0 && `${formatCount(manualCount, 'post')} you shared yourself can’t be counted.`,
