@@ -26,7 +26,7 @@ export function ReviewIntroduction(): ReactNode {
         </Row>
       ))}
       <Text variant="footnote" color="textTertiary">
-        {`This cut is uploaded to our server. Anyone with the link can watch it for ${REVIEW_LINK_LIFETIME_DAYS} days, or until you turn the link off.`}
+        {`This cut is uploaded to our server. Anyone with the link can watch it for ${REVIEW_LINK_LIFETIME_DAYS} days, or until you turn it off.`}
       </Text>
     </>
   );
