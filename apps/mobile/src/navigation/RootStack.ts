@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createElement } from 'react';
 import { AppErrorBoundary } from '../components/AppErrorBoundary.tsx';
+import { ScreenStoreProvider } from '../components/ScreenStoreProvider.tsx';
 import { billingScreens } from '../features/billing/billingScreens.ts';
 import { brandScreens } from '../features/brands/brandScreens.ts';
 import { calendarScreens } from '../features/calendar/calendarScreens.ts';
@@ -28,7 +29,8 @@ const useNeedsOnboarding = (): boolean => !useIsOnboarded();
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   // A crash in one screen then keeps the unsaved text and the recording of the others.
-  screenLayout: ({ children }) => createElement(AppErrorBoundary, null, children),
+  screenLayout: ({ children }) =>
+    createElement(AppErrorBoundary, null, createElement(ScreenStoreProvider, null, children)),
   groups: {
     Onboarding: { if: useNeedsOnboarding, screens: onboardingScreens },
     Main: {

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createElement } from 'react';
+import { ScreenStoreProvider } from '../components/ScreenStoreProvider.tsx';
 import { CalendarScreen } from '../features/calendar/CalendarScreen.tsx';
 import { IdeasScreen } from '../features/ideas/IdeasScreen.tsx';
 import { InsightsScreen } from '../features/insights/InsightsScreen.tsx';
@@ -10,6 +11,7 @@ import { TabBar } from './TabBar.tsx';
 export const TabNavigator = createBottomTabNavigator({
   tabBar: (props) => createElement(TabBar, props),
   screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => createElement(ScreenStoreProvider, null, children),
   screens: {
     Today: TodayScreen,
     Ideas: IdeasScreen,
