@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 
 const DUPLICATE_DATABASE_CODE = '42P04';
+const TERMINATION_TIMEOUT_MS = 10_000;
 
 /** A connection, authentication or privilege error. Its message is one line that gives the fix. */
 export class PostgresSetupError extends Error {}
@@ -84,4 +85,24 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
 /** `databaseUrl` comes from `createTemporaryDatabase`. */
 export function dropTemporaryDatabase(databaseUrl: string): Promise<void> {
   return runMaintenanceStatement(databaseUrl, `drop database ${escapeIdentifier(getDatabaseName(databaseUrl))}`);
+}
+
+/** Ends every connection to a temporary database, as a shutdown does, and waits until they have exited. */
+export function terminateConnections(databaseUrl: string): Promise<void> {
+  const connections = `pg_stat_activity
+    where datname = ${escapeLiteral(getDatabaseName(databaseUrl))} and backend_type = 'client backend'`;
+  // The first statement signals all of them at once, and the second waits for each.
+  return runMaintenanceStatement(
+    databaseUrl,
+    `select pg_terminate_backend(pid) from ${connections};
+     select pg_terminate_backend(pid, ${TERMINATION_TIMEOUT_MS}) from ${connections}`,
+  );
+}
+
+/** `databaseUrl` comes from `createTemporaryDatabase`. Open connections are not affected. */
+export function setConnectionsAllowed(databaseUrl: string, isAllowed: boolean): Promise<void> {
+  return runMaintenanceStatement(
+    databaseUrl,
+    `alter database ${escapeIdentifier(getDatabaseName(databaseUrl))} allow_connections ${isAllowed}`,
+  );
 }

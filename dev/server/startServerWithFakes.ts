@@ -38,6 +38,7 @@ export type ServerWithFakesOptions = {
 
 export type ServerWithFakes = {
   url: string;
+  databaseUrl: string;
   server: FastifyInstance;
   dependencies: ServerDependencies;
   outsideServices: OutsideServices;
@@ -108,6 +109,7 @@ export async function startServerWithFakes(options: ServerWithFakesOptions): Pro
 
   return {
     url,
+    databaseUrl,
     server,
     dependencies,
     outsideServices,

@@ -20,13 +20,14 @@ const SHUTDOWN_TIMEOUT_MS = 90_000;
 
 const settings = readSettingsOrExit(serverSettingsSchema);
 const logger = createLogger(settings.LOG_LEVEL);
+const errorReporter = createSentryErrorReporter(settings.SENTRY_DSN);
 
 const dependencies: ServerDependencies = {
   logger,
   database: createDatabase(settings.DATABASE_URL, logger),
   jobQueue: await startJobQueue(settings.DATABASE_URL, logger),
   clock: { getCurrentTime: () => new Date() },
-  errorReporter: createSentryErrorReporter(settings.SENTRY_DSN),
+  errorReporter,
   secretCipher: createSecretCipher(settings.TOKEN_ENCRYPTION_KEY),
   urlSigningKey: settings.URL_SIGNING_KEY,
   publicUrl: settings.PUBLIC_URL,
@@ -59,9 +60,10 @@ await server.listen({ host: settings.HOST, port: settings.PORT });
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err: error }) => {
   if (error) {
     logger.error({ err: error }, 'Shutting down after an uncaught error');
-    dependencies.errorReporter.reportError(error);
+    errorReporter.reportError(error);
   }
   await server.close();
   await dependencies.jobQueue.stop();
   await dependencies.database.destroy();
+  await errorReporter.flushReports();
 });

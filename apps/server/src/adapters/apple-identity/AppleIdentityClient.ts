@@ -1,3 +1,14 @@
+import { ApiError } from '../../http/ApiError.ts';
+
+export class AppleUnavailableError extends ApiError {
+  constructor(path: string, reason: unknown) {
+    super('unavailable', `The request to Apple's path (${path}) failed: ${String(reason)}`, {
+      userMessage: 'Apple isn’t answering right now. Try again in a moment.',
+    });
+    this.name = 'AppleUnavailableError';
+  }
+}
+
 export type AppleIdentity = {
   /** Apple's stable id for the user: the token's `sub` claim. */
   appleUserId: string;
@@ -12,7 +23,7 @@ export type AppleAccountEvent = {
   issuedAt: Date;
 };
 
-/** Sign in with Apple. Each function throws when Apple is unreachable. */
+/** Sign in with Apple. Each function throws `AppleUnavailableError` when Apple is unreachable. */
 export type AppleIdentityClient = {
   /** Resolves to null when the signature, issuer, audience or expiry is invalid. */
   verifyIdentityToken: (identityToken: string) => Promise<AppleIdentity | null>;

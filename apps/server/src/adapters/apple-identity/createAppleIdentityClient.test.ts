@@ -31,8 +31,11 @@ it('accepts a token after Apple has rotated its key', async () => {
   expect(identity.appleUserId).toBe('maya');
 });
 
-it('throws instead of refusing the token when Apple is unreachable', async () => {
-  const { client, identityToken, stop } = await startApple();
-  await stop();
-  await expect(client.verifyIdentityToken(identityToken)).rejects.toThrow('fetch failed');
-});
+it.each(['verifyIdentityToken', 'exchangeAuthorizationCode'])(
+  '%s throws `unavailable` instead of refusing the credential when Apple is unreachable',
+  async (functionName) => {
+    const { client, identityToken, stop } = await startApple();
+    await stop();
+    await expect(client[functionName](identityToken)).rejects.toMatchObject({ body: { code: 'unavailable' } });
+  },
+);

@@ -1,9 +1,10 @@
 import type { KeyObject } from 'node:crypto';
 import { createRemoteJWKSet, errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import { z } from 'zod';
-import type { AppleAccountEvent, AppleIdentityClient } from './AppleIdentityClient.ts';
+import { AppleUnavailableError, type AppleAccountEvent, type AppleIdentityClient } from './AppleIdentityClient.ts';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
+const KEY_SET_PATH = '/auth/keys';
 const REQUEST_TIMEOUT_MS = 10_000;
 
 /** The jose errors that describe the token. Any other error means that the key set was not loaded. */
@@ -50,7 +51,7 @@ export type AppleIdentityOptions = {
 
 export function createAppleIdentityClient(options: AppleIdentityOptions): AppleIdentityClient {
   // jose caches the key set, and fetches it again when a token names an unknown key.
-  const keySet = createRemoteJWKSet(new URL(`${options.baseUrl}/auth/keys`));
+  const keySet = createRemoteJWKSet(new URL(options.baseUrl + KEY_SET_PATH));
 
   async function verifyToken(token: string): Promise<JWTPayload | null> {
     try {
@@ -62,7 +63,7 @@ export function createAppleIdentityClient(options: AppleIdentityOptions): AppleI
       return payload;
     } catch (error) {
       if (INVALID_TOKEN_ERRORS.some((errorClass) => error instanceof errorClass)) return null;
-      throw error;
+      throw new AppleUnavailableError(KEY_SET_PATH, error);
     }
   }
 
@@ -75,11 +76,15 @@ export function createAppleIdentityClient(options: AppleIdentityOptions): AppleI
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(options.privateKey);
-    return fetch(options.baseUrl + path, {
+    const response = await fetch(options.baseUrl + path, {
       method: 'POST',
       body: new URLSearchParams({ client_id: options.bundleId, client_secret: clientSecret, ...fields }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    }).catch((error: unknown) => {
+      throw new AppleUnavailableError(path, error);
     });
+    if (response.status >= 500) throw new AppleUnavailableError(path, `status ${response.status}`);
+    return response;
   }
 
   return {
