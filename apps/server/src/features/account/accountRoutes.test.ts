@@ -41,6 +41,12 @@ describe('deleting an account', () => {
     expect(revokeTokens).toHaveBeenCalledTimes(1);
   });
 
+  it('succeeds when a file cannot be deleted', async () => {
+    const user = await createPopulatedUser();
+    jest.spyOn(dependencies.mediaStorage, 'deleteFile').mockRejectedValue(new Error('Read-only file system'));
+    expect((await callRoute(deleteAccountRoute, { user })).statusCode).toBe(200);
+  });
+
   it('succeeds while a platform is unreachable', async () => {
     jest.spyOn(dependencies.platformClients.youtube, 'revokeTokens').mockRejectedValue(new Error('Unreachable'));
     expect(await readUserRows(await createAndDeleteUser())).toEqual([]);

@@ -31,7 +31,7 @@ async function deleteUserJobs(jobQueue: PgBoss, userId: string): Promise<void> {
 
 /** The rows go first, in one transaction, which stops every upload, link and post that is in progress. */
 export async function deleteAccount(dependencies: AccountDependencies, userId: string): Promise<void> {
-  const { database, jobQueue } = dependencies;
+  const { database, jobQueue, logger, errorReporter } = dependencies;
   const { revokePlatformTokens, deleteFiles } = await runUserTransaction(database, userId, async (transaction) => {
     const cleanupSteps = {
       revokePlatformTokens: await prepareTokenRevocation(dependencies, transaction, userId),
@@ -42,7 +42,16 @@ export async function deleteAccount(dependencies: AccountDependencies, userId: s
     });
     return cleanupSteps;
   });
-  await Promise.all([revokePlatformTokens(), deleteFiles(), deleteUserJobs(jobQueue, userId)]);
+  // The account is gone whatever happens here. A file that is left is deleted as an orphan, and a job does nothing.
+  for (const result of await Promise.allSettled([
+    revokePlatformTokens(),
+    deleteFiles(),
+    deleteUserJobs(jobQueue, userId),
+  ])) {
+    if (result.status === 'fulfilled') continue;
+    logger.error({ err: result.reason }, 'Cleanup after account deletion failed');
+    errorReporter.reportError(result.reason);
+  }
 }
 
 /** Applies one of Sign in with Apple's server-to-server notifications. */

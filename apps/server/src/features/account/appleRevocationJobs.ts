@@ -1,6 +1,7 @@
 import { fromKysely, type PgBoss } from 'pg-boss';
 import type { Database } from '../../database/Database.ts';
 import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
+import { startQueueWorker } from '../../jobs/startQueueWorker.ts';
 import type { AuthDependencies } from '../auth/authService.ts';
 
 const QUEUE_NAME = 'revoke-apple-token';
@@ -26,20 +27,13 @@ export async function enqueueAppleRevocation(
   await jobQueue.send(QUEUE_NAME, jobData, { db: fromKysely(transaction) });
 }
 
-export async function startAppleRevocationJobs({
-  jobQueue,
-  secretCipher,
-  appleIdentityClient,
-  errorReporter,
-}: AuthDependencies & JobDependencies): Promise<void> {
-  await jobQueue.work<RevocationJobData>(QUEUE_NAME, async (jobs) => {
-    for (const { data } of jobs) {
-      await appleIdentityClient
-        .revokeRefreshToken(await secretCipher.decryptSecret(data.encryptedRefreshToken))
-        .catch((error: unknown) => {
-          errorReporter.reportError(error);
-          throw error;
-        });
-    }
+export function startAppleRevocationJobs(dependencies: AuthDependencies & JobDependencies): Promise<void> {
+  const { secretCipher, appleIdentityClient } = dependencies;
+  return startQueueWorker<RevocationJobData>(dependencies, {
+    queueName: QUEUE_NAME,
+    concurrency: 1,
+    pollingIntervalSeconds: 10,
+    runJob: async ({ data }) =>
+      appleIdentityClient.revokeRefreshToken(await secretCipher.decryptSecret(data.encryptedRefreshToken)),
   });
 }

@@ -3,6 +3,12 @@ import type { Database, Tables } from '../../database/Database.ts';
 
 export type StoredTransaction = Tables['appStoreTransactions'];
 
+/** Keeps the users from being deleted until the database transaction ends. Returns the ids of those that exist. */
+export async function lockExistingUsers(database: Database, userIds: (string | null)[]): Promise<string[]> {
+  const users = await database.selectFrom('users').select('id').where('id', 'in', userIds).forKeyShare().execute();
+  return users.map(({ id }) => id);
+}
+
 /** Creates the subscription if needed, locks it until the database transaction ends, and returns its owner's id. */
 export async function lockSubscription(
   database: Database,

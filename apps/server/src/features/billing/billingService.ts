@@ -5,13 +5,14 @@ import type {
   VerificationResult,
 } from '../../adapters/app-store/AppStoreVerifier.ts';
 import type { Database } from '../../database/Database.ts';
-import { runTransaction } from '../../database/runTransaction.ts';
+import { runTransaction, UserDeletedError } from '../../database/runTransaction.ts';
 import type { CoreDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import {
   extendGracePeriod,
   findLatestBuyerId,
   listUserTransactions,
+  lockExistingUsers,
   lockSubscription,
   setSubscriptionOwner,
   upsertTransaction,
@@ -56,11 +57,14 @@ function storeTransaction(
   const { environment, appAccountToken, gracePeriodExpiresAt, ...columns } = appStoreTransaction;
   const { transactionId, originalTransactionId } = columns;
   return runTransaction(database, async (transaction) => {
+    // Account deletion locks the user and then the subscription, so the other order could deadlock.
+    const existingUserIds = await lockExistingUsers(transaction, [appAccountToken, submitterId]);
+    if (submitterId && !existingUserIds.includes(submitterId)) throw new UserDeletedError(submitterId);
     const previousOwnerId = await lockSubscription(transaction, originalTransactionId, environment);
     await upsertTransaction(transaction, columns, appAccountToken);
     if (gracePeriodExpiresAt) await extendGracePeriod(transaction, transactionId, gracePeriodExpiresAt);
     const ownerId = (await findLatestBuyerId(transaction, originalTransactionId)) ?? previousOwnerId ?? submitterId;
-    await setSubscriptionOwner(transaction, originalTransactionId, ownerId);
+    if (ownerId !== previousOwnerId) await setSubscriptionOwner(transaction, originalTransactionId, ownerId);
     return ownerId;
   });
 }
