@@ -134,7 +134,7 @@ export async function markRelinkWarningSent(database: Database, account: Account
   return numUpdatedRows > 0;
 }
 
-export type DisconnectionCutoffs = { unlinkedBefore: Date; lastAuthorizedBefore: Date };
+type DisconnectionCutoffs = { unlinkedBefore: Date; lastAuthorizedBefore: Date };
 
 /** Unlinked accounts, and YouTube accounts whose authorization has ended. Without `userId`, those of every user. */
 export function listDisconnectedAccounts(

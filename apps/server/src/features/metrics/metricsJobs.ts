@@ -3,8 +3,7 @@ import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
 import { runUserTransactionUnlessDeleted } from '../../database/runTransaction.ts';
 import { startPeriodicJob, type JobDependencies } from '../../jobs/startPeriodicJob.ts';
 import { callPlatform, type LinkedAccountsDependencies } from '../linked-accounts/accountTokensService.ts';
-import { findPost } from '../publishing/postsRepository.ts';
-import { updateRemoteIdentity } from '../publishing/postTransitions.ts';
+import { updateRemoteIdentity } from '../publishing/postsService.ts';
 import { calculateMetricsDueAt } from './calculateMetricsDueAt.ts';
 import { claimMetricsFetch, listPostsWithDueMetrics, type DuePost } from './metricsRepository.ts';
 import { storeMetrics } from './metricsService.ts';
@@ -22,10 +21,8 @@ async function fetchPostMetrics(dependencies: MetricsDependencies, duePost: DueP
     client.fetchMetrics(account, { remotePostId, publishedAt, now }),
   );
   await runUserTransactionUnlessDeleted(dependencies.database, userId, async (transaction) => {
-    const post = await findPost(transaction, postId);
-    if (post?.linkedAccountId !== linkedAccountId) return;
-    await updateRemoteIdentity(transaction, post, metrics);
-    await storeMetrics({ transaction, now }, post, reportedMetricsSchema.parse(metrics));
+    const isAccountRetained = await updateRemoteIdentity(transaction, postId, metrics);
+    if (isAccountRetained) await storeMetrics({ transaction, now }, duePost, reportedMetricsSchema.parse(metrics));
   });
 }
 

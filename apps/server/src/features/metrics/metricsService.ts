@@ -4,6 +4,8 @@ import type { PostMetrics } from '../../adapters/platforms/PlatformClient.ts';
 import type { Database } from '../../database/Database.ts';
 import { findMetrics, listMetricsChangedAfter, upsertMetrics } from './metricsRepository.ts';
 
+export { deleteAccountMetrics } from './metricsRepository.ts';
+
 export const CHANGED_METRICS_PAGE_SIZE = 25;
 
 function getUtcDate({ fetchedAt }: ViewSnapshot): string {

@@ -115,13 +115,3 @@ export function failPost(
   const platformMessage = message?.toWellFormed().replaceAll('\0', '') ?? null;
   return finishPost(context, post, { state: 'failed', failure: { failureKind, platformMessage } });
 }
-
-/** Stores the id and permalink that a platform supplies only some time after publishing. */
-export async function updateRemoteIdentity(
-  transaction: Database,
-  post: PostRow,
-  { remotePostId, permalink }: { remotePostId?: string; permalink?: string },
-): Promise<void> {
-  if (remotePostId && remotePostId !== post.remotePostId) await updatePost(transaction, post.id, { remotePostId });
-  if (permalink && permalink !== post.permalink) await revisePost(transaction, post.id, { permalink });
-}

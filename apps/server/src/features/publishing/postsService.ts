@@ -3,7 +3,14 @@ import type { listChangedPostsRoute, ServerPost } from '@creator/contracts/posts
 import type { Database } from '../../database/Database.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { retainVideo } from '../media/mediaService.ts';
-import { findPost, insertTombstone, listPostsChangedAfter, updatePost, type PostRow } from './postsRepository.ts';
+import {
+  findPost,
+  insertTombstone,
+  listPostsChangedAfter,
+  revisePost,
+  updatePost,
+  type PostRow,
+} from './postsRepository.ts';
 import {
   FAILED_VIDEO_RETENTION_DAYS,
   INITIAL_PROGRESS,
@@ -81,6 +88,22 @@ export function markPostPublished(dependencies: PublishingDependencies, command:
     if (post.revision !== command.expectedRevision || !isUnconfirmed) return toServerPost(post);
     return toServerPost(await storeResult(context, post, { state: 'published', remotePostId: null, permalink: null }));
   });
+}
+
+/**
+ * Stores the id and permalink that a platform supplies only some time after publishing. Call it in the user's
+ * transaction. It stores nothing, and returns false, when the post's account has been purged.
+ */
+export async function updateRemoteIdentity(
+  transaction: Database,
+  postId: string,
+  { remotePostId, permalink }: { remotePostId?: string; permalink?: string },
+): Promise<boolean> {
+  const post = await findPost(transaction, postId);
+  if (!post?.linkedAccountId) return false;
+  if (remotePostId && remotePostId !== post.remotePostId) await updatePost(transaction, postId, { remotePostId });
+  if (permalink && permalink !== post.permalink) await revisePost(transaction, postId, { permalink });
+  return true;
 }
 
 export async function listChangedPosts(
