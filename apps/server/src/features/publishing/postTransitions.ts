@@ -10,7 +10,7 @@ import { releaseVideo, type MediaDependencies } from '../media/mediaService.ts';
 import { calculateMetricsDueAt } from '../metrics/calculateMetricsDueAt.ts';
 import { enqueueNotification } from '../notifications/notificationsService.ts';
 import { buildResultNotification } from './buildResultNotification.ts';
-import { revisePost, updatePost, type PostChanges, type PostRow } from './postsRepository.ts';
+import { revisePost, type PostChanges, type PostRow } from './postsRepository.ts';
 import { PUBLISH_QUEUE_NAME, type PublishJobData } from './publishQueue.ts';
 
 export const FAILED_VIDEO_RETENTION_DAYS = 7;
