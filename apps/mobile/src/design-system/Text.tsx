@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import type { ColorName } from './colors.ts';
 import { useTheme } from './theme.tsx';
 import { getMaxFontScale, typography, type TextVariant } from './typography.ts';
+
+/** Bricolage Grotesque's ascent plus its descent, in ems. */
+const NATURAL_LINE_HEIGHT_RATIO = 1.2;
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -10,12 +13,22 @@ export type TextProps = NativeTextProps & {
   align?: 'left' | 'center' | 'right';
 };
 
+/**
+ * iOS shortens a line from its top and clips the first one at the view's edge, which cuts off dots and accents.
+ * The padding makes room for them, and the margin cancels its effect on the layout.
+ */
+function getAscenderInsets({ fontSize = 0, lineHeight = 0, marginTop = 0 }: TextStyle = {}): TextStyle | null {
+  const paddingTop = Math.round(fontSize * NATURAL_LINE_HEIGHT_RATIO - lineHeight);
+  return paddingTop > 0 && typeof marginTop === 'number' ? { paddingTop, marginTop: marginTop - paddingTop } : null;
+}
+
 export function Text({ variant = 'body', color = 'textPrimary', align, style, ...textProps }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const textStyle = StyleSheet.flatten([typography[variant], { color: colors[color], textAlign: align }, style]);
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[textStyle, getAscenderInsets(textStyle)]}
       {...textProps}
     />
   );
