@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../design-system/layout.ts';
 import { Row } from '../design-system/Row.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
+import { useAnnouncement } from '../design-system/useAnnouncement.ts';
 import { useCurrentTime } from '../device/system/useCurrentTime.ts';
 import { useServices } from '../device/useServices.ts';
 import { addDays, combineDateAndTime, DAYS_PER_WEEK, getLocalDate, listLocalDates } from '../domain/localDate.ts';
@@ -44,6 +45,7 @@ export function FutureTimeForm({
   const lastDate = getLocalDate(getLatestScheduleTime(now));
   const errorMessage = findScheduleProblem(time.toISOString(), now);
   const pickerProps = { colorScheme, accentColor: colors.accentText, value: time };
+  useAnnouncement(errorMessage);
 
   function selectDate(date: string): void {
     setTime(combineDateAndTime(date, time));

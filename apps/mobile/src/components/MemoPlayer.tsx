@@ -68,7 +68,7 @@ export function MemoPlayer({ memo }: { memo: Memo }): ReactNode {
       <GestureDetector gesture={seekGesture}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label="Memo position"
           aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(memo.durationMs)}`}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { describeTabPosition } from './describeTabPosition.ts';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { calculateHitSlop, radii } from './layout.ts';
 import { PressableScale } from './PressableScale.tsx';
@@ -28,7 +29,7 @@ export function SegmentedControl<Value>({
   const { colors } = useTheme();
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.segmentTrack }, style]}>
-      {segments.map(({ value, label, icon }) => {
+      {segments.map(({ value, label, icon }, index) => {
         const isSelected = value === selectedValue;
         const color = isSelected ? 'textPrimary' : 'textSecondary';
         return (
@@ -36,6 +37,7 @@ export function SegmentedControl<Value>({
             key={label}
             role="tab"
             aria-selected={isSelected}
+            accessibilityValue={{ text: describeTabPosition(index, segments.length) }}
             haptic="selection"
             hitSlop={SEGMENT_HIT_SLOP}
             onPress={() => onSelect(value)}

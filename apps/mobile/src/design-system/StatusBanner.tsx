@@ -10,6 +10,7 @@ import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from './typography.ts';
 import type { Action } from './useActionRunner.ts';
+import { useAnnouncement } from './useAnnouncement.ts';
 
 type StatusBannerProps = {
   severity: 'success' | 'warning' | 'danger' | 'neutral';
@@ -22,6 +23,7 @@ type StatusBannerProps = {
 export function StatusBanner({ severity, icon, title, message, action }: StatusBannerProps): ReactNode {
   const { colors } = useTheme();
   const tint: ColorName = severity === 'neutral' ? 'textSecondary' : severity;
+  useAnnouncement(severity === 'danger' ? title : null);
   return (
     <Animated.View
       entering={FadeIn.duration(200)}

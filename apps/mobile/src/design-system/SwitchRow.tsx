@@ -19,7 +19,8 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...rowProps }: SwitchRow
   const runAction = useActionRunner();
   const control = (
     <Switch
-      aria-label={rowProps.title}
+      // The native switch ignores `aria-label`.
+      accessibilityLabel={rowProps.title}
       value={isOn}
       disabled={isDisabled}
       trackColor={{ true: colors.accent, false: colors.separator }}

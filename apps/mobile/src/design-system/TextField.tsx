@@ -6,6 +6,7 @@ import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
 import { getMaxFontScale, typography, type TextVariant } from './typography.ts';
 import { useActionRunner } from './useActionRunner.ts';
+import { useAnnouncement } from './useAnnouncement.ts';
 
 export type TextFieldHandle = ComponentRef<typeof TextInput>;
 
@@ -33,6 +34,7 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const runAction = useActionRunner();
   const { lineHeight, ...fontStyle } = typography[variant];
+  useAnnouncement(errorMessage);
   return (
     <>
       <TextInput

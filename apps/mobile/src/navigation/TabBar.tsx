@@ -6,6 +6,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeTabPosition } from '../design-system/describeTabPosition.ts';
 import { Icon, type IconComponent } from '../design-system/Icon.tsx';
 import { spacing } from '../design-system/layout.ts';
 import { PressableScale } from '../design-system/PressableScale.tsx';
@@ -44,7 +45,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           navigation.navigate(route.name);
         };
         return (
-          <PressableScale key={route.key} role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+          <PressableScale
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            accessibilityValue={{ text: describeTabPosition(index, state.routes.length) }}
+            onPress={selectTab}
+            style={styles.tab}
+          >
             {icon && <Icon icon={icon} size={24} color={color} strokeWidth={isSelected ? 2.25 : 1.75} />}
             <Text variant="caption" color={color} maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
               {route.name}
