@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SHEET_COLORS } from './colors.ts';
 import { SCREEN_MARGIN, spacing } from './layout.ts';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader.tsx';
@@ -11,11 +12,15 @@ const MAX_HEIGHT_RATIO = 0.86;
 export function BottomSheet({ children, ...headerProps }: SheetHeaderProps & { children: ReactNode }): ReactNode {
   const { colorScheme } = useTheme();
   const { height } = useWindowDimensions();
+  // iOS raises a sheet above the keyboard only as far as the status bar, so a tall one stays partly covered.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <ThemeProvider colorScheme={colorScheme} isSheet>
       <ScrollView
         testID="bottom-sheet"
         alwaysBounceVertical={false}
+        contentInset={{ bottom: keyboardHeight }}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={[
           styles.sheet,

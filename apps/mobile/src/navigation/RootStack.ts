@@ -1,7 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createElement } from 'react';
-import { AppErrorBoundary } from '../components/AppErrorBoundary.tsx';
-import { ScreenStoreProvider } from '../components/ScreenStoreProvider.tsx';
+import { ScreenLayout } from '../components/ScreenLayout.tsx';
 import { billingScreens } from '../features/billing/billingScreens.ts';
 import { brandScreens } from '../features/brands/brandScreens.ts';
 import { calendarScreens } from '../features/calendar/calendarScreens.ts';
@@ -28,9 +26,7 @@ const useNeedsOnboarding = (): boolean => !useIsOnboarded();
 /** Each feature lists its own screens. Their `StaticScreenProps` type every `navigate` call. */
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
-  // A crash in one screen then keeps the unsaved text and the recording of the others.
-  screenLayout: ({ children }) =>
-    createElement(AppErrorBoundary, null, createElement(ScreenStoreProvider, null, children)),
+  screenLayout: ScreenLayout,
   groups: {
     Onboarding: { if: useNeedsOnboarding, screens: onboardingScreens },
     Main: {
