@@ -94,6 +94,8 @@ const configuration: ExpoConfig = {
     'expo-apple-authentication',
     'expo-iap',
     'expo-notifications',
+    // Uploads source maps and debug symbols. A release build fails without Sentry's credentials.
+    ...(settings.APP_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ],
   extra: {
     apiUrl: settings.PUBLIC_URL,

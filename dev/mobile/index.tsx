@@ -20,4 +20,5 @@ const { appleSignIn, purchases } = createFakeAccount(
   deviceServices,
 ).services;
 
-registerApp({ ...deviceServices, appleSignIn, purchases });
+// Without a DSN, Sentry discards every reported error.
+registerApp({ ...deviceServices, appleSignIn, purchases, errorReporter: { reportError: console.error } });

@@ -16,10 +16,17 @@ import { startBackgroundTasks } from './operations/startBackgroundTasks.ts';
 import { RuntimeContext } from './operations/useRuntime.ts';
 import { StoreContext } from './store/useAppState.ts';
 
+type AppProps = {
+  runtime: AppRuntime;
+  /** Called once the first screen has rendered. */
+  onReady?: () => void;
+};
+
 /** The entry point supplies `runtime`, built on its services, and the safe area context. */
-export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
+export function App({ runtime, onReady }: AppProps): ReactNode {
   const { services, store } = runtime;
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isReady = areFontsLoaded || fontError !== null;
   const appearance = useStore(store, (state) => state.preferences.appearance);
   const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
 
@@ -27,8 +34,11 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
   useEffect(() => {
     services.setSystemAppearance(appearance);
   }, [services, appearance]);
+  useEffect(() => {
+    if (isReady) onReady?.();
+  }, [isReady, onReady]);
 
-  if (!areFontsLoaded && !fontError) return null;
+  if (!isReady) return null;
   return (
     <RuntimeContext value={runtime}>
       <ServicesContext value={services}>

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { cpSync, globSync, mkdirSync, mkdtempDisposableSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { OAUTH_APP_REDIRECT_URL } from '@creator/contracts/linkedAccountsApi';
-import { REPOSITORY_DIRECTORY } from '../spawnExpo.ts';
 import { APP_DIRECTORY, runAppCommand } from './runAppCommand.ts';
 
 const PURPOSE_KEYS = ['Camera', 'Microphone', 'SpeechRecognition', 'PhotoLibrary', 'PhotoLibraryAdd'].map(
@@ -16,8 +15,8 @@ function readGeneratedFile(directory: string, fileName: string): string {
 }
 
 export async function checkNativeProject(): Promise<string> {
-  // Prebuild replaces `ios/`, so it runs on a copy. The copy is inside the repository, where packages resolve.
-  const parentDirectory = path.join(REPOSITORY_DIRECTORY, '.data');
+  // Prebuild replaces `ios/`, so it runs on a copy. The copy is inside the app, where its packages resolve.
+  const parentDirectory = path.join(APP_DIRECTORY, '.expo');
   mkdirSync(parentDirectory, { recursive: true });
   using directory = mkdtempDisposableSync(path.join(parentDirectory, 'prebuild-'));
   for (const name of ['app.config.ts', 'package.json', 'assets']) {
@@ -40,7 +39,13 @@ export async function checkNativeProject(): Promise<string> {
   );
   const urlScheme = new URL(OAUTH_APP_REDIRECT_URL).protocol.slice(0, -1);
   assert.ok(infoPlist.includes(`<string>${urlScheme}</string>`), `Info.plist lacks the URL scheme "${urlScheme}"`);
-  assert.match(readGeneratedFile(directory.path, '*.entitlements'), /com\.apple\.developer\.applesignin/);
+  // `npm run dev:phone` serves plain HTTP on the local network.
+  assert.match(infoPlist, /NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+  assert.match(infoPlist, /NSLocalNetworkUsageDescription/);
+  const entitlements = readGeneratedFile(directory.path, '*.entitlements');
+  assert.match(entitlements, /com\.apple\.developer\.applesignin/);
+  assert.match(entitlements, /aps-environment/);
+  assert.match(readGeneratedFile(directory.path, 'project.pbxproj'), /sentry-xcode\.sh/);
   assert.match(readGeneratedFile(directory.path, 'PrivacyInfo.xcprivacy'), /NSPrivacyCollectedDataTypeUserID/);
-  return 'The generated Xcode project has its purpose strings, URL scheme, entitlements and privacy manifest';
+  return 'The generated Xcode project has its purpose strings, URL scheme, entitlements, privacy manifest and Sentry upload';
 }

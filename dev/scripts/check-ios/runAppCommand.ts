@@ -23,6 +23,7 @@ export async function runAppCommand(
         ...OFFLINE_EXPO_ENVIRONMENT,
         ...EXAMPLE_BUILD_SETTINGS,
         APPLE_BUNDLE_ID: FAKE_BUNDLE_ID,
+        APP_SENTRY_DSN: 'https://key@sentry.example.com/1',
         CI: '1',
       },
     },
