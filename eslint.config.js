@@ -61,6 +61,44 @@ const NATIVE_MODULE_PATTERNS = [
   '@react-native-community/datetimepicker',
 ];
 
+const HERMES_MESSAGE = 'Node and Chromium have this, but Hermes on the iPhone is not known to.';
+const restrictMethods = (properties, object) =>
+  properties.map((property) => ({ object, property, message: HERMES_MESSAGE }));
+
+/** No test runs on iOS, so these would pass every test and fail on the phone. */
+const IPHONE_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'document', 'Iterator', 'localStorage', 'Temporal', 'WebAssembly'].map((name) => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...restrictMethods(['toSorted', 'groupBy', 'fromAsync', 'isWellFormed', 'toWellFormed', 'toBase64', 'toHex']),
+    ...restrictMethods(['difference', 'symmetricDifference', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom']),
+    ...['union', 'intersection'].map((property) => ({ property, allowObjects: ['z'], message: HERMES_MESSAGE })),
+    ...restrictMethods(['try', 'withResolvers'], 'Promise'),
+    ...restrictMethods(['escape'], 'RegExp'),
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message: HERMES_MESSAGE },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'MemberExpression[property.name!="next"] > CallExpression.object[callee.object.name!="Object"][callee.property.name=/^(keys|values|entries|matchAll)$/]',
+      message: `Spread the iterator instead of calling an iterator helper. ${HERMES_MESSAGE}`,
+    },
+    { selector: 'Property[key.name="notation"]', message: HERMES_MESSAGE },
+    { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
+    {
+      selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+      message: 'VoiceOver cannot adjust role="slider". Use accessibilityRole="adjustable".',
+    },
+  ],
+};
+
 export default defineConfig(
   globalIgnores(['**/.expo', '**/dist', '.data', 'test-results']),
   eslint.configs.recommended,
@@ -121,6 +159,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['apps/mobile/**/*.{ts,tsx}', 'packages/*/src/**/*.ts'], ignores: TEST_FILES, rules: IPHONE_RULES },
   // A fake implements an asynchronous interface without waiting for anything.
   { files: ['dev/**'], rules: { '@typescript-eslint/require-await': 'off' } },
   {
