@@ -2,7 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCutTimeline } from '../../apps/mobile/src/domain/buildCutTimeline.ts';
 import { readCutAnalysis } from '../../apps/mobile/src/operations/first-cut/readCutAnalysis.ts';
 import { startBeatReshoot } from '../../apps/mobile/src/operations/takes/startBeatReshoot.ts';
+import { createCutFixture } from '../../apps/mobile/test/createCutFixture.ts';
 import { pressButton } from '../../apps/mobile/test/pressButton.ts';
+import { renderApp } from '../../apps/mobile/test/renderApp.tsx';
 import { BEAT_TEXTS, findTakeRow, setUpFilming, waitForCut } from './support/setUpFilming.ts';
 
 const [FIRST_BEAT, SECOND_BEAT, THIRD_BEAT] = BEAT_TEXTS;
@@ -87,6 +89,15 @@ describe('reshooting a beat', () => {
     await pressButton('Reshoot');
     await filmReshoot(SECOND_BEAT);
     await expectCaptions(FIRST_BEAT, SECOND_BEAT);
+  });
+
+  it('releases the cut’s player while the camera is open', async () => {
+    const { runtime, reference } = await createCutFixture();
+    await renderApp(runtime, 'FirstCut', reference);
+    await waitForCut();
+    startBeatReshoot(runtime, { ...reference, beatIndex: 1 });
+    await screen.findByRole('button', { name: 'Start recording' });
+    expect(screen.queryByTestId('cut-player', { includeHiddenElements: true })).toBeNull();
   });
 
   it('completes a take that stopped early, beat by beat', async () => {

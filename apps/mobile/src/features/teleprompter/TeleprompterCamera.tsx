@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonStyles } from '../../design-system/commonStyles.ts';
 import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
@@ -11,6 +12,7 @@ import { useSpeakingRate } from '../../operations/takes/useSpeakingRate.ts';
 import { CueNote } from './CueNote.tsx';
 import type { FilmingSetup } from './FilmingSetup.ts';
 import { FramingGuide } from './FramingGuide.tsx';
+import { OverlayLabel } from './OverlayLabel.tsx';
 import { PrompterControls } from './PrompterControls.tsx';
 import { RecorderStatus } from './RecorderStatus.tsx';
 import { RecordingBar } from './RecordingBar.tsx';
@@ -35,7 +37,7 @@ export function TeleprompterCamera({
   onImport,
   onCameraError,
 }: TeleprompterCameraProps): ReactNode {
-  const { subject, beats, locale, fixedFacing, framingGuidePath, onTakeSaved } = setup;
+  const { subject, beats, locale, fixedFacing, onTakeSaved } = setup;
   const { Camera, keepScreenAwake } = useServices();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -57,6 +59,7 @@ export function TeleprompterCamera({
   });
   const state: RecorderState = isImporting ? { status: 'saving' } : recorder.state;
   const isRecording = state.status === 'recording';
+  const framingGuidePath = state.status === 'idle' ? setup.framingGuidePath : null;
 
   useSpeechTracking(prompter, locale, state.status);
   useEffect(() => keepScreenAwake(), [keepScreenAwake]);
@@ -70,9 +73,7 @@ export function TeleprompterCamera({
         onError={onCameraError}
         style={StyleSheet.absoluteFill}
       />
-      {framingGuidePath && state.status === 'idle' && (
-        <FramingGuide path={framingGuidePath} isMirrored={facing === 'front'} />
-      )}
+      {framingGuidePath && <FramingGuide path={framingGuidePath} isMirrored={facing === 'front'} />}
       <Scrim bottom={0} height={320} topOpacity={0} bottomOpacity={0.85} />
     </>
   );
@@ -90,6 +91,11 @@ export function TeleprompterCamera({
       </View>
       <View style={styles.controls}>
         <RecorderStatus state={state} prompter={prompter} />
+        {framingGuidePath && (
+          <View style={commonStyles.centered}>
+            <OverlayLabel label="Line up with your take" />
+          </View>
+        )}
         {(state.status === 'idle' || isRecording) && <PrompterControls prompter={prompter} isRecording={isRecording} />}
         <RecordingBar
           state={state}

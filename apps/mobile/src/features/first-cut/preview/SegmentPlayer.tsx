@@ -1,4 +1,5 @@
 import { mapOutputToSource, mapSourceToOutput, type CutSegment } from '@creator/video-editing';
+import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,8 +11,7 @@ import type { CutPlayback } from './useCutPlayback.ts';
 
 type SegmentPlayerProps = { playback: CutPlayback; segments: CutSegment[]; isZoomEnabled: boolean };
 
-/** Connects the device's player to `playback`. It fills its parent. */
-export function SegmentPlayer({ playback, segments, isZoomEnabled }: SegmentPlayerProps): ReactNode {
+function ConnectedPlayer({ playback, segments, isZoomEnabled }: SegmentPlayerProps): ReactNode {
   const { CutPlayer, files } = useServices();
   const { idea } = useCutEditor();
   const playerRef = useRef<PlayerHandle>(null);
@@ -44,4 +44,11 @@ export function SegmentPlayer({ playback, segments, isZoomEnabled }: SegmentPlay
       style={StyleSheet.absoluteFill}
     />
   );
+}
+
+/** Connects the device's player to `playback`. It fills its parent. */
+export function SegmentPlayer(props: SegmentPlayerProps): ReactNode {
+  // A mounted player can block the camera's microphone.
+  const isCameraOpen = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'BeatReshoot'));
+  return !isCameraOpen && <ConnectedPlayer {...props} />;
 }

@@ -17,7 +17,7 @@ export function RemovalBanner({ hasRemovals }: { hasRemovals: boolean }): ReactN
       severity="warning"
       icon={AudioLines}
       title={noisyTakeCount === analyses.length ? 'No pauses cut' : 'Some pauses kept'}
-      message="Your voice doesn’t stand out from the background. Film closer, or somewhere quieter."
+      message="The background is nearly as loud as you."
     />
   );
 }
