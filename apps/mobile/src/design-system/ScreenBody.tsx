@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode } from 'react';
+import { use, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,17 +7,26 @@ import { commonStyles } from './commonStyles.ts';
 import { SCREEN_MARGIN, spacing } from './layout.ts';
 import { useTheme } from './theme.tsx';
 
+export type ScrollViewHandle = ComponentRef<typeof KeyboardAwareScrollView>;
+
 export type ScreenBodyProps = {
   /** Actions that stay at the bottom, and rise with the keyboard. */
   footer?: ReactNode;
   /** Pass false for a screen that has its own list or fills the space. Its content then has no margins. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<ScrollViewHandle>;
   children: ReactNode;
 };
 
 /** The content and footer of a screen or page sheet. It keeps the focused text field above the keyboard and the footer. */
-export function ScreenBody({ footer, isScrollable = true, contentStyle, children }: ScreenBodyProps): ReactNode {
+export function ScreenBody({
+  footer,
+  isScrollable = true,
+  contentStyle,
+  scrollViewRef,
+  children,
+}: ScreenBodyProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
@@ -29,6 +38,7 @@ export function ScreenBody({ footer, isScrollable = true, contentStyle, children
     <>
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           alwaysBounceVertical={false}
           bottomOffset={heightAboveKeyboard + spacing.xxl}
           keyboardDismissMode="interactive"
