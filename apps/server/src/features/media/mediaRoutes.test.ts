@@ -138,6 +138,7 @@ describe('downloading', () => {
     ['bytes=10-19', 206, SAMPLE_VIDEO.subarray(10, 20)],
     ['bytes=1000-', 206, SAMPLE_VIDEO.subarray(1000)],
     ['bytes=-5', 206, SAMPLE_VIDEO.subarray(-5)],
+    ['bytes=0-1,5-6', 200, SAMPLE_VIDEO],
     ['bytes=999999999-', 416, Buffer.alloc(0)],
   ])('answers the range %j with status %i', async (range, expectedStatus, expectedBytes) => {
     const response = await fetch(await createDownloadUrl(), { headers: { Range: range } });
