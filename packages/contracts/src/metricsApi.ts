@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ApiRoute } from './apiRoute.ts';
+import { changeListQuerySchema, changePageSchema } from './changeList.ts';
 import { instantSchema } from './primitives.ts';
 
 /** Only what the platform reports; nothing is estimated. */
@@ -22,13 +23,8 @@ export const listChangedMetricsRoute = {
   method: 'GET',
   path: '/v1/metrics',
   access: 'signedIn',
-  query: z.object({
-    cursor: z
-      .string()
-      .regex(/^\d{1,18}$/)
-      .optional(),
-  }),
-  response: z.object({
+  query: changeListQuerySchema,
+  response: changePageSchema.extend({
     postMetrics: z.array(
       watchDataSchema.extend({
         postId: z.uuid(),
@@ -37,7 +33,5 @@ export const listChangedMetricsRoute = {
         viewSnapshots: z.array(viewSnapshotSchema),
       }),
     ),
-    cursor: z.string(),
-    hasMore: z.boolean(),
   }),
 } as const satisfies ApiRoute;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ApiRoute } from './apiRoute.ts';
+import { changeListQuerySchema, changePageSchema } from './changeList.ts';
 import { platformSchema } from './platforms.ts';
 import { postOptionsSchema } from './postOptions.ts';
 import { createTextSchema, instantSchema } from './primitives.ts';
@@ -103,11 +104,6 @@ export const listChangedPostsRoute = {
   method: 'GET',
   path: '/v1/posts',
   access: 'signedIn',
-  query: z.object({
-    cursor: z
-      .string()
-      .regex(/^\d{1,18}$/)
-      .optional(),
-  }),
-  response: z.object({ posts: z.array(serverPostSchema), cursor: z.string(), hasMore: z.boolean() }),
+  query: changeListQuerySchema,
+  response: changePageSchema.extend({ posts: z.array(serverPostSchema) }),
 } as const satisfies ApiRoute;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ApiRoute } from './apiRoute.ts';
-import { listChangedPostsRoute } from './postsApi.ts';
+import { changeListQuerySchema, changePageSchema } from './changeList.ts';
 import { createTextSchema, instantSchema } from './primitives.ts';
 
 export const REVIEW_LINK_LIFETIME_DAYS = 30;
@@ -69,6 +69,6 @@ export const listChangedReviewLinksRoute = {
   method: 'GET',
   path: '/v1/review-links',
   access: 'signedIn',
-  query: listChangedPostsRoute.query,
-  response: z.object({ reviewLinks: z.array(serverReviewLinkSchema), cursor: z.string(), hasMore: z.boolean() }),
+  query: changeListQuerySchema,
+  response: changePageSchema.extend({ reviewLinks: z.array(serverReviewLinkSchema) }),
 } as const satisfies ApiRoute;
