@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as account from '@creator/contracts/accountApi';
+import type { ApiRoute, RouteUrlParts } from '@creator/contracts/apiRoute';
 import * as auth from '@creator/contracts/authApi';
 import * as billing from '@creator/contracts/billingApi';
 import * as generation from '@creator/contracts/generationApi';
@@ -10,17 +11,34 @@ import * as notifications from '@creator/contracts/notificationsApi';
 import * as posts from '@creator/contracts/postsApi';
 import * as referrals from '@creator/contracts/referralsApi';
 import * as review from '@creator/contracts/reviewApi';
+import type { Tier } from '@creator/contracts/tiers';
 import * as usage from '@creator/contracts/usageApi';
 import { buildPostDraftsRequest, buildScriptRequest, buildVideoHooksRequest } from './generationRequests.ts';
 
-const buildPostCommand = ({ scheduledPost }) => ({
+export type ResourceOwner = {
+  brandId: string;
+  linkedAccountId: string;
+  mediaId: string;
+  scheduledPost: posts.ServerPost;
+  reviewLink: Pick<review.ServerReviewLink, 'id' | 'ideaId' | 'cutId' | 'cutExportId'>;
+  generationRequest: { idempotencyKey: string };
+  authorization: { state: string; code: string };
+};
+type BuildInput = (owner: ResourceOwner) => RouteUrlParts & { body?: object };
+
+const buildPostCommand = ({ scheduledPost }: ResourceOwner) => ({
   params: { postId: scheduledPost.id },
   body: { expectedRevision: scheduledPost.revision },
 });
-const buildAccountInput = ({ linkedAccountId }) => ({ params: { linkedAccountId } });
+const buildAccountInput = ({ linkedAccountId }: ResourceOwner) => ({ params: { linkedAccountId } });
 const buildCursorInput = () => ({ query: { cursor: '0' } });
 
-function buildConfirmation({ brandId, linkedAccountId, mediaId, scheduledPost: { options, scheduledAt } }) {
+function buildConfirmation({
+  brandId,
+  linkedAccountId,
+  mediaId,
+  scheduledPost: { options, scheduledAt },
+}: ResourceOwner) {
   const postText = { title: 'Title', caption: 'Caption', hashtags: ['tag'] };
   return {
     params: { postId: randomUUID() },
@@ -28,12 +46,12 @@ function buildConfirmation({ brandId, linkedAccountId, mediaId, scheduledPost: {
   };
 }
 
-function buildRepeatedConfirmation(owner) {
+function buildRepeatedConfirmation(owner: ResourceOwner) {
   const { params, body } = buildPostCommand(owner);
   return { params, body: { ...buildConfirmation(owner).body, ...body } };
 }
 
-function buildReviewLinkInput({ mediaId, reviewLink: { ideaId, cutId, cutExportId } }) {
+function buildReviewLinkInput({ mediaId, reviewLink: { ideaId, cutId, cutExportId } }: ResourceOwner) {
   return {
     body: { idempotencyKey: randomUUID(), ideaId, cutId, cutExportId, mediaId, title: 'Title', brandName: 'Brand' },
   };
@@ -44,7 +62,7 @@ function buildReviewLinkInput({ mediaId, reviewLink: { ideaId, cutId, cutExportI
  * input which names the resources of a user from `createPopulatedUser`. The tiers are written here again,
  * and not read from the contracts, so that a wrong contract fails a test.
  */
-export const SESSION_ROUTE_CASES = [
+const ROUTE_ROWS: [ApiRoute, Tier, BuildInput?][] = [
   [auth.deleteSessionRoute, 'free'],
   [account.exportAccountRoute, 'free'],
   [account.deleteAccountRoute, 'free'],
@@ -81,7 +99,9 @@ export const SESSION_ROUTE_CASES = [
   [review.createReviewLinkRoute, 'studio', buildReviewLinkInput],
   [review.revokeReviewLinkRoute, 'free', ({ reviewLink }) => ({ params: { reviewLinkId: reviewLink.id } })],
   [review.listChangedReviewLinksRoute, 'free', buildCursorInput],
-].map(([route, lowestTier, buildInput = () => ({})]) => ({
+];
+
+export const SESSION_ROUTE_CASES = ROUTE_ROWS.map(([route, lowestTier, buildInput = () => ({})]) => ({
   name: `${route.method} ${route.path}`,
   route,
   lowestTier,

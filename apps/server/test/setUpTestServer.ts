@@ -12,8 +12,12 @@ import { createLogger } from '../src/createLogger.ts';
  * Starts the server on its own database, for one test file: `const testServer = await setUpTestServer()`.
  * Tests stay independent by creating their own users.
  */
-export async function setUpTestServer({ shouldStartWorkers = false, overrides = {} } = {}) {
-  const databaseUrl = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
+export async function setUpTestServer({
+  shouldStartWorkers = false,
+  overrides = {},
+  createTestDatabase = () => createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL),
+} = {}) {
+  const databaseUrl = await createTestDatabase();
   const clock = createFakeClock();
   const logLines = [];
   const reportedErrors = [];

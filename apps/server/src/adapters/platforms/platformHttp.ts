@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PlatformError } from './PlatformError.ts';
 
-/** Shorter than the idle timeout of `runTransaction`, because a token refresh runs inside one. */
+/** Shorter than the idle timeout of a database transaction, because a token refresh runs inside one. */
 const DEFAULT_TIMEOUT_MS = 15_000;
 export const UPLOAD_TIMEOUT_MS = 120_000;
 /** The delay after a daily limit. */

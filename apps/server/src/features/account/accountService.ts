@@ -1,7 +1,7 @@
-import type { PgBoss } from 'pg-boss';
-import { runUserTransaction } from '../../database/runTransaction.ts';
+import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
+import { deleteUserJobs } from '../../jobs/userJobs.ts';
 import {
   findUserIdByAppleId,
   revokeUserSessions,
@@ -16,18 +16,6 @@ import { deleteUser } from './accountRepository.ts';
 import { enqueueAppleRevocation } from './appleRevocationJobs.ts';
 
 export type AccountDependencies = AuthDependencies & JobDependencies & LinkedAccountsDependencies & MediaDependencies;
-
-/** A job that concerns a user has `userId` in its data. */
-async function deleteUserJobs(jobQueue: PgBoss, userId: string): Promise<void> {
-  for (const { name: queueName } of await jobQueue.getQueues()) {
-    const jobs = await jobQueue.findJobs(queueName, { data: { userId } });
-    if (jobs.length > 0)
-      await jobQueue.deleteJob(
-        queueName,
-        jobs.map((job) => job.id),
-      );
-  }
-}
 
 /** The rows go first, in one transaction, which stops every upload, link and post that is in progress. */
 export async function deleteAccount(dependencies: AccountDependencies, userId: string): Promise<void> {

@@ -33,7 +33,7 @@ export function startAppleRevocationJobs(dependencies: AuthDependencies & JobDep
     queueName: QUEUE_NAME,
     concurrency: 1,
     pollingIntervalSeconds: 10,
-    runJob: async ({ data }) =>
-      appleIdentityClient.revokeRefreshToken(await secretCipher.decryptSecret(data.encryptedRefreshToken)),
+    runJob: ({ data }) =>
+      appleIdentityClient.revokeRefreshToken(secretCipher.decryptSecret(data.encryptedRefreshToken)),
   });
 }

@@ -58,7 +58,7 @@ export async function signInWithApple(
   const userId = await upsertUser(database, {
     appleUserId: identity.appleUserId,
     email: identity.email,
-    encryptedAppleRefreshToken: await secretCipher.encryptSecret(refreshToken),
+    encryptedAppleRefreshToken: secretCipher.encryptSecret(refreshToken),
   });
   const sessionToken = generateToken();
   await insertSession(database, { tokenHash: hashToken(sessionToken), userId, expiresAt: calculateSessionExpiry(now) });

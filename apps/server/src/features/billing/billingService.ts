@@ -5,7 +5,7 @@ import type {
   VerificationResult,
 } from '../../adapters/app-store/AppStoreVerifier.ts';
 import type { Database } from '../../database/Database.ts';
-import { runTransaction, UserDeletedError } from '../../database/runTransaction.ts';
+import { UserDeletedError } from '../../database/runUserTransaction.ts';
 import type { CoreDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import {
@@ -56,7 +56,7 @@ function storeTransaction(
 ): Promise<string | null> {
   const { environment, appAccountToken, gracePeriodExpiresAt, ...columns } = appStoreTransaction;
   const { transactionId, originalTransactionId } = columns;
-  return runTransaction(database, async (transaction) => {
+  return database.transaction().execute(async (transaction) => {
     // Account deletion locks the user and then the subscription, so the other order could deadlock.
     const existingUserIds = await lockExistingUsers(transaction, [appAccountToken, submitterId]);
     if (submitterId && !existingUserIds.includes(submitterId)) throw new UserDeletedError(submitterId);

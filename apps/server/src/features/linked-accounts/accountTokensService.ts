@@ -7,7 +7,6 @@ import type {
   PlatformTokens,
 } from '../../adapters/platforms/PlatformClient.ts';
 import { isPlatformError, PlatformError } from '../../adapters/platforms/PlatformError.ts';
-import { runTransaction } from '../../database/runTransaction.ts';
 import type { CoreDependencies } from '../../dependencies.ts';
 import {
   findAccount,
@@ -46,20 +45,20 @@ export function getPlatformClient({ platformClients }: LinkedAccountsDependencie
 }
 
 /** Without a new refresh token the result omits its columns, so that the stored one is kept. */
-export async function encryptTokens(
+export function encryptTokens(
   { clock, secretCipher }: LinkedAccountsDependencies,
   tokens: PlatformTokens,
-): Promise<TokenColumns> {
+): TokenColumns {
   const { accessToken, accessTokenLifetimeSeconds, refreshToken, refreshTokenLifetimeSeconds } = tokens;
   const now = dayjs(clock.getCurrentTime());
   const accessTokenColumns = {
-    encryptedAccessToken: await secretCipher.encryptSecret(accessToken),
+    encryptedAccessToken: secretCipher.encryptSecret(accessToken),
     accessTokenExpiresAt: now.add(accessTokenLifetimeSeconds, 'second').toDate(),
   };
   if (!refreshToken) return accessTokenColumns;
   return {
     ...accessTokenColumns,
-    encryptedRefreshToken: await secretCipher.encryptSecret(refreshToken),
+    encryptedRefreshToken: secretCipher.encryptSecret(refreshToken),
     expiresAt: refreshTokenLifetimeSeconds === null ? null : now.add(refreshTokenLifetimeSeconds, 'second').toDate(),
   };
 }
@@ -74,24 +73,24 @@ function requireActiveAccount(account: AccountRow | undefined): AccountRow {
  * single-use, so concurrent callers wait for the account's lock and then share the first caller's result.
  */
 function refreshAccount(dependencies: LinkedAccountsDependencies, staleAccount: AccountRow): Promise<AccountRow> {
-  return runTransaction(dependencies.database, async (transaction) => {
+  return dependencies.database.transaction().execute(async (transaction) => {
     const account = requireActiveAccount(await lockAccount(transaction, staleAccount.id));
     if (account.encryptedAccessToken !== staleAccount.encryptedAccessToken) return account;
     if (!account.encryptedRefreshToken) throw new PlatformError('relinkRequired', 'The account has no refresh token');
-    const refreshToken = await dependencies.secretCipher.decryptSecret(account.encryptedRefreshToken);
+    const refreshToken = dependencies.secretCipher.decryptSecret(account.encryptedRefreshToken);
     const tokens = await getPlatformClient(dependencies, account.platform).refreshTokens(refreshToken);
-    return updateAccount(transaction, account.id, await encryptTokens(dependencies, tokens));
+    return updateAccount(transaction, account.id, encryptTokens(dependencies, tokens));
   });
 }
 
-async function decryptTokens(
+function decryptTokens(
   { secretCipher }: LinkedAccountsDependencies,
   { id, encryptedAccessToken, encryptedRefreshToken }: AccountRow,
-): Promise<{ accessToken: string; refreshToken: string | null }> {
+): { accessToken: string; refreshToken: string | null } {
   if (!encryptedAccessToken) throw new Error(`The account with id (${id}) has no access token`);
   return {
-    accessToken: await secretCipher.decryptSecret(encryptedAccessToken),
-    refreshToken: encryptedRefreshToken && (await secretCipher.decryptSecret(encryptedRefreshToken)),
+    accessToken: secretCipher.decryptSecret(encryptedAccessToken),
+    refreshToken: encryptedRefreshToken && secretCipher.decryptSecret(encryptedRefreshToken),
   };
 }
 
@@ -106,9 +105,9 @@ export async function callPlatform<Result>(
 ): Promise<Result> {
   const { database, clock } = dependencies;
 
-  async function sendAs(account: AccountRow): Promise<Result> {
+  function sendAs(account: AccountRow): Promise<Result> {
     const { platform, remoteAccountId, handle } = account;
-    const { accessToken } = await decryptTokens(dependencies, account);
+    const { accessToken } = decryptTokens(dependencies, account);
     return sendRequests(getPlatformClient(dependencies, platform), { remoteAccountId, handle, accessToken });
   }
 
@@ -143,7 +142,7 @@ export async function revokeAccountTokens(
   // A platform revokes the whole grant, which another brand's link to the same account shares.
   if (await hasActiveLink(database, account)) return;
   try {
-    await platformClients[account.platform]?.revokeTokens?.(await decryptTokens(dependencies, account));
+    await platformClients[account.platform]?.revokeTokens?.(decryptTokens(dependencies, account));
   } catch (error) {
     logger.warn({ err: error, linkedAccountId: account.id }, 'Token revocation failed');
   }

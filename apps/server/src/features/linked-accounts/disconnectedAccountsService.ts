@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { Database } from '../../database/Database.ts';
-import { runUserTransactionUnlessDeleted } from '../../database/runTransaction.ts';
+import { runUserTransactionUnlessDeleted } from '../../database/runUserTransaction.ts';
 import { deleteLinkedAccount, listDisconnectedAccounts } from './linkedAccountsRepository.ts';
 
 /** YouTube allows seven days after the user unlinks, and 30 after the user revokes access at Google. */

@@ -1,12 +1,4 @@
-import {
-  sql,
-  type Expression,
-  type ExpressionBuilder,
-  type Insertable,
-  type Selectable,
-  type SqlBool,
-  type Updateable,
-} from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database, Tables } from '../../database/Database.ts';
 
 export type AccountRow = Selectable<Tables['linkedAccounts']>;
@@ -67,46 +59,32 @@ export function lockAccount(transaction: Database, accountId: string): Promise<A
     .executeTakeFirst();
 }
 
-/** Whether the account has a `scheduled` post whose `scheduledAt` satisfies the comparison. */
-function buildScheduledPostCondition(
-  builder: ExpressionBuilder<Tables, 'linkedAccounts'>,
-  operator: '<' | '>',
-  time: Date | Expression<Date>,
-): Expression<SqlBool> {
-  return builder.exists(
-    builder
-      .selectFrom('posts')
-      .select('posts.id')
-      .whereRef('linkedAccountId', '=', 'linkedAccounts.id')
-      .where('state', '=', 'scheduled')
-      .where('scheduledAt', operator, time),
-  );
-}
-
 /** The refreshable accounts that expire soon, have long been idle, or will need a new access token for a post. */
 export function listAccountsToRenew(
   database: Database,
   times: { now: Date; expiringBefore: Date; idleSince: Date; postingBefore: Date },
 ): Promise<AccountRow[]> {
-  return database
+  const refreshableAccounts = database
     .selectFrom('linkedAccounts')
     .selectAll()
     .where('status', '=', 'active')
-    .where('encryptedRefreshToken', 'is not', null)
-    .where((builder) =>
-      builder.or([
-        builder('expiresAt', '<', times.expiringBefore),
-        builder('accessTokenExpiresAt', '<', times.idleSince),
-        builder('accessTokenExpiresAt', '<', times.now).and(
-          buildScheduledPostCondition(builder, '<', times.postingBefore),
-        ),
-      ]),
-    )
+    .where('encryptedRefreshToken', 'is not', null);
+  const postingAccountIds = database
+    .selectFrom('posts')
+    .select('linkedAccountId')
+    .where('state', '=', 'scheduled')
+    .where('nextAttemptAt', '<', times.postingBefore);
+  // Each part of a union can use its own index.
+  return refreshableAccounts
+    .where('expiresAt', '<', times.expiringBefore)
+    .union(refreshableAccounts.where('accessTokenExpiresAt', '<', times.idleSince))
+    .union(refreshableAccounts.where('accessTokenExpiresAt', '<', times.now).where('id', 'in', postingAccountIds))
     .execute();
 }
 
 /** The accounts without a warning that stop working before `windowEnd`, and before one of their scheduled posts. */
 export function listAccountsNeedingRelinkWarning(database: Database, windowEnd: Date): Promise<AccountRow[]> {
+  // An index has this expression.
   const linkEndsAt = sql<Date>`case
     when status = 'expired' then '-infinity'
     when encrypted_refresh_token is null then access_token_expires_at
@@ -118,7 +96,16 @@ export function listAccountsNeedingRelinkWarning(database: Database, windowEnd: 
     .where('status', '<>', 'unlinked')
     .where('isRelinkWarningSent', '=', false)
     .where(linkEndsAt, '<', windowEnd)
-    .where((builder) => buildScheduledPostCondition(builder, '>', linkEndsAt))
+    .where((builder) =>
+      builder.exists(
+        builder
+          .selectFrom('posts')
+          .select('posts.id')
+          .whereRef('linkedAccountId', '=', 'linkedAccounts.id')
+          .where('state', '=', 'scheduled')
+          .where('scheduledAt', '>', linkEndsAt),
+      ),
+    )
     .execute();
 }
 

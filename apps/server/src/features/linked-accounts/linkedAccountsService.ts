@@ -4,7 +4,7 @@ import { PLATFORM_NAMES, platformSchema, type Platform } from '@creator/contract
 import dayjs from 'dayjs';
 import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
 import type { Database } from '../../database/Database.ts';
-import { runUserTransaction } from '../../database/runTransaction.ts';
+import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import {
   callPlatform,
@@ -99,7 +99,7 @@ export async function startAccountLink(
     userId,
     brandId,
     platform,
-    encryptedCodeVerifier: await secretCipher.encryptSecret(codeVerifier),
+    encryptedCodeVerifier: secretCipher.encryptSecret(codeVerifier),
     expiresAt: dayjs(clock.getCurrentTime()).add(AUTHORIZATION_LIFETIME_MINUTES, 'minute').toDate(),
   });
   return client.buildAuthorizationUrl({ redirectUri: publicUrl + OAUTH_CALLBACK_PATH, state, codeVerifier });
@@ -119,7 +119,7 @@ export async function completeAccountLink(
     });
   }
   const { brandId, platform } = authorization;
-  const codeVerifier = await secretCipher.decryptSecret(authorization.encryptedCodeVerifier);
+  const codeVerifier = secretCipher.decryptSecret(authorization.encryptedCodeVerifier);
   const redirectUri = publicUrl + OAUTH_CALLBACK_PATH;
   const { tokens, remoteAccountId, handle } = await mapPlatformErrors(dependencies, platform, () =>
     getPlatformClient(dependencies, platform).exchangeCode({ redirectUri, code, codeVerifier }),
@@ -132,7 +132,7 @@ export async function completeAccountLink(
     handle,
     isRelinkWarningSent: false,
     unlinkedAt: null,
-    ...(await encryptTokens(dependencies, tokens)),
+    ...encryptTokens(dependencies, tokens),
   };
 
   const { account, replacedAccount } = await runUserTransaction(database, userId, async (transaction) => {

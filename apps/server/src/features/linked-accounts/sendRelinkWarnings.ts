@@ -1,6 +1,6 @@
 import { PLATFORM_NAMES } from '@creator/contracts/platforms';
 import dayjs from 'dayjs';
-import { runUserTransactionUnlessDeleted } from '../../database/runTransaction.ts';
+import { runUserTransactionUnlessDeleted } from '../../database/runUserTransaction.ts';
 import type { CoreDependencies } from '../../dependencies.ts';
 import type { UserNotification } from '../notifications/notificationQueue.ts';
 import { enqueueNotification } from '../notifications/notificationsService.ts';

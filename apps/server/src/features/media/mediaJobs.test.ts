@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from '@jest/globals';
-import { DAY_MS, HOUR_MS, MINUTE_MS, setUpPublishingServer } from '../../../test/setUpPublishingServer.ts';
+import { describe, expect, it, jest } from '@jest/globals';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  padVideo,
+  SAMPLE_VIDEO,
+  setUpPublishingServer,
+} from '../../../test/setUpPublishingServer.ts';
 import { generatePartialFileName, getVideoFileName } from './mediaFileNames.ts';
 import { deleteOrphanedFiles, deleteUnusedMedia } from './mediaJobs.ts';
 
@@ -61,6 +68,25 @@ describe('deleteUnusedMedia', () => {
     clock.advanceTime(8 * DAY_MS);
     await deleteUnusedMedia(dependencies);
     expect((await retryPost(post)).body.userMessage).toContain('for 7 days');
+  });
+
+  it('deletes the earlier video of a post that is confirmed with another one', async () => {
+    const { id: postId, revision: expectedRevision, creator } = await schedulePost({ delayMs: DAY_MS });
+    const video = padVideo(SAMPLE_VIDEO.length + 100);
+    const { mediaId, uploadUrl } = await testServer.prepareUpload(creator, video);
+    await testServer.putVideo(uploadUrl, video);
+    await schedulePost({ creator, postId, expectedRevision, mediaId, delayMs: DAY_MS });
+    expect(await isStoredAfter(11 * MINUTE_MS, creator)).toBe(false);
+    expect(await isStoredAfter(0, { mediaId })).toBe(true);
+  });
+
+  it('succeeds when an account is deleted while it runs', async () => {
+    const creators = [await createCreator(), await createCreator()];
+    jest
+      .spyOn(dependencies.mediaStorage, 'deleteFile')
+      .mockImplementation(() => Promise.all(creators.map(testServer.deleteUser)));
+    clock.advanceTime(2 * DAY_MS);
+    await expect(deleteUnusedMedia(dependencies)).resolves.toBeUndefined();
   });
 
   it('keeps a video that no post uses for one day', async () => {

@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
-import { runUserTransaction } from '../../database/runTransaction.ts';
-import { startPeriodicJob, type JobDependencies } from '../../jobs/startPeriodicJob.ts';
+import { runUserTransactionUnlessDeleted } from '../../database/runUserTransaction.ts';
 import { getVideoFileName, isMediaFileName } from './mediaFileNames.ts';
 import { deleteMediaIfUnused, listMediaIds, listUnusedMedia } from './mediaRepository.ts';
 import type { MediaDependencies } from './mediaService.ts';
@@ -12,7 +11,7 @@ const MIN_ORPHAN_AGE_HOURS = 1;
 export async function deleteUnusedMedia({ database, clock, mediaStorage }: MediaDependencies): Promise<void> {
   const now = clock.getCurrentTime();
   for (const { id, userId } of await listUnusedMedia(database, now)) {
-    const isDeleted = await runUserTransaction(database, userId, (transaction) =>
+    const isDeleted = await runUserTransactionUnlessDeleted(database, userId, (transaction) =>
       deleteMediaIfUnused(transaction, id, now),
     );
     if (isDeleted) await mediaStorage.deleteFile(getVideoFileName(id));
@@ -28,17 +27,4 @@ export async function deleteOrphanedFiles({ database, clock, mediaStorage }: Med
     const isOrphaned = isMediaFileName(fileName) && !knownFileNames.has(fileName) && cutoffTime.isAfter(modifiedAt);
     if (isOrphaned) await mediaStorage.deleteFile(fileName);
   }
-}
-
-export async function startMediaJobs(dependencies: MediaDependencies & JobDependencies): Promise<void> {
-  await startPeriodicJob(dependencies, {
-    queueName: 'delete-unused-media',
-    cronExpression: '* * * * *',
-    runJob: () => deleteUnusedMedia(dependencies),
-  });
-  await startPeriodicJob(dependencies, {
-    queueName: 'delete-orphaned-media-files',
-    cronExpression: '30 * * * *',
-    runJob: () => deleteOrphanedFiles(dependencies),
-  });
 }

@@ -1,14 +1,20 @@
-import { sql, type ExpressionBuilder, type Expression, type Selectable, type SqlBool } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database, Tables } from '../../database/Database.ts';
 
 export type MediaRow = Selectable<Tables['media']>;
+
+/** An index has this expression. */
+const UNUSED_FROM = sql<Date>`greatest(reserved_until, referenced_until)`;
 
 export function findMedia(database: Database, mediaId: string): Promise<MediaRow | undefined> {
   return database.selectFrom('media').selectAll().where('id', '=', mediaId).executeTakeFirst();
 }
 
 /** Renews the reservation when the user already has a row for the same content. */
-export function upsertMedia(database: Database, media: Omit<MediaRow, 'id' | 'durationMs'>): Promise<MediaRow> {
+export function upsertMedia(
+  database: Database,
+  media: Pick<MediaRow, 'userId' | 'sha256' | 'byteCount' | 'reservedUntil'>,
+): Promise<MediaRow> {
   return database
     .insertInto('media')
     .values(media)
@@ -39,33 +45,38 @@ export async function sumUserByteCounts(database: Database, userId: string): Pro
   return byteCount;
 }
 
-export async function upsertReference(database: Database, reference: Tables['mediaReferences']): Promise<void> {
-  await database
-    .insertInto('mediaReferences')
-    .values(reference)
-    .onConflict((conflict) => conflict.column('ownerId').doUpdateSet(reference))
-    .execute();
-}
-
-export async function setReferenceExpiry(database: Database, ownerId: string, expiresAt: Date): Promise<void> {
-  await database.updateTable('mediaReferences').set({ expiresAt }).where('ownerId', '=', ownerId).execute();
-}
-
-function buildUnusedCondition(builder: ExpressionBuilder<Tables, 'media'>, now: Date): Expression<SqlBool> {
-  const unexpiredReferences = builder
+async function updateReferencedUntil(transaction: Database, mediaId: string): Promise<void> {
+  const latestExpiry = transaction
     .selectFrom('mediaReferences')
-    .select('ownerId')
-    .whereRef('mediaId', '=', 'media.id')
-    .where((reference) => reference('expiresAt', 'is', null).or('expiresAt', '>', now));
-  return builder('reservedUntil', '<=', now).and(builder.not(builder.exists(unexpiredReferences)));
+    .select(sql<Date>`max(coalesce(expires_at, 'infinity'))`.as('expiresAt'))
+    .where('mediaId', '=', mediaId);
+  await transaction.updateTable('media').set({ referencedUntil: latestExpiry }).where('id', '=', mediaId).execute();
+}
+
+/** Replaces the owner's reference. `transaction` holds the user's lock, as for `setReferenceExpiry`. */
+export async function replaceReference(transaction: Database, reference: Tables['mediaReferences']): Promise<void> {
+  const previousReference = await transaction
+    .deleteFrom('mediaReferences')
+    .where('ownerId', '=', reference.ownerId)
+    .returning('mediaId')
+    .executeTakeFirst();
+  if (previousReference) await updateReferencedUntil(transaction, previousReference.mediaId);
+  await transaction.insertInto('mediaReferences').values(reference).execute();
+  await updateReferencedUntil(transaction, reference.mediaId);
+}
+
+export async function setReferenceExpiry(transaction: Database, ownerId: string, expiresAt: Date): Promise<void> {
+  const reference = await transaction
+    .updateTable('mediaReferences')
+    .set({ expiresAt })
+    .where('ownerId', '=', ownerId)
+    .returning('mediaId')
+    .executeTakeFirst();
+  if (reference) await updateReferencedUntil(transaction, reference.mediaId);
 }
 
 export function listUnusedMedia(database: Database, now: Date): Promise<MediaRow[]> {
-  return database
-    .selectFrom('media')
-    .selectAll()
-    .where((builder) => buildUnusedCondition(builder, now))
-    .execute();
+  return database.selectFrom('media').selectAll().where(UNUSED_FROM, '<=', now).execute();
 }
 
 /** Returns whether the row was deleted. */
@@ -73,7 +84,7 @@ export async function deleteMediaIfUnused(database: Database, mediaId: string, n
   const result = await database
     .deleteFrom('media')
     .where('id', '=', mediaId)
-    .where((builder) => buildUnusedCondition(builder, now))
+    .where(UNUSED_FROM, '<=', now)
     .executeTakeFirst();
   return result.numDeletedRows > 0;
 }

@@ -5,17 +5,17 @@ import dayjs from 'dayjs';
 import type { MediaStorage } from '../../adapters/media-storage/MediaStorage.ts';
 import type { PublishVideo } from '../../adapters/platforms/PlatformClient.ts';
 import type { Database } from '../../database/Database.ts';
-import { runUserTransaction } from '../../database/runTransaction.ts';
+import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import type { CoreDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { getVideoFileName } from './mediaFileNames.ts';
 import {
   findMedia,
+  replaceReference,
   setReferenceExpiry,
   sumUserByteCounts,
   updateMedia,
   upsertMedia,
-  upsertReference,
 } from './mediaRepository.ts';
 import { SIGNED_URL_LIFETIME_HOURS, signMediaUrl, type SigningDependencies } from './signedMediaUrls.ts';
 
@@ -77,7 +77,7 @@ export async function retainVideo(
   { ownerId, mediaId }: { ownerId: string; mediaId: string },
   now: Date,
 ): Promise<void> {
-  await upsertReference(transaction, { ownerId, mediaId, expiresAt: null });
+  await replaceReference(transaction, { ownerId, mediaId, expiresAt: null });
   const reservedUntil = dayjs(now).add(CONFIRMATION_WINDOW_MINUTES, 'minute').toDate();
   await updateMedia(transaction, mediaId, { reservedUntil });
 }

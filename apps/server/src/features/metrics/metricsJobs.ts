@@ -1,7 +1,7 @@
 import { viewSnapshotSchema, watchDataSchema } from '@creator/contracts/metricsApi';
 import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
-import { runUserTransactionUnlessDeleted } from '../../database/runTransaction.ts';
-import { startPeriodicJob, type JobDependencies } from '../../jobs/startPeriodicJob.ts';
+import { runUserTransactionUnlessDeleted } from '../../database/runUserTransaction.ts';
+import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
 import { callPlatform, type LinkedAccountsDependencies } from '../linked-accounts/accountTokensService.ts';
 import { updateRemoteIdentity } from '../publishing/postsService.ts';
 import { calculateMetricsDueAt } from './calculateMetricsDueAt.ts';
@@ -48,12 +48,4 @@ export async function fetchDueMetrics(dependencies: MetricsDependencies): Promis
     posts = await listPostsWithDueMetrics(database, clock.getCurrentTime(), CONCURRENT_FETCH_COUNT);
     await Promise.all(posts.map((post) => runDueFetch(dependencies, post)));
   } while (posts.length > 0);
-}
-
-export function startMetricsJobs(dependencies: MetricsDependencies): Promise<void> {
-  return startPeriodicJob(dependencies, {
-    queueName: 'fetch-due-metrics',
-    cronExpression: '*/15 * * * *',
-    runJob: () => fetchDueMetrics(dependencies),
-  });
 }

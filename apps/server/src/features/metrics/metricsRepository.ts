@@ -1,4 +1,4 @@
-import { sql, type NotNull, type Selectable } from 'kysely';
+import { sql, type NotNull, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../database/Database.ts';
 
 export type MetricsRow = Selectable<Tables['postMetrics']>;
@@ -32,14 +32,15 @@ export async function claimMetricsFetch(
   return numUpdatedRows > 0;
 }
 
-export function findMetrics(database: Database, postId: string): Promise<MetricsRow | undefined> {
-  return database.selectFrom('postMetrics').selectAll().where('postId', '=', postId).executeTakeFirst();
+export function selectMetrics(database: Database): SelectQueryBuilder<Tables, 'postMetrics', MetricsRow> {
+  return database.selectFrom('postMetrics').selectAll();
 }
 
-/**
- * `transaction` must hold the user's lock: that makes the user's change numbers commit in ascending order,
- * so that a cursor never passes a change that is still uncommitted.
- */
+export function findMetrics(database: Database, postId: string): Promise<MetricsRow | undefined> {
+  return selectMetrics(database).where('postId', '=', postId).executeTakeFirst();
+}
+
+/** `transaction` must hold the user's lock; see `readChangePage`. */
 export async function upsertMetrics(transaction: Database, metrics: Omit<MetricsRow, 'changeNumber'>): Promise<void> {
   const columns = {
     ...metrics,
@@ -52,20 +53,6 @@ export async function upsertMetrics(transaction: Database, metrics: Omit<Metrics
     .insertInto('postMetrics')
     .values(columns)
     .onConflict((conflict) => conflict.column('postId').doUpdateSet(columns))
-    .execute();
-}
-
-export function listMetricsChangedAfter(
-  database: Database,
-  { userId, changeNumber, maxRowCount }: { userId: string; changeNumber: string; maxRowCount: number },
-): Promise<MetricsRow[]> {
-  return database
-    .selectFrom('postMetrics')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('changeNumber', '>', changeNumber)
-    .orderBy('changeNumber')
-    .limit(maxRowCount)
     .execute();
 }
 

@@ -2,7 +2,8 @@ import type { RouteResponse } from '@creator/contracts/apiRoute';
 import type { listChangedMetricsRoute, ViewSnapshot } from '@creator/contracts/metricsApi';
 import type { PostMetrics } from '../../adapters/platforms/PlatformClient.ts';
 import type { Database } from '../../database/Database.ts';
-import { findMetrics, listMetricsChangedAfter, upsertMetrics } from './metricsRepository.ts';
+import { readChangePage } from '../../database/readChangePage.ts';
+import { findMetrics, selectMetrics, upsertMetrics } from './metricsRepository.ts';
 
 export { deleteAccountMetrics } from './metricsRepository.ts';
 
@@ -38,20 +39,21 @@ export async function storeMetrics(
 export async function listChangedMetrics(
   database: Database,
   userId: string,
-  cursor = '0',
+  cursor: string | undefined,
 ): Promise<RouteResponse<typeof listChangedMetricsRoute>> {
-  const maxRowCount = CHANGED_METRICS_PAGE_SIZE + 1;
-  const rows = await listMetricsChangedAfter(database, { userId, changeNumber: cursor, maxRowCount });
-  const page = rows.slice(0, CHANGED_METRICS_PAGE_SIZE);
+  const { rows, ...page } = await readChangePage(selectMetrics(database), {
+    userId,
+    cursor,
+    pageSize: CHANGED_METRICS_PAGE_SIZE,
+  });
   return {
-    postMetrics: page.map(({ postId, fetchedAt, viewSnapshots, averageWatchMs, retentionCurve }) => ({
+    postMetrics: rows.map(({ postId, fetchedAt, viewSnapshots, averageWatchMs, retentionCurve }) => ({
       postId,
       fetchedAt: fetchedAt.toISOString(),
       viewSnapshots,
       averageWatchMs,
       retentionCurve,
     })),
-    cursor: page.at(-1)?.changeNumber ?? cursor,
-    hasMore: rows.length > page.length,
+    ...page,
   };
 }

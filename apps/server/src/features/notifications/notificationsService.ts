@@ -1,8 +1,9 @@
-import { fromKysely, type PgBoss } from 'pg-boss';
+import type { PgBoss } from 'pg-boss';
 import type { Database } from '../../database/Database.ts';
-import { runUserTransaction } from '../../database/runTransaction.ts';
+import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { Session } from '../../http/createRouteRegistrar.ts';
+import { sendUserJob } from '../../jobs/userJobs.ts';
 import { NOTIFICATION_QUEUE_NAME, type NotificationJobData, type UserNotification } from './notificationQueue.ts';
 import { deleteSessionPushToken, lockSession, upsertPushToken } from './notificationsRepository.ts';
 
@@ -13,7 +14,7 @@ export async function enqueueNotification(
   notification: UserNotification,
 ): Promise<void> {
   const jobData: NotificationJobData = { ...notification, userId };
-  await jobQueue.send(NOTIFICATION_QUEUE_NAME, jobData, { db: fromKysely(transaction) });
+  await sendUserJob({ transaction, jobQueue }, NOTIFICATION_QUEUE_NAME, jobData);
 }
 
 /** Takes `pushToken` from any other session, so a phone gets only the pushes of the user who signed in last. */

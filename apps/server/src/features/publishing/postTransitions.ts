@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { PostFailure } from '@creator/contracts/postsApi';
 import dayjs from 'dayjs';
-import { fromKysely, type PgBoss } from 'pg-boss';
+import type { PgBoss } from 'pg-boss';
 import type { Database } from '../../database/Database.ts';
-import { runUserTransaction } from '../../database/runTransaction.ts';
+import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
+import { sendUserJob } from '../../jobs/userJobs.ts';
 import type { LinkedAccountsDependencies } from '../linked-accounts/accountTokensService.ts';
 import { releaseVideo, type MediaDependencies } from '../media/mediaService.ts';
 import { calculateMetricsDueAt } from '../metrics/calculateMetricsDueAt.ts';
@@ -48,11 +49,7 @@ export async function enqueueAttempt(
   const jobId = randomUUID();
   const jobData: PublishJobData = { userId: post.userId, postId: post.id };
   const delaySeconds = Math.max(0, dayjs(nextAttemptAt).diff(now) / 1000);
-  await jobQueue.send(PUBLISH_QUEUE_NAME, jobData, {
-    id: jobId,
-    startAfter: delaySeconds,
-    db: fromKysely(transaction),
-  });
+  await sendUserJob({ transaction, jobQueue }, PUBLISH_QUEUE_NAME, jobData, { id: jobId, startAfter: delaySeconds });
   return { jobId, nextAttemptAt };
 }
 

@@ -1,11 +1,15 @@
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database, Tables } from '../../database/Database.ts';
 
 export type PostRow = Selectable<Tables['posts']>;
 export type PostChanges = Updateable<Tables['posts']>;
 
+export function selectPosts(database: Database): SelectQueryBuilder<Tables, 'posts', PostRow> {
+  return database.selectFrom('posts').selectAll();
+}
+
 export function findPost(database: Database, postId: string): Promise<PostRow | undefined> {
-  return database.selectFrom('posts').selectAll().where('id', '=', postId).executeTakeFirst();
+  return selectPosts(database).where('id', '=', postId).executeTakeFirst();
 }
 
 /** The row has revision 0, so the same transaction must go on to revise it. */
@@ -13,10 +17,7 @@ export function insertPost(transaction: Database, post: Insertable<Tables['posts
   return transaction.insertInto('posts').values(post).returningAll().executeTakeFirstOrThrow();
 }
 
-/**
- * Makes a change that the app sees. `transaction` must hold the user's lock: that makes the user's change
- * numbers commit in ascending order, so that a cursor never passes a change that is still uncommitted.
- */
+/** Makes a change that the app sees. `transaction` must hold the user's lock; see `readChangePage`. */
 export function revisePost(transaction: Database, postId: string, changes: PostChanges): Promise<PostRow> {
   return transaction
     .updateTable('posts')
@@ -36,20 +37,6 @@ export function updatePost(transaction: Database, postId: string, changes: PostC
     .executeTakeFirstOrThrow();
 }
 
-export function listPostsChangedAfter(
-  database: Database,
-  { userId, changeNumber, maxRowCount }: { userId: string; changeNumber: string; maxRowCount: number },
-): Promise<PostRow[]> {
-  return database
-    .selectFrom('posts')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('changeNumber', '>', changeNumber)
-    .orderBy('changeNumber')
-    .limit(maxRowCount)
-    .execute();
-}
-
 export function listDuePosts(
   database: Database,
   now: Date,
@@ -63,9 +50,7 @@ export function listDuePosts(
 }
 
 export function listPendingAccountPosts(database: Database, linkedAccountId: string): Promise<PostRow[]> {
-  return database
-    .selectFrom('posts')
-    .selectAll()
+  return selectPosts(database)
     .where('linkedAccountId', '=', linkedAccountId)
     .where('state', 'in', ['scheduled', 'publishing'])
     .execute();

@@ -1,16 +1,10 @@
 import type { RouteResponse } from '@creator/contracts/apiRoute';
 import type { listChangedPostsRoute, ServerPost } from '@creator/contracts/postsApi';
 import type { Database } from '../../database/Database.ts';
+import { readChangePage } from '../../database/readChangePage.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { retainVideo } from '../media/mediaService.ts';
-import {
-  findPost,
-  insertTombstone,
-  listPostsChangedAfter,
-  revisePost,
-  updatePost,
-  type PostRow,
-} from './postsRepository.ts';
+import { findPost, insertTombstone, selectPosts, revisePost, updatePost, type PostRow } from './postsRepository.ts';
 import {
   FAILED_VIDEO_RETENTION_DAYS,
   INITIAL_PROGRESS,
@@ -109,14 +103,12 @@ export async function updateRemoteIdentity(
 export async function listChangedPosts(
   { database }: PublishingDependencies,
   userId: string,
-  cursor = '0',
+  cursor: string | undefined,
 ): Promise<RouteResponse<typeof listChangedPostsRoute>> {
-  const maxRowCount = CHANGED_POSTS_PAGE_SIZE + 1;
-  const rows = await listPostsChangedAfter(database, { userId, changeNumber: cursor, maxRowCount });
-  const page = rows.slice(0, CHANGED_POSTS_PAGE_SIZE);
-  return {
-    posts: page.map(toServerPost),
-    cursor: page.at(-1)?.changeNumber ?? cursor,
-    hasMore: rows.length > page.length,
-  };
+  const { rows, ...page } = await readChangePage(selectPosts(database), {
+    userId,
+    cursor,
+    pageSize: CHANGED_POSTS_PAGE_SIZE,
+  });
+  return { posts: rows.map(toServerPost), ...page };
 }

@@ -11,5 +11,6 @@ export function createPublishQueue(jobQueue: PgBoss): Promise<void> {
     heartbeatSeconds: 10,
     retryLimit: 5,
     expireInSeconds: 3600,
+    deleteAfterSeconds: 60,
   });
 }

@@ -1,11 +1,9 @@
 import type { PgBoss } from 'pg-boss';
-import { runUserTransactionUnlessDeleted } from '../../database/runTransaction.ts';
-import { startPeriodicJob } from '../../jobs/startPeriodicJob.ts';
+import { runUserTransactionUnlessDeleted } from '../../database/runUserTransaction.ts';
 import { startQueueWorker } from '../../jobs/startQueueWorker.ts';
 import { findPost, listDuePosts, updatePost } from './postsRepository.ts';
 import { enqueueAttempt, type PublishingDependencies } from './postTransitions.ts';
 import { PUBLISH_QUEUE_NAME, type PublishJobData } from './publishQueue.ts';
-import { purgeDisconnectedAccounts } from './purgeDisconnectedAccounts.ts';
 import { runPublishJob } from './runPublishJob.ts';
 
 export const PUBLISH_WORKER_OPTIONS = {
@@ -34,20 +32,10 @@ export async function sweepDuePosts({ database, jobQueue, clock }: PublishingDep
   }
 }
 
-export async function startPublishingJobs(dependencies: PublishingDependencies): Promise<void> {
-  await startQueueWorker<PublishJobData>(dependencies, {
+export function startPublishingJobs(dependencies: PublishingDependencies): Promise<void> {
+  return startQueueWorker<PublishJobData>(dependencies, {
     ...PUBLISH_WORKER_OPTIONS,
     queueName: PUBLISH_QUEUE_NAME,
     runJob: ({ id: jobId, data }) => runPublishJob(dependencies, { ...data, jobId }),
-  });
-  await startPeriodicJob(dependencies, {
-    queueName: 'sweep-due-posts',
-    cronExpression: '* * * * *',
-    runJob: () => sweepDuePosts(dependencies),
-  });
-  await startPeriodicJob(dependencies, {
-    queueName: 'purge-disconnected-accounts',
-    cronExpression: '50 * * * *',
-    runJob: () => purgeDisconnectedAccounts(dependencies),
   });
 }

@@ -1,5 +1,5 @@
 import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
-import { UserDeletedError } from '../../database/runTransaction.ts';
+import { UserDeletedError } from '../../database/runUserTransaction.ts';
 import { applyAttemptOutcome, type AttemptOutcome } from './applyAttemptOutcome.ts';
 import { findPost, revisePost, updatePost, type PostRow } from './postsRepository.ts';
 import { failPost, runTransition, type PublishingDependencies, type TransitionContext } from './postTransitions.ts';

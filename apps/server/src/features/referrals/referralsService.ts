@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { Referral } from '@creator/contracts/referralsApi';
 import type { Database } from '../../database/Database.ts';
-import { runTransaction } from '../../database/runTransaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { findCodeOwnerId, findReferral, insertReferral, recordReferral } from './referralsRepository.ts';
 
@@ -39,7 +38,7 @@ export async function enterReferralCode(database: Database, userId: string, code
     throw new ApiError('invalidRequest', "code is the user's own", {
       userMessage: 'That’s your own code. Enter a friend’s.',
     });
-  if (!(await runTransaction(database, (transaction) => recordReferral(transaction, userId, referrerId)))) {
+  if (!(await database.transaction().execute((transaction) => recordReferral(transaction, userId, referrerId)))) {
     throw new ApiError('conflict', 'The user has already entered a code', {
       userMessage: 'You’ve already entered a code.',
     });

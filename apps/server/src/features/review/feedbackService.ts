@@ -1,6 +1,6 @@
 import { describeDecision } from '@creator/contracts/reviewRules';
 import type { Database } from '../../database/Database.ts';
-import { runUserTransaction } from '../../database/runTransaction.ts';
+import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { enqueueNotification } from '../notifications/notificationsService.ts';
 import type { CommentInput, DecisionInput } from './feedbackInput.ts';

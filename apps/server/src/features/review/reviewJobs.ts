@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { startPeriodicJob, type JobDependencies } from '../../jobs/startPeriodicJob.ts';
 import type { ReviewDependencies } from './reviewLinksService.ts';
 import { deleteReviewLinksExpiredBefore } from './reviewRepository.ts';
 
@@ -10,12 +9,4 @@ const EXPIRED_LINK_RETENTION_DAYS = 90;
 export function deleteOldReviewLinks({ database, clock }: ReviewDependencies): Promise<void> {
   const cutoffTime = dayjs(clock.getCurrentTime()).subtract(EXPIRED_LINK_RETENTION_DAYS, 'day').toDate();
   return deleteReviewLinksExpiredBefore(database, cutoffTime);
-}
-
-export function startReviewJobs(dependencies: ReviewDependencies & JobDependencies): Promise<void> {
-  return startPeriodicJob(dependencies, {
-    queueName: 'delete-old-review-links',
-    cronExpression: '45 * * * *',
-    runJob: () => deleteOldReviewLinks(dependencies),
-  });
 }

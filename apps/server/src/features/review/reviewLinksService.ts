@@ -9,7 +9,8 @@ import {
 } from '@creator/contracts/reviewApi';
 import dayjs from 'dayjs';
 import type { Database } from '../../database/Database.ts';
-import { runUserTransaction } from '../../database/runTransaction.ts';
+import { readChangePage } from '../../database/readChangePage.ts';
+import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import type { CoreDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { findStoredVideo, releaseVideo, retainVideo, type MediaDependencies } from '../media/mediaService.ts';
@@ -17,9 +18,11 @@ import {
   findReviewLink,
   insertReviewLink,
   listCommentRows,
-  listReviewLinksChangedAfter,
   reviseReviewLink,
+  selectLinksWithComments,
   type ReviewLinkRow,
+  type ReviewLinkWithComments,
+  type VisibleComment,
 } from './reviewRepository.ts';
 
 export const REVIEW_PAGE_PREFIX = '/r';
@@ -33,21 +36,18 @@ export function hashReviewToken(token: string): string {
   return hash('sha256', token.toLowerCase());
 }
 
-export async function listComments(database: Database, reviewLinkId: string): Promise<ReviewComment[]> {
-  const rows = await listCommentRows(database, reviewLinkId);
-  return rows.map(({ id, authorName, text, outputMs, createdAt }) => ({
-    id,
-    authorName,
-    text,
-    outputMs,
-    createdAt: createdAt.toISOString(),
-  }));
+function toReviewComment(comment: VisibleComment): ReviewComment {
+  return { ...comment, createdAt: new Date(comment.createdAt).toISOString() };
 }
 
-async function buildServerReviewLink(
-  { database, secretCipher, publicUrl }: ReviewDependencies,
-  link: ReviewLinkRow,
-): Promise<ServerReviewLink> {
+export async function listComments(database: Database, reviewLinkId: string): Promise<ReviewComment[]> {
+  return (await listCommentRows(database, reviewLinkId)).map(toReviewComment);
+}
+
+function toServerReviewLink(
+  { secretCipher, publicUrl }: ReviewDependencies,
+  link: ReviewLinkWithComments,
+): ServerReviewLink {
   const { id, revision, ideaId, cutId, cutExportId, decision } = link;
   return {
     id,
@@ -56,12 +56,16 @@ async function buildServerReviewLink(
     cutId,
     cutExportId,
     decision,
-    url: `${publicUrl}${REVIEW_PAGE_PREFIX}/${await secretCipher.decryptSecret(link.encryptedToken)}`,
+    url: `${publicUrl}${REVIEW_PAGE_PREFIX}/${secretCipher.decryptSecret(link.encryptedToken)}`,
     createdAt: link.createdAt.toISOString(),
     expiresAt: link.expiresAt.toISOString(),
     revokedAt: link.revokedAt?.toISOString() ?? null,
-    comments: await listComments(database, id),
+    comments: link.comments.map(toReviewComment),
   };
+}
+
+async function readServerReviewLink(dependencies: ReviewDependencies, link: ReviewLinkRow): Promise<ServerReviewLink> {
+  return toServerReviewLink(dependencies, { ...link, comments: await listCommentRows(dependencies.database, link.id) });
 }
 
 export async function createReviewLink(
@@ -88,7 +92,7 @@ export async function createReviewLink(
       ...fields,
       userId,
       tokenHash: hashReviewToken(token),
-      encryptedToken: await secretCipher.encryptSecret(token),
+      encryptedToken: secretCipher.encryptSecret(token),
       durationMs: video.durationMs,
       createdAt: now,
       expiresAt: dayjs(now)
@@ -99,7 +103,7 @@ export async function createReviewLink(
     await releaseVideo(transaction, newLink.id, newLink.expiresAt);
     return newLink;
   });
-  return buildServerReviewLink(dependencies, link);
+  return readServerReviewLink(dependencies, link);
 }
 
 export async function revokeReviewLink(
@@ -114,22 +118,18 @@ export async function revokeReviewLink(
     await releaseVideo(transaction, link.id, revokedAt);
     return reviseReviewLink(transaction, link.id, { revokedAt });
   });
-  return revokedLink ? buildServerReviewLink(dependencies, revokedLink) : null;
+  return revokedLink ? readServerReviewLink(dependencies, revokedLink) : null;
 }
 
 export async function listChangedReviewLinks(
   dependencies: ReviewDependencies,
   userId: string,
-  cursor = '0',
+  cursor: string | undefined,
 ): Promise<RouteResponse<typeof listChangedReviewLinksRoute>> {
-  const links = await listReviewLinksChangedAfter(dependencies.database, {
+  const { rows, ...page } = await readChangePage(selectLinksWithComments(dependencies.database), {
     userId,
-    changeNumber: cursor,
-    maxRowCount: CHANGED_LINKS_PAGE_SIZE,
+    cursor,
+    pageSize: CHANGED_LINKS_PAGE_SIZE,
   });
-  return {
-    reviewLinks: await Promise.all(links.map((link) => buildServerReviewLink(dependencies, link))),
-    cursor: links.at(-1)?.changeNumber ?? cursor,
-    hasMore: links.length === CHANGED_LINKS_PAGE_SIZE,
-  };
+  return { reviewLinks: rows.map((link) => toServerReviewLink(dependencies, link)), ...page };
 }

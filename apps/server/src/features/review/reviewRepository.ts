@@ -1,8 +1,16 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database, Tables } from '../../database/Database.ts';
+import { withCamelCaseJson } from '../../database/withCamelCaseJson.ts';
 
 export type ReviewLinkRow = Selectable<Tables['reviewLinks']>;
-export type ReviewCommentRow = Selectable<Tables['reviewComments']>;
+type ReviewCommentRow = Selectable<Tables['reviewComments']>;
+
+/** `createdAt` is a string when the comment was read as JSON. */
+export type VisibleComment = Pick<ReviewCommentRow, 'id' | 'authorName' | 'text' | 'outputMs'> & {
+  createdAt: Date | string;
+};
+export type ReviewLinkWithComments = ReviewLinkRow & { comments: VisibleComment[] };
 
 type ReviewLinkKey =
   | Pick<ReviewLinkRow, 'tokenHash'>
@@ -25,7 +33,7 @@ export function insertReviewLink(
   return transaction.insertInto('reviewLinks').values(link).returningAll().executeTakeFirstOrThrow();
 }
 
-/** Puts the link into the app's next sync. `transaction` must hold the user's lock, which orders the change numbers. */
+/** Puts the link into the app's next sync. `transaction` must hold the user's lock; see `readChangePage`. */
 export function reviseReviewLink(
   transaction: Database,
   reviewLinkId: string,
@@ -39,32 +47,30 @@ export function reviseReviewLink(
     .executeTakeFirstOrThrow();
 }
 
-export function listReviewLinksChangedAfter(
-  database: Database,
-  { userId, changeNumber, maxRowCount }: { userId: string; changeNumber: string; maxRowCount: number },
-): Promise<ReviewLinkRow[]> {
-  return database
-    .selectFrom('reviewLinks')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('changeNumber', '>', changeNumber)
-    .orderBy('changeNumber')
-    .limit(maxRowCount)
-    .execute();
-}
-
 export async function deleteReviewLinksExpiredBefore(database: Database, cutoffTime: Date): Promise<void> {
   await database.deleteFrom('reviewLinks').where('expiresAt', '<', cutoffTime).execute();
 }
 
-export function listCommentRows(database: Database, reviewLinkId: string): Promise<ReviewCommentRow[]> {
+function selectComments(database: Database): SelectQueryBuilder<Tables, 'reviewComments', VisibleComment> {
   return database
     .selectFrom('reviewComments')
-    .selectAll()
-    .where('reviewLinkId', '=', reviewLinkId)
+    .select(['id', 'authorName', 'text', 'outputMs', 'createdAt'])
     .orderBy('outputMs')
-    .orderBy('createdAt')
-    .execute();
+    .orderBy('createdAt');
+}
+
+export function listCommentRows(database: Database, reviewLinkId: string): Promise<VisibleComment[]> {
+  return selectComments(database).where('reviewLinkId', '=', reviewLinkId).execute();
+}
+
+export function selectLinksWithComments(
+  database: Database,
+): SelectQueryBuilder<Tables, 'reviewLinks', ReviewLinkWithComments> {
+  const comments = selectComments(database).where('reviewLinkId', '=', sql.ref<string>('reviewLinks.id'));
+  return withCamelCaseJson(database)
+    .selectFrom('reviewLinks')
+    .selectAll()
+    .select(jsonArrayFrom(comments).as('comments'));
 }
 
 export async function listCommentIdempotencyKeys(database: Database, reviewLinkId: string): Promise<string[]> {

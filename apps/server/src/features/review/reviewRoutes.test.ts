@@ -80,6 +80,12 @@ it('lists many links in pages', async () => {
   expect(await listLinks(creator, firstPage.cursor)).toMatchObject({ reviewLinks: [{}], hasMore: false });
 });
 
+it('reports no further page after exactly one full page', async () => {
+  const creator = await createUploader();
+  for (let index = 0; index < CHANGED_LINKS_PAGE_SIZE; index++) await requestLink(creator);
+  expect((await listLinks(creator)).hasMore).toBe(false);
+});
+
 it('does not list another user’s links', async () => {
   await createLink();
   expect((await listLinks(await createUser())).reviewLinks).toEqual([]);

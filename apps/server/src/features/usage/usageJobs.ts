@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { startPeriodicJob, type JobDependencies } from '../../jobs/startPeriodicJob.ts';
 import { deleteGenerationsBefore, deleteRepliesBefore } from './usageRepository.ts';
 import type { UsageDependencies } from './usageService.ts';
 
@@ -10,12 +9,4 @@ export async function deleteExpiredGenerations({ database, clock }: UsageDepende
   const now = dayjs(clock.getCurrentTime());
   await deleteRepliesBefore(database, now.subtract(REPLY_RETENTION_HOURS, 'hour').toDate());
   await deleteGenerationsBefore(database, now.subtract(IDEMPOTENCY_KEY_RETENTION_DAYS, 'day').toDate());
-}
-
-export function startUsageJobs(dependencies: UsageDependencies & JobDependencies): Promise<void> {
-  return startPeriodicJob(dependencies, {
-    queueName: 'delete-expired-generations',
-    cronExpression: '*/10 * * * *',
-    runJob: () => deleteExpiredGenerations(dependencies),
-  });
 }

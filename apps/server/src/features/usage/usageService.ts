@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { GENERATION_LIMITS } from '@creator/contracts/tiers';
 import type { GenerationUsage } from '@creator/contracts/usageApi';
+import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import type { CoreDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { findActiveSubscription } from '../billing/billingService.ts';
@@ -56,7 +57,7 @@ function reserveGeneration(
   key: GenerationKey,
 ): Promise<Reservation> {
   const { periodKey, freeUserId, generationLimit } = period;
-  return database.transaction().execute(async (transaction) => {
+  return runUserTransaction(database, key.userId, async (transaction) => {
     const generationCount = await lockQuotaPeriod(transaction, periodKey, freeUserId);
     const now = clock.getCurrentTime();
     const {
@@ -94,10 +95,9 @@ function reserveGeneration(
 function completeGeneration(
   { database }: UsageDependencies,
   period: QuotaPeriod,
-  attemptId: string,
-  reply: string,
+  { userId, attemptId, reply }: { userId: string; attemptId: string; reply: string },
 ): Promise<number> {
-  return database.transaction().execute(async (transaction) => {
+  return runUserTransaction(database, userId, async (transaction) => {
     const generationCount = await lockQuotaPeriod(transaction, period.periodKey, period.freeUserId);
     if ((await completeAttempt(transaction, attemptId, reply)) !== 1) return generationCount;
     await setGenerationCount(transaction, period.periodKey, generationCount + 1);
@@ -124,12 +124,11 @@ export async function runWithinQuota<Reply extends object>(
   }
   try {
     const reply = await generateReply();
-    const generationCount = await completeGeneration(
-      dependencies,
-      period,
-      reservation.attemptId,
-      JSON.stringify(reply),
-    );
+    const generationCount = await completeGeneration(dependencies, period, {
+      userId: key.userId,
+      attemptId: reservation.attemptId,
+      reply: JSON.stringify(reply),
+    });
     return { ...reply, generationUsage: toGenerationUsage(period, generationCount) };
   } catch (error) {
     await releaseAttempt(dependencies.database, reservation.attemptId);

@@ -1,17 +1,5 @@
-import { sql } from 'kysely';
 import { ApiError } from '../http/ApiError.ts';
 import type { Database } from './Database.ts';
-
-/** PostgreSQL ends the transaction after 20 idle seconds, so a suspended process cannot hold its locks. */
-export function runTransaction<Result>(
-  database: Database,
-  runQueries: (transaction: Database) => Promise<Result>,
-): Promise<Result> {
-  return database.transaction().execute(async (transaction) => {
-    await sql`set local idle_in_transaction_session_timeout = '20s'`.execute(transaction);
-    return runQueries(transaction);
-  });
-}
 
 /** The user was deleted after the request or job began. */
 export class UserDeletedError extends ApiError {
@@ -27,7 +15,7 @@ export function runUserTransaction<Result>(
   userId: string,
   runQueries: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  return runTransaction(database, async (transaction) => {
+  return database.transaction().execute(async (transaction) => {
     const user = await transaction
       .selectFrom('users')
       .select('id')
@@ -39,15 +27,16 @@ export function runUserTransaction<Result>(
   });
 }
 
-/** For a job, which has nothing left to do for a user who has been deleted. */
-export async function runUserTransactionUnlessDeleted(
+/** For a job, which has nothing left to do for a user who has been deleted. Then it resolves to undefined. */
+export async function runUserTransactionUnlessDeleted<Result>(
   database: Database,
   userId: string,
-  runQueries: (transaction: Database) => Promise<void>,
-): Promise<void> {
+  runQueries: (transaction: Database) => Promise<Result>,
+): Promise<Result | undefined> {
   try {
-    await runUserTransaction(database, userId, runQueries);
+    return await runUserTransaction(database, userId, runQueries);
   } catch (error) {
-    if (!(error instanceof UserDeletedError)) throw error;
+    if (error instanceof UserDeletedError) return undefined;
+    throw error;
   }
 }
