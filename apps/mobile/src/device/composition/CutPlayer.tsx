@@ -14,7 +14,8 @@ export function CutPlayer({ ref, segments, isPlaying, onTimeUpdate, onPlaybackEn
 
   useImperativeHandle(ref, () => ({
     seekTo: (positionMs) => {
-      void viewRef.current?.seekTo(positionMs);
+      // A call from an effect can reach the main thread before the view or its new plan does.
+      requestAnimationFrame(() => void viewRef.current?.seekTo(positionMs));
       onTimeUpdate(positionMs);
     },
   }));
