@@ -39,6 +39,8 @@ export async function checkNativeProject(): Promise<string> {
   );
   const urlScheme = new URL(OAUTH_APP_REDIRECT_URL).protocol.slice(0, -1);
   assert.ok(infoPlist.includes(`<string>${urlScheme}</string>`), `Info.plist lacks the URL scheme "${urlScheme}"`);
+  // The navigator's `statusBarStyle` option requires it.
+  assert.match(infoPlist, /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/);
   // `npm run dev:phone` serves plain HTTP on the local network.
   assert.match(infoPlist, /NSAllowsLocalNetworking<\/key>\s*<true\/>/);
   assert.match(infoPlist, /NSLocalNetworkUsageDescription/);
