@@ -43,9 +43,13 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
  * one screen, its button goes back. Around the navigator, it starts the screens again.
  */
 export function AppErrorBoundary({ children }: { children: ReactNode }): ReactNode {
-  const { errorReporter } = useRuntime().services;
+  const { store, services } = useRuntime();
   return (
-    <ErrorBoundary FallbackComponent={ErrorFallback} onError={(error) => errorReporter.reportError(error)}>
+    <ErrorBoundary
+      FallbackComponent={ErrorFallback}
+      onError={(error) => services.errorReporter.reportError(error)}
+      onReset={store.reloadWithFullValidation}
+    >
       {children}
     </ErrorBoundary>
   );

@@ -11,13 +11,9 @@ import { Row } from '../design-system/Row.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../design-system/typography.ts';
-import {
-  findLinkedAccount,
-  isPlatformAvailable,
-  listPostsNeedingRelink,
-  type LinkTarget,
-} from '../domain/linkedAccount.ts';
+import { findLinkedAccount, isPlatformAvailable, type LinkTarget } from '../domain/linkedAccount.ts';
 import { requireWritableBrand } from '../operations/brands/requireWritableBrand.ts';
+import { selectPostsNeedingRelink } from '../operations/publishing/selectPostsNeedingRelink.ts';
 import { unlinkAccount } from '../operations/publishing/unlinkAccount.ts';
 import { useRuntime } from '../operations/useRuntime.ts';
 import { selectActiveBrand } from '../store/selectors.ts';
@@ -43,9 +39,7 @@ function LinkedAccountRow({ target, subtitle }: { target: LinkTarget; subtitle?:
   const linkedAccount = useAppState((state) => findLinkedAccount(state.account, target));
   const isAvailable = useAppState((state) => isPlatformAvailable(state.account, target.platform));
   const willFailPost = useAppState((state) =>
-    listPostsNeedingRelink(state.account, state.posts.values()).some(
-      (post) => post.linkedAccountId === linkedAccount?.id,
-    ),
+    selectPostsNeedingRelink(state).some((post) => post.linkedAccountId === linkedAccount?.id),
   );
   const title = PLATFORM_NAMES[target.platform];
   const rowProps = { title, subtitle, leading: <PlatformIcon platform={target.platform} size={20} /> };

@@ -3,8 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StatusBanner } from '../design-system/StatusBanner.tsx';
 import { formatCount } from '../domain/formatCount.ts';
-import { listPostsNeedingRelink } from '../domain/linkedAccount.ts';
 import type { Post } from '../domain/post.ts';
+import { selectPostsNeedingRelink } from '../operations/publishing/selectPostsNeedingRelink.ts';
 import { useAppState } from '../store/useAppState.ts';
 import { useAccountLinking } from './useAccountLinking.ts';
 
@@ -23,7 +23,7 @@ function RelinkBanner({ post, postCount }: { post: Post; postCount: number }): R
 
 /** One banner for each link that is about to fail a scheduled post. */
 export function RelinkBanners(): ReactNode {
-  const posts = useAppState((state) => listPostsNeedingRelink(state.account, state.posts.values()));
+  const posts = useAppState(selectPostsNeedingRelink);
   const postByLinkedAccountId = new Map(posts.map((post) => [post.linkedAccountId, post]));
   return [...postByLinkedAccountId].map(([linkedAccountId, post]) => (
     <RelinkBanner
