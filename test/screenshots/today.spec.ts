@@ -95,7 +95,7 @@ test('week plan', async ({ page, preview }) => {
 
   await pressRow('Ramp-up sets');
   await preview.saveScreenshot('post-slot-with-idea');
-  await pressRow('Move it');
+  await preview.pressButton('Move it');
   await preview.saveScreenshot('move-post-slot');
   await preview.pressButton('Close');
 

@@ -12,7 +12,7 @@ import type { PostSlotStatus, ResolvedPostSlot } from '../../domain/resolvePostS
 const STATUS_LABELS: Record<Exclude<PostSlotStatus, 'open'>, string> = {
   scheduled: 'Scheduled',
   published: 'Posted',
-  missed: 'Not posted',
+  missed: 'Missed',
   skipped: 'Skipped',
 };
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildBrand } from '../../../../../dev/fakes/records/buildBrand.ts';
 import { buildFilmSlot } from '../../../../../dev/fakes/records/buildFilmSlot.ts';
 import { buildScriptedIdea } from '../../../../../dev/fakes/records/buildScript.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
@@ -44,6 +45,22 @@ it('deletes a film slot', async () => {
   const { getFilmSlots } = await openSheet({ filmSlots: [filmSlot], filmSlotId: filmSlot.id });
   await pressButton('Remove filming time');
   expect(getFilmSlots()).toEqual([]);
+});
+
+it('restores a deleted film slot', async () => {
+  const { getFilmSlots } = await openSheet({ filmSlots: [filmSlot], filmSlotId: filmSlot.id });
+  await pressButton('Remove filming time');
+  await pressButton('Undo');
+  expect(getFilmSlots()).toEqual([filmSlot]);
+});
+
+it('offers no change for the idea of a read-only brand', async () => {
+  const { store, idea } = await openSheet();
+  const extraBrand = buildBrand({ id: crypto.randomUUID(), createdAt: '2027-01-21T00:00:00.000Z' });
+  store.saveRecord('brands', extraBrand);
+  store.saveRecord('ideas', { ...idea, brandId: extraBrand.id });
+  await screen.findByText('Read-only on the free plan');
+  expect(screen.queryByRole('button', { name: 'Save time' })).toBeNull();
 });
 
 it('refuses a time in the past', async () => {

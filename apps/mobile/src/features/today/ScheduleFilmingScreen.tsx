@@ -2,13 +2,17 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { FutureTimeForm } from '../../components/FutureTimeForm.tsx';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
 import { BottomSheet } from '../../design-system/BottomSheet.tsx';
 import { Button } from '../../design-system/Button.tsx';
+import { showUndoToast } from '../../design-system/UndoToast.tsx';
 import { useCurrentTime } from '../../device/system/useCurrentTime.ts';
-import { suggestFilmingTime } from '../../domain/filmSlot.ts';
+import { suggestFilmingTime, type FilmSlot } from '../../domain/filmSlot.ts';
 import { formatPostTime } from '../../domain/postTime.ts';
+import { useIsBrandReadOnly } from '../../operations/brands/useIsBrandReadOnly.ts';
 import { deleteFilmSlot, saveFilmSlot } from '../../operations/planning/filmSlots.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
+import { selectProfile } from '../../store/selectors.ts';
 import { useAppState } from '../../store/useAppState.ts';
 
 type ScheduleFilmingParams = {
@@ -29,7 +33,17 @@ export function ScheduleFilmingScreen({ route }: StaticScreenProps<ScheduleFilmi
   const [filmSlot] = useState(() =>
     idea?.filmSlots.find(({ id, isCompleted }) => (filmSlotId === undefined ? !isCompleted : id === filmSlotId)),
   );
+  const isReadOnly = useIsBrandReadOnly(useAppState((state) => idea?.brandId ?? selectProfile(state).activeBrandId));
   if (!idea) return null;
+
+  if (isReadOnly) {
+    return (
+      <BottomSheet title="When to film?" subtitle={idea.title}>
+        <ReadOnlyBanner requiredTier="studio" reason="brands" />
+      </BottomSheet>
+    );
+  }
+
   const slotTime = filmSlot && date === undefined ? new Date(filmSlot.scheduledAt) : null;
 
   function saveTime(time: Date): void {
@@ -38,9 +52,12 @@ export function ScheduleFilmingScreen({ route }: StaticScreenProps<ScheduleFilmi
     toast.success('Filming planned', { description: formatPostTime(time.toISOString(), now) });
   }
 
-  function removeSlot(id: string): void {
+  function removeSlot({ id, scheduledAt }: FilmSlot): void {
     deleteFilmSlot(runtime, ideaId, id);
     navigation.goBack();
+    showUndoToast('Filming time removed', () =>
+      saveFilmSlot(runtime, { ideaId, filmSlotId: id, time: new Date(scheduledAt) }),
+    );
   }
 
   return (
@@ -55,7 +72,7 @@ export function ScheduleFilmingScreen({ route }: StaticScreenProps<ScheduleFilmi
               label="Remove"
               accessibilityLabel="Remove filming time"
               variant="destructive"
-              onPress={() => removeSlot(filmSlot.id)}
+              onPress={() => removeSlot(filmSlot)}
             />
           )
         }

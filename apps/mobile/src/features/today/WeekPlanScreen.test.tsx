@@ -34,7 +34,7 @@ it('starts a capture for a slot', async () => {
 
 it('does not offer to edit a past slot', async () => {
   await openWeekPlan();
-  await screen.findByText('Not posted');
+  await screen.findByText('Missed');
   expect(screen.queryByRole('button', { name: /Past slot/ })).not.toBeOnTheScreen();
 });
 

@@ -18,10 +18,14 @@ import type { VideoHook } from '../../domain/videoHook.ts';
 
 type ActionDescription = { icon: IconComponent; label: string; status: string; detail: string; buttonLabel: string };
 
+type ActionContext = { tier: Tier; now: Date; wordsPerMinute: number };
+
 /** The words and icon with which Today offers an action. */
-export function describeIdeaAction(action: IdeaAction, tier: Tier, now: Date): ActionDescription {
-  const description = describeStep(action, tier);
-  return action.filmSlot ? { ...description, icon: Video, label: describeFilmSlot(action.filmSlot, now) } : description;
+export function describeIdeaAction(action: IdeaAction, context: ActionContext): ActionDescription {
+  const description = describeStep(action, context);
+  return action.filmSlot
+    ? { ...description, icon: Video, label: describeFilmSlot(action.filmSlot, context.now) }
+    : description;
 }
 
 function describeFilmSlot({ scheduledAt }: FilmSlot, now: Date): string {
@@ -30,7 +34,7 @@ function describeFilmSlot({ scheduledAt }: FilmSlot, now: Date): string {
   return time.isAfter(now) ? `Film next, ${timeText}` : `Was due ${timeText}`;
 }
 
-function describeStep({ idea, step }: IdeaAction, tier: Tier): ActionDescription {
+function describeStep({ idea, step }: IdeaAction, { tier, wordsPerMinute }: ActionContext): ActionDescription {
   switch (step.kind) {
     case 'buildVideoHooks':
       return {
@@ -62,7 +66,7 @@ function describeStep({ idea, step }: IdeaAction, tier: Tier): ActionDescription
         icon: Video,
         label: 'Film next',
         status: 'Script is ready',
-        detail: describeScript(idea, step.scriptId),
+        detail: describeScript(idea, step.scriptId, wordsPerMinute),
         buttonLabel: 'Film it',
       };
     case 'createCut':
@@ -70,7 +74,7 @@ function describeStep({ idea, step }: IdeaAction, tier: Tier): ActionDescription
         icon: Scissors,
         label: 'Edit next',
         status: 'Take is ready',
-        detail: formatCount(idea.takes.length, 'take'),
+        detail: formatCount(idea.takes.filter(({ reshootTarget }) => !reshootTarget).length, 'take'),
         buttonLabel: 'Cut it',
       };
     case 'exportCut':
@@ -96,7 +100,7 @@ function countVideoHooks({ videoHooks }: Idea, state: VideoHook['state']): numbe
   return videoHooks.filter((videoHook) => videoHook.state === state).length;
 }
 
-function describeScript({ scripts }: Idea, scriptId: string): string {
+function describeScript({ scripts }: Idea, scriptId: string, wordsPerMinute: number): string {
   const beats = scripts.find(({ id }) => id === scriptId)?.currentVersion.beats ?? [];
-  return `${formatCount(beats.length, 'beat')} · ${formatDuration(calculateSpokenDurationMs(beats))}`;
+  return `${formatCount(beats.length, 'beat')} · ${formatDuration(calculateSpokenDurationMs(beats, wordsPerMinute))}`;
 }

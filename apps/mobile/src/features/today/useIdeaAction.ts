@@ -5,6 +5,7 @@ import { useTier } from '../../operations/billing/useTier.ts';
 import { continueIdea } from '../../operations/ideas/continueIdea.ts';
 import { dismissAction, restoreAction } from '../../operations/planning/dismissAction.ts';
 import { startFilming } from '../../operations/takes/startFilming.ts';
+import { useSpeakingRate } from '../../operations/takes/useSpeakingRate.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { describeIdeaAction } from './describeIdeaAction.ts';
 
@@ -16,8 +17,9 @@ type IdeaActionControls = {
 
 export function useIdeaAction(action: IdeaAction): IdeaActionControls {
   const runtime = useRuntime();
-  const description = describeIdeaAction(action, useTier(), useCurrentTime());
   const { idea, step } = action;
+  const { wordsPerMinute } = useSpeakingRate(idea.id);
+  const description = describeIdeaAction(action, { tier: useTier(), now: useCurrentTime(), wordsPerMinute });
 
   async function startAction(): Promise<void> {
     // A film slot can belong to an idea that already has a take, and whose own next step is therefore later.
