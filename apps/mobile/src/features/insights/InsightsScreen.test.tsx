@@ -112,3 +112,9 @@ it('opens a top post on its platform', async () => {
   await pressButton(/on YouTube$/);
   expect(device.system.openedUrls).toEqual([GROWING_POST.permalink]);
 });
+
+it('says where to create a series when the brand has none', async () => {
+  await openInsights({ posts: [GROWING_POST] });
+  await selectTab('Series');
+  expect(await screen.findByText(/Add related ideas to a series/)).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import { useTheme } from '../../../design-system/theme.tsx';
 import { useServices } from '../../../device/useServices.ts';
 import { formatCount } from '../../../domain/formatCount.ts';
 import { formatCompactCount } from '../../../domain/formatViewCount.ts';
+import { formatViewCount } from '../../../domain/formatViewCount.ts';
 import type { DailyViewCount } from '../../../domain/insights/calculateViewTrend.ts';
 import { AxisLabel } from './AxisLabel.tsx';
 import { ChartScrubArea } from './ChartScrubArea.tsx';
@@ -87,7 +88,7 @@ export function DailyViewsChart({ days }: { days: readonly DailyViewCount[] }): 
         <AxisLabel>Today</AxisLabel>
       </Row>
       <ChartTooltip
-        label={formatCompactCount(selectedViewCount)}
+        label={formatViewCount(selectedViewCount)}
         detail={selectedDayText}
         centerX={((selectedIndex + 0.5) * width) / days.length}
         top={0}

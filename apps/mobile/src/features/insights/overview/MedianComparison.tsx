@@ -38,8 +38,8 @@ export function MedianComparison<Key>({
       <SectionHeading title={title} caption={groups.length > 0 ? 'Median views' : undefined} />
       {comparison.status === 'insufficientData' && (
         <Text variant="callout" color="textSecondary">
-          Two {pluralNoun} each need {MIN_GROUP_POST_COUNT} posts, from {MIN_GROUP_VIDEO_COUNT} or more videos, in these{' '}
-          {dayCount} days.
+          To name a winner, two {pluralNoun} each need {MIN_GROUP_POST_COUNT} posts, from {MIN_GROUP_VIDEO_COUNT} or
+          more videos, in these {dayCount} days.
         </Text>
       )}
       {groups.map((group, index) => (

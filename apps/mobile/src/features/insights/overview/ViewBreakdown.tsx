@@ -7,12 +7,14 @@ import { VideoHookTile } from '../../../components/VideoHookTile.tsx';
 import { VIDEO_HOOK_TYPE_STYLES } from '../../../components/videoHookTypeStyles.ts';
 import { Icon } from '../../../design-system/Icon.tsx';
 import { SegmentedControl, type Segment } from '../../../design-system/SegmentedControl.tsx';
+import { Text } from '../../../design-system/Text.tsx';
 import type { Series } from '../../../domain/brand.ts';
 import { getPeriodStartTime } from '../../../domain/insights/calculateViewTrend.ts';
 import { groupViewCounts } from '../../../domain/insights/groupViewCounts.ts';
 import type { MeasuredPost } from '../../../domain/insights/measuredPost.ts';
 import { selectActiveBrand } from '../../../store/selectors.ts';
 import { useAppState } from '../../../store/useAppState.ts';
+import { SectionHeading } from '../SectionHeading.tsx';
 import { MedianComparison } from './MedianComparison.tsx';
 import { NeutralTile, TILE_SIZE, type GroupAppearance } from './MedianRow.tsx';
 
@@ -78,7 +80,15 @@ export function ViewBreakdown({ measuredPosts, today, dayCount }: ViewBreakdownP
           dayCount={dayCount}
         />
       )}
-      {dimension === 'series' && (
+      {dimension === 'series' && brandSeries.length === 0 && (
+        <>
+          <SectionHeading title="No series yet" />
+          <Text variant="callout" color="textSecondary">
+            Add related ideas to a series in Ideas. Their posts are compared here.
+          </Text>
+        </>
+      )}
+      {dimension === 'series' && brandSeries.length > 0 && (
         <MedianComparison
           groups={groups.series}
           getAppearance={getSeriesAppearance}

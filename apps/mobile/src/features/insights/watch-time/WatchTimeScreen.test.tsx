@@ -118,3 +118,9 @@ it('says that a picked post’s platform reports nothing', async () => {
   await fireEvent.press(await screen.findByRole('radio', { name: /No watch time/ }));
   expect(await screen.findByText(/TikTok doesn’t share/)).toBeOnTheScreen();
 });
+
+it('shows the first post that arrives while it is open', async () => {
+  const { store } = await openWatchTime({ posts: [] });
+  store.saveRecord('posts', YOUTUBE_POST);
+  expect(await screen.findByText('They leave on this line')).toBeOnTheScreen();
+});

@@ -16,7 +16,7 @@ export function WatchTimeScreen({ route }: StaticScreenProps<{ postId?: string }
   // Chosen once, so that a sync does not replace the post that the user is reading.
   const [defaultPostId] = useState(() => findDefaultWatchTimePost(posts)?.id);
   const postId = route.params.postId ?? defaultPostId;
-  const post = posts.find(({ id }) => id === postId);
+  const post = postId === undefined ? findDefaultWatchTimePost(posts) : posts.find(({ id }) => id === postId);
 
   if (tier !== 'studio') return <LockedWatchTime />;
   if (post) return <PostWatchTime key={post.id} post={post} />;
