@@ -15,7 +15,7 @@ export type StoreSeed = { [Name in CollectionName]?: Records[Name][] } & Partial
 export function seedStore(store: AppStore, seed: StoreSeed = {}): void {
   const fullSeed: StoreSeed = { brands: [buildBrand()], profile: buildProfile(), ...seed };
   for (const name of Object.keys(COLLECTION_SCHEMAS) as CollectionName[]) {
-    for (const record of fullSeed[name] ?? []) store.saveRecord(name, record);
+    store.saveRecords(name, fullSeed[name] ?? []);
   }
   for (const name of Object.keys(VALUE_SCHEMAS) as ValueName[]) {
     const value = fullSeed[name];

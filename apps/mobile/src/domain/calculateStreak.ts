@@ -1,4 +1,4 @@
-import { addDays, getLocalDate } from './localDate.ts';
+import { getLocalDate } from './localDate.ts';
 import type { Post } from './post.ts';
 import { listPostSlots, type PostSlot, type WeekPlan } from './weekPlan.ts';
 
@@ -15,10 +15,10 @@ export type PublishingHistory = { posts: readonly Post[]; weekPlans: readonly We
 /** A day with a published post adds one, a past planned day without one resets, and other days are ignored. */
 export function calculateStreak(history: PublishingHistory): Streak {
   const dayStatuses = calculateDayStatuses(history);
-  const firstDate = [...dayStatuses.keys()].reduce((left, right) => (left < right ? left : right), history.today);
+  const dates = [...dayStatuses.keys()].filter((date) => date <= history.today).sort();
   let current = 0;
   let best = 0;
-  for (let date = firstDate; date <= history.today; date = addDays(date, 1)) {
+  for (const date of dates) {
     const status = dayStatuses.get(date);
     if (status === 'published') current += 1;
     if (status === 'missed') current = 0;
@@ -29,17 +29,18 @@ export function calculateStreak(history: PublishingHistory): Streak {
 
 /** Statuses by local date. */
 export function calculateDayStatuses({ posts, weekPlans, today }: PublishingHistory): Map<string, DayStatus> {
-  const publishTimes = posts.flatMap(({ state, publishedAt }) =>
-    state === 'published' && publishedAt ? [publishedAt] : [],
-  );
+  const publishTimes: Date[] = [];
+  for (const { state, publishedAt } of posts) {
+    if (state === 'published' && publishedAt) publishTimes.push(new Date(publishedAt));
+  }
   const postSlots = listPostSlots(weekPlans).filter(({ isSkipped }) => !isSkipped);
 
   const dayStatuses = new Map<string, DayStatus>();
   for (const { scheduledAt } of excludeFulfilledSlots(postSlots, publishTimes)) {
-    const date = getLocalDate(scheduledAt);
+    const date = getLocalDate(new Date(scheduledAt));
     dayStatuses.set(date, date < today ? 'missed' : 'planned');
   }
-  for (const publishedAt of publishTimes) dayStatuses.set(getLocalDate(publishedAt), 'published');
+  for (const time of publishTimes) dayStatuses.set(getLocalDate(time), 'published');
   return dayStatuses;
 }
 
@@ -47,13 +48,17 @@ export function calculateDayStatuses({ posts, weekPlans, today }: PublishingHist
  * Compares days in the time zone in which each slot was planned. After travel, a slot and its post
  * can fall on different local dates, and that must not reset the streak.
  */
-function excludeFulfilledSlots(postSlots: PostSlot[], publishTimes: string[]): PostSlot[] {
+function excludeFulfilledSlots(postSlots: PostSlot[], publishTimes: Date[]): PostSlot[] {
   const utcOffsets = [...new Set(postSlots.map((slot) => slot.utcOffsetMinutes))];
-  const publishedDayKeys = new Set(utcOffsets.flatMap((offset) => publishTimes.map((time) => getDayKey(time, offset))));
-  return postSlots.filter((slot) => !publishedDayKeys.has(getDayKey(slot.scheduledAt, slot.utcOffsetMinutes)));
+  const publishedDaysByOffset = new Map(
+    utcOffsets.map((offset) => [offset, new Set(publishTimes.map((time) => getDayIndex(time, offset)))]),
+  );
+  return postSlots.filter(
+    ({ scheduledAt, utcOffsetMinutes }) =>
+      !publishedDaysByOffset.get(utcOffsetMinutes)?.has(getDayIndex(new Date(scheduledAt), utcOffsetMinutes)),
+  );
 }
 
-function getDayKey(instant: string, utcOffsetMinutes: number): string {
-  const dayIndex = Math.floor((Date.parse(instant) + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
-  return `${utcOffsetMinutes}/${dayIndex}`;
+function getDayIndex(time: Date, utcOffsetMinutes: number): number {
+  return Math.floor((time.getTime() + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
 }

@@ -4,8 +4,14 @@ import dayjs from 'dayjs';
 
 export const DAYS_PER_WEEK = 7;
 
+function formatTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
+/** A `Date` bypasses dayjs, which is too slow to run for every post at launch. */
 export function getLocalDate(time: dayjs.ConfigType): string {
-  return dayjs(time).format('YYYY-MM-DD');
+  const date = time instanceof Date ? time : dayjs(time).toDate();
+  return `${date.getFullYear()}-${formatTwoDigits(date.getMonth() + 1)}-${formatTwoDigits(date.getDate())}`;
 }
 
 export function addDays(localDate: string, dayCount: number): string {

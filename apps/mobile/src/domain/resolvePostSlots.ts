@@ -21,8 +21,12 @@ export function resolvePostSlots(
   // After a time zone change, a slot of the previous week's plan can fall in the week of `startDate`.
   const firstDate = addDays(getWeekStartDate(startDate), -DAYS_PER_WEEK);
   const postSlots = listPostSlots(weekPlans.filter((plan) => plan.startDate >= firstDate));
-  const publishedPosts = posts.filter(({ state }) => state === 'published');
-  const scheduledPosts = posts.filter(({ state }) => state === 'scheduled' || state === 'publishing');
+  const slotIdeaIds = new Set(postSlots.map(({ ideaId }) => ideaId));
+  const relevantPosts = posts.filter(
+    (post) => getPostEventTime(post) >= firstDate || slotIdeaIds.has(getVideoId(post)),
+  );
+  const publishedPosts = relevantPosts.filter(({ state }) => state === 'published');
+  const scheduledPosts = relevantPosts.filter(({ state }) => state === 'scheduled' || state === 'publishing');
   const publishedVideoIds = new Set<string | null>(publishedPosts.map(getVideoId));
   const scheduledVideoIds = new Set<string | null>(scheduledPosts.map(getVideoId));
 
@@ -31,7 +35,7 @@ export function resolvePostSlots(
   for (const post of [...publishedPosts, ...scheduledPosts]) {
     const videoId = getVideoId(post);
     const time = getPostEventTime(post);
-    if (assignedVideoIds.has(videoId) || time < firstDate) continue;
+    if (time < firstDate || assignedVideoIds.has(videoId)) continue;
     assignedVideoIds.add(videoId);
     const date = getLocalDate(time);
     unattachedVideoIdsByDate.set(date, [...(unattachedVideoIdsByDate.get(date) ?? []), videoId]);

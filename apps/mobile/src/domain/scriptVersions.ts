@@ -1,4 +1,5 @@
 // The functions that take a `script` and return nothing mutate it. Call them on a draft.
+import { compareInstants } from './compareInstants.ts';
 import { findScriptVersion, type Beat, type Script, type ScriptVersion } from './script.ts';
 import type { Take } from './take.ts';
 
@@ -18,8 +19,8 @@ function isFilmed(version: ScriptVersion, takes: readonly Take[]): boolean {
 
 /** Oldest first, including the current version. */
 export function listScriptVersions(script: Script): ScriptVersion[] {
-  return [...script.previousVersions, script.currentVersion].sort(
-    (left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt),
+  return [...script.previousVersions, script.currentVersion].sort((left, right) =>
+    compareInstants(left.createdAt, right.createdAt),
   );
 }
 

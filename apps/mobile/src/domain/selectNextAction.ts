@@ -81,6 +81,7 @@ type FilmSlotAction = IdeaAction & { filmSlot: FilmSlot };
 
 /** Dismissing a film slot also dismisses its step, which would otherwise replace it. Moving it offers it again. */
 function listFilmSlotActions(idea: Idea): FilmSlotAction[] {
+  if (idea.filmSlots.length === 0) return [];
   const script = idea.scripts.at(-1);
   const step: PendingStep | null = script ? { kind: 'film', scriptId: script.id } : getPendingStep(idea, []);
   if (!step) return [];

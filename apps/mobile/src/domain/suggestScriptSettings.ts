@@ -1,4 +1,5 @@
 import type { Brand } from './brand.ts';
+import { compareInstants } from './compareInstants.ts';
 import type { Idea } from './idea.ts';
 import type { ScriptSettings } from './script.ts';
 
@@ -8,7 +9,7 @@ const DEFAULT_SETTINGS: ScriptSettings = { tone: 'straightUp', lengthSeconds: 30
 export function suggestScriptSettings(brand: Brand, brandIdeas: readonly Idea[], ideaId: string): ScriptSettings {
   const [latestSettings = DEFAULT_SETTINGS] = brandIdeas
     .flatMap((idea) => idea.scripts.map((script) => script.currentVersion))
-    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+    .sort((left, right) => compareInstants(right.createdAt, left.createdAt));
   const postSlot = brand.weekPlans.flatMap((plan) => plan.postSlots).findLast((slot) => slot.ideaId === ideaId);
   return { tone: latestSettings.tone, lengthSeconds: postSlot?.lengthSeconds ?? latestSettings.lengthSeconds };
 }

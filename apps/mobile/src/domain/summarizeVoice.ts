@@ -1,6 +1,7 @@
 import { videoHookTypeSchema } from '@creator/contracts/videoHookTypes';
 import type { VoiceSummary } from '@creator/contracts/voiceSummary';
 import type { Brand } from './brand.ts';
+import { compareInstants } from './compareInstants.ts';
 import type { Idea } from './idea.ts';
 import { measureSpeakingStyle } from './measureSpeakingStyle.ts';
 import type { VoiceSignal } from './voiceSignal.ts';
@@ -52,7 +53,7 @@ export function summarizeVoice(brand: Brand, ideas: readonly Idea[]): VoiceSumma
   const editedIds = new Set(editSignals.map(({ targetId }) => targetId));
   const ideaTexts = ideas
     .filter((idea) => idea.brandId === brand.id && isEnglishLocale(idea.locale))
-    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt))
+    .sort((left, right) => compareInstants(right.createdAt, left.createdAt))
     .slice(0, MEASURED_IDEA_COUNT)
     .flatMap((idea) => listCreatorTexts(idea, editedIds));
   return {

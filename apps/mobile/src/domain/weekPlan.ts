@@ -3,6 +3,7 @@ import { scriptLengthSchema } from '@creator/contracts/scripts';
 import { videoHookTypeSchema } from '@creator/contracts/videoHookTypes';
 import dayjs from 'dayjs';
 import { z } from 'zod';
+import { compareInstants } from './compareInstants.ts';
 
 const postSlotSchema = z.object({
   id: z.uuid(),
@@ -42,5 +43,5 @@ export function findPostSlot(weekPlans: readonly WeekPlan[], postSlotId: string)
 }
 
 export function compareScheduledTimes(left: { scheduledAt: string }, right: { scheduledAt: string }): number {
-  return Date.parse(left.scheduledAt) - Date.parse(right.scheduledAt);
+  return compareInstants(left.scheduledAt, right.scheduledAt);
 }

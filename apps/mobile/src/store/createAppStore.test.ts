@@ -1,4 +1,5 @@
 import { createFakeDisk, createFakeStorage } from '../../../../dev/fakes/device/createFakeStorage.ts';
+import { buildBrand, buildPostSlot } from '../../../../dev/fakes/records/buildBrand.ts';
 import { buildIdea } from '../../../../dev/fakes/records/buildIdea.ts';
 import { buildScriptedIdea } from '../../../../dev/fakes/records/buildScript.ts';
 import { createAppStore } from './createAppStore.ts';
@@ -39,6 +40,39 @@ it('writes only the key of an edited record', () => {
   const writeValue = jest.spyOn(keyValueStorage, 'writeValue');
   renameIdea('Renamed');
   expect(writeValue.mock.calls.map(([key]) => key)).toEqual([`ideas/${idea.id}`]);
+});
+
+describe('a brand', () => {
+  const brand = buildBrand({
+    weekPlans: [{ startDate: '2027-01-18', postSlots: [buildPostSlot({ utcOffsetMinutes: 60 })] }],
+  });
+
+  function createStoreWithBrand() {
+    const context = createStoreWithIdea();
+    context.store.saveRecord('brands', brand);
+    return context;
+  }
+
+  it('loads with its week plans', () => {
+    expect(createStoreWithBrand().reopenStore().getState().brands.get(brand.id)).toEqual(brand);
+  });
+
+  it.each([
+    [{ name: 'Renamed' }, ['brands']],
+    [{ weekPlans: [] }, ['weekPlans']],
+    [{ name: 'Renamed', weekPlans: [] }, ['weekPlans', 'brands']],
+  ])('stores the change %j in %j', (changes, entryNames) => {
+    const { store, keyValueStorage } = createStoreWithBrand();
+    const writeValue = jest.spyOn(keyValueStorage, 'writeValue');
+    store.saveRecord('brands', { ...brand, ...changes });
+    expect(writeValue.mock.calls.map(([key]) => key)).toEqual(entryNames.map((name) => `${name}/${brand.id}`));
+  });
+
+  it('leaves no key when it is deleted', () => {
+    const { store, disk, idea } = createStoreWithBrand();
+    store.deleteRecord('brands', brand.id);
+    expect([...disk.values.keys()]).toEqual([`ideas/${idea.id}`]);
+  });
 });
 
 it('keeps the identity of the parts that an edit leaves unchanged', () => {

@@ -2,6 +2,7 @@ import { produce, type Draft } from 'immer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../device/storage/StorageServices.ts';
 import { loadState } from './loadState.ts';
+import { listChangedEntryNames, listEntryNames, sortKeysForDeletion } from './storageKeys.ts';
 import { serializeEntry, type EntryName } from './storedEntry.ts';
 import type {
   AppState,
@@ -16,7 +17,7 @@ import type {
 /** Mutates an Immer draft. Parts that it leaves unchanged keep their identity. */
 type Recipe<Value> = (draft: Draft<Value>) => void;
 
-/** Each write validates, stores one key, and then updates the state. A write that fails throws and changes nothing. */
+/** Each write validates, stores what changed, and then updates the state. A write that fails throws and leaves the state. */
 export type AppStore = Pick<StoreApi<AppState>, 'getState' | 'getInitialState' | 'subscribe'> & {
   saveRecord: <Name extends CollectionName>(name: Name, record: Records[Name]) => void;
   /** Updates the state once. When a write fails, the records before it stay saved. */
@@ -30,6 +31,8 @@ export type AppStore = Pick<StoreApi<AppState>, 'getState' | 'getInitialState' |
   setTransientState: (state: Partial<TransientState>) => void;
   /** The stored text of every entry that could not be read, at this launch or before it was replaced, by its key. */
   readUnreadableEntries: () => Record<string, string>;
+  /** Slow. After a crash, it finds a corrupt record that the fast validation at launch accepted, and makes it unreadable. */
+  reloadWithFullValidation: () => void;
   /** Also deletes the unreadable entries. */
   deleteAllExcept: (retainedNames: readonly ValueName[]) => void;
 };
@@ -39,7 +42,7 @@ const UNREADABLE_PREFIX = 'unreadable/';
 
 export function createAppStore(storage: KeyValueStorage): AppStore {
   const { getState, getInitialState, setState, subscribe } = createStore(() => loadState(storage));
-  const unreadableKeys = new Set(getState().unreadableKeys);
+  let unreadableKeys = new Set(getState().unreadableKeys);
 
   function writeEntry(entryName: EntryName, key: string, data: unknown): void {
     const text = serializeEntry(entryName, data);
@@ -55,8 +58,13 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     return collections[name];
   }
 
+  function writeRecord<Name extends CollectionName>(name: Name, record: Records[Name]): void {
+    for (const entryName of listChangedEntryNames(name, record, getCollection(name).get(record.id)))
+      writeEntry(entryName, `${entryName}/${record.id}`, record);
+  }
+
   const saveRecord: AppStore['saveRecord'] = (name, record) => {
-    writeEntry(name, `${name}/${record.id}`, record);
+    writeRecord(name, record);
     setState({ [name]: new Map(getCollection(name)).set(record.id, record) });
   };
 
@@ -65,12 +73,20 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     setState({ [name]: value });
   };
 
+  function reloadWithFullValidation(): void {
+    const { isOnline, requestProgress } = getState();
+    const state = loadState(storage, 'full');
+    unreadableKeys = new Set(state.unreadableKeys);
+    setState({ ...state, isOnline, requestProgress });
+  }
+
   return {
     getState,
     getInitialState,
     subscribe,
     saveRecord,
     saveValue,
+    reloadWithFullValidation,
     setTransientState: setState,
 
     saveRecords: (name, records) => {
@@ -78,7 +94,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       const collection = new Map(getCollection(name));
       try {
         for (const record of records) {
-          writeEntry(name, `${name}/${record.id}`, record);
+          writeRecord(name, record);
           collection.set(record.id, record);
         }
       } finally {
@@ -96,7 +112,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     deleteRecord: (name, id) => {
       const collection = new Map(getCollection(name));
       if (!collection.delete(id)) return;
-      storage.deleteValue(`${name}/${id}`);
+      for (const entryName of listEntryNames(name)) storage.deleteValue(`${entryName}/${id}`);
       setState({ [name]: collection });
     },
 
@@ -110,11 +126,10 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
 
     deleteAllExcept: (retainedNames) => {
       const retainedKeys = new Set<string>(retainedNames);
-      for (const key of storage.listKeys()) {
+      for (const key of sortKeysForDeletion(storage.listKeys())) {
         if (!retainedKeys.has(key)) storage.deleteValue(key);
       }
-      unreadableKeys.clear();
-      setState({ ...loadState(storage), isOnline: getState().isOnline });
+      reloadWithFullValidation();
     },
 
     updateValue: (name, recipe) => {

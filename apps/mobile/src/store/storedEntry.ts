@@ -1,6 +1,14 @@
-import { COLLECTION_SCHEMAS, VALUE_SCHEMAS, type CollectionName, type ValueName } from './storeSchema.ts';
+import { COLLECTION_SCHEMAS, VALUE_SCHEMAS } from './storeSchema.ts';
 
-export type EntryName = CollectionName | ValueName;
+/** A brand's week plans grow for years and its voice signals change with every swipe, so they have separate keys. */
+const ENTRY_SCHEMAS = {
+  ...COLLECTION_SCHEMAS,
+  ...VALUE_SCHEMAS,
+  brands: COLLECTION_SCHEMAS.brands.omit({ weekPlans: true }),
+  weekPlans: COLLECTION_SCHEMAS.brands.pick({ id: true, weekPlans: true }),
+};
+
+export type EntryName = keyof typeof ENTRY_SCHEMAS;
 
 /** Converts the data of one entry to the next format version. */
 type Migration = (entryName: EntryName, data: unknown) => unknown;
@@ -9,27 +17,47 @@ type Migration = (entryName: EntryName, data: unknown) => unknown;
 const MIGRATIONS: Migration[] = [];
 const FORMAT_VERSION = MIGRATIONS.length + 1;
 
-const ENTRY_SCHEMAS = { ...COLLECTION_SCHEMAS, ...VALUE_SCHEMAS };
+/**
+ * Validating an entry takes over ten times as long as parsing it, and it was validated when it was written. So `fast`
+ * skips an entry of `LARGE_ENTRY_NAMES` that needs no migration and still has the length that it was written with.
+ */
+export type ValidationMode = 'fast' | 'full';
+const LARGE_ENTRY_NAMES = new Set<EntryName>(['ideas', 'posts', 'weekPlans']);
+
+type UncheckedEntry = { version?: unknown; dataLength?: unknown; data?: { id?: unknown } | null };
 
 export function isEntryName(name: string): name is EntryName {
   return Object.hasOwn(ENTRY_SCHEMAS, name);
 }
 
-/** Throws when `data` does not match the entry's schema. */
-export function serializeEntry(entryName: EntryName, data: unknown): string {
-  return JSON.stringify({ version: FORMAT_VERSION, data: ENTRY_SCHEMAS[entryName].parse(data) });
+function formatEntry(dataLength: number, dataText: string): string {
+  return `{"version":${FORMAT_VERSION},"dataLength":${dataLength},"data":${dataText}}`;
 }
 
-/**
- * Throws when the entry is unreadable. An entry of the current version was validated when it was
- * written, so only a migrated one is validated here.
- */
-export function parseEntry(entryName: EntryName, text: string): unknown {
-  const { version, data } = JSON.parse(text) as { version?: unknown; data?: unknown };
-  if (typeof version !== 'number' || version < 1 || version > FORMAT_VERSION || typeof data !== 'object') {
-    throw new TypeError(`An entry of "${entryName}" needs object data and a version from 1 to ${FORMAT_VERSION}`);
-  }
-  if (version === FORMAT_VERSION) return data;
+/** Throws when `data` does not match the entry's schema. */
+export function serializeEntry(entryName: EntryName, data: unknown): string {
+  const dataText = JSON.stringify(ENTRY_SCHEMAS[entryName].parse(data));
+  return formatEntry(dataText.length, dataText);
+}
+
+function hasWrittenLength(text: string, dataLength: unknown): boolean {
+  return typeof dataLength === 'number' && text.length === formatEntry(dataLength, '').length + dataLength;
+}
+
+/** Throws when the entry is unreadable. `recordId` is undefined for a value. */
+export function parseEntry(
+  entryName: EntryName,
+  recordId: string | undefined,
+  text: string,
+  validationMode: ValidationMode,
+): unknown {
+  const { version, dataLength, data } = JSON.parse(text) as UncheckedEntry;
+  if (typeof version !== 'number' || version < 1 || version > FORMAT_VERSION)
+    throw new TypeError(`An entry of "${entryName}" needs a version from 1 to ${FORMAT_VERSION}`);
+  if (recordId !== undefined && data?.id !== recordId)
+    throw new TypeError(`The id in an entry of "${entryName}" must equal recordId (${recordId})`);
+  const canSkipValidation = validationMode === 'fast' && LARGE_ENTRY_NAMES.has(entryName);
+  if (canSkipValidation && version === FORMAT_VERSION && hasWrittenLength(text, dataLength)) return data;
   const migratedData = MIGRATIONS.slice(version - 1).reduce<unknown>(
     (value, migrate) => migrate(entryName, value),
     data,

@@ -1,10 +1,9 @@
-import { createContext, use } from 'react';
-import { useStore } from 'zustand';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import type { AppStore } from './createAppStore.ts';
+import type { ReadableStore } from './createScreenStore.ts';
 import type { AppState } from './storeSchema.ts';
 
-export const StoreContext = createContext<AppStore | null>(null);
+export const StoreContext = createContext<ReadableStore | null>(null);
 
 /**
  * Re-renders when the selection changes, compared shallowly. `selector` may build one array or object
@@ -13,5 +12,6 @@ export const StoreContext = createContext<AppStore | null>(null);
 export function useAppState<Selection>(selector: (state: AppState) => Selection): Selection {
   const store = use(StoreContext);
   if (!store) throw new Error('useAppState requires a StoreContext provider');
-  return useStore(store, useShallow(selector));
+  const selectStableValue = useShallow(selector);
+  return useSyncExternalStore(store.subscribe, () => selectStableValue(store.getState()));
 }

@@ -1,4 +1,5 @@
 import type { Series } from '../../domain/brand.ts';
+import { compareInstants } from '../../domain/compareInstants.ts';
 import type { Idea } from '../../domain/idea.ts';
 import { getIdeaStatus, IDEA_STATUSES, type IdeaStatus } from '../../domain/ideaStatus.ts';
 import { normalizeSearchText } from '../../domain/normalizeSearchText.ts';
@@ -8,15 +9,17 @@ export type IdeaListItem = { idea: Idea; status: IdeaStatus };
 
 type Comparator = (left: IdeaListItem, right: IdeaListItem) => number;
 
-const compareNewestFirst: Comparator = (left, right) =>
-  Date.parse(right.idea.createdAt) - Date.parse(left.idea.createdAt);
+const compareNewestFirst: Comparator = (left, right) => compareInstants(right.idea.createdAt, left.idea.createdAt);
+
+/** `localeCompare` would create a collator for every comparison. */
+const titleCollator = new Intl.Collator();
 
 const COMPARATORS = {
   newest: compareNewestFirst,
   oldest: (left, right) => compareNewestFirst(right, left),
   progress: (left, right) =>
     IDEA_STATUSES.indexOf(right.status) - IDEA_STATUSES.indexOf(left.status) || compareNewestFirst(left, right),
-  title: (left, right) => left.idea.title.localeCompare(right.idea.title),
+  title: (left, right) => titleCollator.compare(left.idea.title, right.idea.title),
 } satisfies Record<string, Comparator>;
 
 export type IdeaSortOrder = keyof typeof COMPARATORS;
@@ -26,11 +29,8 @@ export function buildIdeaList(
   posts: readonly Post[],
   sortOrder: IdeaSortOrder,
 ): IdeaListItem[] {
-  const postsByIdeaId = new Map<string | undefined, Post[]>();
-  for (const post of posts) {
-    const ideaId = post.source?.ideaId;
-    postsByIdeaId.set(ideaId, [...(postsByIdeaId.get(ideaId) ?? []), post]);
-  }
+  const postsByIdeaId = new Map<string | undefined, Post[]>(ideas.map(({ id }) => [id, []]));
+  for (const post of posts) postsByIdeaId.get(post.source?.ideaId)?.push(post);
   return ideas
     .map((idea) => ({ idea, status: getIdeaStatus(idea, postsByIdeaId.get(idea.id) ?? []) }))
     .sort(COMPARATORS[sortOrder]);

@@ -2,7 +2,7 @@ import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
 import { formatCount } from '../../domain/formatCount.ts';
 import type { Post } from '../../domain/post.ts';
 import { selectPostStatus } from '../../operations/publishing/selectPostStatus.ts';
-import { selectUserPosts } from '../../operations/publishing/selectUserPosts.ts';
+import { selectUnpublishedUserPosts } from '../../operations/publishing/selectUserPosts.ts';
 import { selectUserRequests } from '../../operations/request-queue/useRequestStatus.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 
@@ -10,7 +10,7 @@ import type { AppState } from '../../store/storeSchema.ts';
 type OutboxSummary = { failureMessage: string | null; pendingMessage: string | null };
 
 export function selectOutboxSummary(state: AppState): OutboxSummary {
-  const posts = selectUserPosts(state);
+  const posts = selectUnpublishedUserPosts(state);
   const failedPosts = posts.filter((post) => post.state === 'failed' && selectPostStatus(state, post) === 'failed');
   const publishingCount = posts.filter((post) => post.state === 'publishing').length;
   const scheduledCount = posts.filter((post) => post.state === 'scheduled').length;

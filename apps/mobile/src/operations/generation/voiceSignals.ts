@@ -6,13 +6,14 @@ export const MAX_VOICE_SIGNAL_COUNT = 100;
 
 /** Adds the signal to the brand of its idea, replacing a signal with the same id. */
 export function recordVoiceSignal({ store, services }: AppRuntime, signal: Omit<VoiceSignal, 'createdAt'>): void {
-  const idea = store.getState().ideas.get(signal.ideaId);
-  if (!idea) return;
+  const { ideas, brands } = store.getState();
+  const idea = ideas.get(signal.ideaId);
+  const brand = idea && brands.get(idea.brandId);
+  if (!brand) return;
   const createdAt = services.clock.getCurrentTime().toISOString();
-  store.updateRecord('brands', idea.brandId, (brand) => {
-    const otherSignals = brand.voiceSignals.filter(({ id }) => id !== signal.id);
-    brand.voiceSignals = [...otherSignals, { ...signal, createdAt }].slice(-MAX_VOICE_SIGNAL_COUNT);
-  });
+  const otherSignals = brand.voiceSignals.filter(({ id }) => id !== signal.id);
+  const voiceSignals = [...otherSignals, { ...signal, createdAt }].slice(-MAX_VOICE_SIGNAL_COUNT);
+  store.saveRecord('brands', { ...brand, voiceSignals });
 }
 
 export function removeVoiceSignal({ store }: AppRuntime, ideaId: string, signalId: string): void {

@@ -1,8 +1,10 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { combineUnsubscribes } from '../../device/combineUnsubscribes.ts';
 import type { Reminder } from '../../domain/listReminders.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { createSerialTask } from './createSerialTask.ts';
-import { REMINDER_STATE_KEYS, syncReminders } from './syncReminders.ts';
+import { selectReminderSources } from './selectReminderSources.ts';
+import { syncReminders } from './syncReminders.ts';
 
 /** Typing writes to the store on every keystroke. */
 const DEBOUNCE_DELAY_MS = 1000;
@@ -11,6 +13,7 @@ const DEBOUNCE_DELAY_MS = 1000;
 export function startReminderSync(runtime: AppRuntime): () => void {
   const { appState, permissions, errorReporter } = runtime.services;
   let reminders: Reminder[] = [];
+  let sources = selectReminderSources(runtime.store.getState());
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
   const runSync = createSerialTask(async () => {
@@ -19,8 +22,10 @@ export function startReminderSync(runtime: AppRuntime): () => void {
 
   runSync();
   return combineUnsubscribes([
-    runtime.store.subscribe((state, previousState) => {
-      if (REMINDER_STATE_KEYS.every((key) => state[key] === previousState[key])) return;
+    runtime.store.subscribe((state) => {
+      const previousSources = sources;
+      sources = selectReminderSources(state);
+      if (shallow(sources, previousSources)) return;
       clearTimeout(debounceTimer);
       debounceTimer = setTimeout(runSync, DEBOUNCE_DELAY_MS);
     }),

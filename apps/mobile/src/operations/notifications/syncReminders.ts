@@ -1,28 +1,9 @@
 import { listReminders, type Reminder } from '../../domain/listReminders.ts';
-import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
-import { selectPendingPostIds } from '../publishing/postRequests.ts';
-import { selectUserPosts } from '../publishing/selectUserPosts.ts';
+import { selectReminderSources } from './selectReminderSources.ts';
 
 /** iOS keeps 64 pending notifications per app, and does not specify which ones it drops. */
 const MAX_PENDING_REMINDER_COUNT = 60;
-
-/** The parts of the state that `selectReminders` reads. */
-export const REMINDER_STATE_KEYS = [
-  'brands',
-  'ideas',
-  'posts',
-  'queuedRequests',
-  'account',
-  'notificationSettings',
-] as const;
-
-/** A post loses its reminder as soon as the user cancels it, before the server has answered. */
-export function selectReminders(state: AppState, now: Date): Reminder[] {
-  const cancelledPostIds = selectPendingPostIds(state, 'cancelPost');
-  const posts = selectUserPosts(state).filter(({ id }) => !cancelledPostIds.has(id));
-  return listReminders({ brands: state.brands, ideas: state.ideas, posts, settings: state.notificationSettings }, now);
-}
 
 /**
  * Makes the device's pending notifications equal to the store's earliest future reminders, and resolves to those.
@@ -36,7 +17,7 @@ export async function syncReminders(
   const isGranted = (await permissions.getPermissionStatus('notifications')) === 'granted';
   const pendingIds = await notifications.listPendingIds();
   const now = clock.getCurrentTime();
-  const reminders = (isGranted ? selectReminders(store.getState(), now) : [])
+  const reminders = (isGranted ? listReminders(selectReminderSources(store.getState()), now) : [])
     .filter(({ firesAt }) => new Date(firesAt) > now)
     .slice(0, MAX_PENDING_REMINDER_COUNT);
 

@@ -1,3 +1,4 @@
+import { compareInstants } from '../../domain/compareInstants.ts';
 import type { Idea } from '../../domain/idea.ts';
 import { selectBrandIdeas, selectBrandPosts } from '../../store/selectors.ts';
 import type { AppState } from '../../store/storeSchema.ts';
@@ -8,5 +9,5 @@ export function selectUnpublishedIdeas(state: AppState): Idea[] {
   const publishedIdeaIds = new Set(publishedPosts.map(({ source }) => source?.ideaId));
   return selectBrandIdeas(state)
     .filter(({ id }) => !publishedIdeaIds.has(id))
-    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+    .sort((left, right) => compareInstants(right.createdAt, left.createdAt));
 }

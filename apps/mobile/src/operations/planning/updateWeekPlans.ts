@@ -1,4 +1,4 @@
-import { planMissingWeeks, replanWeeks } from '../../domain/planWeeks.ts';
+import { listPlannedWeekStartDates, planMissingWeeks, replanWeeks } from '../../domain/planWeeks.ts';
 import type { PostingSchedule } from '../../domain/postingSchedule.ts';
 import { selectActiveBrand, selectProfile } from '../../store/selectors.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
@@ -8,7 +8,12 @@ type PlanningRuntime = Pick<AppRuntime, 'store' | 'services'>;
 
 /** Gives the active brand a plan for this week and next. Writes nothing when it has both. */
 export function ensureWeekPlans(runtime: PlanningRuntime): void {
-  applyPlanner(runtime, planMissingWeeks);
+  const { weekPlans } = selectActiveBrand(runtime.store.getState());
+  const isPlanned = listPlannedWeekStartDates(runtime.services.clock.getCurrentTime()).every((startDate) =>
+    weekPlans.some((plan) => plan.startDate === startDate),
+  );
+  // The planner's input ranks every post, which most launches do not need.
+  if (!isPlanned) applyPlanner(runtime, planMissingWeeks);
 }
 
 /** Saves `schedule`, and replans every brand's open slots from it and that brand's current niche and topics. */

@@ -25,7 +25,10 @@ export function selectPendingRequest({ queuedRequests }: AppState, postId: strin
 }
 
 /** The ids of the posts whose pending request has `type`. */
-export function selectPendingPostIds({ queuedRequests }: AppState, type: 'confirmPost' | 'cancelPost'): Set<string> {
+export function selectPendingPostIds(
+  { queuedRequests }: Pick<AppState, 'queuedRequests'>,
+  type: 'confirmPost' | 'cancelPost',
+): Set<string> {
   return new Set(
     [...queuedRequests.values()].flatMap(({ payload, failure }) =>
       failure === null && payload.type === type ? [payload.postId] : [],

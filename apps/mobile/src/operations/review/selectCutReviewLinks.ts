@@ -1,3 +1,4 @@
+import { compareInstants } from '../../domain/compareInstants.ts';
 import type { ReviewLink } from '../../domain/reviewLink.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 
@@ -5,5 +6,5 @@ import type { AppState } from '../../store/storeSchema.ts';
 export function selectCutReviewLinks({ reviewLinks }: AppState, cutId: string): ReviewLink[] {
   return [...reviewLinks.values()]
     .filter((reviewLink) => reviewLink.cutId === cutId)
-    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+    .sort((left, right) => compareInstants(right.createdAt, left.createdAt));
 }

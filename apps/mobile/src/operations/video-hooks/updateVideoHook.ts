@@ -7,9 +7,10 @@ import type { AppRuntime } from '../AppRuntime.ts';
 import { recordVoiceSignal, removeVoiceSignal } from '../generation/voiceSignals.ts';
 
 function saveVideoHook({ store }: AppRuntime, ideaId: string, videoHook: VideoHook): void {
-  store.updateRecord('ideas', ideaId, (idea) => {
-    idea.videoHooks = idea.videoHooks.map((candidate) => (candidate.id === videoHook.id ? videoHook : candidate));
-  });
+  const idea = store.getState().ideas.get(ideaId);
+  if (!idea) return;
+  const videoHooks = idea.videoHooks.map((candidate) => (candidate.id === videoHook.id ? videoHook : candidate));
+  store.saveRecord('ideas', { ...idea, videoHooks });
 }
 
 /** Keeping or skipping records a voice signal. The state `new` undoes that, and removes the signal. */
