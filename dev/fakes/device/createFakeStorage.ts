@@ -10,6 +10,8 @@ export type FakeDisk = {
   files: Map<FilePath, Uint8Array>;
   /** A write that is larger than this fails. */
   availableByteCount: number;
+  /** Every write or deletion outside `cache/` decrements it, and fails once it is negative, as if the app had stopped. */
+  remainingWriteCount: number;
   /** The part of a file's URI before `#<path>`. */
   getUriPrefix: (path: FilePath) => string;
 };
@@ -20,6 +22,7 @@ export function createFakeDisk(): FakeDisk {
     secrets: new Map(),
     files: new Map(),
     availableByteCount: 64e9,
+    remainingWriteCount: Infinity,
     getUriPrefix: () => 'file:///container',
   };
 }
@@ -34,6 +37,12 @@ function assertSpaceAvailable(disk: FakeDisk, byteCount: number): void {
     throw new Error(`byteCount (${byteCount}) exceeds the available space (${disk.availableByteCount})`);
 }
 
+function countWrite(disk: FakeDisk, keyOrPath: string): void {
+  if (keyOrPath.startsWith('cache/')) return;
+  disk.remainingWriteCount -= 1;
+  if (disk.remainingWriteCount < 0) throw new Error(`remainingWriteCount was 0 before the write of "${keyOrPath}"`);
+}
+
 function createFakeFileStorage(disk: FakeDisk): FileStorage {
   function readFile(path: FilePath): Uint8Array {
     const bytes = disk.files.get(path);
@@ -43,6 +52,7 @@ function createFakeFileStorage(disk: FakeDisk): FileStorage {
 
   async function writeBytes(path: FilePath, bytes: Uint8Array): Promise<void> {
     assertSpaceAvailable(disk, bytes.length);
+    countWrite(disk, path);
     disk.files.set(path, bytes.slice());
   }
 
@@ -58,12 +68,14 @@ function createFakeFileStorage(disk: FakeDisk): FileStorage {
     listFiles,
     writeBytes,
     prepareOutputUri: (path) => {
+      countWrite(disk, path);
       disk.files.delete(path);
       return getUri(path);
     },
     moveFile: async (sourceUri, path) => {
       const sourcePath = parseFakeUri(sourceUri);
       const bytes = readFile(sourcePath);
+      countWrite(disk, path);
       disk.files.delete(sourcePath);
       disk.files.set(path, bytes);
     },
@@ -73,6 +85,7 @@ function createFakeFileStorage(disk: FakeDisk): FileStorage {
     readBytes: async (path, byteOffset, byteCount) => readFile(path).slice(byteOffset, byteOffset + byteCount),
     appendBytes: (path, bytes) => writeBytes(path, concatBytes(disk.files.get(path) ?? new Uint8Array(), bytes)),
     deletePath: (path) => {
+      countWrite(disk, path);
       disk.files.delete(path);
       for (const entry of listFiles(path)) disk.files.delete(entry.path);
     },
@@ -88,16 +101,22 @@ export function createFakeStorage(disk: FakeDisk): StorageServices {
       readValue: (key) => disk.values.get(key),
       writeValue: (key, value) => {
         assertSpaceAvailable(disk, value.length);
+        countWrite(disk, key);
         disk.values.set(key, value);
       },
-      deleteValue: (key) => disk.values.delete(key),
+      deleteValue: (key) => {
+        countWrite(disk, key);
+        disk.values.delete(key);
+      },
     },
     secureStorage: {
       readSecret: async (key) => disk.secrets.get(key) ?? null,
       writeSecret: async (key, value) => {
+        countWrite(disk, key);
         disk.secrets.set(key, value);
       },
       deleteSecret: async (key) => {
+        countWrite(disk, key);
         disk.secrets.delete(key);
       },
     },

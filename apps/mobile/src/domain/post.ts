@@ -45,6 +45,8 @@ export const postSchema = z.object({
   failure: postFailureSchema.nullable(),
   /** Set on the draft that holds the text of a cancelled post. */
   cancelledAt: instantSchema.nullable(),
+  /** The id of that cancelled post. */
+  cancelledPostId: z.uuid().optional(),
   /** Null until the server has fetched them, and always for a post that the user published themselves. */
   metrics: postMetricsSchema.nullable(),
 });

@@ -1,9 +1,11 @@
+import { combineUnsubscribes } from '../device/combineUnsubscribes.ts';
 import { hasActiveSession } from '../domain/account.ts';
 import { revokeSignedOutSession } from './account/signOut.ts';
 import type { AppRuntime } from './AppRuntime.ts';
 import { submitTransaction } from './billing/syncBilling.ts';
 import { startNotificationTasks } from './notifications/startNotificationTasks.ts';
 import { startPostPolling } from './publishing/startPostPolling.ts';
+import { recoverInterruptedOperations } from './recoverInterruptedOperations.ts';
 import { syncServerState } from './syncServerState.ts';
 
 /** Starts the work that no screen owns. The returned function stops it. */
@@ -15,7 +17,9 @@ export function startBackgroundTasks(runtime: AppRuntime): () => void {
   if (unreadableKeys.length > 0)
     errorReporter.reportError(new Error(`Unreadable storage keys: ${unreadableKeys.join(', ')}`));
 
-  const stopFunctions = [
+  recoverInterruptedOperations(runtime);
+
+  return combineUnsubscribes([
     // The first call of this listener is the sync at launch.
     network.subscribeToConnectivity((isOnline) => {
       store.setTransientState({ isOnline });
@@ -32,8 +36,5 @@ export function startBackgroundTasks(runtime: AppRuntime): () => void {
     requestQueue.startSending(),
     startPostPolling(runtime),
     startNotificationTasks(runtime),
-  ];
-  return () => {
-    for (const stopTask of stopFunctions) stopTask();
-  };
+  ]);
 }

@@ -7,8 +7,9 @@ import { getSpeechLocale } from '../getSpeechLocale.ts';
 import { attachIdeaToSlot } from '../planning/attachIdeaToSlot.ts';
 
 /** The draft is deleted last, so a failed write loses nothing, and saving again counts the idea once. */
-export function saveDraftAsIdea(runtime: AppRuntime, { ideaId, postSlotId, text, memo }: CaptureDraft): void {
+export function saveDraftAsIdea(runtime: AppRuntime, draft: CaptureDraft): void {
   const { store, services } = runtime;
+  const { ideaId, text, memo } = draft;
   const savedIdea = store.getState().ideas.get(ideaId);
   const locale = getSpeechLocale(runtime);
   const transcript = sanitizeTranscript(text);
@@ -34,6 +35,11 @@ export function saveDraftAsIdea(runtime: AppRuntime, { ideaId, postSlotId, text,
       counts.ideaCount += 1;
     });
   }
+  finishDraftSave(runtime, draft);
+}
+
+/** For a draft whose idea is stored. */
+export function finishDraftSave(runtime: AppRuntime, { ideaId, postSlotId }: CaptureDraft): void {
   if (postSlotId !== null) attachIdeaToSlot(runtime, postSlotId, ideaId);
-  store.saveValue('captureDraft', null);
+  runtime.store.saveValue('captureDraft', null);
 }

@@ -15,6 +15,7 @@ export function applyCancellation(runtime: AppRuntime, postId: string): void {
       ...createPostDraft({ ...post, id: services.generateUuid() }),
       ...getPostText(post),
       userId: post.userId,
+      cancelledPostId: postId,
       cancelledAt: services.clock.getCurrentTime().toISOString(),
     });
   }

@@ -5,7 +5,7 @@ import type { AppRuntime } from '../AppRuntime.ts';
 import type { RequestOutcome } from '../request-queue/createRequestQueue.ts';
 import type { AttemptOf } from '../request-queue/RequestHandlers.ts';
 import { applyCancellation, applyServerPost } from './applyServerPost.ts';
-import { removePostRequests, requirePostOwner, retryUnlessRefused } from './postRequests.ts';
+import { removePostRequests, requirePostOwner, retryUnlessRefused, selectPendingRequest } from './postRequests.ts';
 
 const UNCONFIRMED_POST_FAILURE: RequestOutcome = {
   status: 'failed',
@@ -21,6 +21,7 @@ const UNCONFIRMED_POST_FAILURE: RequestOutcome = {
  * a post that seems unsent, because a confirmation can reach the server without its reply, or late.
  */
 export function cancelPost(runtime: AppRuntime, post: Post): void {
+  if (selectPendingRequest(runtime.store.getState(), post.id)?.payload.type === 'cancelPost') return;
   removePostRequests(runtime, post.id);
   const payload = {
     type: 'cancelPost',

@@ -1,4 +1,5 @@
 import { apiErrorBodySchema } from '@creator/contracts/apiError';
+import { MAX_UPLOAD_BYTES } from '@creator/contracts/limits';
 import { prepareUploadRoute } from '@creator/contracts/mediaApi';
 import type { ApiFailure, ApiResult } from '../../api/createApiClient.ts';
 import type { FilePath } from '../../domain/filePath.ts';
@@ -11,6 +12,15 @@ export const MISSING_VIDEO_FAILURE: ApiFailure = {
     code: 'notFound',
     message: 'No file exists at videoPath',
     userMessage: 'The exported video is no longer on this iPhone. Export it again from First Cut.',
+  },
+};
+
+const OVERSIZED_VIDEO_FAILURE: ApiFailure = {
+  status: 'failed',
+  error: {
+    code: 'limitExceeded',
+    message: `The file at videoPath exceeds ${MAX_UPLOAD_BYTES} bytes`,
+    userMessage: `A video can be up to ${MAX_UPLOAD_BYTES / 1_000_000} MB. Shorten the cut and export it again.`,
   },
 };
 
@@ -37,6 +47,7 @@ export async function uploadVideo(
 ): Promise<ApiResult<{ mediaId: string }>> {
   const byteCount = files.getByteCount(videoPath);
   if (byteCount === null) return MISSING_VIDEO_FAILURE;
+  if (byteCount > MAX_UPLOAD_BYTES) return OVERSIZED_VIDEO_FAILURE;
   const sha256 = await files.calculateSha256(videoPath);
   const preparation = await api.sendRequest(prepareUploadRoute, { body: { byteCount, sha256 }, signal });
   if (preparation.status !== 'succeeded' || preparation.data.status === 'stored') return preparation;

@@ -103,3 +103,11 @@ it('marks a request as failed when its handler throws', async () => {
   await jest.advanceTimersByTimeAsync(0);
   expect(store.getState().queuedRequests.get(requestId).failure.code).toBe('internal');
 });
+
+it('holds a retried request while a later one with its ordering key is being sent', async () => {
+  const { queue, enqueueRequest, finishLastAttempt, listSentIds } = startQueue();
+  const requestIds = [enqueueRequest(), enqueueRequest()];
+  await finishLastAttempt(FAILED);
+  queue.retryRequest(requestIds[0]);
+  expect(listSentIds()).toEqual(requestIds);
+});

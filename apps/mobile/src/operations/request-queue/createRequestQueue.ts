@@ -109,7 +109,10 @@ export function createRequestQueue({ services, store, handleRequest }: RequestQu
     const requests = [...queuedRequests.values()]
       .filter((request) => request.userId === account.userId && request.failure === null)
       .sort((left, right) => left.sequenceNumber - right.sequenceNumber);
-    const visitedOrderingKeys = new Set<string>();
+    // A retried request can precede one that is already being sent.
+    const visitedOrderingKeys = new Set(
+      requests.filter(({ id }) => abortControllers.has(id)).map(({ orderingKey }) => orderingKey),
+    );
     for (const request of requests) {
       if (visitedOrderingKeys.has(request.orderingKey)) continue;
       visitedOrderingKeys.add(request.orderingKey);

@@ -1,6 +1,7 @@
 import { buildExportedIdea } from '../../../../../dev/fakes/records/buildCut.ts';
 import { buildPost } from '../../../../../dev/fakes/records/buildPost.ts';
 import { buildFilmedIdea, buildTake } from '../../../../../dev/fakes/records/buildTake.ts';
+import { createPublishingContext, SOURCE, VIDEO } from '../../../test/createPublishingContext.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { deleteTake } from './deleteTake.ts';
 
@@ -62,6 +63,13 @@ it('changes nothing when the confirmation is declined', async () => {
 
 it('refuses while a scheduled post depends on the take', async () => {
   expect((await runDeletionWithPost('scheduled')).result).toBe('hasPendingPost');
+});
+
+it('refuses while the confirmation of a post is still queued', async () => {
+  const post = buildPost({ source: SOURCE });
+  const { runtime, confirmPost } = createPublishingContext({ posts: [post] });
+  confirmPost(post);
+  expect(await deleteTake(runtime, VIDEO.idea, VIDEO.idea.takes[0])).toBe('hasPendingPost');
 });
 
 it('deletes a draft post of the cut', async () => {

@@ -2,10 +2,14 @@ import { listAnalysisPaths, type Cut } from '../../domain/cut.ts';
 import type { FilePath } from '../../domain/filePath.ts';
 import type { Idea } from '../../domain/idea.ts';
 import { listReshoots, listScriptTakes, type Reshoot, type Take } from '../../domain/take.ts';
+import { selectActiveReviewLinks, selectPendingPosts } from '../account/serverRecords.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { restoreOriginalBeat } from '../first-cut/beatReshoots.ts';
 import { clearUndoHistory } from '../first-cut/editCut.ts';
 import { findCutOfTake } from '../first-cut/findCut.ts';
+import { selectEditableDrafts } from '../publishing/postDrafts.ts';
+import { deletePost } from '../publishing/postRequests.ts';
+import { revokeIdeaReviewLinks } from '../review/revokeIdeaReviewLinks.ts';
 
 /** `hasPendingPost`: a confirmed post that is not published yet depends on a cut of the take. */
 export type DeleteTakeResult = 'deleted' | 'cancelled' | 'hasPendingPost';
@@ -41,25 +45,36 @@ function deleteMedia({ store, services }: AppRuntime, ideaId: string, { takes, c
   }
 }
 
-/** Deletes a take with its reshoots. When a cut uses it, it asks first, and deletes the cut with its draft posts. */
+function describeCutDeletion({ store, services }: AppRuntime, cut: Cut): string {
+  const state = store.getState();
+  const hasDrafts = selectEditableDrafts(state, cut.id).length > 0;
+  const hasActiveLink = selectActiveReviewLinks(state, services.clock.getCurrentTime()).some(
+    ({ cutId }) => cutId === cut.id,
+  );
+  return [
+    `Your edits${hasDrafts ? ' and draft posts' : ''} go with it.`,
+    ...(hasActiveLink ? ['Its review link stops working.'] : []),
+    'Videos that you saved to Photos or posted stay.',
+  ].join(' ');
+}
+
+/** Deletes a take with its reshoots. When a cut uses it, it asks first, and deletes the cut with its drafts and links. */
 export async function deleteTake(runtime: AppRuntime, idea: Idea, take: Take): Promise<DeleteTakeResult> {
   const { store, services } = runtime;
   const cut = findCutOfTake(idea, take.id);
-  const posts = [...store.getState().posts.values()].filter(({ source }) => cut && source?.cutId === cut.id);
-  if (posts.some(({ state }) => state !== 'draft' && state !== 'published')) return 'hasPendingPost';
-  const draftPosts = posts.filter(({ state }) => state === 'draft');
-
   if (cut) {
+    if (selectPendingPosts(store.getState()).some(({ source }) => source?.cutId === cut.id)) return 'hasPendingPost';
     const isConfirmed = await services.dialogs.confirmAction({
       title: `Delete Take ${take.takeNumber} and its First Cut?`,
-      message: `Your edits${draftPosts.length > 0 ? ' and draft posts' : ''} go with it. Videos that you saved to Photos or posted stay.`,
+      message: describeCutDeletion(runtime, cut),
       confirmLabel: 'Delete both',
       isDestructive: true,
     });
     if (!isConfirmed) return 'cancelled';
+    revokeIdeaReviewLinks(runtime, idea.id, cut.id);
+    for (const { id } of selectEditableDrafts(store.getState(), cut.id)) deletePost(runtime, id);
   }
 
-  for (const post of draftPosts) store.deleteRecord('posts', post.id);
   deleteMedia(runtime, idea.id, { takes: [take, ...listReshoots(idea.takes, take.id)], cuts: cut ? [cut] : [] });
   return 'deleted';
 }
