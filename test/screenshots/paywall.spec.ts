@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { buildAccount } from '../../dev/fakes/records/buildAccount.ts';
 import { test } from '../browser/support/previewTest.ts';
 
 const setAccountControls = (page, controls) =>
@@ -21,9 +22,27 @@ test('paywall', async ({ page, preview, server }) => {
   await preview.pressButton('Get Studio yearly');
   await preview.saveScreenshot('paywall-pending');
 
+  await setAccountControls(page, { purchaseStatus: 'cancelled' });
+  await preview.pressButton('Get Studio yearly');
+  await preview.saveScreenshot('paywall-cancelled');
+
   await setAccountControls(page, { purchaseStatus: 'purchased' });
   await page.route(`${server.url}/**`, (route) => route.abort());
   await preview.pressButton('Get Studio yearly');
   await expect(page.getByText('Paid, but not active yet')).toBeVisible();
   await preview.saveScreenshot('paywall-unverified');
+});
+
+test('paywall of a subscriber', async ({ page, preview }) => {
+  const params = { tier: 'studio', reason: 'reviewLinks' };
+  await preview.openApp({ seed: { account: buildAccount({ tier: 'pro' }) }, screenName: 'Paywall', params });
+  await page.getByRole('tab', { name: 'Pro' }).click();
+  await preview.saveScreenshot('paywall-current-plan');
+  await preview.pressButton('Close');
+
+  await page.evaluate(() => {
+    window.preview.runtime.services.purchases.loadProducts = () => Promise.withResolvers().promise;
+  });
+  await preview.openScreen('Paywall', params);
+  await preview.saveScreenshot('paywall-loading');
 });

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../design-system/layout.ts';
+import { MIN_TOUCH_SIZE, spacing } from '../../design-system/layout.ts';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { useServices } from '../../device/useServices.ts';
 
-const LINK_HIT_SLOP = { top: 20, bottom: 6, left: 4, right: 4 };
-
 export function LegalLinks(): ReactNode {
   const { configuration } = useServices();
   return (
-    <Row gap={spacing.xs} justify="center" style={styles.links}>
+    <Row gap={2} justify="center" style={styles.links}>
       <Text variant="footnote" color="textTertiary">
         Renews until you cancel ·
       </Text>
@@ -27,8 +25,8 @@ export function LegalLinks(): ReactNode {
 function LegalLink({ label, url }: { label: string; url: string }): ReactNode {
   const { openUrl } = useServices();
   return (
-    <PressableScale role="link" hitSlop={LINK_HIT_SLOP} onPress={() => openUrl(url)}>
-      <Text variant="footnote" color="textTertiary" style={styles.link}>
+    <PressableScale role="link" onPress={() => openUrl(url)} style={styles.link}>
+      <Text variant="footnote" color="textTertiary" style={styles.linkText}>
         {label}
       </Text>
     </PressableScale>
@@ -36,6 +34,13 @@ function LegalLink({ label, url }: { label: string; url: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  links: { flexWrap: 'wrap', marginBottom: spacing.xs },
-  link: { textDecorationLine: 'underline' },
+  links: { flexWrap: 'wrap', marginVertical: -spacing.sm },
+  link: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 2,
+  },
+  linkText: { textDecorationLine: 'underline' },
 });

@@ -81,3 +81,31 @@ it('says when there is nothing to restore', async () => {
   await pressButton('Restore purchases');
   expect(await screen.findByText('This Apple Account has no active plan.')).toBeOnTheScreen();
 });
+
+it('does not offer a second purchase when a restore fails after an unverified payment', async () => {
+  const { device } = await openPaywall({ isServerReachable: false });
+  await pressButton('Get Pro yearly');
+  await screen.findByText('Paid, but not active yet');
+  device.account.isStoreAvailable = false;
+  await pressButton('Restore purchases');
+  expect(await screen.findByRole('button', { name: 'Check again', disabled: false })).toBeOnTheScreen();
+});
+
+it('does not deny an unverified payment when sign-in is dismissed', async () => {
+  const { runtime, store } = await openPaywall({ isServerReachable: false });
+  await pressButton('Get Pro yearly');
+  await screen.findByText('Paid, but not active yet');
+  store.updateValue('account', (account) => void (account.isSessionExpired = true));
+  await pressButton('Check again');
+  await screen.findByText('Nothing posts until you say so');
+  runtime.navigation.goBack();
+  await screen.findByRole('button', { name: 'Restore purchases', disabled: false });
+  expect(screen.getByText('Paid, but not active yet')).toBeOnTheScreen();
+});
+
+it('does not sell the tier that the user has', async () => {
+  const { runtime } = createTestRuntime({ seed: { account: buildAccount({ tier: 'pro' }) } });
+  await renderApp(runtime, 'Paywall', { tier: 'studio', reason: 'brands' });
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Pro' }));
+  expect(await screen.findByRole('button', { name: 'Your current plan' })).toBeDisabled();
+});

@@ -1,14 +1,13 @@
 import type { BillingPeriod } from '@creator/contracts/products';
 import type { PaidTier } from '@creator/contracts/tiers';
-import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { TIER_NAMES } from '../../components/tierNames.ts';
 import { UnconfirmedPlanBanner } from '../../components/UnconfirmedPlanBanner.tsx';
 import { Button } from '../../design-system/Button.tsx';
-import { radii, spacing } from '../../design-system/layout.ts';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
@@ -18,21 +17,15 @@ import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { Title } from '../../design-system/Title.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
-import {
-  purchasePlan,
-  restorePurchases,
-  verifyPurchases,
-  type PurchaseOutcome,
-} from '../../operations/billing/purchasePlan.ts';
 import type { PaywallReason } from '../../operations/billing/requireTier.ts';
 import { useTier } from '../../operations/billing/useTier.ts';
-import { useRuntime } from '../../operations/useRuntime.ts';
 import { LegalLinks } from './LegalLinks.tsx';
 import { REASON_TEXTS } from './paywallContent.ts';
 import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption.tsx';
 import { listPlans } from './planPrices.ts';
 import { PurchaseOutcomeBanner } from './PurchaseOutcomeBanner.tsx';
 import { TierFeatureList } from './TierFeatureList.tsx';
+import { usePurchase } from './usePurchase.ts';
 import { useStoreProducts } from './useStoreProducts.ts';
 import { VideoHookFan } from './VideoHookFan.tsx';
 
@@ -41,48 +34,34 @@ const TIER_SEGMENTS = (['pro', 'studio'] as const).map((tier) => ({ value: tier,
 const MIN_HEIGHT_FOR_ILLUSTRATION = 800;
 
 export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; reason: PaywallReason }>): ReactNode {
-  const runtime = useRuntime();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
   const currentTier = useTier();
-  const [initialTier] = useState(currentTier);
   const [selectedTier, setSelectedTier] = useState(route.params.tier);
   const [billingPeriod, setBillingPeriod] = useState<BillingPeriod>('annual');
-  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
-  const [isBusy, setIsBusy] = useState(false);
+  const { outcome, isBusy, startPurchase, startRestore, startVerification } = usePurchase();
   const { storeProducts, reloadProducts } = useStoreProducts();
   const plans = listPlans(storeProducts ?? [], selectedTier);
   const selectedPlan = plans.find((plan) => plan.billingPeriod === billingPeriod) ?? plans[0];
 
-  // The tier can also change without a button here: after an approval, or when a sync verifies the purchase.
-  const isEntitled = currentTier !== 'free' && (currentTier !== initialTier || outcome?.status === 'entitled');
-  const shouldClose = isEntitled && isFocused && !isBusy;
-  useEffect(() => {
-    if (!shouldClose) return;
-    runtime.services.playHaptic('success');
-    toast.success(`You’re on ${TIER_NAMES[currentTier]}`);
-    navigation.goBack();
-  }, [shouldClose, currentTier, navigation, runtime]);
-
-  async function runOperation(operation: Promise<PurchaseOutcome>): Promise<void> {
-    setIsBusy(true);
-    setOutcome(await operation.finally(() => setIsBusy(false)));
-  }
-
   function renderPrimaryButton(): ReactNode {
     if (outcome?.status === 'unverified')
-      return <Button label="Check again" isLoading={isBusy} onPress={() => runOperation(verifyPurchases(runtime))} />;
+      return <Button label="Check again" isLoading={isBusy} onPress={startVerification} />;
     if (!selectedPlan) return <Button label="Try again" isLoading={storeProducts === null} onPress={reloadProducts} />;
+    const isCurrentTier = selectedTier === currentTier;
     const verb = currentTier === 'free' ? 'Get' : 'Switch to';
     const label = `${verb} ${TIER_NAMES[selectedTier]} ${selectedPlan.billingPeriod === 'annual' ? 'yearly' : 'monthly'}`;
     return (
-      <Button label={label} isLoading={isBusy} onPress={() => runOperation(purchasePlan(runtime, selectedPlan))} />
+      <Button
+        label={isCurrentTier ? 'Your current plan' : label}
+        isDisabled={isCurrentTier}
+        isLoading={isBusy}
+        onPress={() => startPurchase(selectedPlan)}
+      />
     );
   }
 
   const restoreButton = (
-    <PressableScale disabled={isBusy} hitSlop={spacing.md} onPress={() => runOperation(restorePurchases(runtime))}>
+    <PressableScale disabled={isBusy} onPress={startRestore} style={styles.restoreButton}>
       <Text variant="calloutStrong" color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
         Restore purchases
       </Text>
@@ -137,5 +116,6 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: spacing.sm },
+  restoreButton: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   group: { gap: spacing.sm },
 });

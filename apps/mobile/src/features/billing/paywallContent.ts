@@ -33,7 +33,7 @@ export const TIER_FEATURES: Record<PaidTier, { icon: IconComponent; label: strin
   studio: [
     { icon: InfinityIcon, label: 'Everything in Pro' },
     { icon: GalleryHorizontalEnd, label: `${formatCount(GENERATION_LIMITS.studio, 'generation')} a month` },
-    { icon: CircleUserRound, label: `Up to ${MAX_BRAND_COUNT} brands, each with its voice` },
-    { icon: MessageCircle, label: 'Client review links and watch time' },
+    { icon: CircleUserRound, label: `Up to ${MAX_BRAND_COUNT} brands and their voices` },
+    { icon: MessageCircle, label: 'Review links and watch time' },
   ],
 };

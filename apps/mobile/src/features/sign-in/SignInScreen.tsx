@@ -25,7 +25,7 @@ import { useSignIn } from './useSignIn.ts';
 
 const TITLES: Record<SignInReason, string> = {
   videoHooks: 'Sign in to get\nyour 9 hooks',
-  purchase: 'Sign in to keep\nyour plan',
+  purchase: 'Sign in to unlock\nyour plan',
   other: 'Sign in to\ncontinue',
 };
 
