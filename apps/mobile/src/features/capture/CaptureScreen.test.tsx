@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildBrand, buildPostSlot } from '../../../../../dev/fakes/records/buildBrand.ts';
+import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
+import { buildBrand, buildBrands, buildPostSlot, buildProfile } from '../../../../../dev/fakes/records/buildBrand.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { pressButton } from '../../../test/pressButton.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
@@ -159,6 +160,29 @@ describe('a memo without a transcript', () => {
     expect(await screen.findByDisplayValue(SPOKEN_TEXT)).toBeOnTheScreen();
   });
 
+  it('is transcribed on returning from Settings with speech recognition on', async () => {
+    const context = createContext();
+    context.device.audio.transcriptionResult = { status: 'unavailable', reason: 'permissionDenied' };
+    await recordMemo(context);
+    await pressButton('Settings');
+    context.device.system.isInForeground.setValue(false);
+    context.device.audio.setSpokenText(SPOKEN_TEXT);
+    context.device.system.isInForeground.setValue(true);
+    expect(await screen.findByDisplayValue(SPOKEN_TEXT)).toBeOnTheScreen();
+  });
+
+  it('cannot be saved with only the typed text while it is being transcribed', async () => {
+    const context = createContext({ captureDraft: TYPED_DRAFT });
+    context.runtime.services.speechTranscriber.transcribeFile = () => new Promise(jest.fn());
+    await openCapture(context);
+    await fireEvent.press(await screen.findByRole('tab', { name: 'Voice' }));
+    await waitForRecorder(context, 'recording');
+    context.device.audio.emitProgress(20_000);
+    await pressButton('Stop recording');
+    await screen.findByText('Writing down what you said…');
+    expect(screen.getByRole('button', { name: 'Save idea' })).toBeDisabled();
+  });
+
   it('is reported when no speech was heard', async () => {
     await recordMemo(createTestRuntime());
     expect(screen.getByText('We didn’t hear any words')).toBeOnTheScreen();
@@ -186,6 +210,21 @@ describe('typing', () => {
     await pressButton('Save idea');
     const { weekPlans } = selectActiveBrand(context.store.getState());
     expect(findPostSlot(weekPlans, postSlot.id).ideaId).toBe(listIdeas(context)[0].id);
+  });
+});
+
+describe('a draft that is opened in the second brand', () => {
+  it.each([
+    ['studio', 'Ironworks Gym'],
+    ['pro', 'Maya Lifts'],
+  ])('is saved on %s to %s', async (tier, expectedBrandName) => {
+    const brands = buildBrands(2);
+    const profile = buildProfile({ activeBrandId: brands[1].id });
+    const context = createContext({ brands, profile, account: buildAccount({ tier }), captureDraft: TYPED_DRAFT });
+    await openCapture(context);
+    await screen.findByText(`Saves to ${expectedBrandName}, on this phone`);
+    await pressButton('Save idea');
+    expect(context.store.getState().brands.get(listIdeas(context)[0].brandId).name).toBe(expectedBrandName);
   });
 });
 

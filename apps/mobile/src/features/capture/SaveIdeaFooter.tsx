@@ -4,14 +4,33 @@ import { commonStyles } from '../../design-system/commonStyles.ts';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
+import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
 import { findIdeaTextProblem } from '../../domain/ideaText.ts';
+import { useAppState } from '../../store/useAppState.ts';
+import { useTargetBrand } from './useTargetBrand.ts';
 
-type SaveIdeaFooterProps = { text: string; note?: string; secondaryButton?: ReactNode; onSave: Action };
+type SaveIdeaFooterProps = {
+  text: string;
+  note?: string;
+  isDisabled?: boolean;
+  secondaryButton?: ReactNode;
+  onSave: Action;
+};
 
 /** A length error shows here, because the end of a long text is far off the screen. */
-export function SaveIdeaFooter({ text, note, secondaryButton, onSave }: SaveIdeaFooterProps): ReactNode {
+export function SaveIdeaFooter({
+  text,
+  note,
+  isDisabled = false,
+  secondaryButton,
+  onSave,
+}: SaveIdeaFooterProps): ReactNode {
+  const targetBrand = useTargetBrand();
+  const hasSeveralBrands = useAppState(({ brands }) => brands.size > 1);
+  const visibleNote = hasSeveralBrands ? `Saves to ${targetBrand.name}, on this phone` : note;
   const problem = findIdeaTextProblem('transcript', text);
   const errorMessage = text.trim() === '' ? null : problem;
+  useAnnouncement(errorMessage);
   return (
     <>
       {errorMessage !== null && (
@@ -19,14 +38,19 @@ export function SaveIdeaFooter({ text, note, secondaryButton, onSave }: SaveIdea
           {errorMessage}
         </Text>
       )}
-      {errorMessage === null && note !== undefined && (
+      {errorMessage === null && visibleNote !== undefined && (
         <Text variant="footnote" color="textTertiary" align="center">
-          {note}
+          {visibleNote}
         </Text>
       )}
       <Row>
         {secondaryButton}
-        <Button label="Save idea" isDisabled={problem !== null} onPress={onSave} style={commonStyles.fill} />
+        <Button
+          label="Save idea"
+          isDisabled={isDisabled || problem !== null}
+          onPress={onSave}
+          style={commonStyles.fill}
+        />
       </Row>
     </>
   );

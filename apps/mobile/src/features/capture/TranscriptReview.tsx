@@ -47,6 +47,7 @@ type TranscriptReviewProps = {
 
 export function TranscriptReview({ session, draft, memo, onClose, onRedo, onSave }: TranscriptReviewProps): ReactNode {
   const transcription = useDraftTranscription(draft.isTranscribed);
+  const isTranscribing = transcription.status === 'transcribing';
   return (
     <Screen
       header={<NavigationBar isModal title={draft.isTranscribed ? 'Sound right?' : 'Your memo'} onBack={onClose} />}
@@ -54,6 +55,7 @@ export function TranscriptReview({ session, draft, memo, onClose, onRedo, onSave
         <SaveIdeaFooter
           text={draft.text}
           note="Your memo stays on this phone"
+          isDisabled={isTranscribing}
           secondaryButton={<Button label="Redo" variant="secondary" icon={RotateCcw} onPress={onRedo} />}
           onSave={onSave}
         />
@@ -62,7 +64,7 @@ export function TranscriptReview({ session, draft, memo, onClose, onRedo, onSave
       <MemoPlayer memo={memo} />
       <CaptureBanner session={session} />
       <TranscriptionBanner transcription={transcription} />
-      {transcription.status === 'transcribing' ? (
+      {isTranscribing ? (
         <TranscriptSkeleton />
       ) : (
         <DraftTextField

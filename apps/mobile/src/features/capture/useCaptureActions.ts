@@ -1,9 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { switchBrand } from '../../operations/brands/switchBrand.ts';
 import { discardDraft } from '../../operations/capture/captureDraft.ts';
 import { saveDraftAsIdea } from '../../operations/capture/saveDraftAsIdea.ts';
 import { requireIdeaQuota, type CaptureMode } from '../../operations/capture/startCapture.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import type { CaptureSession } from './useCaptureSession.ts';
+import { useTargetBrand } from './useTargetBrand.ts';
 
 /** A shorter recording is deleted without a question. */
 const MIN_CONFIRMED_DURATION_MS = 3000;
@@ -23,6 +25,7 @@ export function useCaptureActions(session: CaptureSession): CaptureActions {
   const runtime = useRuntime();
   const { dialogs, playHaptic } = runtime.services;
   const navigation = useNavigation();
+  const targetBrand = useTargetBrand();
   const { recorder, draft } = session;
   const hasRecording = Boolean(draft?.memo) || recorder.durationMs >= MIN_CONFIRMED_DURATION_MS;
 
@@ -63,8 +66,9 @@ export function useCaptureActions(session: CaptureSession): CaptureActions {
     },
 
     saveIdea: () => {
-      const { captureDraft } = runtime.store.getState();
+      const { captureDraft, profile } = runtime.store.getState();
       if (!captureDraft) return;
+      if (targetBrand.id !== profile?.activeBrandId) switchBrand(runtime, targetBrand.id);
       saveDraftAsIdea(runtime, captureDraft);
       playHaptic('success');
       navigation.dispatch(StackActions.replace('IdeaDetail', { ideaId: captureDraft.ideaId }));

@@ -21,6 +21,17 @@ export function useDraftTranscription(isTranscribed: boolean): DraftTranscriptio
     void transcribeDraft(runtime).then(setStatus);
   }, [runtime]);
 
+  // The user may return from Settings with speech recognition or Dictation turned on.
+  const isBlockedBySetting = status === 'permissionDenied' || status === 'dictationDisabled';
+  useEffect(() => {
+    if (!isBlockedBySetting) return undefined;
+    return runtime.services.appState.subscribeToForeground((isInForeground) => {
+      if (!isInForeground) return;
+      setStatus('transcribing');
+      void transcribeDraft(runtime).then(setStatus);
+    });
+  }, [runtime, isBlockedBySetting]);
+
   return {
     status: isTranscribed ? 'transcribed' : status,
     retryTranscription: async () => {
