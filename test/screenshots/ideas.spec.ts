@@ -4,7 +4,7 @@ import { buildAccount } from '../../dev/fakes/records/buildAccount.ts';
 import { buildBrand } from '../../dev/fakes/records/buildBrand.ts';
 import { buildExportedIdea } from '../../dev/fakes/records/buildCut.ts';
 import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
-import { buildPost } from '../../dev/fakes/records/buildPost.ts';
+import { buildLinkedAccount, buildPost, buildScheduledPost } from '../../dev/fakes/records/buildPost.ts';
 import { buildScriptedIdea, buildVideoHook } from '../../dev/fakes/records/buildScript.ts';
 import { test } from '../browser/support/previewTest.ts';
 
@@ -27,12 +27,9 @@ const ideas = [
 const source = buildPostSource(scheduledVideo);
 const seed = {
   ideas,
-  account: buildAccount({ tier: 'pro' }),
+  account: buildAccount({ tier: 'pro', linkedAccounts: [buildLinkedAccount()] }),
   brands: [buildBrand({ series })],
-  posts: [
-    buildPost({ source, state: 'scheduled', scheduledAt: '2027-01-22T18:00:00.000Z', revision: 1 }),
-    buildPost({ source, platform: 'tiktok' }),
-  ],
+  posts: [buildScheduledPost({ source }), buildPost({ source, platform: 'tiktok' })],
 };
 
 test('ideas tab', async ({ page, preview }) => {

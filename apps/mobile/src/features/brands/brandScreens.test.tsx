@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildBrands, buildPostSlot, buildProfile } from '../../../../../dev/fakes/records/buildBrand.ts';
 import { buildExportedIdea } from '../../../../../dev/fakes/records/buildCut.ts';
+import { buildFilmSlot } from '../../../../../dev/fakes/records/buildFilmSlot.ts';
 import { buildIdea } from '../../../../../dev/fakes/records/buildIdea.ts';
 import { buildLinkedAccount, buildPost, buildScheduledPost } from '../../../../../dev/fakes/records/buildPost.ts';
 import { buildReviewLink } from '../../../../../dev/fakes/records/buildReviewLink.ts';
@@ -203,6 +204,14 @@ describe('after a downgrade', () => {
       expect(await findStudioPaywall()).toBeOnTheScreen();
     },
   );
+
+  it('shows the paywall for moving the film slot of an extra brand', async () => {
+    const { runtime, store, ideaId } = createBrands('pro');
+    store.updateRecord('ideas', ideaId, (idea) => void idea.filmSlots.push(buildFilmSlot()));
+    await renderApp(runtime, 'IdeaDetail', { ideaId });
+    await pressButton(/^Filming/);
+    expect(await findStudioPaywall()).toBeOnTheScreen();
+  });
 
   it('still edits an idea of the default brand', async () => {
     const { runtime, defaultIdea } = createBrands('pro');

@@ -3,6 +3,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CaptureLauncher } from '../../components/CaptureLauncher.tsx';
+import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
 import { VideoHookGlyph } from '../../components/VideoHookGlyph.tsx';
 import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
 import { commonStyles } from '../../design-system/commonStyles.ts';
@@ -64,12 +65,15 @@ function CardFan({ height }: { height: number }): ReactNode {
   );
 }
 
-export function EmptyLibrary(): ReactNode {
+export function EmptyLibrary({ brandId }: { brandId: string }): ReactNode {
   const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const hadIdeas = useAppState(({ lifetimeCounts }) => lifetimeCounts.ideaCount > 0);
   return (
     <Screen header={<LargeTitleHeader title="Ideas" />} contentStyle={styles.content}>
-      <DraftBanner />
+      <View style={styles.banners}>
+        <ReadOnlyBrandBanner brandId={brandId} />
+        <DraftBanner />
+      </View>
       <EmptyState
         illustration={<CardFan height={isTallWindow ? 176 : 128} />}
         title={`Your ${hadIdeas ? 'next' : 'first'} idea\ngoes here`}
@@ -82,6 +86,7 @@ export function EmptyLibrary(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: 0 },
+  banners: { gap: spacing.md },
   card: { aspectRatio: CARD_ASPECT_RATIO, borderRadius: radii.card },
   sideCard: { position: 'absolute', padding: spacing.md },
   cardOutline: { padding: 5, borderRadius: radii.card + 5 },

@@ -1,9 +1,14 @@
+import { generateVideoHooksRoute } from '@creator/contracts/generationApi';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
+import { buildExportedIdea } from '../../../../../dev/fakes/records/buildCut.ts';
 import { buildIdea } from '../../../../../dev/fakes/records/buildIdea.ts';
+import { buildLinkedAccount, buildScheduledPost } from '../../../../../dev/fakes/records/buildPost.ts';
 import { buildFilmedIdea } from '../../../../../dev/fakes/records/buildTake.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { pressButton } from '../../../test/pressButton.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
+import { buildPostSource } from '../../domain/exportedVideo.ts';
 
 const MEMO = {
   audioPath: 'documents/memo.m4a',
@@ -12,8 +17,8 @@ const MEMO = {
   wasInterrupted: false,
 };
 
-async function openIdea(idea = buildIdea()) {
-  const context = createTestRuntime({ seed: { ideas: [idea] } });
+async function openIdea(idea = buildIdea(), seed = {}) {
+  const context = createTestRuntime({ seed: { ...seed, ideas: [idea] } });
   await context.runtime.services.files.writeText(MEMO.audioPath, 'audio');
   await renderApp(context.runtime, 'IdeaDetail', { ideaId: idea.id });
   return { ...context, getIdea: () => context.store.getState().ideas.get(idea.id) };
@@ -28,6 +33,28 @@ it('asks a signed-out user to sign in before building hooks', async () => {
   const { runtime } = await openIdea();
   await pressButton('Build hooks');
   await waitFor(() => expect(runtime.navigation.getCurrentRoute().name).toBe('SignIn'));
+});
+
+it('says that the request for video hooks failed', async () => {
+  const { api } = await openIdea(buildIdea(), { account: buildAccount() });
+  api.stubError(generateVideoHooksRoute, 'generationFailed');
+  await pressButton('Build hooks');
+  await screen.findByText('That didn’t use a generation.');
+  await pressButton('Back');
+  expect(await screen.findByRole('alert', { name: 'Your hooks didn’t come through' })).toBeOnTheScreen();
+});
+
+it('warns about a scheduled post whose account link has expired', async () => {
+  const video = buildExportedIdea();
+  await openIdea(video.idea, {
+    account: buildAccount({
+      tier: 'pro',
+      availablePlatforms: ['youtube'],
+      linkedAccounts: [buildLinkedAccount({ status: 'expired' })],
+    }),
+    posts: [buildScheduledPost({ source: buildPostSource(video) })],
+  });
+  expect(screen.getByRole('button', { name: /^Shorts.*Needs relink/ })).toBeOnTheScreen();
 });
 
 it('releases the playing memo when another screen opens', async () => {

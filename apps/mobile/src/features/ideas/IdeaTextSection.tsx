@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../design-system/layout.ts';
+import { MIN_TOUCH_SIZE, spacing } from '../../design-system/layout.ts';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
 import type { Idea } from '../../domain/idea.ts';
-
-const TAB_HIT_SLOP = { top: spacing.md, bottom: spacing.sm };
 
 /** The distilled idea or the transcript. Their headings switch between them, because the two are often alike. */
 export function IdeaTextSection({ idea }: { idea: Idea }): ReactNode {
@@ -26,7 +24,7 @@ export function IdeaTextSection({ idea }: { idea: Idea }): ReactNode {
             role="tab"
             aria-selected={field === selectedField}
             haptic="selection"
-            hitSlop={TAB_HIT_SLOP}
+            style={styles.tab}
             onPress={() => setSelectedField(field)}
           >
             <Text variant="title2" color={field === selectedField ? 'textPrimary' : 'textTertiary'}>
@@ -45,6 +43,7 @@ export function IdeaTextSection({ idea }: { idea: Idea }): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
-  tabs: { flexWrap: 'wrap' },
+  tabs: { flexWrap: 'wrap', rowGap: 0, marginTop: -spacing.md },
+  tab: { justifyContent: 'flex-end', minHeight: MIN_TOUCH_SIZE },
   underline: { height: 2, marginTop: spacing.xs, borderRadius: 1 },
 });

@@ -1,11 +1,9 @@
-import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import GalleryHorizontalEnd from 'lucide-react-native/icons/gallery-horizontal-end';
 import Scissors from 'lucide-react-native/icons/scissors';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { PlatformIcon } from '../../components/PlatformIcon.tsx';
 import { GroupedList } from '../../design-system/GroupedList.tsx';
 import { ListRow } from '../../design-system/ListRow.tsx';
 import { formatCount } from '../../domain/formatCount.ts';
@@ -15,40 +13,11 @@ import { comparePlatformOrder, type Post } from '../../domain/post.ts';
 import { formatPostTime } from '../../domain/postTime.ts';
 import { shortenText } from '../../domain/summary/shortenText.ts';
 import { listScriptTakes } from '../../domain/take.ts';
-import type { AppRuntime } from '../../operations/AppRuntime.ts';
-import { startAdapt } from '../../operations/publishing/startAdapt.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
+import { IdeaPostRow } from './IdeaPostRow.tsx';
+import { useIdeaEdits } from './useIdeaEdits.ts';
 
 const MAX_OPENING_LENGTH = 60;
-
-const POST_STATE_LABELS: Record<Post['state'], string> = {
-  draft: 'Draft',
-  scheduled: 'Scheduled',
-  publishing: 'Going out',
-  published: 'Posted',
-  failed: 'Didn’t post',
-};
-
-async function openPost(runtime: AppRuntime, { state, source, permalink }: Post): Promise<void> {
-  if (permalink !== null) await runtime.services.openUrl(permalink);
-  else if (state === 'draft' && source) await startAdapt(runtime, source);
-  else runtime.navigation.navigate('Outbox');
-}
-
-function PostRow({ post, now }: { post: Post; now: Date }): ReactNode {
-  const runtime = useRuntime();
-  const time = post.state === 'scheduled' ? post.scheduledAt : post.publishedAt;
-  const hasDestination = post.state !== 'published' || post.permalink !== null;
-  return (
-    <ListRow
-      leading={<PlatformIcon platform={post.platform} size={20} />}
-      title={PLATFORM_FEED_NAMES[post.platform]}
-      subtitle={time === null ? undefined : formatPostTime(time, now)}
-      value={POST_STATE_LABELS[post.state]}
-      onPress={hasDestination ? () => openPost(runtime, post) : undefined}
-    />
-  );
-}
 
 function VideoHooksRow({ idea: { id: ideaId, videoHooks } }: { idea: Idea }): ReactNode {
   const { navigation } = useRuntime();
@@ -67,6 +36,7 @@ function VideoHooksRow({ idea: { id: ideaId, videoHooks } }: { idea: Idea }): Re
 /** Links to everything that was made from the idea, in pipeline order. */
 export function IdeaWorkList({ idea, posts, now }: { idea: Idea; posts: readonly Post[]; now: Date }): ReactNode {
   const { navigation } = useRuntime();
+  const { editFilmSlot } = useIdeaEdits(idea);
   const { id: ideaId, videoHooks, scripts, takes, cuts } = idea;
   const filmSlots = idea.filmSlots.filter(({ isCompleted }) => !isCompleted);
   if (videoHooks.length + scripts.length + filmSlots.length === 0) return null;
@@ -102,7 +72,7 @@ export function IdeaWorkList({ idea, posts, now }: { idea: Idea; posts: readonly
           icon={CalendarClock}
           title="Filming"
           value={formatPostTime(scheduledAt, now)}
-          onPress={() => navigation.navigate('ScheduleFilming', { ideaId, filmSlotId })}
+          onPress={() => editFilmSlot(filmSlotId)}
         />
       ))}
       {cuts.map(({ id: cutId, exports: cutExports }, index) => {
@@ -118,7 +88,7 @@ export function IdeaWorkList({ idea, posts, now }: { idea: Idea; posts: readonly
         );
       })}
       {[...posts].sort(comparePlatformOrder).map((post) => (
-        <PostRow key={post.id} post={post} now={now} />
+        <IdeaPostRow key={post.id} post={post} now={now} />
       ))}
     </GroupedList>
   );

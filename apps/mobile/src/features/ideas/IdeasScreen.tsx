@@ -7,5 +7,9 @@ import { IdeaLibrary } from './IdeaLibrary.tsx';
 export function IdeasScreen(): ReactNode {
   const hasIdeas = useAppState((state) => selectBrandIdeas(state).length > 0);
   const { activeBrandId } = useAppState(selectProfile);
-  return hasIdeas ? <IdeaLibrary key={activeBrandId} brandId={activeBrandId} /> : <EmptyLibrary />;
+  return hasIdeas ? (
+    <IdeaLibrary key={activeBrandId} brandId={activeBrandId} />
+  ) : (
+    <EmptyLibrary brandId={activeBrandId} />
+  );
 }

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import GalleryHorizontalEnd from 'lucide-react-native/icons/gallery-horizontal-end';
 import Scissors from 'lucide-react-native/icons/scissors';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -8,6 +9,7 @@ import { GenerationCostNote } from '../../components/GenerationCostNote.tsx';
 import { RequestStatusBanner } from '../../components/RequestStatusBanner.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import type { IconComponent } from '../../design-system/Icon.tsx';
+import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import type { IdeaNextStep } from '../../domain/getIdeaNextStep.ts';
 import { continueIdea } from '../../operations/ideas/continueIdea.ts';
 import { useRequestStatus } from '../../operations/request-queue/useRequestStatus.ts';
@@ -47,6 +49,9 @@ export function NextStepFooter({ ideaId, step }: { ideaId: string; step: IdeaNex
   }
   return (
     <>
+      {needsVideoHooks && requestStatus?.state === 'failed' && (
+        <StatusBanner severity="danger" icon={CircleAlert} title="Your hooks didn’t come through" />
+      )}
       {needsVideoHooks && <GenerationCostNote text="9 hooks for 1 generation" />}
       <Button {...STEP_BUTTONS[step.kind]} onPress={() => continueIdea(runtime, ideaId)} />
     </>

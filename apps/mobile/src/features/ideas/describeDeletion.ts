@@ -2,8 +2,16 @@ import { formatCount } from '../../domain/formatCount.ts';
 import type { Idea } from '../../domain/idea.ts';
 import type { Post } from '../../domain/post.ts';
 
-/** What deleting the idea loses, cancels and keeps, in the user's words. `posts` are its own. */
-export function describeDeletion(idea: Idea, posts: readonly Pick<Post, 'state'>[], canReachServer: boolean): string {
+type IdeaDeletion = {
+  idea: Idea;
+  /** The idea's own posts. */
+  posts: readonly Pick<Post, 'state'>[];
+  activeReviewLinkCount: number;
+  canReachServer: boolean;
+};
+
+/** What deleting the idea loses, cancels and keeps, in the user's words. */
+export function describeDeletion({ idea, posts, activeReviewLinkCount, canReachServer }: IdeaDeletion): string {
   const recordCounts = {
     hook: idea.videoHooks.length,
     script: idea.scripts.length,
@@ -22,6 +30,10 @@ export function describeDeletion(idea: Idea, posts: readonly Pick<Post, 'state'>
       ? 'will be cancelled'
       : 'will still go out unless you’re back online and signed in first';
     sentences.push(`${formatCount(scheduledCount, 'scheduled post')} ${consequence}.`);
+  }
+  if (activeReviewLinkCount > 0) {
+    const condition = canReachServer ? '' : ' once you’re back online and signed in';
+    sentences.push(`${formatCount(activeReviewLinkCount, 'review link')} will be turned off${condition}.`);
   }
   if (posts.some(({ state }) => state === 'published' || state === 'publishing'))
     sentences.push('Published posts stay up and still count toward your streak.');

@@ -3,7 +3,9 @@ import { requireWritableBrand } from '../../operations/brands/requireWritableBra
 import { switchBrand } from '../../operations/brands/switchBrand.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 
-type IdeaEdits = Record<'editText' | 'chooseSeries' | 'chooseBrand' | 'writeScript', () => Promise<void>>;
+type IdeaEdits = Record<'editText' | 'chooseSeries' | 'chooseBrand' | 'writeScript', () => Promise<void>> & {
+  editFilmSlot: (filmSlotId: string) => Promise<void>;
+};
 
 /** Functions that open the idea's editors, after the paywall when its brand is read-only. */
 export function useIdeaEdits({ id: ideaId, brandId }: Idea): IdeaEdits {
@@ -22,5 +24,6 @@ export function useIdeaEdits({ id: ideaId, brandId }: Idea): IdeaEdits {
     chooseSeries: () => startEdit(() => navigation.navigate('IdeaSeries', { ideaId })),
     chooseBrand: () => startEdit(() => navigation.navigate('IdeaBrand', { ideaId })),
     writeScript: () => startEdit(() => navigation.navigate('WriteScript', { ideaId, videoHookId: null })),
+    editFilmSlot: (filmSlotId) => startEdit(() => navigation.navigate('ScheduleFilming', { ideaId, filmSlotId })),
   };
 }

@@ -1,6 +1,7 @@
 import { useActionRunner } from '../../design-system/useActionRunner.ts';
 import { hasActiveSession } from '../../domain/account.ts';
 import type { Idea } from '../../domain/idea.ts';
+import { selectActiveReviewLinks } from '../../operations/account/serverRecords.ts';
 import { deleteIdea } from '../../operations/ideas/deleteIdea.ts';
 import { selectIdeaPosts } from '../../operations/ideas/selectIdeaPosts.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
@@ -13,18 +14,20 @@ export function useIdeaMenu(idea: Idea, onDeleted?: () => void): () => void {
   const runAction = useActionRunner();
   const { editText, chooseSeries, writeScript } = useIdeaEdits(idea);
   const { store } = runtime;
-  const { dialogs } = runtime.services;
+  const { clock, dialogs } = runtime.services;
   const ideaId = idea.id;
 
   async function confirmDeletion(): Promise<void> {
     const state = store.getState();
+    const reviewLinks = selectActiveReviewLinks(state, clock.getCurrentTime());
     const isConfirmed = await dialogs.confirmAction({
       title: 'Delete this idea?',
-      message: describeDeletion(
+      message: describeDeletion({
         idea,
-        selectIdeaPosts(state, ideaId),
-        state.isOnline && hasActiveSession(state.account),
-      ),
+        posts: selectIdeaPosts(state, ideaId),
+        activeReviewLinkCount: reviewLinks.filter((reviewLink) => reviewLink.ideaId === ideaId).length,
+        canReachServer: state.isOnline && hasActiveSession(state.account),
+      }),
       confirmLabel: 'Delete',
       isDestructive: true,
     });
