@@ -9,7 +9,7 @@ import { Badge } from '../../design-system/Badge.tsx';
 import { Card } from '../../design-system/Card.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { Icon } from '../../design-system/Icon.tsx';
-import { spacing } from '../../design-system/layout.ts';
+import { MIN_TOUCH_SIZE, spacing } from '../../design-system/layout.ts';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
@@ -43,12 +43,12 @@ export function PlanCard(): ReactNode {
         <Badge label={TIER_NAMES[tier]} />
       </Row>
       <UsageMeter usage={usage} />
-      <Row>
+      <Row style={styles.footer}>
         <Text variant="footnote" color="textSecondary" style={commonStyles.fill}>
           {tier === 'free' ? freeCountsText : resetText}
         </Text>
-        <PressableScale hitSlop={spacing.lg} onPress={openPlan}>
-          <Row gap={2}>
+        <PressableScale onPress={openPlan}>
+          <Row gap={2} style={styles.planLink}>
             <Text variant="footnoteStrong">{tier === 'free' ? 'See plans' : 'Manage plan'}</Text>
             <Icon icon={ChevronRight} size={16} />
           </Row>
@@ -58,4 +58,8 @@ export function PlanCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ count: { flex: 1, flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  count: { flex: 1, flexWrap: 'wrap' },
+  footer: { marginVertical: -spacing.md },
+  planLink: { minHeight: MIN_TOUCH_SIZE },
+});

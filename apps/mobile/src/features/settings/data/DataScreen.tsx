@@ -32,13 +32,14 @@ export function DataScreen(): ReactNode {
     <Screen header={<NavigationBar />}>
       <Title>Your data</Title>
       <Text color="textSecondary">
-        Your memos, takes and library stay on this iPhone and in its backup. They’re never sent to our server.
+        Your memos, takes and library stay on this iPhone and in its backup. A video reaches our server only when you
+        post it from here or share it for review.
       </Text>
       <GroupedList footnote="Audio and video aren’t in the file. Save videos to Photos from their cuts.">
         <ListRow
           icon={Share}
           title="Export my data"
-          subtitle={hasAccount ? 'Your library and account, as one JSON file' : 'Your library, as one JSON file'}
+          subtitle={hasAccount ? 'Your library and account, as JSON' : 'Your library, as JSON'}
           trailing={isExporting && <ActivityIndicator color={colors.textSecondary} />}
           onPress={startExport}
         />
@@ -54,7 +55,7 @@ export function DataScreen(): ReactNode {
         <ListRow
           icon={UserRoundX}
           title="Delete my account"
-          subtitle="Your library stays on this iPhone"
+          subtitle={hasAccount ? 'Your library stays on this iPhone' : 'If you have one, sign in to delete it'}
           isDestructive
           onPress={openAccountDeletion}
         />

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { radii } from '../../../design-system/layout.ts';
 import { Skeleton } from '../../../design-system/Skeleton.tsx';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
@@ -37,60 +37,43 @@ export function SpeechModelBanner({ locale }: { locale: string }): ReactNode {
     }
   }
 
-  if (!isOnline && (modelState === 'downloadable' || modelState === 'failed'))
-    return (
-      <StatusBanner
-        severity="warning"
-        icon={CloudOff}
-        title="Needs a download"
-        message="Connect once to get it. Then it works offline."
-      />
-    );
+  if (modelState === 'checking') return <Skeleton height={64} borderRadius={radii.card} />;
 
-  switch (modelState) {
-    case 'checking':
-      return <Skeleton height={64} borderRadius={radii.card} />;
-    case 'installed':
-      return (
-        <StatusBanner
-          severity="success"
-          icon={CircleCheck}
-          title="Ready on this iPhone"
-          message="It works offline, and your audio stays here."
-        />
-      );
-    case 'downloadable':
-      return (
-        <StatusBanner
-          severity="warning"
-          icon={Download}
-          title="Needs a download"
-          message="Then it works offline."
-          action={{ label: 'Download', onPress: downloadModel }}
-        />
-      );
-    case 'downloading':
-      return (
-        <StatusBanner severity="neutral" icon={Download} title="Downloading…" message="You can leave this screen." />
-      );
-    case 'failed':
-      return (
-        <StatusBanner
-          severity="danger"
-          icon={CircleAlert}
-          title="It isn’t ready yet"
-          message="Check your connection and free space."
-          action={{ label: 'Try again', onPress: downloadModel }}
-        />
-      );
-    case 'unsupported':
-      return (
-        <StatusBanner
-          severity="warning"
-          icon={TriangleAlert}
-          title="Not available on this iPhone"
-          message="Turning on Dictation for it in iOS Settings may add it. You can still record and type."
-        />
-      );
-  }
+  const banners: Record<typeof modelState | 'offline', ComponentProps<typeof StatusBanner>> = {
+    installed: {
+      severity: 'success',
+      icon: CircleCheck,
+      title: 'Ready on this iPhone',
+      message: 'It works offline, and your audio stays here.',
+    },
+    downloadable: {
+      severity: 'warning',
+      icon: Download,
+      title: 'Needs a download',
+      message: 'Then it works offline.',
+      action: { label: 'Download', onPress: downloadModel },
+    },
+    offline: {
+      severity: 'warning',
+      icon: CloudOff,
+      title: 'Needs a download',
+      message: 'Connect once to get it. Then it works offline.',
+    },
+    downloading: { severity: 'neutral', icon: Download, title: 'Downloading…', message: 'You can leave this screen.' },
+    failed: {
+      severity: 'danger',
+      icon: CircleAlert,
+      title: 'It isn’t ready yet',
+      message: 'Check your connection and free space.',
+      action: { label: 'Try again', onPress: downloadModel },
+    },
+    unsupported: {
+      severity: 'warning',
+      icon: TriangleAlert,
+      title: 'Not available on this iPhone',
+      message: 'Turning on Dictation for it in iOS Settings may add it. You can still record and type.',
+    },
+  };
+  const needsDownload = modelState === 'downloadable' || modelState === 'failed';
+  return <StatusBanner {...banners[needsDownload && !isOnline ? 'offline' : modelState]} />;
 }

@@ -25,7 +25,10 @@ export const SPEECH_LANGUAGES: Record<string, string> = {
   'tr-TR': 'Turkish',
 };
 
-/** Null follows the phone's language. */
+/** Null follows the phone's language. An unlisted region, as in `en-DE`, gives the name of the language alone. */
 export function getSpeechLanguageName(locale: string | null): string {
-  return locale === null ? 'Automatic' : (SPEECH_LANGUAGES[locale] ?? locale);
+  if (locale === null) return 'Automatic';
+  const languagePrefix = `${locale.replace(/-.*/, '')}-`;
+  const relatedName = Object.entries(SPEECH_LANGUAGES).find(([tag]) => tag.startsWith(languagePrefix))?.[1];
+  return SPEECH_LANGUAGES[locale] ?? relatedName?.replace(/ \(.*\)/, '') ?? locale;
 }
