@@ -10,8 +10,8 @@ import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
 import { spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
-import { listPostsNeedingRelink } from '../../domain/linkedAccount.ts';
 import { useDueReminders } from '../../operations/notifications/useDueReminders.ts';
+import { selectPostsNeedingRelink } from '../../operations/publishing/selectPostsNeedingRelink.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { NextActionCard } from './NextActionCard.tsx';
 import { OutboxLink } from './OutboxLink.tsx';
@@ -25,9 +25,7 @@ export function TodayScreen(): ReactNode {
   const isCompact = useIsCompactHeight();
   const { failureMessage, pendingMessage } = useAppState(selectOutboxSummary);
   const hasOutboxMessage = failureMessage !== null || pendingMessage !== null;
-  const hasRelinkBanner = useAppState(
-    ({ account, posts }) => listPostsNeedingRelink(account, posts.values()).length > 0,
-  );
+  const hasRelinkBanner = useAppState((state) => selectPostsNeedingRelink(state).length > 0);
   const dueReminders = useDueReminders();
   const openOutbox = (): void => navigation.navigate('Outbox');
   useWeekPlanning();
