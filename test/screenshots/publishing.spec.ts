@@ -86,17 +86,21 @@ test('from Adapt to published', async ({ page, preview, server }) => {
   await preview.saveScreenshot('adapt-empty');
   for (const name of ['TikTok', 'Reels', 'Shorts', 'X'])
     await page.getByRole('checkbox', { name, exact: true }).click();
-  await preview.pressButton('Rewrite drafts');
+  await preview.saveScreenshot('adapt-empty-drafts');
+  await preview.pressButton('Draft 4 posts');
   await preview.saveScreenshot('adapt-loading');
   releaseGeneration();
   await preview.pressButton('Review 4 posts');
   await preview.saveScreenshot('publish-confirm-unlinked');
   for (const name of ['TikTok', 'Instagram', 'YouTube', 'X']) await preview.pressButton(`Link ${name}`);
   await preview.pressButton('Schedule 4 posts');
+  await expect(page.getByRole('button', { name: /^Who can view/ })).toBeInViewport();
   await preview.saveScreenshot('publish-confirm-unanswered');
-  await preview.pressButton('Not made for kids');
   await page.getByRole('button', { name: /^Who can view/ }).click();
   await preview.pressButton('Everyone');
+  await preview.pressButton('Show');
+  await expect(page.getByText('Made for kids?')).toBeInViewport();
+  await preview.pressButton('Not made for kids');
   await page.getByRole('button', { name: /^Change the TikTok time/ }).click();
   await page.getByLabel('TikTok date and time').fill('2027-01-21T19:30');
   await preview.saveScreenshot('publish-confirm-time');
@@ -115,7 +119,7 @@ test('from Adapt to published', async ({ page, preview, server }) => {
   await preview.saveScreenshot('post-edit');
   server.outsideServices.platforms.setFaults([{ kind: 'rejection', step: 'start' }]);
   await preview.pressButton('Publish now');
-  await expect(page.getByText(/^YouTube said/)).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByTestId('bottom-sheet').getByText(/^YouTube said/)).toBeVisible({ timeout: 30_000 });
   await goBack(page);
   await waitForHeading(page, 'Needs you');
   await preview.saveScreenshot('published-failed');
@@ -161,9 +165,9 @@ test('four linked platforms', async ({ page, preview }) => {
 
   await preview.pressButton('Review 4 posts');
   await preview.saveScreenshot('publish-confirm-offline');
-  await setOnline(page, true);
   await page.route('**/creator-info', (route) => route.fulfill({ json: CREATOR_INFO }));
-  await preview.pressButton('Reload');
+  await setOnline(page, true);
+  await expect(page.getByText('Who can view')).toBeVisible();
   await preview.saveScreenshot('publish-confirm');
   await page.getByLabel('Commercial content').click();
   await page.getByLabel('Branded content').click();
@@ -177,6 +181,8 @@ test('four linked platforms', async ({ page, preview }) => {
   await page.getByText('YouTube Terms of Service', { exact: true }).scrollIntoViewIfNeeded();
   await preview.pressButton('Not made for kids');
   await preview.saveScreenshot('publish-confirm-notices');
+  await page.getByRole('button', { name: /^Ten minutes of stretching/ }).click();
+  await preview.saveScreenshot('publish-confirm-text-editor');
   await setOnline(page, false);
   await preview.pressButton('Schedule 3 posts');
   await preview.saveScreenshot('published-queued');
@@ -265,10 +271,10 @@ test('free plan', async ({ page, preview }) => {
   await preview.saveScreenshot('adapt-locked');
   await preview.openScreen('MarkPosted', source);
   await preview.saveScreenshot('mark-posted');
-  await page.getByLabel('Link to the post').fill('youtu.be/abc');
+  await page.getByLabel('Link to the post').fill('my latest video');
   await preview.pressButton('Mark as posted');
   await preview.saveScreenshot('mark-posted-invalid-link');
-  await page.getByRole('radio', { name: 'Shorts' }).click();
+  await page.getByLabel('Link to the post').fill('youtu.be/abc');
   await preview.pressButton('Mark as posted');
   await preview.saveScreenshot('published-manually');
 });

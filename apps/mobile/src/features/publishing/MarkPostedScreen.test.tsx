@@ -26,9 +26,16 @@ it('stores a published post with its platform, date and link', async () => {
   ]);
 });
 
-it('refuses a link to another platform', async () => {
+it('selects the platform of a pasted link', async () => {
   const { listPosts } = await openMarkPosted();
   await fireEvent.changeText(screen.getByLabelText('Link to the post'), 'tiktok.com/@maya/video/1');
+  await pressButton('Mark as posted');
+  expect(listPosts()).toMatchObject([{ platform: 'tiktok' }]);
+});
+
+it('refuses a link to another site', async () => {
+  const { listPosts } = await openMarkPosted();
+  await fireEvent.changeText(screen.getByLabelText('Link to the post'), 'example.com/video/1');
   await pressButton('Mark as posted');
   await screen.findByText('That isn’t a link to a post on YouTube.');
   expect(listPosts()).toEqual([]);

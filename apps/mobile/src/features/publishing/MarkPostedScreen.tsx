@@ -1,4 +1,4 @@
-import { PLATFORM_FEED_NAMES, platformSchema } from '@creator/contracts/platforms';
+import { PLATFORM_FEED_NAMES, platformSchema, type Platform } from '@creator/contracts/platforms';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +19,13 @@ import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { PlatformOption } from './PlatformOption.tsx';
 import { ProblemMessage } from './ProblemMessage.tsx';
+
+function findLinkPlatform(linkText: string): Platform | undefined {
+  return platformSchema.options.find((platform) => {
+    const link = parsePostLink(platform, linkText);
+    return link.status !== 'invalid' && link.permalink !== null;
+  });
+}
 
 export function MarkPostedScreen({ route: { params } }: StaticScreenProps<CutExportIds>): ReactNode {
   const runtime = useRuntime();
@@ -42,6 +49,12 @@ export function MarkPostedScreen({ route: { params } }: StaticScreenProps<CutExp
   const link = parsePostLink(platform, linkText);
   const existingPost = confirmedPosts.find((post) => post.platform === platform);
   const isAlreadyPosted = existingPost?.state === 'published';
+
+  function changeLink(text: string): void {
+    setLinkText(text);
+    const linkPlatform = findLinkPlatform(text);
+    if (linkPlatform) setPlatform(linkPlatform);
+  }
 
   const savePost = (): void => {
     setHasSubmitted(true);
@@ -103,7 +116,7 @@ export function MarkPostedScreen({ route: { params } }: StaticScreenProps<CutExp
           inputMode="url"
           returnKeyType="done"
           value={linkText}
-          onChangeText={setLinkText}
+          onChangeText={changeLink}
           errorMessage={hasSubmitted && link.status === 'invalid' ? link.message : null}
         />
       </View>

@@ -4,6 +4,7 @@ import { commonStyles } from '../../design-system/commonStyles.ts';
 import { Icon } from '../../design-system/Icon.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
+import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
 
 export function ProblemMessage({
   message,
@@ -12,6 +13,7 @@ export function ProblemMessage({
   message: string;
   color?: 'danger' | 'warning';
 }): ReactNode {
+  useAnnouncement(message);
   return (
     <Row gap={6}>
       <Icon icon={CircleAlert} size={15} color={color} />

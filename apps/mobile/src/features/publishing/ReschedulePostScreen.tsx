@@ -12,6 +12,7 @@ import { formatPostTime } from '../../domain/postTime.ts';
 import { reschedulePost } from '../../operations/publishing/reschedulePost.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
+import { useCloseWhenMissing } from './useCloseWhenMissing.ts';
 
 export function ReschedulePostScreen({ route: { params } }: StaticScreenProps<{ postIds: string[] }>): ReactNode {
   const runtime = useRuntime();
@@ -20,6 +21,7 @@ export function ReschedulePostScreen({ route: { params } }: StaticScreenProps<{ 
   const posts = useAppState((state) => params.postIds.flatMap((postId) => state.posts.get(postId) ?? []));
   const isOnline = useAppState((state) => state.isOnline);
   const [post] = posts;
+  useCloseWhenMissing(!post);
   if (!post?.scheduledAt) return null;
   const feedNames = posts.map(({ platform }) => PLATFORM_FEED_NAMES[platform]);
 

@@ -111,3 +111,19 @@ it('is read-only after a downgrade', async () => {
   await screen.findByText('Read-only on the free plan');
   expect(screen.queryByLabelText('X caption')).toBeNull();
 });
+
+it('offers a generation as the main action while every draft is empty', async () => {
+  await openAdapt({ posts: [{ ...xDraft, caption: '' }] });
+  await pressButton('Draft 1 post');
+  expect(await screen.findByDisplayValue('Written for X')).toBeOnTheScreen();
+});
+
+it('keeps the editor open when its text is deleted after a failed generation', async () => {
+  const { api } = await openAdapt({ posts: [xDraft] });
+  api.stubError(generatePostDraftsRoute, 'generationFailed');
+  await pressButton('Rewrite drafts');
+  await screen.findByText('No drafts came through');
+  await fireEvent.changeText(screen.getByLabelText('X caption'), '');
+  await screen.findByText('0 / 280');
+  expect(screen.getByLabelText('X caption')).toBeOnTheScreen();
+});

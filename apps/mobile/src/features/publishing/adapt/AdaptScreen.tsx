@@ -1,3 +1,4 @@
+import type { PostText } from '@creator/contracts/postsApi';
 import { includesTier } from '@creator/contracts/tiers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -10,6 +11,7 @@ import { spacing } from '../../../design-system/layout.ts';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { Screen } from '../../../design-system/Screen.tsx';
 import { Separator } from '../../../design-system/Separator.tsx';
+import { Text } from '../../../design-system/Text.tsx';
 import { findExportedVideo, type CutExportIds } from '../../../domain/exportedVideo.ts';
 import { formatCount } from '../../../domain/formatCount.ts';
 import { hasPostText, type Post } from '../../../domain/post.ts';
@@ -18,11 +20,16 @@ import { requireTier } from '../../../operations/billing/requireTier.ts';
 import { useTier } from '../../../operations/billing/useTier.ts';
 import { useGenerationStatus } from '../../../operations/generation/useGenerationStatus.ts';
 import { generatePostDrafts, isDraftGenerationForCut } from '../../../operations/publishing/generatePostDrafts.ts';
-import { moveDraftsToExport, selectCutPosts, selectEditableDrafts } from '../../../operations/publishing/postDrafts.ts';
+import {
+  editPostDraft,
+  moveDraftsToExport,
+  selectCutPosts,
+  selectEditableDrafts,
+} from '../../../operations/publishing/postDrafts.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { AdaptHeading } from './AdaptHeading.tsx';
-import { DraftGenerationBanner } from './DraftGenerationBanner.tsx';
+import { DraftActions } from './DraftActions.tsx';
 import { PlatformChooser } from './PlatformChooser.tsx';
 import { PostDraftCard } from './PostDraftCard.tsx';
 import { PostSummaryRow } from './PostSummaryRow.tsx';
@@ -48,7 +55,13 @@ export function AdaptScreen({ route: { params } }: StaticScreenProps<CutExportId
     else if (await requirePro()) setSelectedPostId(post.id);
   }
 
-  async function regenerateDrafts(): Promise<void> {
+  /** Selecting the draft keeps its editor open when the user deletes all of its text. */
+  function editDraft(postId: string, changes: Partial<PostText>): void {
+    setSelectedPostId(postId);
+    editPostDraft(runtime, postId, changes);
+  }
+
+  async function generateDrafts(): Promise<void> {
     if (!(await requirePro())) return;
     const isConfirmed =
       !drafts.some(hasPostText) ||
@@ -79,33 +92,34 @@ export function AdaptScreen({ route: { params } }: StaticScreenProps<CutExportId
               icon={RefreshCw}
               accessibilityLabel="Rewrite drafts"
               isDisabled={drafts.length === 0 || (generationStatus !== null && generationStatus.state !== 'failed')}
-              onPress={regenerateDrafts}
+              onPress={generateDrafts}
             />
           }
         />
       }
       footer={
-        <>
-          {generationStatus && <DraftGenerationBanner status={generationStatus} onRetry={regenerateDrafts} />}
-          {isAllConfirmed ? (
-            <Button label="See what’s going out" variant="secondary" onPress={() => navigation.navigate('Outbox')} />
-          ) : (
-            <Button
-              label={drafts.length === 0 ? 'Pick a platform' : `Review ${formatCount(drafts.length, 'post')}`}
-              isDisabled={drafts.length === 0 || (isGenerating && !drafts.some(hasPostText))}
-              onPress={reviewDrafts}
-            />
-          )}
-        </>
+        isAllConfirmed ? (
+          <Button label="See what’s going out" variant="secondary" onPress={() => navigation.navigate('Outbox')} />
+        ) : (
+          <DraftActions
+            drafts={drafts}
+            generationStatus={generationStatus}
+            onGenerate={generateDrafts}
+            onReview={reviewDrafts}
+          />
+        )
       }
     >
       <AdaptHeading posts={posts} />
+      {posts.length === 0 && (
+        <Text color="textSecondary">Pick where it goes. We draft a post for each platform, or you write your own.</Text>
+      )}
       {isLocked && <ReadOnlyBanner requiredTier="pro" reason="publishing" />}
       {posts.map((post, index) => (
         <Fragment key={post.id}>
           {index > 0 && post !== openDraft && posts[index - 1] !== openDraft && <Separator />}
           {post === openDraft ? (
-            <PostDraftCard post={post} />
+            <PostDraftCard post={post} onChange={(changes) => editDraft(post.id, changes)} />
           ) : (
             <PostSummaryRow
               post={post}

@@ -1,23 +1,22 @@
+import type { PostText } from '@creator/contracts/postsApi';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../design-system/Card.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import type { Post } from '../../../domain/post.ts';
-import { editPostDraft } from '../../../operations/publishing/postDrafts.ts';
-import { useRuntime } from '../../../operations/useRuntime.ts';
 import { PostTextEditor } from '../PostTextEditor.tsx';
 import { PlatformHeading } from './PlatformHeading.tsx';
 
-/** The draft being edited. Every keystroke is saved. */
-export function PostDraftCard({ post }: { post: Post }): ReactNode {
-  const runtime = useRuntime();
+type PostDraftCardProps = { post: Post; onChange: (changes: Partial<PostText>) => void };
+
+export function PostDraftCard({ post, onChange }: PostDraftCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <PostTextEditor
         platform={post.platform}
         text={post}
         heading={<PlatformHeading platform={post.platform} />}
-        onChange={(changes) => editPostDraft(runtime, post.id, changes)}
+        onChange={onChange}
       />
     </Card>
   );

@@ -1,8 +1,8 @@
+import { findPostProblems } from '@creator/contracts/platformRules';
 import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design-system/Button.tsx';
-import { Card } from '../../../design-system/Card.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { GroupedList } from '../../../design-system/GroupedList.tsx';
 import { spacing } from '../../../design-system/layout.ts';
@@ -10,15 +10,15 @@ import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import type { CutExport } from '../../../domain/cut.ts';
 import { isLinkValidAt } from '../../../domain/linkedAccount.ts';
+import { hasPostText } from '../../../domain/post.ts';
 import { AVATAR_INDENT, PlatformAvatar } from '../PlatformAvatar.tsx';
-import { PostTextEditor } from '../PostTextEditor.tsx';
-import { PostTextPreview } from '../PostTextPreview.tsx';
 import { PostTimePicker } from '../PostTimePicker.tsx';
 import { ProblemMessage } from '../ProblemMessage.tsx';
 import { CoverFrameRow } from './CoverFrameRow.tsx';
 import { DestinationControls } from './DestinationControls.tsx';
 import { DuplicatePostWarning } from './DuplicatePostWarning.tsx';
 import type { OptionControlsProps } from './OptionControlsProps.ts';
+import { PostFormText } from './PostFormText.tsx';
 import { TikTokControls } from './TikTokControls.tsx';
 import type { CreatorInfoQuery } from './useCreatorInfo.ts';
 import type { PostFormChanges, PostFormEntry } from './usePostForms.ts';
@@ -50,6 +50,10 @@ export function PostFormSection({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { post, form, linkedAccount, linkStatus, isSelected } = entry;
   const { platform } = post;
+  // The editor shows these beside their fields.
+  const textProblems = hasPostText(form.text)
+    ? findPostProblems(platform, form.text).map(({ message }) => message)
+    : [];
   const optionProps: OptionControlsProps = {
     choices: form.optionChoices,
     onChange: (changes) => onChange({ optionChoices: { ...form.optionChoices, ...changes } }),
@@ -85,19 +89,12 @@ export function PostFormSection({
           {isPickerOpen && onApplyTimeToAll && (
             <Button label="Use this time for all" size="small" variant="secondary" onPress={onApplyTimeToAll} />
           )}
-          {isEditing ? (
-            <Card>
-              <PostTextEditor
-                platform={platform}
-                text={form.text}
-                onChange={(changes) => onChange({ text: { ...form.text, ...changes } })}
-              />
-            </Card>
-          ) : (
-            <View style={styles.indented}>
-              <PostTextPreview platform={platform} text={form.text} />
-            </View>
-          )}
+          <PostFormText
+            platform={platform}
+            text={form.text}
+            isEditing={isEditing}
+            onChange={(text) => onChange({ text })}
+          />
           {platform === 'tiktok' && (
             <TikTokControls {...optionProps} cutExport={cutExport} creatorInfoQuery={creatorInfoQuery} />
           )}
@@ -115,7 +112,7 @@ export function PostFormSection({
           {linkedAccount && !isLinkValidAt(linkedAccount, form.scheduledAt) && (
             <ProblemMessage color="warning" message="This link expires before then. You’ll be asked to relink it." />
           )}
-          {problem !== null && <ProblemMessage message={problem} />}
+          {problem !== null && !textProblems.includes(problem) && <ProblemMessage message={problem} />}
         </>
       )}
     </View>

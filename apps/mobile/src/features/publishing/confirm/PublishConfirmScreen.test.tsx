@@ -78,6 +78,16 @@ it('shows the streak once the post is published', async () => {
   expect(await screen.findByText('That’s day 1 of your streak.')).toBeOnTheScreen();
 });
 
+it("shows the platform's message when the post fails", async () => {
+  const { stubChangedPosts } = await openConfirm();
+  await pressButton('Not made for kids');
+  await pressButton('Publish now');
+  await screen.findByRole('heading', { name: 'Posting…' });
+  const failure = { failureKind: 'rejected', platformMessage: 'Try later.' };
+  stubChangedPosts([buildScheduledPost({ id: draft.id, state: 'failed', revision: 3, failure })]);
+  expect(await screen.findByText('YouTube said: “Try later.”')).toBeOnTheScreen();
+});
+
 it('queues no post while one of them has a problem', async () => {
   const { listPosts } = await openConfirm({ posts: [xDraft, draft], account: buildLinkedUser(['youtube', 'x']) });
   await pressButton('Publish now');
@@ -128,6 +138,36 @@ it("shows TikTok's message for a capped creator", async () => {
   expect(await screen.findByText('TikTok said: “Daily limit reached.”')).toBeOnTheScreen();
 });
 
+it("loads TikTok's settings again after reconnecting", async () => {
+  const posts = [buildPost({ source: SOURCE, platform: 'tiktok' })];
+  const { api, device } = await openConfirm({ posts, account: buildLinkedUser(['tiktok']) });
+  await screen.findByText('Couldn’t load your TikTok settings');
+  device.system.isOnline.setValue(false);
+  await screen.findByText('You’re offline');
+  api.stubResponse(getCreatorInfoRoute, { status: 'blocked', platformMessage: 'Daily limit reached.' });
+  device.system.isOnline.setValue(true);
+  expect(await screen.findByText(/Daily limit reached/)).toBeOnTheScreen();
+});
+
+it('confirms a caption whose problem was fixed in the sheet', async () => {
+  const posts = [{ ...xDraft, caption: 'I added [your number] pounds.' }];
+  const { api } = await openConfirm({ posts, account: buildLinkedUser(['x']) });
+  await fireEvent.changeText(screen.getByLabelText('X caption'), 'I added 20 pounds.');
+  await pressButton('Schedule 1 post');
+  await waitFor(() =>
+    expect(api.listRequests(confirmPostRoute)).toMatchObject([{ body: { caption: 'I added 20 pounds.' } }]),
+  );
+});
+
+it("keeps a draft's edited caption when the sheet closes", async () => {
+  const { getPost, device } = await openConfirm();
+  await pressButton(/Three ramp-up sets/);
+  await fireEvent.changeText(await screen.findByLabelText('Shorts caption'), 'New caption');
+  await pressButton('Close');
+  expect(getPost(draft.id)).toMatchObject({ state: 'draft', caption: 'New caption' });
+  expect(device.system.shownDialogs).toEqual([]);
+});
+
 describe('editing a scheduled post', () => {
   const post = buildScheduledPost({ source: SOURCE });
 
@@ -146,6 +186,12 @@ describe('editing a scheduled post', () => {
     const { getPost } = await editCaption();
     await pressButton('Schedule 1 post');
     await waitFor(() => expect(getPost(post.id)).toEqual({ ...post, caption: 'New caption', revision: 2 }));
+  });
+
+  it('says that the post stays scheduled while offline', async () => {
+    const { device } = await editCaption();
+    device.system.isOnline.setValue(false);
+    expect(await screen.findByText(/stays scheduled without your changes/)).toBeOnTheScreen();
   });
 
   it('asks before discarding the text', async () => {

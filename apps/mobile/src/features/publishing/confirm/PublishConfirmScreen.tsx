@@ -2,8 +2,8 @@ import { PLATFORM_FEED_NAMES } from '@creator/contracts/platforms';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { Fragment, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { useDiscardPrompt } from '../../../components/useDiscardPrompt.ts';
 import { Button } from '../../../design-system/Button.tsx';
@@ -20,9 +20,11 @@ import { requestNotificationPermission } from '../../../operations/notifications
 import { syncLinkedAccounts } from '../../../operations/publishing/syncPublishing.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
+import { useCloseWhenMissing } from '../useCloseWhenMissing.ts';
 import { PostFormSection } from './PostFormSection.tsx';
 import { PublishNotices } from './PublishNotices.tsx';
 import { usePostForms } from './usePostForms.ts';
+import { useSectionScroll } from './useSectionScroll.ts';
 import { VideoSummary } from './VideoSummary.tsx';
 
 /** The posts share one export. `isEditing` makes their text editable, for posts that were confirmed before. */
@@ -35,11 +37,12 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
   const { errorReporter, playHaptic } = runtime.services;
   const navigation = useNavigation();
   const isOnline = useAppState((state) => state.isOnline);
-  const { entries, creatorInfoQuery, hasEditedText, findProblem, changeForm, confirmPosts } = usePostForms(
+  const { entries, creatorInfoQuery, hasUnsavedText, findProblem, changeForm, confirmPosts } = usePostForms(
     posts,
     video,
   );
-  const markTextSaved = useDiscardPrompt(hasEditedText, 'Discard your changes?');
+  const markTextSaved = useDiscardPrompt(hasUnsavedText, 'Discard your changes?');
+  const { scrollViewRef, contentRef, createSectionRef, scrollToSection } = useSectionScroll();
   const isConfirmedRef = useRef(false);
   const selectedEntries = entries.filter(({ isSelected }) => isSelected);
   const hasDifferentTimes = new Set(selectedEntries.map(({ form }) => form.scheduledAt)).size > 1;
@@ -56,10 +59,16 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
 
   function submitPosts(mode: PublishMode): void {
     if (isConfirmedRef.current) return;
-    const postIds = confirmPosts(mode);
-    if (!postIds?.length) {
+    const result = confirmPosts(mode);
+    if (result.status === 'invalid') {
       playHaptic('error');
-      if (postIds) toast.error('This post is already going out, so it can’t be changed.');
+      scrollToSection(result.postId);
+      return;
+    }
+    const { postIds } = result;
+    if (postIds.length === 0) {
+      playHaptic('error');
+      toast.error('This post is already going out, so it can’t be changed.');
       return;
     }
     isConfirmedRef.current = true;
@@ -73,15 +82,16 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
   return (
     <PageSheet
       title={isEditing ? 'Edit post' : 'Ready to post?'}
-      contentStyle={styles.content}
+      scrollViewRef={scrollViewRef}
       footer={
         <>
           {invalidEntry && (
             <StatusBanner
               severity="danger"
               icon={CircleAlert}
-              title={`Not sent. ${PLATFORM_FEED_NAMES[invalidEntry.post.platform]} needs a look.`}
+              title={`Not sent. Check ${PLATFORM_FEED_NAMES[invalidEntry.post.platform]}.`}
               message={findProblem(invalidEntry) ?? undefined}
+              action={{ label: 'Show', onPress: () => scrollToSection(invalidEntry.post.id) }}
             />
           )}
           <Row>
@@ -101,30 +111,36 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
         </>
       }
     >
-      {!isOnline && (
-        <StatusBanner
-          severity="warning"
-          icon={CloudOff}
-          title="You’re offline"
-          message="You can confirm now. Nothing is scheduled until you’re back."
-        />
-      )}
-      <VideoSummary video={video} />
-      {entries.map((entry, index) => (
-        <Fragment key={entry.post.id}>
-          {index > 0 && <Separator />}
-          <PostFormSection
-            entry={entry}
-            problem={findProblem(entry)}
-            cutExport={video.cutExport}
-            creatorInfoQuery={creatorInfoQuery}
-            isEditing={isEditing}
-            onChange={(changes) => changeForm(entry.post.id, changes)}
-            onApplyTimeToAll={hasDifferentTimes ? () => applyTimeToAll(entry.form.scheduledAt) : undefined}
+      <View ref={contentRef} style={styles.content}>
+        {!isOnline && (
+          <StatusBanner
+            severity="warning"
+            icon={CloudOff}
+            title="You’re offline"
+            message={
+              posts.some(({ state }) => state === 'scheduled')
+                ? 'Until you’re back, the post stays scheduled without your changes.'
+                : 'You can confirm now. Nothing is scheduled until you’re back.'
+            }
           />
-        </Fragment>
-      ))}
-      <PublishNotices selectedEntries={selectedEntries} />
+        )}
+        <VideoSummary video={video} />
+        {entries.map((entry, index) => (
+          <View key={entry.post.id} ref={createSectionRef(entry.post.id)} style={styles.section}>
+            {index > 0 && <Separator />}
+            <PostFormSection
+              entry={entry}
+              problem={findProblem(entry)}
+              cutExport={video.cutExport}
+              creatorInfoQuery={creatorInfoQuery}
+              isEditing={isEditing}
+              onChange={(changes) => changeForm(entry.post.id, changes)}
+              onApplyTimeToAll={hasDifferentTimes ? () => applyTimeToAll(entry.form.scheduledAt) : undefined}
+            />
+          </View>
+        ))}
+        <PublishNotices selectedEntries={selectedEntries} />
+      </View>
     </PageSheet>
   );
 }
@@ -132,7 +148,8 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
 export function PublishConfirmScreen({ route: { params } }: StaticScreenProps<PublishConfirmParams>): ReactNode {
   const posts = useAppState((state) => params.postIds.flatMap((postId) => state.posts.get(postId) ?? []));
   const video = useAppState((state) => findExportedVideo(state.ideas, posts[0]?.source ?? null));
+  useCloseWhenMissing(!video);
   return video && <PublishConfirmSheet posts={posts} video={video} isEditing={params.isEditing ?? false} />;
 }
 
-const styles = StyleSheet.create({ content: { gap: 14 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: 14 }, section: { gap: 14 } });

@@ -6,6 +6,7 @@ import { ListRow } from '../../../design-system/ListRow.tsx';
 import { Skeleton } from '../../../design-system/Skeleton.tsx';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
 import { SwitchRow } from '../../../design-system/SwitchRow.tsx';
+import { Text } from '../../../design-system/Text.tsx';
 import { useServices } from '../../../device/useServices.ts';
 import type { CutExport } from '../../../domain/cut.ts';
 import type { PostOptionChoices } from '../../../domain/postOptionChoices.ts';
@@ -52,7 +53,14 @@ export function TikTokControls({ choices, onChange, cutExport, creatorInfoQuery 
     <GroupedList footnote={`Posting as ${creatorInfo.nickname}. TikTok can take a few minutes to process and show it.`}>
       <ListRow
         title="Who can view"
-        value={choices.privacyLevel ? AUDIENCE_LABELS[choices.privacyLevel] : 'Choose'}
+        value={choices.privacyLevel ? AUDIENCE_LABELS[choices.privacyLevel] : undefined}
+        trailing={
+          !choices.privacyLevel && (
+            <Text variant="calloutStrong" color="accentText">
+              Choose
+            </Text>
+          )
+        }
         onPress={choosePrivacyLevel}
       />
       <CoverFrameRow choices={choices} onChange={onChange} cutExport={cutExport} />

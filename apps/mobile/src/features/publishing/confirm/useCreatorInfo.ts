@@ -5,7 +5,7 @@ import { useRuntime } from '../../../operations/useRuntime.ts';
 
 export type CreatorInfoQuery = { creatorInfo: CreatorInfo | null; isLoading: boolean; reloadInfo: () => void };
 
-/** Loads TikTok's creator info each time the screen opens, as TikTok requires. */
+/** Loads TikTok's creator info each time the screen opens, as TikTok requires. A failed load repeats on reconnecting. */
 export function useCreatorInfo(linkedAccountId: string | undefined): CreatorInfoQuery {
   const runtime = useRuntime();
   const [attemptCount, setAttemptCount] = useState(0);
@@ -26,6 +26,14 @@ export function useCreatorInfo(linkedAccountId: string | undefined): CreatorInfo
     loadCreatorInfo().catch(runtime.services.errorReporter.reportError);
     return () => abortController.abort();
   }, [runtime, linkedAccountId, requestKey]);
+
+  const hasFailed = reply?.creatorInfo === null;
+  useEffect(() => {
+    if (!hasFailed) return undefined;
+    return runtime.store.subscribe((state, previousState) => {
+      if (state.isOnline && !previousState.isOnline) setAttemptCount((count) => count + 1);
+    });
+  }, [runtime, hasFailed]);
 
   const isLoading = reply?.requestKey !== requestKey;
   return {

@@ -7,6 +7,7 @@ import { validatePostForm, type PostForm, type PublishMode } from '../../../doma
 import { createOptionChoices } from '../../../domain/postOptionChoices.ts';
 import { findScheduleProblem, suggestPostTime } from '../../../domain/postTime.ts';
 import { confirmPost, type PostChoices } from '../../../operations/publishing/confirmPost.ts';
+import { editPostDraft } from '../../../operations/publishing/postDrafts.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { useCreatorInfo, type CreatorInfoQuery } from './useCreatorInfo.ts';
@@ -21,15 +22,17 @@ export type PostFormEntry = {
   isSelected: boolean;
 };
 
+type ConfirmationResult = { status: 'queued'; postIds: string[] } | { status: 'invalid'; postId: string };
+
 type PostForms = {
   entries: PostFormEntry[];
   creatorInfoQuery: CreatorInfoQuery;
-  hasEditedText: boolean;
+  hasUnsavedText: boolean;
   /** Null until the user has tried to confirm. */
   findProblem: (entry: PostFormEntry) => string | null;
   changeForm: (postId: string, changes: PostFormChanges) => void;
-  /** Queues every selected post and returns their ids. When one has a problem, it queues none and returns null. */
-  confirmPosts: (mode: PublishMode) => string[] | null;
+  /** Queues every selected post. When one has a problem, it queues none and names the first such post. */
+  confirmPosts: (mode: PublishMode) => ConfirmationResult;
 };
 
 /** Orders the platforms that the server cannot publish to last. */
@@ -37,7 +40,7 @@ function compareAvailability(left: PostFormEntry, right: PostFormEntry): number 
   return Number(left.linkStatus === 'unavailable') - Number(right.linkStatus === 'unavailable');
 }
 
-/** The state of the confirm screen. Nothing in it is stored until `confirmPosts`. */
+/** The state of the confirm screen. A draft's text is saved as it is typed, and the rest by `confirmPosts`. */
 export function usePostForms(initialPosts: Post[], { idea, cutExport }: ExportedVideo): PostForms {
   const runtime = useRuntime();
   const { getCurrentTime } = runtime.services.clock;
@@ -75,7 +78,7 @@ export function usePostForms(initialPosts: Post[], { idea, cutExport }: Exported
   return {
     entries: [...entries].sort(compareAvailability),
     creatorInfoQuery,
-    hasEditedText: entries.some(({ post, form }) => !isSamePostText(post, form.text)),
+    hasUnsavedText: entries.some(({ post, form }) => post.state !== 'draft' && !isSamePostText(post, form.text)),
 
     findProblem: ({ post, form, isSelected }) => {
       if (!lastAttempt || !isSelected) return null;
@@ -85,6 +88,7 @@ export function usePostForms(initialPosts: Post[], { idea, cutExport }: Exported
 
     changeForm: (postId, changes) => {
       setChangesByPostId((previous) => ({ ...previous, [postId]: { ...previous[postId], ...changes } }));
+      if (changes.text) editPostDraft(runtime, postId, changes.text);
     },
 
     confirmPosts: (mode) => {
@@ -94,7 +98,7 @@ export function usePostForms(initialPosts: Post[], { idea, cutExport }: Exported
       for (const { post, form, linkedAccount, isSelected } of entries) {
         if (!isSelected || !linkedAccount) continue;
         const result = validatePostForm(post.platform, form, { mode, now, cutExport, creatorInfo });
-        if (result.status === 'invalid') return null;
+        if (result.status === 'invalid') return { status: 'invalid', postId: post.id };
         const scheduledAt = mode === 'now' ? now.toISOString() : form.scheduledAt;
         choicesByPostId.set(post.id, { text: form.text, options: result.options, linkedAccount, scheduledAt });
       }
@@ -102,7 +106,7 @@ export function usePostForms(initialPosts: Post[], { idea, cutExport }: Exported
       for (const [postId, choices] of choicesByPostId) {
         if (confirmPost(runtime, postId, choices)) queuedPostIds.push(postId);
       }
-      return queuedPostIds;
+      return { status: 'queued', postIds: queuedPostIds };
     },
   };
 }

@@ -15,6 +15,7 @@ import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { describePostFailure } from './describePostFailure.ts';
 import { PostAlertCard } from './PostAlertCard.tsx';
+import { ProfileLink } from './ProfileLink.tsx';
 
 type FailedPostCardProps = {
   post: Post;
@@ -85,6 +86,7 @@ export function FailedPostCard({ post, variant }: FailedPostCardProps): ReactNod
       post={post}
       severity={isUnconfirmed(post) ? 'warning' : 'danger'}
       {...describePostFailure(post)}
+      leadingButton={isUnconfirmed(post) && <ProfileLink post={post} />}
       trailing={
         <IconButton
           icon={Ellipsis}

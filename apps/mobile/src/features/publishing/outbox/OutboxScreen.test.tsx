@@ -1,6 +1,7 @@
 import { cancelPostRoute, markPostPublishedRoute, retryPostRoute } from '@creator/contracts/postsApi';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../../../dev/fakes/records/buildAccount.ts';
+import { buildBrand } from '../../../../../../dev/fakes/records/buildBrand.ts';
 import {
   buildFailedPost,
   buildLinkedAccount,
@@ -9,6 +10,7 @@ import {
 import { createPublishingContext, CURRENT_TIME, SOURCE } from '../../../../test/createPublishingContext.ts';
 import { pressButton } from '../../../../test/pressButton.ts';
 import { renderApp } from '../../../../test/renderApp.tsx';
+import { syncPosts } from '../../../operations/publishing/syncPublishing.ts';
 
 const scheduledPost = buildScheduledPost({ source: SOURCE });
 const rejectedPost = buildFailedPost({ failureKind: 'rejected', platformMessage: 'Try later.' }, { source: SOURCE });
@@ -108,4 +110,30 @@ it('removes a queued generation', async () => {
   runtime.requestQueue.enqueueRequest(SOURCE.ideaId, { type: 'generateVideoHooks', ideaId: SOURCE.ideaId });
   await pressButton(/Build hooks/);
   expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
+});
+
+it('opens the account of an unconfirmed post', async () => {
+  const { device } = await openOutbox({ posts: [unconfirmedPost] });
+  await pressButton('Check on YouTube');
+  expect(device.system.openedUrls).toEqual(['https://www.youtube.com/@mayalifts']);
+});
+
+it("closes a post's details when a sync cancels it", async () => {
+  const { runtime, stubChangedPosts } = await openOutbox({ posts: [scheduledPost] });
+  await pressButton(/Ramp-up sets/);
+  await screen.findByRole('button', { name: 'Reschedule' });
+  stubChangedPosts([{ ...scheduledPost, state: 'cancelled', revision: 2 }]);
+  await syncPosts(runtime);
+  await waitFor(() => expect(runtime.navigation.getCurrentRoute().name).toBe('Outbox'));
+});
+
+it("names a post's brand when there are several", async () => {
+  const otherBrand = buildBrand({ id: crypto.randomUUID(), name: 'Ironworks' });
+  await openOutbox({ brands: [buildBrand(), otherBrand], posts: [{ ...scheduledPost, brandId: otherBrand.id }] });
+  expect(screen.getByText(/^Ironworks · Shorts/)).toBeOnTheScreen();
+});
+
+it('renders only the first rows of a long schedule', async () => {
+  await openOutbox({ posts: Array.from({ length: 200 }, () => buildScheduledPost({ source: SOURCE })) });
+  expect(screen.getAllByText('Scheduled').length).toBeLessThan(30);
 });

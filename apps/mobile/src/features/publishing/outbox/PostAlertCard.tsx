@@ -16,11 +16,21 @@ type PostAlertCardProps = {
   heading: string;
   message: string;
   trailing?: ReactNode;
+  /** Shown on its own line above the other buttons. */
+  leadingButton?: ReactNode;
   /** The card's buttons. */
   children: ReactNode;
 };
 
-export function PostAlertCard({ post, severity, heading, message, trailing, children }: PostAlertCardProps): ReactNode {
+export function PostAlertCard({
+  post,
+  severity,
+  heading,
+  message,
+  trailing,
+  leadingButton,
+  children,
+}: PostAlertCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <Row gap={spacing.md}>
@@ -41,6 +51,7 @@ export function PostAlertCard({ post, severity, heading, message, trailing, chil
       <Text variant="callout" color="textSecondary">
         {message}
       </Text>
+      {leadingButton}
       <Row>{children}</Row>
     </Card>
   );

@@ -36,6 +36,7 @@ import { useAppState } from '../../../store/useAppState.ts';
 import { findAudienceLabel } from '../audienceLabels.ts';
 import { PostTextPreview } from '../PostTextPreview.tsx';
 import { PostThumbnail } from '../PostThumbnail.tsx';
+import { useCloseWhenMissing } from '../useCloseWhenMissing.ts';
 import { describePostFailure } from './describePostFailure.ts';
 import { ROW_THUMBNAIL_SIZE } from './OutboxRow.tsx';
 
@@ -145,5 +146,6 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
 
 export function PostDetailsScreen({ route: { params } }: StaticScreenProps<{ postId: string }>): ReactNode {
   const post = useAppState((state) => state.posts.get(params.postId));
+  useCloseWhenMissing(!post);
   return post && <PostDetailsSheet post={post} />;
 }

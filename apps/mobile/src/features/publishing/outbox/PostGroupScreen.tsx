@@ -21,6 +21,7 @@ import { selectCanReschedule, startReschedule } from '../../../operations/publis
 import { selectPostStatus } from '../../../operations/publishing/selectPostStatus.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
+import { useCloseWhenMissing } from '../useCloseWhenMissing.ts';
 
 function PlatformRow({ post }: { post: Post }): ReactNode {
   const navigation = useNavigation();
@@ -45,6 +46,7 @@ export function PostGroupScreen({ route: { params } }: StaticScreenProps<{ postI
   const posts = useAppState((state) => params.postIds.flatMap((postId) => state.posts.get(postId) ?? []));
   const waitingPosts = useAppState((state) => posts.filter((post) => selectCanReschedule(state, post)));
   const [firstPost] = posts;
+  useCloseWhenMissing(!firstPost);
   if (!firstPost) return null;
   const countText = formatCount(waitingPosts.length, 'post');
 

@@ -14,11 +14,13 @@ export function PostRow({ post, now, hasSeparator }: { post: Post; now: Date; ha
   const navigation = useNavigation();
   const status = useAppState((state) => selectPostStatus(state, post));
   const uploadProgress = useAppState((state) => selectUploadProgress(state, post));
+  const brandName = useAppState(({ brands }) => (brands.size > 1 ? brands.get(post.brandId)?.name : undefined));
+  const details = [brandName, PLATFORM_FEED_NAMES[post.platform], formatPostTime(getPostEventTime(post), now)];
   return (
     <OutboxRow
       thumbnail={<PostThumbnail post={post} {...ROW_THUMBNAIL_SIZE} />}
       title={getPostName(post)}
-      subtitle={`${PLATFORM_FEED_NAMES[post.platform]} · ${formatPostTime(getPostEventTime(post), now)}`}
+      subtitle={details.filter(Boolean).join(' · ')}
       status={POST_STATUS_STYLES[status]}
       uploadProgress={status === 'uploading' ? uploadProgress : undefined}
       hasSeparator={hasSeparator}

@@ -12,15 +12,16 @@ import { Row } from '../../../design-system/Row.tsx';
 import { Screen } from '../../../design-system/Screen.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { Title } from '../../../design-system/Title.tsx';
+import { useAnnouncement } from '../../../design-system/useAnnouncement.ts';
 import { useCurrentTime } from '../../../device/system/useCurrentTime.ts';
-import { isManuallyPublished, type Post } from '../../../domain/post.ts';
-import { formatPostTime } from '../../../domain/postTime.ts';
+import { isManuallyPublished } from '../../../domain/post.ts';
 import { useStreak } from '../../../operations/planning/useStreak.ts';
 import { unmarkPosted } from '../../../operations/publishing/markPosted.ts';
 import { selectUploadProgress } from '../../../operations/publishing/selectPostStatus.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { DeliveryDisc } from './DeliveryDisc.tsx';
+import { describeDeliveryPhase } from './describeDeliveryPhase.ts';
 import { PostStatusChip } from './PostStatusChip.tsx';
 import { selectDeliveryPhase, type DeliveryPhase } from './selectDeliveryPhase.ts';
 
@@ -32,31 +33,6 @@ const PHASE_TITLES: Record<DeliveryPhase, string> = {
   scheduled: 'Scheduled',
   published: 'Posted',
 };
-
-function describeSchedule(posts: Post[], now: Date): string {
-  const times = [
-    ...new Set(posts.flatMap((post) => (post.state === 'scheduled' ? (post.scheduledAt ?? []) : []))),
-  ].sort();
-  const timeTexts = times.map((time) => formatPostTime(time, now));
-  return `${timeTexts.join(' · ')}\n${posts.length > 1 ? 'They go' : 'It goes'} out even if your phone is off.`;
-}
-
-function describePhase(phase: DeliveryPhase, posts: Post[], streakDayCount: number, now: Date): string {
-  switch (phase) {
-    case 'uploading':
-      return 'Keep the app open until this finishes.';
-    case 'queued':
-      return 'Nothing is scheduled yet. It sends as soon as the app can reach us.';
-    case 'publishing':
-      return 'We’ll take it from here. You can close the app.';
-    case 'failed':
-      return 'A post ran into trouble. Open Going out to see why and fix it.';
-    case 'scheduled':
-      return describeSchedule(posts, now);
-    case 'published':
-      return streakDayCount > 0 ? `That’s day ${streakDayCount} of your streak.` : 'Post today to start a new streak.';
-  }
-}
 
 /** Follows the posts that were just confirmed, from their upload until they are scheduled or published. */
 export function PublishedScreen({ route: { params } }: StaticScreenProps<{ postIds: string[] }>): ReactNode {
@@ -72,6 +48,7 @@ export function PublishedScreen({ route: { params } }: StaticScreenProps<{ postI
     Math.max(0, ...posts.map((post) => (post.revision > 0 ? 1 : selectUploadProgress(state, post)))),
   );
 
+  useAnnouncement(phase && PHASE_TITLES[phase]);
   useEffect(() => {
     if (phase === 'published' || phase === 'scheduled') playHaptic('success');
     if (phase === 'failed') playHaptic('error');
@@ -132,12 +109,12 @@ export function PublishedScreen({ route: { params } }: StaticScreenProps<{ postI
           numeralText={phase === 'uploading' ? `${Math.round(uploadProgress * 100)}%` : streakText}
         />
       </View>
-      <View aria-live="polite" style={styles.labels}>
+      <View style={styles.labels}>
         <Title variant="display" align="center">
           {PHASE_TITLES[phase]}
         </Title>
         <Text color="textSecondary" align="center">
-          {describePhase(phase, posts, streakDayCount, now)}
+          {describeDeliveryPhase(phase, posts, streakDayCount, now)}
         </Text>
       </View>
       {phase === 'uploading' ? <ProgressBar progress={uploadProgress} accessibilityLabel="Upload" /> : <WeekStrip />}
