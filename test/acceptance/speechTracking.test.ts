@@ -5,6 +5,7 @@ import { advanceTime, BEAT_TEXTS, findTakeRow, setUpFilming, startRecording } fr
 /** At the set speed, the third beat is then being read. */
 const THIRD_BEAT_MS = 9000;
 const SCROLL_DURATION_MS = 400;
+const UNSCRIPTED_SPEECH = Array(25).fill('banana').join(' ');
 
 jest.useFakeTimers();
 
@@ -81,6 +82,7 @@ it('stops listening when the take ends', async () => {
 it.each([
   ['is unavailable', { liveRecognitionFailure: 'unsupportedLocale' }, () => undefined],
   ['stops', {}, ({ audio }) => audio.liveRecognition.stopRecognition()],
+  ['matches nothing in the script', {}, ({ audio }) => audio.liveRecognition.emitSpeech(UNSCRIPTED_SPEECH)],
   ['hears nothing', {}, () => jest.advanceTimersByTime(8000)],
 ])('keeps recording at the set speed, and says so, when recognition %s', async (_name, options, causeFailure) => {
   const { device } = await startTrackedTake(options);
@@ -89,4 +91,38 @@ it.each([
   expect(screen.getByText('Switched to set speed')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Stop recording' })).toBeOnTheScreen();
   expectBeat(3);
+});
+
+it('changes to the set speed when the recognizer hears only the countdown', async () => {
+  const { device } = await setUpFilming({ settings: { isSpeechTrackingEnabled: true } });
+  await pressButton('Start recording');
+  await act(async () => device.audio.liveRecognition.emitSpeech('here we go'));
+  for (let second = 0; second < 3; second += 1) await advanceTime(1000);
+  await advanceTime(8000);
+  expect(screen.getByText('Follow voice couldn’t hear you.')).toBeOnTheScreen();
+});
+
+it('keeps following after a long remark while the script is paused', async () => {
+  const { speakText } = await startTrackedTake();
+  await speakText(BEAT_TEXTS[0]);
+  await pressButton('Pause script');
+  await speakText(UNSCRIPTED_SPEECH);
+  await pressButton('Resume script');
+  await speakText('okay');
+  expect(screen.getByRole('radio', { name: 'Follow voice' })).toBeChecked();
+});
+
+it('shows no notice for an ad-lib after the end of the script', async () => {
+  const { speakText } = await startTrackedTake();
+  await speakText(...BEAT_TEXTS, UNSCRIPTED_SPEECH);
+  expect(screen.queryByText('Switched to set speed')).toBeNull();
+});
+
+it('says how to move the text only while it stands still', async () => {
+  const { speakText } = await startTrackedTake();
+  await speakText(BEAT_TEXTS[0]);
+  await advanceTime(4000);
+  expect(screen.getByText('Stuck? Drag the text up')).toBeOnTheScreen();
+  await speakText(BEAT_TEXTS[1]);
+  expect(screen.queryByText('Stuck? Drag the text up')).toBeNull();
 });

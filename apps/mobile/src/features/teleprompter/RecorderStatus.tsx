@@ -11,6 +11,7 @@ import { Text } from '../../design-system/Text.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
 import { VideoOverlaySurface } from '../../design-system/VideoOverlaySurface.tsx';
 import { formatDuration } from '../../domain/formatDuration.ts';
+import { StallHint } from './StallHint.tsx';
 import { TAKE_FAILURE_TEXTS, type TakeFailure } from './takeFailures.ts';
 import { TRACKING_FAILURE_MESSAGES } from './trackingFailures.ts';
 import type { Prompter } from './usePrompter.ts';
@@ -67,6 +68,7 @@ export function RecorderStatus({ state, prompter }: { state: RecorderState; prom
           <Text variant="headline">Saving your take…</Text>
         </VideoOverlaySurface>
       )}
+      {prompter.isTrackingSpeech && prompter.isScrolling && <StallHint key={prompter.wordIndex} />}
       {bannerProps && (
         <View style={[styles.banner, { backgroundColor: colors.background }]}>
           <StatusBanner {...bannerProps} />

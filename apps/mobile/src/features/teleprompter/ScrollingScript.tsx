@@ -5,8 +5,8 @@ import Animated, { interpolate, useAnimatedStyle, useDerivedValue, type DerivedV
 import { scheduleOnRN } from 'react-native-worklets';
 import { radii, SCREEN_MARGIN } from '../../design-system/layout.ts';
 import { useTheme } from '../../design-system/theme.tsx';
+import { isRightToLeftText } from '../../domain/isRightToLeftText.ts';
 import { buildScrollCurve, type PrompterLine } from '../../domain/teleprompter/prompterLines.ts';
-import { isRightToLeft } from '../../domain/teleprompter/prompterWords.ts';
 import { ScriptLayoutProbe, type ScriptLayout } from './ScriptLayoutProbe.tsx';
 import { getLineHeight, SCRIPT_MARGIN, ScriptWord } from './ScriptWord.tsx';
 import type { Prompter } from './usePrompter.ts';
@@ -33,7 +33,7 @@ function ScriptLine({ prompter, line, fontSize, scrollOffset }: ScriptLineProps)
   });
 
   return (
-    <Animated.View style={[styles.line, { direction: isRightToLeft(beatText) ? 'rtl' : 'ltr' }, positionStyle]}>
+    <Animated.View style={[styles.line, { direction: isRightToLeftText(beatText) ? 'rtl' : 'ltr' }, positionStyle]}>
       {lineWords.map((word, index) => (
         <ScriptWord
           key={index}

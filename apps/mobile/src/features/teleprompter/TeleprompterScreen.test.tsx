@@ -70,6 +70,14 @@ describe('scrolling', () => {
     expect(screen.getByLabelText('Beat 1 of 5')).toBeOnTheScreen();
   });
 
+  it('scrolls a Thai script at the set speed, and says why, although Follow voice is on', async () => {
+    await openTeleprompter({ spokenText: 'หยุดยืดกล้ามเนื้อก่อนยกน้ำหนัก', settings: { isSpeechTrackingEnabled: true } });
+    await screen.findByText('Follow voice doesn’t know this language.');
+    await startRecording();
+    await advanceTime(5000);
+    expect(screen.getByRole('button', { name: 'Restart script' })).toBeOnTheScreen();
+  });
+
   it('remembers the text size', async () => {
     const { store } = await openTeleprompter();
     await pressButton('Adjust text size');

@@ -2,8 +2,9 @@
 export const TRACKING_FAILURE_MESSAGES = {
   permissionDenied: 'Follow voice needs Speech Recognition. Allow it in Settings.',
   modelNotInstalled: 'Follow voice needs Dictation. Turn it on in Settings › General › Keyboard.',
-  unsupportedLocale: 'Your iPhone can’t follow this language yet.',
+  unsupportedLocale: 'Follow voice doesn’t know this language.',
   nothingHeard: 'Follow voice couldn’t hear you.',
+  stalled: 'Follow voice lost your place in the script.',
   stopped: 'Your iPhone stopped following your voice.',
 };
 

@@ -3,6 +3,7 @@ import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } fro
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Beat } from '../../domain/script.ts';
 import type { SpeakingRate } from '../../domain/speakingRate.ts';
+import { canTrackScript } from '../../domain/teleprompter/canTrackScript.ts';
 import {
   findBeatStartIndex,
   findCueIndex,
@@ -59,17 +60,19 @@ export function usePrompter(beats: Beat[], speakingRate: SpeakingRate): Prompter
   const storedSettings = useAppState((state) => state.teleprompterSettings);
   const settings = { ...storedSettings, wordsPerMinute: storedSettings.wordsPerMinute ?? speakingRate.wordsPerMinute };
   const words = useMemo(() => splitPrompterWords(beats), [beats]);
+  const isTrackable = useMemo(() => canTrackScript(words), [words]);
   const wordPosition = useSharedValue(0);
   const [wordIndex, setWordIndex] = useState(0);
   // A beat can have a cue and no words, so the word position cannot identify every cue.
   const [cueIndex, setCueIndex] = useState(0);
   const [isPlaying, setIsPlaying] = useState(false);
   const [lastSeek, setLastSeek] = useState({ wordIndex: 0 });
-  const [trackingFailure, setTrackingFailure] = useState<TrackingFailure | null>(null);
+  const [reportedFailure, setReportedFailure] = useState<TrackingFailure | null>(null);
 
   const isScriptMode = settings.mode === 'script';
   const hasEnded = wordIndex >= words.length;
   const isScrolling = isPlaying && isScriptMode && !hasEnded;
+  const trackingFailure = settings.isSpeechTrackingEnabled && !isTrackable ? 'unsupportedLocale' : reportedFailure;
   const isTrackingSpeech = settings.isSpeechTrackingEnabled && trackingFailure === null;
   const beatIndex = isScriptMode ? ((words[wordIndex] ?? words.at(-1))?.beatIndex ?? 0) : cueIndex;
 
@@ -113,7 +116,7 @@ export function usePrompter(beats: Beat[], speakingRate: SpeakingRate): Prompter
     isScrolling,
     isTrackingSpeech,
     trackingFailure,
-    setTrackingFailure,
+    setTrackingFailure: setReportedFailure,
     setIsPlaying,
     showBeat,
     updateSettings,
