@@ -6,6 +6,7 @@ import { buildVideoHook, SAMPLE_BEATS } from '../../dev/fakes/records/buildScrip
 import { buildFilmedIdea } from '../../dev/fakes/records/buildTake.ts';
 import { buildVoiceSignal } from '../../dev/fakes/records/buildVideoHookDeck.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { moveIdeasToReadOnlyBrand } from './moveIdeasToReadOnlyBrand.ts';
 
 const FAILED_RESPONSE = { status: 502, json: { code: 'generationFailed', message: 'No reply' } };
 
@@ -115,6 +116,15 @@ test('editing a filmed script without generations', async ({ page, preview }) =>
   await page.getByLabel('Beat 2 text').fill('Lift more weight. '.repeat(330));
   await preview.pressButton('Done');
   await preview.saveScreenshot('script-editor-too-long');
+});
+
+test('a read-only script', async ({ page, preview }) => {
+  const { idea, script } = buildFilmedIdea();
+  const params = { ideaId: idea.id, scriptId: script.id };
+  await preview.openApp({ seed: { ideas: [idea] }, screenName: 'ScriptEditor', params });
+  await moveIdeasToReadOnlyBrand(page);
+  await expect(page.getByLabel('Beat 1 text')).not.toBeEditable();
+  await preview.saveScreenshot('script-editor-read-only');
 });
 
 test('writing a script', async ({ page, preview }) => {

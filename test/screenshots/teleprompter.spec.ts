@@ -5,6 +5,7 @@ import { buildScript, buildScriptedIdea, buildScriptVersion } from '../../dev/fa
 import { buildTake, buildTranscript } from '../../dev/fakes/records/buildTake.ts';
 import { SAMPLE_PATHS } from '../../dev/fakes/records/samplePaths.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { moveIdeasToReadOnlyBrand } from './moveIdeasToReadOnlyBrand.ts';
 
 function openScreen(preview, screenName, idea) {
   const params = { ideaId: idea.id, scriptId: idea.scripts[0].id };
@@ -68,6 +69,40 @@ test('following the voice', async ({ page, preview }) => {
 
   await page.evaluate(() => window.preview.device.audio.liveRecognition.stopRecognition());
   await preview.saveScreenshot('teleprompter-follow-voice-stopped');
+});
+
+test('a voice that cannot be followed', async ({ page, preview }) => {
+  await openScreen(preview, 'Teleprompter', buildScriptedIdea().idea);
+  await page.evaluate(() => {
+    window.preview.runtime.services.liveSpeechRecognizer.recognizeSpeech = ({ onWords }) =>
+      new Promise(() => {
+        window.emitWords = onWords;
+        onWords(['banana']);
+      });
+  });
+  await page.getByRole('radio', { name: 'Follow voice' }).click();
+  await preview.pressButton('Rehearse script');
+  await expect(page.getByText('Stuck? Drag the text up')).toBeVisible({ timeout: 20_000 });
+  await preview.saveScreenshot('teleprompter-follow-voice-waiting');
+  await page.evaluate(() => window.emitWords(Array(25).fill('banana')));
+  await preview.saveScreenshot('teleprompter-follow-voice-stalled');
+});
+
+test('a language that cannot be followed', async ({ page, preview }) => {
+  const { idea, script } = buildScriptedIdea();
+  const spokenText = 'หยุดยืดกล้ามเนื้อก่อนยกน้ำหนัก การยืดค้างนานทำให้กล้ามเนื้อผ่อนคลายในเวลาที่คุณต้องการแรงมากที่สุด';
+  script.currentVersion.beats = [{ id: crypto.randomUUID(), cueText: '', spokenText, overlayText: '' }];
+  await openScreen(preview, 'Teleprompter', { ...idea, takes: [buildTake(script)] });
+  await page.getByRole('radio', { name: 'Follow voice' }).click();
+  await preview.saveScreenshot('teleprompter-follow-voice-unsupported');
+
+  await page.evaluate(() => {
+    window.preview.runtime.services.speechTranscriber.transcribeFile = () =>
+      Promise.resolve({ status: 'unavailable', reason: 'modelNotInstalled' });
+  });
+  await preview.pressButton('Show 1 take');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible({ timeout: 30_000 });
+  await preview.saveScreenshot('takes-not-checked');
 });
 
 test('long text and problems', async ({ page, preview }) => {
@@ -153,4 +188,10 @@ test('reshooting a beat', async ({ page, preview }) => {
   await preview.pressButton('Reshoot beat 3');
   await expect(page.getByRole('button', { name: 'Start recording' })).toBeEnabled();
   await preview.saveScreenshot('reshoot-camera');
+
+  await preview.pressButton('Close');
+  await moveIdeasToReadOnlyBrand(page);
+  await preview.saveScreenshot('reshoot-beats-read-only');
+  await preview.pressButton('Back');
+  await preview.saveScreenshot('takes-read-only');
 });

@@ -9,10 +9,12 @@ import { PendingScript } from './PendingScript.tsx';
 
 export function ScriptEditorScreen({ route }: StaticScreenProps<ScriptReference>): ReactNode {
   const { ideaId, scriptId } = route.params;
+  const brandId = useAppState((state) => state.ideas.get(ideaId)?.brandId);
   const hasScript = useAppState((state) => selectScript(state, route.params) !== undefined);
   const requestType = hasScript ? 'rewriteScript' : 'generateScript';
   const status = useGenerationStatus((payload) => payload.type === requestType && payload.scriptId === scriptId);
 
-  if (hasScript) return <ScriptEditorView key={scriptId} ideaId={ideaId} scriptId={scriptId} rewriteStatus={status} />;
+  if (brandId === undefined) return null;
+  if (hasScript) return <ScriptEditorView key={scriptId} {...route.params} brandId={brandId} rewriteStatus={status} />;
   return status ? <PendingScript ideaId={ideaId} status={status} /> : null;
 }

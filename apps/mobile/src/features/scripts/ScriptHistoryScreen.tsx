@@ -6,6 +6,8 @@ import { spacing } from '../../design-system/layout.ts';
 import { PageSheet } from '../../design-system/PageSheet.tsx';
 import type { ScriptReference } from '../../domain/script.ts';
 import { listScriptVersions } from '../../domain/scriptVersions.ts';
+import { listScriptTakes } from '../../domain/take.ts';
+import { runIdeaEdit } from '../../operations/brands/runIdeaEdit.ts';
 import { restoreScriptVersion } from '../../operations/scripts/updateScript.ts';
 import { useSpeakingRate } from '../../operations/takes/useSpeakingRate.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
@@ -14,11 +16,12 @@ import { useAppState } from '../../store/useAppState.ts';
 import { VersionCard } from './VersionCard.tsx';
 
 export function ScriptHistoryScreen({ route }: StaticScreenProps<ScriptReference>): ReactNode {
+  const { ideaId, scriptId } = route.params;
   const runtime = useRuntime();
   const navigation = useNavigation();
   const script = useAppState((state) => selectScript(state, route.params));
-  const takes = useAppState((state) => state.ideas.get(route.params.ideaId)?.takes ?? []);
-  const { wordsPerMinute } = useSpeakingRate(route.params.ideaId);
+  const takes = useAppState((state) => listScriptTakes(state.ideas.get(ideaId)?.takes ?? [], scriptId));
+  const { wordsPerMinute } = useSpeakingRate(ideaId);
   const [chosenVersionId, setChosenVersionId] = useState<string | null>(null);
   if (!script) return null;
   const currentVersionId = script.currentVersion.id;
@@ -39,7 +42,7 @@ export function ScriptHistoryScreen({ route }: StaticScreenProps<ScriptReference
         <Button
           label="Restore this version"
           isDisabled={selectedVersionId === currentVersionId}
-          onPress={restoreAndClose}
+          onPress={() => runIdeaEdit(runtime, ideaId, restoreAndClose)}
         />
       }
     >

@@ -8,11 +8,13 @@ import { Button } from '../../design-system/Button.tsx';
 import { PageSheet } from '../../design-system/PageSheet.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { TextField } from '../../design-system/TextField.tsx';
+import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
 import { calculateSpokenDurationMs } from '../../domain/calculateSpokenDurationMs.ts';
 import { findScriptProblem } from '../../domain/findScriptProblem.ts';
 import { formatCount } from '../../domain/formatCount.ts';
 import { formatDuration } from '../../domain/formatDuration.ts';
 import { splitIntoBeats } from '../../domain/splitIntoBeats.ts';
+import { runIdeaEdit } from '../../operations/brands/runIdeaEdit.ts';
 import { saveWrittenScript } from '../../operations/scripts/saveWrittenScript.ts';
 import { useSpeakingRate } from '../../operations/takes/useSpeakingRate.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
@@ -32,11 +34,12 @@ export function WriteScriptScreen({
   const [text, setText] = useState(initialText);
   const selectionProps = usePlaceholderSelection(initialText);
   const markSaved = useDiscardPrompt(hasIdea && text.trim() !== initialText.trim(), 'Discard this script?');
-  if (!hasIdea) return null;
-
   const beats = splitIntoBeats(text);
   const problem = findScriptProblem(beats);
   const visibleProblem = beats.length > 0 ? problem : null;
+  useAnnouncement(visibleProblem);
+  if (!hasIdea) return null;
+
   const statistics = [
     formatCount(beats.length, 'beat'),
     formatCount(countSpokenWords(beats), 'word'),
@@ -64,7 +67,11 @@ export function WriteScriptScreen({
           >
             {visibleProblem ?? statistics.join(' · ')}
           </Text>
-          <Button label="Save script" isDisabled={problem !== null} onPress={saveAndOpen} />
+          <Button
+            label="Save script"
+            isDisabled={problem !== null}
+            onPress={() => runIdeaEdit(runtime, ideaId, saveAndOpen)}
+          />
         </>
       }
     >

@@ -86,6 +86,16 @@ it('says why a take could not be checked against the script', async () => {
   expect(await screen.findByText('Your iPhone can’t check takes in this language yet.')).toBeOnTheScreen();
 });
 
+it('checks a take again on request', async () => {
+  const { device } = await openTakes();
+  device.audio.transcriptionResult = { status: 'unavailable', reason: 'modelNotInstalled' };
+  await selectSecondTake();
+  await screen.findByText('Go online once to check takes against your script.');
+  device.audio.setSpokenText('Stop stretching before you lift.');
+  await pressButton('Try again');
+  expect(await screen.findByRole('button', { name: 'Reshoot a beat' })).toBeOnTheScreen();
+});
+
 it('adds and selects a video from Photos', async () => {
   const { device } = await openTakes();
   await importVideo(device);

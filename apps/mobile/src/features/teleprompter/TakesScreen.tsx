@@ -3,9 +3,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
+import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { EmptyState } from '../../design-system/EmptyState.tsx';
@@ -19,6 +20,9 @@ import type { Action } from '../../design-system/useActionRunner.ts';
 import type { MenuItem } from '../../device/system/SystemServices.ts';
 import { getReshotCoverage, suggestBestTake } from '../../domain/beatCoverage.ts';
 import type { Take } from '../../domain/take.ts';
+import { requireWritableBrand } from '../../operations/brands/requireWritableBrand.ts';
+import { runIdeaEdit } from '../../operations/brands/runIdeaEdit.ts';
+import { useIsBrandReadOnly } from '../../operations/brands/useIsBrandReadOnly.ts';
 import { findCutOfTake } from '../../operations/first-cut/findCut.ts';
 import { openFirstCut } from '../../operations/first-cut/openFirstCut.ts';
 import { deleteTake } from '../../operations/takes/deleteTake.ts';
@@ -37,7 +41,11 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
   const runtime = useRuntime();
   const navigation = useNavigation();
   const { isImporting, importTake } = useTakeImport(subject);
-  const selectedTake = takes.find(({ id }) => id === script.selectedTakeId) ?? takes.at(-1);
+  const isReadOnly = useIsBrandReadOnly(idea.brandId);
+  // Every take of a read-only brand can be played, but the selection is not saved.
+  const [viewedTakeId, setViewedTakeId] = useState(script.selectedTakeId);
+  const selectedTakeId = isReadOnly ? viewedTakeId : script.selectedTakeId;
+  const selectedTake = takes.find(({ id }) => id === selectedTakeId) ?? takes.at(-1);
   const hasCut = (take: Take): boolean => Boolean(findCutOfTake(idea, take.id));
   const hasVideo = (take: Take): boolean => !isVideoMissing(runtime.services.files, take);
   const isOutdated = (take: Take): boolean => take.scriptVersionId !== script.currentVersion.id;
@@ -45,7 +53,14 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
     idea,
     takes.filter((take) => hasVideo(take) && !isOutdated(take)),
   );
-  const openTeleprompter = (): void => navigation.navigate('Teleprompter', { ideaId: idea.id, scriptId: script.id });
+  const openTeleprompter = (): Promise<void> =>
+    runIdeaEdit(runtime, idea.id, () => navigation.navigate('Teleprompter', { ideaId: idea.id, scriptId: script.id }));
+  const importVideo = (): Promise<void> => runIdeaEdit(runtime, idea.id, importTake);
+
+  async function openCut(take: Take): Promise<void> {
+    if (hasCut(take) || (await requireWritableBrand(runtime, idea.brandId)))
+      await openFirstCut(runtime, idea.id, take.id);
+  }
 
   async function showMenu(items: MenuAction[]): Promise<void> {
     const item = await runtime.services.dialogs.chooseMenuItem(items);
@@ -67,7 +82,7 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
     const emptyFooter = (
       <>
         <Button label="Film a take" icon={Video} onPress={openTeleprompter} />
-        <Button label="Import from Photos" variant="secondary" isLoading={isImporting} onPress={importTake} />
+        <Button label="Import from Photos" variant="secondary" isLoading={isImporting} onPress={importVideo} />
       </>
     );
     return (
@@ -81,7 +96,7 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
     );
   }
 
-  const menuItems = [{ label: 'Import from Photos', action: importTake }, createDeleteItem(selectedTake)];
+  const menuItems = [{ label: 'Import from Photos', action: importVideo }, createDeleteItem(selectedTake)];
   const header = (
     <>
       <NavigationBar
@@ -99,7 +114,7 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
       <Button
         label={hasCut(selectedTake) ? 'Open First Cut' : 'Make First Cut'}
         icon={Scissors}
-        onPress={() => openFirstCut(runtime, idea.id, selectedTake.id)}
+        onPress={() => openCut(selectedTake)}
         style={commonStyles.fill}
       />
     </Row>
@@ -109,6 +124,7 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
 
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
+      <ReadOnlyBrandBanner brandId={idea.brandId} />
       {isImporting && <StatusBanner severity="neutral" icon={ImagePlus} title="Importing your video…" />}
       <View role="radiogroup" style={styles.list}>
         {[...takes].reverse().map((take) => (
@@ -121,7 +137,7 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
             coverage={getReshotCoverage(idea, take)}
             isBest={take === bestTake}
             isOutdated={isOutdated(take)}
-            onSelect={() => selectTake(runtime, idea.id, take)}
+            onSelect={() => (isReadOnly ? setViewedTakeId(take.id) : selectTake(runtime, idea.id, take))}
             onOpenMenu={() => showMenu([createDeleteItem(take)])}
           />
         ))}

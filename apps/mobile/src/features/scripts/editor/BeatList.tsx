@@ -20,9 +20,9 @@ const CARET_CLEARANCE = 120;
 /** Longer than the sortable grid's layout animation. */
 const LAYOUT_SETTLING_MS = 350;
 
-type BeatListProps = { header: ReactNode; footer: ReactNode };
+type BeatListProps = { header: ReactNode; footer: ReactNode; isReadOnly: boolean };
 
-export function BeatList({ header, footer }: BeatListProps): ReactNode {
+export function BeatList({ header, footer, isReadOnly }: BeatListProps): ReactNode {
   const editor = useScriptEditor();
   const { playHaptic } = useServices();
   const runAction = useActionRunner();
@@ -31,8 +31,10 @@ export function BeatList({ header, footer }: BeatListProps): ReactNode {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { wordsPerMinute } = useSpeakingRate(editor.reference.ideaId);
   const renderBeat = useCallback<SortableGridRenderItem<string>>(
-    ({ item, index }) => <BeatRow beatId={item} index={index} wordsPerMinute={wordsPerMinute} />,
-    [wordsPerMinute],
+    ({ item, index }) => (
+      <BeatRow beatId={item} index={index} wordsPerMinute={wordsPerMinute} isReadOnly={isReadOnly} />
+    ),
+    [wordsPerMinute, isReadOnly],
   );
 
   // The grid positions an added or moved beat after its field is focused, which can leave it behind the keyboard.

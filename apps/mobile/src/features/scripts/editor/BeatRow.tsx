@@ -20,19 +20,24 @@ import { useBeats, useEditorState, useScriptEditor } from './useScriptEditor.ts'
 /** These fields wrap, but Return closes the keyboard. */
 const SHORT_FIELD_PROPS = { returnKeyType: 'done', submitBehavior: 'blurAndSubmit' } as const;
 
-type BeatRowProps = { beatId: string; index: number; wordsPerMinute: number };
+type BeatRowProps = { beatId: string; index: number; wordsPerMinute: number; isReadOnly: boolean };
 
-export const BeatRow = memo(function BeatRow({ beatId, index, wordsPerMinute }: BeatRowProps): ReactNode {
+export const BeatRow = memo(function BeatRow({ beatId, index, wordsPerMinute, isReadOnly }: BeatRowProps): ReactNode {
   const editor = useScriptEditor();
   const { colors } = useTheme();
   const beat = useBeats((beats) => beats.find(({ id }) => id === beatId));
-  const isActive = useEditorState((state) => state.activeBeatId === beatId);
+  const isActive = useEditorState((state) => state.activeBeatId === beatId) && !isReadOnly;
   const { activationAnimationProgress: dragProgress } = useItemContext();
   const highlightStyle = useAnimatedStyle(() => ({ opacity: isActive ? 1 : dragProgress.get() }));
   if (!beat) return null;
 
   const beatName = `Beat ${index + 1}`;
-  const fieldProps = { multiline: true, scrollEnabled: false, onFocus: () => editor.startEditSession(beatId) };
+  const fieldProps = {
+    multiline: true,
+    scrollEnabled: false,
+    editable: !isReadOnly,
+    onFocus: () => editor.startEditSession(beatId),
+  };
 
   return (
     <Row gap={0} style={styles.row}>
@@ -58,7 +63,7 @@ export const BeatRow = memo(function BeatRow({ beatId, index, wordsPerMinute }: 
             {...fieldProps}
             {...SHORT_FIELD_PROPS}
             accessibilityLabel={`${beatName} cue`}
-            placeholder="Add a cue"
+            placeholder={isReadOnly ? 'No cue' : 'Add a cue'}
             variant="footnote"
             color="textSecondary"
             value={beat.cueText}
@@ -92,7 +97,7 @@ export const BeatRow = memo(function BeatRow({ beatId, index, wordsPerMinute }: 
           </Row>
         )}
       </View>
-      <BeatHandle beatId={beatId} index={index} />
+      {isReadOnly ? <View style={styles.handleSpacer} /> : <BeatHandle beatId={beatId} index={index} />}
     </Row>
   );
 });
@@ -103,6 +108,7 @@ const styles = StyleSheet.create({
   timing: { alignSelf: 'flex-start', alignItems: 'center', gap: 3, width: MIN_TOUCH_SIZE },
   // The text may run under the empty part of the handle's touch area.
   fields: { flex: 1, marginRight: -spacing.md },
+  handleSpacer: { width: MIN_TOUCH_SIZE },
   cueField: { flex: 1, paddingTop: 3, paddingBottom: 3 },
   overlayTag: {
     alignSelf: 'flex-start',

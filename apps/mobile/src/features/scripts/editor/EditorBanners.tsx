@@ -3,6 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ReadOnlyBanner } from '../../../components/ReadOnlyBanner.tsx';
 import { RequestStatusBanner } from '../../../components/RequestStatusBanner.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { IconButton } from '../../../design-system/IconButton.tsx';
@@ -19,12 +20,21 @@ import { selectScript } from '../../../store/scriptSelectors.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { useBeats, useScriptEditor } from './useScriptEditor.ts';
 
-/** The state of a rewrite, and whatever stops the script from being filmed. */
-export function EditorBanners({ status }: { status: RequestStatus | null }): ReactNode {
+type EditorBannersProps = { status: RequestStatus | null; isReadOnly: boolean };
+
+/** The state of a rewrite, and whatever stops the script from being edited or filmed. */
+export function EditorBanners({ status, isReadOnly }: EditorBannersProps): ReactNode {
   const runtime = useRuntime();
   const { reference } = useScriptEditor();
   const problem = useBeats(findScriptProblem);
   const offeredVersionId = useAppState((state) => selectScript(state, reference)?.offeredVersionId ?? null);
+  if (isReadOnly) {
+    return (
+      <View style={styles.banners}>
+        <ReadOnlyBanner requiredTier="studio" reason="brands" />
+      </View>
+    );
+  }
   if (status === null && offeredVersionId === null && problem === null) return null;
 
   return (

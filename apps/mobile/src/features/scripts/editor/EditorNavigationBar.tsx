@@ -8,7 +8,7 @@ import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { formatCount } from '../../../domain/formatCount.ts';
 import { useBeats, useEditorState, useScriptEditor } from './useScriptEditor.ts';
 
-export function EditorNavigationBar(): ReactNode {
+export function EditorNavigationBar({ isReadOnly }: { isReadOnly: boolean }): ReactNode {
   const editor = useScriptEditor();
   const beatCount = useBeats((beats) => beats.length);
   const canUndo = useEditorState((state) => state.undoSteps.length > 0);
@@ -22,10 +22,12 @@ export function EditorNavigationBar(): ReactNode {
       title="Script"
       subtitle={formatCount(beatCount, 'beat')}
       trailing={
-        <>
-          <IconButton icon={Undo2} accessibilityLabel="Undo" isDisabled={!canUndo} onPress={editor.undoChange} />
-          <IconButton icon={Plus} accessibilityLabel="Add beat" onPress={addBeat} />
-        </>
+        !isReadOnly && (
+          <>
+            <IconButton icon={Undo2} accessibilityLabel="Undo" isDisabled={!canUndo} onPress={editor.undoChange} />
+            <IconButton icon={Plus} accessibilityLabel="Add beat" onPress={addBeat} />
+          </>
+        )
       }
     />
   );

@@ -4,6 +4,8 @@ import { toast } from 'sonner-native';
 import { Screen } from '../../../design-system/Screen.tsx';
 import { findScriptProblem } from '../../../domain/findScriptProblem.ts';
 import type { RewriteKind, ScriptReference } from '../../../domain/script.ts';
+import { runIdeaEdit } from '../../../operations/brands/runIdeaEdit.ts';
+import { useIsBrandReadOnly } from '../../../operations/brands/useIsBrandReadOnly.ts';
 import { requireGeneration } from '../../../operations/generation/requireGeneration.ts';
 import type { RequestStatus } from '../../../operations/request-queue/useRequestStatus.ts';
 import { requestRewrite } from '../../../operations/scripts/requestScript.ts';
@@ -19,12 +21,13 @@ import { ScriptActions } from './ScriptActions.tsx';
 import { ScriptSummary } from './ScriptSummary.tsx';
 import { ScriptEditorContext } from './useScriptEditor.ts';
 
-type ScriptEditorViewProps = ScriptReference & { rewriteStatus: RequestStatus | null };
+type ScriptEditorViewProps = ScriptReference & { brandId: string; rewriteStatus: RequestStatus | null };
 
 /** It selects nothing from the script itself, so that typing does not re-render the whole screen. */
-export function ScriptEditorView({ ideaId, scriptId, rewriteStatus }: ScriptEditorViewProps): ReactNode {
+export function ScriptEditorView({ ideaId, scriptId, brandId, rewriteStatus }: ScriptEditorViewProps): ReactNode {
   const runtime = useRuntime();
   const navigation = useNavigation();
+  const isReadOnly = useIsBrandReadOnly(brandId);
   const [editor] = useState(() => createScriptEditor(runtime, { ideaId, scriptId }));
   useEffect(() => editor.trackVersionChanges(), [editor]);
 
@@ -47,12 +50,12 @@ export function ScriptEditorView({ ideaId, scriptId, rewriteStatus }: ScriptEdit
     <ScriptEditorContext value={editor}>
       <Screen
         isScrollable={false}
-        header={<EditorNavigationBar />}
-        footer={<EditorFooter isRewritePending={isRewritePending} onRewrite={startRewrite} />}
+        header={<EditorNavigationBar isReadOnly={isReadOnly} />}
+        footer={!isReadOnly && <EditorFooter isRewritePending={isRewritePending} onRewrite={startRewrite} />}
       >
-        <ScriptSummary onPressTone={() => startRewrite('revoice')} />
-        <EditorBanners status={rewriteStatus} />
-        <BeatList header={<FilmingLinks />} footer={<ScriptActions />} />
+        <ScriptSummary onPressTone={() => runIdeaEdit(runtime, ideaId, () => startRewrite('revoice'))} />
+        <EditorBanners status={rewriteStatus} isReadOnly={isReadOnly} />
+        <BeatList header={<FilmingLinks />} footer={<ScriptActions />} isReadOnly={isReadOnly} />
       </Screen>
     </ScriptEditorContext>
   );

@@ -9,11 +9,12 @@ type SpokenTextFieldProps = ComponentProps<typeof TextField> & { value: string; 
 
 /** A text field that highlights its placeholders while it is not focused. Tapping it then selects the first one. */
 export function SpokenTextField(fieldProps: SpokenTextFieldProps): ReactNode {
-  const { value, variant, accessibilityLabel, onFocus } = fieldProps;
+  const { value, variant, accessibilityLabel, editable = true, onFocus } = fieldProps;
   const [mode, setMode] = useState<'idle' | 'editing' | 'fillingPlaceholder'>('idle');
   const placeholder = findPlaceholder(value);
   const resetMode = (): void => setMode('idle');
 
+  if (!editable && placeholder !== null) return <PlaceholderText variant={variant}>{value}</PlaceholderText>;
   if (mode === 'fillingPlaceholder') return <PlaceholderField {...fieldProps} onBlur={resetMode} />;
   if (mode === 'idle' && placeholder !== null) {
     return (

@@ -13,6 +13,7 @@ import { Text } from '../../../design-system/Text.tsx';
 import type { Idea } from '../../../domain/idea.ts';
 import type { Beat } from '../../../domain/script.ts';
 import { listBeatReshoots, type Take } from '../../../domain/take.ts';
+import { runIdeaEdit } from '../../../operations/brands/runIdeaEdit.ts';
 import { findCutOfTake } from '../../../operations/first-cut/findCut.ts';
 import { requireFirstCut } from '../../../operations/first-cut/requireFirstCut.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
@@ -55,7 +56,7 @@ export function BeatCard({ idea, take, coverage, beat, beatIndex }: BeatCardProp
             icon={Video}
             size="small"
             variant={status.color === 'warning' ? 'inverse' : 'secondary'}
-            onPress={openCamera}
+            onPress={() => runIdeaEdit(runtime, idea.id, openCamera)}
           />
         )}
       </Row>

@@ -14,6 +14,7 @@ import type { Action } from '../../../design-system/useActionRunner.ts';
 import { formatDuration } from '../../../domain/formatDuration.ts';
 import type { Idea } from '../../../domain/idea.ts';
 import type { Reshoot, Take } from '../../../domain/take.ts';
+import { requireWritableBrand } from '../../../operations/brands/requireWritableBrand.ts';
 import { restoreOriginalBeat } from '../../../operations/first-cut/beatReshoots.ts';
 import { findCutOfTake } from '../../../operations/first-cut/findCut.ts';
 import { requireFirstCut } from '../../../operations/first-cut/requireFirstCut.ts';
@@ -69,12 +70,13 @@ export function BeatVersions({
   const cut = findCutOfTake(idea, originalTake.id);
 
   async function selectOriginal(): Promise<void> {
-    if (!cut || !selectedReshoot) return;
+    if (!cut || !selectedReshoot || !(await requireWritableBrand(runtime, idea.brandId))) return;
     await restoreOriginalBeat(runtime, { ideaId: idea.id, cutId: cut.id }, selectedReshoot.reshootTarget);
   }
 
   async function selectReshoot(reshoot: Reshoot): Promise<void> {
-    if (reshoot === selectedReshoot || !(await requireFirstCut(runtime, cut))) return;
+    if (reshoot === selectedReshoot || !(await requireWritableBrand(runtime, idea.brandId))) return;
+    if (!(await requireFirstCut(runtime, cut))) return;
     navigation.navigate('FirstCutProcessing', { ideaId: idea.id, takeId: reshoot.id });
   }
 

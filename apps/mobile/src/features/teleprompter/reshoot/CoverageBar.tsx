@@ -1,61 +1,22 @@
 import type { BeatCoverage } from '@creator/video-editing';
 import { useNavigation } from '@react-navigation/native';
 import RefreshCcw from 'lucide-react-native/icons/refresh-ccw';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../design-system/Chip.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
-import { Text } from '../../../design-system/Text.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
-import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
 import { followsScript, getReshotCoverage } from '../../../domain/beatCoverage.ts';
-import type { TranscriptStatus } from '../../../domain/cut.ts';
 import type { Idea } from '../../../domain/idea.ts';
 import type { Take } from '../../../domain/take.ts';
 import { isVideoMissing } from '../../../operations/takes/isVideoMissing.ts';
-import { transcribeTake } from '../../../operations/takes/transcribeTake.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { getBeatStatusStyle } from './beatStatusStyles.ts';
-
-const MESSAGES: Record<TranscriptStatus | 'pending', string> = {
-  pending: 'Checking it against your script…',
-  transcribed: 'This take doesn’t follow the script’s beats.',
-  noWords: 'We couldn’t hear any words in this take.',
-  modelNotInstalled: 'Go online once to check takes against your script.',
-  unsupportedLocale: 'Your iPhone can’t check takes in this language yet.',
-  permissionDenied: 'Allow Speech Recognition in Settings to check your takes.',
-  failed: 'We couldn’t check this take against your script.',
-};
+import { TranscriptionStatus } from './TranscriptionStatus.tsx';
 
 type CoverageBarProps = { idea: Idea; take: Take };
-
-/** Transcribes the take, and says why it has no beats to show. */
-function TranscriptionStatus({ idea, take }: CoverageBarProps): ReactNode {
-  const runtime = useRuntime();
-  const { colors } = useTheme();
-  const [status, setStatus] = useState<keyof typeof MESSAGES>('pending');
-  const startTranscription = useEffectEvent(() => transcribeTake(runtime, idea, take));
-  useEffect(() => {
-    void startTranscription().then(({ transcriptStatus }) => setStatus(transcriptStatus));
-  }, []);
-
-  return (
-    <Row justify="center" style={commonStyles.fill}>
-      {status === 'pending' && <ActivityIndicator color={colors.textSecondary} />}
-      <Text
-        variant="footnote"
-        color="textSecondary"
-        align="center"
-        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-        style={commonStyles.shrink}
-      >
-        {MESSAGES[status]}
-      </Text>
-    </Row>
-  );
-}
 
 /** The take's row says the same in words. */
 function BeatSegments({ coverage }: { coverage: BeatCoverage }): ReactNode {

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ReadOnlyBrandBanner } from '../../../components/ReadOnlyBrandBanner.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { Screen } from '../../../design-system/Screen.tsx';
@@ -23,6 +24,7 @@ export function TakeBeatsScreen({ route }: StaticScreenProps<OriginalTakeParams>
       <Text variant="callout" color="textSecondary" style={styles.introduction}>
         Film only the part you want to fix. First Cut drops it in and matches the sound.
       </Text>
+      <ReadOnlyBrandBanner brandId={idea.brandId} />
       {coverage &&
         version.beats.map((beat, index) => (
           <BeatCard key={beat.id} idea={idea} take={take} coverage={coverage} beat={beat} beatIndex={index} />
