@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildFilmedIdea } from '../../dev/fakes/records/buildTake.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { moveIdeasToReadOnlyBrand } from './moveIdeasToReadOnlyBrand.ts';
 
 const SAMPLE_TAKE_DURATION_MS = 30_700;
 /** The browser encodes slowly, so the export test uses only the take's first sentence. */
@@ -94,6 +95,20 @@ test('processing, and a cut without captions', async ({ page, preview }) => {
   await page.evaluate(() => window.resolveTranscription({ status: 'unavailable', reason: 'modelNotInstalled' }));
   await pauseOnSecondWord(page);
   await preview.saveScreenshot('first-cut-no-captions');
+
+  await moveIdeasToReadOnlyBrand(page);
+  await preview.saveScreenshot('first-cut-read-only');
+
+  await page.evaluate(() => {
+    const { store } = window.preview.runtime;
+    store.updateRecord('ideas', [...store.getState().ideas.keys()][0], ({ cuts }) => {
+      cuts[0].takeAnalyses[0].isTooNoisy = true;
+    });
+  });
+  await preview.saveScreenshot('first-cut-two-banners');
+  const backButton = await page.getByRole('button', { name: 'Back' }).boundingBox();
+  const trimButton = await page.getByRole('button', { name: 'Trim' }).boundingBox();
+  expect(trimButton.y).toBeGreaterThan(backButton.y + backButton.height);
 });
 
 test('exporting a cut', async ({ page, preview }, testInfo) => {

@@ -4,6 +4,7 @@ import { Button } from '../../design-system/Button.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { Row } from '../../design-system/Row.tsx';
 import { requireTier } from '../../operations/billing/requireTier.ts';
+import { runIdeaEdit } from '../../operations/brands/runIdeaEdit.ts';
 import { findCurrentExport } from '../../operations/first-cut/exportCut.ts';
 import { requireFirstCut } from '../../operations/first-cut/requireFirstCut.ts';
 import { startAdapt } from '../../operations/publishing/startAdapt.ts';
@@ -29,7 +30,11 @@ export function ExportActions(): ReactNode {
   return (
     <Row>
       <Button label="Export" icon={Download} variant="secondary" onPress={openExport} />
-      <Button label="Adapt and post" onPress={adaptAndPost} style={commonStyles.fill} />
+      <Button
+        label="Adapt and post"
+        onPress={() => runIdeaEdit(runtime, reference.ideaId, adaptAndPost)}
+        style={commonStyles.fill}
+      />
     </Row>
   );
 }

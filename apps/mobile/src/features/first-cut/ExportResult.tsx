@@ -24,12 +24,14 @@ import { buildShareCaption } from '../../domain/buildShareCaption.ts';
 import type { CutExport } from '../../domain/cut.ts';
 import { formatByteCount } from '../../domain/formatByteCount.ts';
 import { formatDuration } from '../../domain/formatDuration.ts';
+import { runIdeaEdit } from '../../operations/brands/runIdeaEdit.ts';
 import type { IdeaCut } from '../../operations/first-cut/findCut.ts';
 import { saveExportToPhotos, shareExport } from '../../operations/first-cut/shareExport.ts';
+import { useRuntime } from '../../operations/useRuntime.ts';
 
 const PLAYER_HEIGHT_RATIO = 0.5;
 /** In a shorter player the controls would cover the captions. */
-const MIN_PLAYER_HEIGHT = 370;
+const MIN_PLAYER_HEIGHT = 362;
 
 type DeliveryOutcome = 'saved' | 'denied' | 'shared';
 
@@ -54,7 +56,8 @@ function DeliveryBanner({ outcome }: { outcome: DeliveryOutcome }): ReactNode {
 
 /** The finished video, and the ways to get it to a platform by hand. */
 export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: CutExport }): ReactNode {
-  const services = useServices();
+  const runtime = useRuntime();
+  const { services } = runtime;
   const navigation = useNavigation();
   const [outcome, setOutcome] = useState<DeliveryOutcome | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -70,6 +73,10 @@ export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: Cu
   async function shareVideo(): Promise<void> {
     await shareExport(services, cutExport, buildShareCaption(idea, cut));
     setOutcome('shared');
+  }
+
+  function openMarkPosted(): void {
+    navigation.navigate('MarkPosted', { ideaId: idea.id, cutId: cut.id, cutExportId: cutExport.id });
   }
 
   return (
@@ -99,9 +106,7 @@ export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: Cu
             label="I posted this"
             icon={Check}
             variant={isDelivered ? 'primary' : 'plain'}
-            onPress={() =>
-              navigation.navigate('MarkPosted', { ideaId: idea.id, cutId: cut.id, cutExportId: cutExport.id })
-            }
+            onPress={() => runIdeaEdit(runtime, idea.id, openMarkPosted)}
           />
         </>
       }

@@ -5,15 +5,15 @@ import Link from 'lucide-react-native/icons/link';
 import Scissors from 'lucide-react-native/icons/scissors';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { commonStyles } from '../../design-system/commonStyles.ts';
+import { StyleSheet, View } from 'react-native';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner.tsx';
 import { IconButton } from '../../design-system/IconButton.tsx';
 import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
-import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import { hasTranscript, type CutReference } from '../../domain/cut.ts';
+import { useIsBrandReadOnly } from '../../operations/brands/useIsBrandReadOnly.ts';
 import { clearUndoHistory } from '../../operations/first-cut/editCut.ts';
 import type { SeekRequest } from '../../operations/review/seekOpenCut.ts';
 import { MissingCaptionsBanner } from './captions/MissingCaptionsBanner.tsx';
@@ -26,6 +26,7 @@ import { CutPreview } from './preview/CutPreview.tsx';
 import { DurationSummary } from './preview/DurationSummary.tsx';
 import { ToolButton } from './preview/ToolButton.tsx';
 import { useCutPlayback } from './preview/useCutPlayback.ts';
+import { useStageLayout } from './preview/useStageLayout.ts';
 import { RangeActions } from './timeline/RangeActions.tsx';
 import { RangeEditor } from './timeline/RangeEditor.tsx';
 import { findNearestEntryIndex, getPrerollPosition, listRangeEntries } from './timeline/rangeSelection.ts';
@@ -56,11 +57,12 @@ function HeaderActions(): ReactNode {
 
 function FirstCutEditor({ seekRequest }: FirstCutEditorProps): ReactNode {
   const navigation = useNavigation();
-  const { cut, reference } = useCutEditor();
+  const { idea, cut, reference } = useCutEditor();
+  const isReadOnly = useIsBrandReadOnly(idea.brandId);
   const playback = useCutPlayback({ shouldAutoplay: useIsFocused() });
   const [isOriginal, setIsOriginal] = useState(false);
   const [entryIndex, setEntryIndex] = useState<number | null>(null);
-  const hasLargeText = useWindowDimensions().fontScale > CONTROL_MAX_FONT_SCALE;
+  const { isScrollable, stageProps, measureTools } = useStageLayout();
   const entries = listRangeEntries(cut.clips);
   const entry = entryIndex === null ? undefined : entries[entryIndex];
 
@@ -89,25 +91,20 @@ function FirstCutEditor({ seekRequest }: FirstCutEditorProps): ReactNode {
 
   return (
     <Screen
-      isScrollable={hasLargeText}
+      isScrollable={isScrollable}
       header={<NavigationBar title={TITLE} trailing={<HeaderActions />} />}
       footer={entry ? <RangeActions entry={entry} onDone={() => selectEntry(null)} /> : <ExportActions />}
       contentStyle={styles.content}
     >
-      <Row
-        align="flex-end"
-        justify="space-between"
-        gap={0}
-        style={hasLargeText ? styles.fixedStage : commonStyles.fill}
-      >
-        <View style={styles.tools}>
+      <Row align="flex-end" justify="space-between" gap={0} {...stageProps}>
+        <View onLayout={measureTools} style={styles.tools}>
           {entries.length > 0 && (
             <ToolButton label="Trim" icon={Scissors} isSelected={entry !== undefined} onPress={toggleRangeEditor} />
           )}
           <ToolButton label="Original" icon={Eye} isSelected={isOriginal} onPress={() => setIsOriginal(!isOriginal)} />
         </View>
         <CutPreview playback={playback} isOriginal={isOriginal} />
-        <View style={styles.tools}>
+        <View onLayout={measureTools} style={styles.tools}>
           {!entry && <CommentsButton />}
           <ToolButton label="Captions" icon={Captions} onPress={() => navigation.navigate('CutCaptions', reference)} />
           {hasTranscript(cut) && (
@@ -119,7 +116,7 @@ function FirstCutEditor({ seekRequest }: FirstCutEditorProps): ReactNode {
           )}
         </View>
       </Row>
-      {!entry && <MissingCaptionsBanner />}
+      {!entry && (isReadOnly ? <ReadOnlyBanner requiredTier="studio" reason="brands" /> : <MissingCaptionsBanner />)}
       <View style={styles.controls}>
         {entry ? (
           <RangeEditor
@@ -151,7 +148,6 @@ export function FirstCutScreen({ route }: StaticScreenProps<CutReference & First
 
 const styles = StyleSheet.create({
   content: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
-  fixedStage: { height: 300 },
   tools: { minWidth: 58, gap: spacing.lg },
   controls: { gap: spacing.lg },
 });

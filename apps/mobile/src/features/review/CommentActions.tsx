@@ -11,6 +11,7 @@ import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { listTakeBeats } from '../../domain/listTakeBeats.ts';
 import type { CommentLocation } from '../../domain/mapCommentToCut.ts';
+import { runIdeaEdit } from '../../operations/brands/runIdeaEdit.ts';
 import { getOriginalTakeId, type IdeaCut } from '../../operations/first-cut/findCut.ts';
 import { seekOpenCut } from '../../operations/review/seekOpenCut.ts';
 import { startBeatReshoot } from '../../operations/takes/startBeatReshoot.ts';
@@ -79,7 +80,7 @@ export function CommentActions({ ideaCut, selection, onDone }: CommentActionsPro
           <Button
             label="Reshoot this beat"
             icon={Video}
-            onPress={() => reshootBeat(beatIndex)}
+            onPress={() => runIdeaEdit(runtime, ideaCut.idea.id, () => reshootBeat(beatIndex))}
             style={commonStyles.fill}
           />
         </Row>

@@ -30,7 +30,7 @@ export function CommentRow({ comment, authorColor, now, isUnread, isSelected, on
   return (
     <PressableScale
       aria-label={`${authorName} at ${timestamp}: ${text}`}
-      accessibilityHint="Shows this moment of the cut"
+      accessibilityHint={`${isUnread ? 'New. ' : ''}Shows this moment of the cut`}
       aria-selected={isSelected}
       haptic="selection"
       onPress={onPress}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
 import { usePermission } from '../../../device/system/usePermission.ts';
 import { listPlayedAnalyses, type TranscriptStatus } from '../../../domain/cut.ts';
+import { runIdeaEdit } from '../../../operations/brands/runIdeaEdit.ts';
 import { getTake } from '../../../operations/first-cut/findCut.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { rebuildCut } from '../editor/rebuildCut.ts';
@@ -34,7 +35,7 @@ export function MissingCaptionsBanner(): ReactNode {
   const needsSettings = status === 'permissionDenied' && permission.status === 'denied';
   const action = needsSettings
     ? { label: 'Settings', onPress: runtime.services.permissions.openSettings }
-    : { label: 'Try again', onPress: processAgain };
+    : { label: 'Try again', onPress: () => runIdeaEdit(runtime, editor.idea.id, processAgain) };
   const hasRemedy = status !== 'noWords' && status !== 'unsupportedLocale';
   return (
     <StatusBanner

@@ -12,8 +12,10 @@ import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { EmptyState } from '../../../design-system/EmptyState.tsx';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { Screen } from '../../../design-system/Screen.tsx';
+import { useActionRunner } from '../../../design-system/useActionRunner.ts';
 import { buildCutTimeline } from '../../../domain/buildCutTimeline.ts';
 import type { CutEdit, CutReference } from '../../../domain/cut.ts';
+import { runIdeaEdit } from '../../../operations/brands/runIdeaEdit.ts';
 import { editCut } from '../../../operations/first-cut/editCut.ts';
 import { findCut, listCutTakes, type IdeaCut } from '../../../operations/first-cut/findCut.ts';
 import { isVideoMissing } from '../../../operations/takes/isVideoMissing.ts';
@@ -27,14 +29,19 @@ import { useEditorResources, type EditorResources } from './useEditorResources.t
 type LoadedProviderProps = IdeaCut & { resources: EditorResources; children: ReactNode };
 
 function LoadedProvider({ idea, cut, resources, children }: LoadedProviderProps): ReactNode {
-  const { store, services } = useRuntime();
+  const runtime = useRuntime();
+  const runAction = useActionRunner();
   const editor = useMemo((): CutEditor => {
     const reference = { ideaId: idea.id, cutId: cut.id };
 
-    function applyEdit(changes: Partial<CutEdit>): void {
-      const outcome = editCut(store, reference, changes);
-      services.playHaptic(outcome === 'wouldBeEmpty' ? 'error' : 'selection');
+    function saveEdit(changes: Partial<CutEdit>): void {
+      const outcome = editCut(runtime.store, reference, changes);
+      runtime.services.playHaptic(outcome === 'wouldBeEmpty' ? 'error' : 'selection');
       if (outcome === 'wouldBeEmpty') toast.error('That would leave nothing in your video.');
+    }
+
+    function applyEdit(changes: Partial<CutEdit>): void {
+      runAction(() => runIdeaEdit(runtime, idea.id, () => saveEdit(changes)));
     }
 
     return {
@@ -48,7 +55,7 @@ function LoadedProvider({ idea, cut, resources, children }: LoadedProviderProps)
       replaceClip: (clipIndex, newClip) =>
         applyEdit({ clips: cut.clips.map((clip, index) => (index === clipIndex ? newClip : clip)) }),
     };
-  }, [store, services, idea, cut, resources]);
+  }, [runtime, runAction, idea, cut, resources]);
 
   return <CutEditorContext value={editor}>{children}</CutEditorContext>;
 }

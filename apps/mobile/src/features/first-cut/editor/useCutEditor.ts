@@ -13,6 +13,7 @@ export type CutEditor = IdeaCut &
     timeline: CutTimeline;
     /** The clips with nothing removed. The timeline view is drawn in their output time. */
     originalSegments: CutSegment[];
+    /** Shows the paywall first when the idea's brand is read-only, as `replaceClip` does. */
     applyEdit: (changes: Partial<CutEdit>) => void;
     replaceClip: (clipIndex: number, clip: Clip) => void;
   };

@@ -76,7 +76,7 @@ export function Scrubber({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Timeline"
         aria-valuetext={`${timeText} of ${formatDuration(durationMs)}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -5,6 +5,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { IconComponent } from '../../../design-system/Icon.tsx';
 import type { Action } from '../../../design-system/useActionRunner.ts';
+import { runIdeaEdit } from '../../../operations/brands/runIdeaEdit.ts';
 import { getTake } from '../../../operations/first-cut/findCut.ts';
 import { startBeatReshoot } from '../../../operations/takes/startBeatReshoot.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
@@ -54,7 +55,8 @@ export function useTokenActions(): (token: TranscriptToken) => TokenAction[] {
       return [{ label: 'Versions', icon: RefreshCcw, run: () => runtime.navigation.navigate('TakeBeats', params) }];
     }
     if (beatIndex === null) return [];
-    return [{ label: 'Reshoot', icon: RefreshCcw, run: () => startBeatReshoot(runtime, { ...reference, beatIndex }) }];
+    const openCamera = (): void => startBeatReshoot(runtime, { ...reference, beatIndex });
+    return [{ label: 'Reshoot', icon: RefreshCcw, run: () => runIdeaEdit(runtime, idea.id, openCamera) }];
   }
 
   return ({ clip, clipIndex, word, entry }) => {
@@ -68,7 +70,11 @@ export function useTokenActions(): (token: TranscriptToken) => TokenAction[] {
           icon: Scissors,
           run: () => replaceClip(clipIndex, removeWord(clip, takeWords, word.wordIndex)),
         },
-        { label: 'Edit caption', icon: Pencil, run: () => editCaption(clip.takeId, word) },
+        {
+          label: 'Edit caption',
+          icon: Pencil,
+          run: () => runIdeaEdit(runtime, idea.id, () => editCaption(clip.takeId, word)),
+        },
         ...listReshootActions(clip.takeId, word),
       ];
     }
