@@ -44,10 +44,15 @@ describe('the rate limit', () => {
 });
 
 describe('logs', () => {
-  it('give the lines of one request the same id', async () => {
+  it('have one line per request, with its id, route and status', async () => {
     await callRoute(getEntitlementRoute);
-    const [firstId, secondId] = logLines.map((line) => JSON.parse(line).reqId);
-    expect([firstId, secondId]).toEqual([expect.stringMatching(/^[0-9a-f-]{36}$/), firstId]);
+    expect(logLines.map((line) => JSON.parse(line))).toMatchObject([
+      {
+        reqId: expect.stringMatching(/^[0-9a-f-]{36}$/),
+        req: { route: getEntitlementRoute.path },
+        res: { statusCode: 401 },
+      },
+    ]);
   });
 
   it.each([

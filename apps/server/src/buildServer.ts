@@ -30,6 +30,7 @@ import { registerUsageRoutes } from './features/usage/usageRoutes.ts';
 import { ApiError } from './http/ApiError.ts';
 import { createRouteRegistrar } from './http/createRouteRegistrar.ts';
 import { registerErrorHandler } from './http/registerErrorHandler.ts';
+import { SingleLineLogController } from './http/SingleLineLogController.ts';
 
 type HttpOptions = {
   /** The addresses or CIDR ranges whose `X-Forwarded-For` header names the client. */
@@ -51,6 +52,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const server = Fastify({
     loggerInstance,
+    logController: new SingleLineLogController(),
     bodyLimit: MAX_JSON_BODY_BYTES,
     genReqId: () => randomUUID(),
     trustProxy: dependencies.trustedProxies,
@@ -58,7 +60,10 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   registerErrorHandler(server, dependencies.errorReporter);
-  await server.register(helmet);
+  // The review page, which is the only document, sets its own policy.
+  await server.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
+  });
   await server.register(rateLimit, {
     max: dependencies.maxRequestsPerMinute,
     timeWindow: '1 minute',

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { request as sendHttpRequest } from 'node:http';
 import { createSessionRoute, createSignInChallengeRoute } from '@creator/contracts/authApi';
 import { expect, it } from '@jest/globals';
@@ -5,7 +6,7 @@ import { sql } from 'kysely';
 import { setUpTestServer } from '../../test/setUpTestServer.ts';
 import { waitUntil } from '../../test/waitUntil.ts';
 
-const { url, server, database, callRoute, logLines, reportedErrors } = await setUpTestServer();
+const { url, server, database, callRoute, reportedErrors } = await setUpTestServer();
 
 it.each([
   ['a range past the end', '/review-assets/styles/base.css', { range: 'bytes=9999999-' }],
@@ -22,7 +23,7 @@ it('reports no error when a client disconnects before the end of its body', asyn
   const request = sendHttpRequest(url + createSessionRoute.path, { method: 'POST', headers });
   request.on('error', () => undefined);
   request.write('{');
-  await waitUntil(() => logLines.length > 0);
+  await once(server.server, 'request');
   request.destroy();
   await waitUntil(
     () => new Promise((resolve) => server.server.getConnections((_error, count) => resolve(count === 0))),
