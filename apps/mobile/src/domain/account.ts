@@ -15,6 +15,8 @@ export const accountSchema = z.object({
   /** The AI provider that the user consented to when signing in. */
   aiProviderName: z.string(),
   isSessionExpired: z.boolean(),
+  /** True while the outcome of a request to delete the account is unknown. */
+  isDeletionPending: z.boolean().optional(),
   entitlement: entitlementSchema.extend({ syncedAt: instantSchema }).nullable(),
   generationUsage: generationUsageSchema.nullable(),
   referral: referralSchema.nullable(),

@@ -4,11 +4,14 @@ import { z } from 'zod';
 export const filePathSchema = z.templateLiteral([z.enum(['documents', 'cache']), '/', z.string()]);
 export type FilePath = z.infer<typeof filePathSchema>;
 
+export const IDEAS_DIRECTORY = 'documents/ideas';
+export const IDEAS_CACHE_DIRECTORY = 'cache/ideas';
+
 /** Holds every file of an idea that cannot be regenerated: its memo, takes, word timings and exports. */
 export function getIdeaDirectory(ideaId: string): FilePath {
-  return `documents/ideas/${ideaId}`;
+  return `${IDEAS_DIRECTORY}/${ideaId}`;
 }
 
 export function getIdeaCacheDirectory(ideaId: string): FilePath {
-  return `cache/ideas/${ideaId}`;
+  return `${IDEAS_CACHE_DIRECTORY}/${ideaId}`;
 }

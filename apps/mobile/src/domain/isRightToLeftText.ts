@@ -1,4 +1,4 @@
-/** Whether a Hebrew or Arabic letter comes before any Latin one. */
+/** Whether the first letter belongs to Hebrew, Arabic or a related script. */
 export function isRightToLeftText(text: string): boolean {
-  return /^[^A-Za-z]*[\u0590-\u08FF]/.test(text);
+  return /^\P{L}*[\u0590-\u08FF]/u.test(text);
 }

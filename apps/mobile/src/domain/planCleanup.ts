@@ -1,10 +1,10 @@
 import type { CaptureDraft } from './captureDraft.ts';
 import { areCutEditsEqual, type Cut, type CutExport } from './cut.ts';
-import { getIdeaDirectory, type FilePath } from './filePath.ts';
+import { getIdeaDirectory, IDEAS_DIRECTORY, type FilePath } from './filePath.ts';
 import type { Idea } from './idea.ts';
 import type { Post } from './post.ts';
 import type { QueuedRequest } from './queuedRequest.ts';
-import { IDEAS_DIRECTORY, type FileSizes } from './storageUsage.ts';
+import type { FileSizes } from './storageUsage.ts';
 import type { Take } from './take.ts';
 
 export const CLEANUP_CATEGORIES = [

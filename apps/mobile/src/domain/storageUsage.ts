@@ -1,10 +1,7 @@
 import type { FilePath } from './filePath.ts';
 import type { Idea } from './idea.ts';
 
-export const IDEAS_DIRECTORY = 'documents/ideas';
-export const IDEAS_CACHE_DIRECTORY = 'cache/ideas';
-
-/** The byte count of every file in those two directories. */
+/** The byte count of every file in `IDEAS_DIRECTORY` and `IDEAS_CACHE_DIRECTORY`. */
 export type FileSizes = ReadonlyMap<FilePath, number>;
 
 export type MediaKind = 'takes' | 'exports' | 'memos';

@@ -1,5 +1,6 @@
 import { combineUnsubscribes } from '../device/combineUnsubscribes.ts';
 import { hasActiveSession } from '../domain/account.ts';
+import { resolvePendingDeletion } from './account/deleteAccount.ts';
 import { revokeSignedOutSession } from './account/signOut.ts';
 import type { AppRuntime } from './AppRuntime.ts';
 import { submitTransaction } from './billing/syncBilling.ts';
@@ -23,11 +24,15 @@ export function startBackgroundTasks(runtime: AppRuntime): () => void {
     // The first call of this listener is the sync at launch.
     network.subscribeToConnectivity((isOnline) => {
       store.setTransientState({ isOnline });
-      if (isOnline) revokeSignedOutSession(runtime).catch(errorReporter.reportError);
+      if (!isOnline) return;
+      revokeSignedOutSession(runtime).catch(errorReporter.reportError);
+      resolvePendingDeletion(runtime).catch(errorReporter.reportError);
       void syncServerState(runtime);
     }),
     appState.subscribeToForeground((isInForeground) => {
-      if (isInForeground) void syncServerState(runtime);
+      if (!isInForeground) return;
+      resolvePendingDeletion(runtime).catch(errorReporter.reportError);
+      void syncServerState(runtime);
     }),
     purchases.subscribeToTransactions((transaction) => {
       if (hasActiveSession(store.getState().account))

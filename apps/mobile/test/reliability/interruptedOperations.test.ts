@@ -1,10 +1,11 @@
+import { deleteAccountRoute } from '@creator/contracts/accountApi';
 import { generateScriptRoute, generateVideoHooksRoute } from '@creator/contracts/generationApi';
 import { cancelPostRoute, confirmPostRoute } from '@creator/contracts/postsApi';
 import { createFakeDisk } from '../../../../dev/fakes/device/createFakeStorage.ts';
 import { buildBrand, buildProfile } from '../../../../dev/fakes/records/buildBrand.ts';
 import { buildLinkedAccount, buildScheduledPost } from '../../../../dev/fakes/records/buildPost.ts';
 import { CLEANUP_CATEGORIES } from '../../src/domain/planCleanup.ts';
-import { deleteAccount } from '../../src/operations/account/deleteAccount.ts';
+import { deleteAccount, resolvePendingDeletion } from '../../src/operations/account/deleteAccount.ts';
 import { readSessionToken } from '../../src/operations/account/sessionToken.ts';
 import { signIn } from '../../src/operations/account/signIn.ts';
 import { signOut } from '../../src/operations/account/signOut.ts';
@@ -194,7 +195,15 @@ const OPERATIONS = {
     },
   },
   'signing out': { run: signOut },
-  'deleting the account': { prepare: schedulePost, run: deleteAccount },
+  'deleting the account': {
+    prepare: schedulePost,
+    run: deleteAccount,
+    verify: async (runtime, api) => {
+      await resolvePendingDeletion(runtime);
+      const hasScheduledPost = [...runtime.store.getState().posts.values()].some(({ state }) => state === 'scheduled');
+      expect(hasScheduledPost).toBe(api.listRequests(deleteAccountRoute).length === 0);
+    },
+  },
   'deleting local data': {
     prepare: schedulePost,
     run: deleteLocalData,

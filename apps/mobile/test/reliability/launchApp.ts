@@ -1,5 +1,6 @@
 import { deleteAccountRoute } from '@creator/contracts/accountApi';
 import { createSessionRoute, createSignInChallengeRoute, deleteSessionRoute } from '@creator/contracts/authApi';
+import { getEntitlementRoute } from '@creator/contracts/billingApi';
 import { unlinkAccountRoute } from '@creator/contracts/linkedAccountsApi';
 import { prepareUploadRoute } from '@creator/contracts/mediaApi';
 import { cancelPostRoute, confirmPostRoute } from '@creator/contracts/postsApi';
@@ -30,6 +31,8 @@ export function launchApp(disk, previousApi) {
   api.stubResponse(createReviewLinkRoute, ({ body }) => buildReviewLink({ ...body, id: body.idempotencyKey }));
   api.stubResponse(revokeReviewLinkRoute, { reviewLink: null });
   for (const route of [deleteSessionRoute, deleteAccountRoute, unlinkAccountRoute]) api.stubResponse(route, {});
+  if (api.listRequests(deleteAccountRoute).length > 0) api.stubError(getEntitlementRoute, 'unauthorized');
+  else api.stubResponse(getEntitlementRoute, { tier: 'studio', expiresAt: null });
 
   recoverInterruptedOperations(runtime);
   return context;

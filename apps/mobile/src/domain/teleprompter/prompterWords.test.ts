@@ -1,4 +1,4 @@
-import { findBeatStartIndex, findRewindIndex, isRightToLeft, splitPrompterWords } from './prompterWords.ts';
+import { findBeatStartIndex, findRewindIndex, splitPrompterWords } from './prompterWords.ts';
 
 const splitBeats = (...spokenTexts) => splitPrompterWords(spokenTexts.map((spokenText) => ({ spokenText })));
 
@@ -32,8 +32,4 @@ describe('findRewindIndex', () => {
   it('returns to the previous beat from the start of a beat', () => {
     expect(findRewindIndex(words, 8)).toBe(3);
   });
-});
-
-it('takes the writing direction from the first letter', () => {
-  expect(['3 تمارين', 'Try تمارين'].map(isRightToLeft)).toEqual([true, false]);
 });

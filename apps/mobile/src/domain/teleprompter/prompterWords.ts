@@ -11,7 +11,6 @@ export type PrompterWord = { text: string; beatIndex: number; hasSpaceAfter: boo
  */
 const TOKEN_PATTERN =
   /\s+|[\u3040-\u30FF\u3400-\u9FFF]{1,2}|(?:(?=\p{L})[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF]\p{M}*){1,4}|[^\s\u3040-\u30FF\u3400-\u9FFF]+/gu;
-const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08FF]/u;
 
 function splitBeat(spokenText: string, beatIndex: number): PrompterWord[] {
   const words: PrompterWord[] = [];
@@ -55,9 +54,4 @@ const REWIND_TOLERANCE_WORD_COUNT = 2;
 /** The start of the current beat, or of the previous beat when the current one has only just started. */
 export function findRewindIndex(words: PrompterWord[], wordIndex: number): number {
   return findBeatStartIndex(words, words[wordIndex - REWIND_TOLERANCE_WORD_COUNT]?.beatIndex ?? 0);
-}
-
-/** Whether the first letter belongs to Hebrew, Arabic or a related script. */
-export function isRightToLeft(text: string): boolean {
-  return RIGHT_TO_LEFT_PATTERN.test(text);
 }

@@ -5,6 +5,7 @@ import type { GenerationRequest } from '../../domain/generationRequest.ts';
 import type { RequestPayload } from '../../domain/queuedRequest.ts';
 import { sanitizeText } from '../../domain/sanitizeText.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { requireWritableBrand } from '../brands/requireWritableBrand.ts';
 import { selectUserRequests } from '../request-queue/useRequestStatus.ts';
 import { requireGeneration } from './requireGeneration.ts';
 
@@ -30,7 +31,7 @@ export async function requestGeneration(
 ): Promise<RequestPayload | null> {
   const { store, requestQueue } = runtime;
   const idea = store.getState().ideas.get(payload.ideaId);
-  if (!idea) return null;
+  if (!idea || !(await requireWritableBrand(runtime, idea.brandId))) return null;
   if (!generateVideoHooksRoute.body.shape.summary.safeParse(sanitizeText(idea.summary)).success) {
     toast.error(`Sum up your idea first, in up to ${MAX_SUMMARY_LENGTH} characters.`);
     return null;
@@ -48,6 +49,9 @@ export async function requestGeneration(
 
 export async function retryGeneration(runtime: AppRuntime, requestId: string): Promise<void> {
   const { store, requestQueue } = runtime;
+  const payload = store.getState().queuedRequests.get(requestId)?.payload;
+  const idea = payload && 'ideaId' in payload ? store.getState().ideas.get(payload.ideaId) : undefined;
+  if (idea && !(await requireWritableBrand(runtime, idea.brandId))) return;
   if (!(await requireGeneration(runtime))) return;
   const request = store.getState().queuedRequests.get(requestId);
   if (request?.failure?.code === 'conflict') {

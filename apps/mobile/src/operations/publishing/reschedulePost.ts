@@ -1,8 +1,8 @@
 import { getPostText, type Post } from '../../domain/post.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
-import { requireTier } from '../billing/requireTier.ts';
-import { removePostRequests, requirePostOwner, selectPendingRequest } from './postRequests.ts';
+import { removePostRequests, selectPendingRequest } from './postRequests.ts';
+import { requirePostChange } from './requirePostChange.ts';
 
 export function selectCanReschedule(state: AppState, post: Post): boolean {
   return post.state === 'scheduled' && !selectPendingRequest(state, post.id);
@@ -11,7 +11,7 @@ export function selectCanReschedule(state: AppState, post: Post): boolean {
 /** Opens the sheet in which the user picks one new time for scheduled posts that one user confirmed. */
 export async function startReschedule(runtime: AppRuntime, posts: readonly Post[]): Promise<void> {
   const [firstPost] = posts;
-  if (firstPost && (await requirePostOwner(runtime, firstPost)) && (await requireTier(runtime, 'pro', 'publishing')))
+  if (firstPost && (await requirePostChange(runtime, firstPost)))
     runtime.navigation.navigate('ReschedulePost', { postIds: posts.map(({ id }) => id) });
 }
 

@@ -1,5 +1,6 @@
+import { IDEAS_CACHE_DIRECTORY, IDEAS_DIRECTORY } from '../../domain/filePath.ts';
 import { planCleanup, type CleanupCategory, type CleanupPlan } from '../../domain/planCleanup.ts';
-import { IDEAS_CACHE_DIRECTORY, IDEAS_DIRECTORY, sumFileSizes, type FileSizes } from '../../domain/storageUsage.ts';
+import { sumFileSizes, type FileSizes } from '../../domain/storageUsage.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 
 export type StorageReport = { fileSizes: FileSizes; cleanupPlan: CleanupPlan; availableByteCount: number };

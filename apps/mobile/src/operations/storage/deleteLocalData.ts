@@ -1,4 +1,4 @@
-import { IDEAS_CACHE_DIRECTORY, IDEAS_DIRECTORY } from '../../domain/storageUsage.ts';
+import { IDEAS_CACHE_DIRECTORY, IDEAS_DIRECTORY } from '../../domain/filePath.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import {
   cancelServerRecords,
