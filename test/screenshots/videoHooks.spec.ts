@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { buildAccount } from '../../dev/fakes/records/buildAccount.ts';
+import { buildBrands } from '../../dev/fakes/records/buildBrand.ts';
 import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
 import { buildVideoHookDeck } from '../../dev/fakes/records/buildVideoHookDeck.ts';
 import { test } from '../browser/support/previewTest.ts';
@@ -56,6 +57,29 @@ test('waiting for a deck', async ({ page, preview }) => {
 
   await (await heldRoute.promise).fulfill({ status: 502, json: { code: 'generationFailed', message: 'No reply' } });
   await preview.saveScreenshot('hook-deck-failed');
+  await preview.openScreen('IdeaDetail', { ideaId: idea.id });
+  await preview.saveScreenshot('idea-detail-failed');
+  await preview.pressButton('Back');
   await preview.pressButton('Try again');
   await expect(page.getByText('1 of 9')).toBeVisible();
+});
+
+test('the deck of a read-only brand', async ({ page, preview }) => {
+  const brands = buildBrands(2);
+  const idea = buildIdea({ brandId: brands[1].id, videoHooks: buildVideoHookDeck(['kept', 'skipped', 'kept']) });
+  idea.videoHooks[0].text = LONG_TEXT;
+  const seed = { brands, ideas: [idea], account: buildAccount() };
+  await preview.openApp({ seed, screenName: 'VideoHookDeck', params: { ideaId: idea.id } });
+
+  const frontCardText = page.getByText('Stop stretching before you lift.');
+  await frontCardText.hover({ position: { x: 40, y: 40 } });
+  await page.mouse.down();
+  await page.mouse.move(300, 280, { steps: 8 });
+  await page.mouse.up();
+  await expect(page.getByText('More brands come with Studio.')).toBeVisible();
+  await preview.pressButton('Close');
+  await expect(frontCardText).toBeInViewport({ ratio: 1 });
+  await preview.saveScreenshot('hook-deck-read-only');
+  await preview.pressButton('2 kept');
+  await preview.saveScreenshot('hooks-kept-read-only');
 });

@@ -18,7 +18,7 @@ const DECISION_BUTTON_SIZE = 76;
 const UNDO_BUTTON_SIZE = 52;
 const RING_WIDTH = 6;
 
-type DeckControlsProps = { canUndo: boolean; onDecide: (decision: VideoHookDecision) => void; onUndo: Action };
+type DeckControlsProps = { canUndo: boolean; onDecide: (decision: VideoHookDecision) => Promise<void>; onUndo: Action };
 
 export function DeckControls({ canUndo, onDecide, onUndo }: DeckControlsProps): ReactNode {
   return (

@@ -14,8 +14,10 @@ import { Text } from '../../design-system/Text.tsx';
 import { TextField } from '../../design-system/TextField.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
 import { useActionRunner } from '../../design-system/useActionRunner.ts';
+import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
 import { sanitizeText } from '../../domain/sanitizeText.ts';
 import type { VideoHookReference } from '../../domain/videoHook.ts';
+import { runIdeaEdit } from '../../operations/brands/runIdeaEdit.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { editVideoHook, findVideoHookProblem } from '../../operations/video-hooks/updateVideoHook.ts';
 import { selectVideoHook } from '../../store/scriptSelectors.ts';
@@ -29,25 +31,28 @@ export function EditVideoHookScreen({ route }: StaticScreenProps<VideoHookRefere
   const videoHook = useAppState((state) => selectVideoHook(state, route.params));
   const [text, setText] = useState(videoHook?.text ?? '');
   const selectionProps = usePlaceholderSelection(text);
-  const markSaved = useDiscardPrompt(
+  const allowLeaving = useDiscardPrompt(
     videoHook !== undefined && sanitizeText(text) !== videoHook.text,
     'Discard your edit?',
   );
+  const problem = videoHook ? findVideoHookProblem(text) : null;
+  useAnnouncement(problem);
   if (!videoHook) return null;
 
   const { label, fill } = VIDEO_HOOK_TYPE_STYLES[videoHook.type];
-  const problem = findVideoHookProblem(text);
   const placeholder = findPlaceholder(text);
   const hint =
     placeholder === null
       ? 'Edits are free, and they teach the app your voice.'
       : `Swap ${placeholder} for the real thing.`;
 
-  function saveAndClose(): void {
+  async function saveAndClose(): Promise<void> {
     if (problem !== null || !navigation.isFocused()) return;
-    editVideoHook(runtime, route.params, text);
-    markSaved();
-    navigation.goBack();
+    await runIdeaEdit(runtime, route.params.ideaId, () => {
+      editVideoHook(runtime, route.params, text);
+      allowLeaving();
+      navigation.goBack();
+    });
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
@@ -13,28 +12,31 @@ import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
+import { useServices } from '../../device/useServices.ts';
 import type { VideoHook } from '../../domain/videoHook.ts';
-import { useRuntime } from '../../operations/useRuntime.ts';
-import { setVideoHookState } from '../../operations/video-hooks/updateVideoHook.ts';
 import { CardIconButton } from './CardIconButton.tsx';
 import { useScriptAction } from './useScriptAction.ts';
+import { useVideoHookEdits } from './useVideoHookEdits.ts';
+
+/** Longer text is set smaller, so that one card does not fill the screen. */
+const MAX_LARGE_TEXT_LENGTH = 80;
 
 export function KeptVideoHookCard({ ideaId, videoHook }: { ideaId: string; videoHook: VideoHook }): ReactNode {
-  const runtime = useRuntime();
-  const navigation = useNavigation();
-  const reference = { ideaId, videoHookId: videoHook.id };
-  const { label: actionLabel, hasScript, openScript } = useScriptAction(reference);
+  const { dialogs } = useServices();
+  const { saveState, openEditor, openScriptSetup, writeScript } = useVideoHookEdits(ideaId);
+  const videoHookId = videoHook.id;
+  const { label: actionLabel, hasScript, openScript } = useScriptAction({ ideaId, videoHookId });
   const { label: typeLabel, fill } = VIDEO_HOOK_TYPE_STYLES[videoHook.type];
 
   async function showMenu(): Promise<void> {
-    const item = await runtime.services.dialogs.chooseMenuItem([
-      { label: 'Edit hook', onSelect: () => navigation.navigate('EditVideoHook', reference) },
-      { label: 'Write my own script', onSelect: () => navigation.navigate('WriteScript', reference) },
+    const item = await dialogs.chooseMenuItem([
+      { label: 'Edit hook', onSelect: () => openEditor(videoHookId) },
+      { label: 'Write my own script', onSelect: () => writeScript(videoHookId) },
       hasScript
-        ? { label: 'Script it again', onSelect: () => navigation.navigate('ScriptSetup', reference) }
-        : { label: 'Move to skipped', onSelect: () => setVideoHookState(runtime, reference, 'skipped') },
+        ? { label: 'Script it again', onSelect: () => openScriptSetup(videoHookId) }
+        : { label: 'Move to skipped', onSelect: () => saveState(videoHookId, 'skipped') },
     ]);
-    item?.onSelect();
+    await item?.onSelect();
   }
 
   return (
@@ -45,7 +47,11 @@ export function KeptVideoHookCard({ ideaId, videoHook }: { ideaId: string; video
       style={[styles.card, { backgroundColor: fill }]}
     >
       <Row align="flex-start" gap={spacing.lg} style={styles.content}>
-        <PlaceholderText variant="title1" color="textOnFill" style={commonStyles.fill}>
+        <PlaceholderText
+          variant={videoHook.text.length > MAX_LARGE_TEXT_LENGTH ? 'title2' : 'title1'}
+          color="textOnFill"
+          style={commonStyles.fill}
+        >
           {videoHook.text}
         </PlaceholderText>
         <VideoHookGlyph type={videoHook.type} size={56} />

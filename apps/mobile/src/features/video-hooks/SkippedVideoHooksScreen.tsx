@@ -12,21 +12,15 @@ import { PageSheet } from '../../design-system/PageSheet.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Separator } from '../../design-system/Separator.tsx';
 import { Text } from '../../design-system/Text.tsx';
-import { useRuntime } from '../../operations/useRuntime.ts';
-import { setVideoHookState } from '../../operations/video-hooks/updateVideoHook.ts';
 import { useAppState } from '../../store/useAppState.ts';
+import { useVideoHookEdits } from './useVideoHookEdits.ts';
 
 export function SkippedVideoHooksScreen({ route }: StaticScreenProps<{ ideaId: string }>): ReactNode {
   const { ideaId } = route.params;
-  const runtime = useRuntime();
+  const { saveState } = useVideoHookEdits(ideaId);
   const videoHooks = useAppState((state) => state.ideas.get(ideaId)?.videoHooks);
   if (!videoHooks) return null;
   const skippedVideoHooks = videoHooks.filter(({ state }) => state === 'skipped').reverse();
-
-  function keepVideoHook(videoHookId: string): void {
-    setVideoHookState(runtime, { ideaId, videoHookId }, 'kept');
-    runtime.services.playHaptic('selection');
-  }
 
   return (
     <PageSheet title="Skipped hooks" subtitle="Changed your mind? Keeping one is free." contentStyle={styles.list}>
@@ -44,7 +38,7 @@ export function SkippedVideoHooksScreen({ route }: StaticScreenProps<{ ideaId: s
                 {VIDEO_HOOK_TYPE_STYLES[type].label}
               </Text>
             </View>
-            <IconButton icon={Heart} accessibilityLabel={`Keep “${text}”`} onPress={() => keepVideoHook(id)} />
+            <IconButton icon={Heart} accessibilityLabel={`Keep “${text}”`} onPress={() => saveState(id, 'kept')} />
           </Row>
         </View>
       ))}

@@ -32,13 +32,14 @@ type SwipeCardProps = {
   /** 0 is the front card. A decided card has a negative depth. */
   depth: number;
   size: CardSize;
-  onDecide: (decision: VideoHookDecision) => void;
+  isReadOnly: boolean;
+  onDecide: (decision: VideoHookDecision) => Promise<void>;
   onEdit: Action;
 };
 
-export function SwipeCard({ videoHook, depth, size, onDecide, onEdit }: SwipeCardProps): ReactNode {
+export function SwipeCard({ videoHook, depth, size, isReadOnly, onDecide, onEdit }: SwipeCardProps): ReactNode {
   const isFront = depth === 0;
-  const { gesture, translateX } = useCardSwipe({ state: videoHook.state, isEnabled: isFront, onDecide });
+  const { gesture, translateX } = useCardSwipe({ state: videoHook.state, isEnabled: isFront, isReadOnly, onDecide });
   const animatedDepth = useSharedValue(0);
   const opacity = useSharedValue(0);
 

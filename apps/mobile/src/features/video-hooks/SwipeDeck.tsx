@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
 import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
 import { Icon } from '../../design-system/Icon.tsx';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../design-system/layout.ts';
+import { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
@@ -12,52 +13,35 @@ import { Text } from '../../design-system/Text.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import type { Action } from '../../design-system/useActionRunner.ts';
-import type { VideoHook, VideoHookDecision } from '../../domain/videoHook.ts';
-import { useRuntime } from '../../operations/useRuntime.ts';
-import { setVideoHookState } from '../../operations/video-hooks/updateVideoHook.ts';
+import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
+import type { Idea } from '../../domain/idea.ts';
+import type { VideoHook } from '../../domain/videoHook.ts';
+import { useIsBrandReadOnly } from '../../operations/brands/useIsBrandReadOnly.ts';
 import { CardArea } from './CardArea.tsx';
 import { DeckControls } from './DeckControls.tsx';
 import { DeckProgress } from './DeckProgress.tsx';
 import { ScriptShortcut } from './ScriptShortcut.tsx';
 import { SwipeCard } from './SwipeCard.tsx';
+import { useVideoHookEdits } from './useVideoHookEdits.ts';
 import type { CardSize } from './VideoHookCard.tsx';
 
 /** Cards further than this from the front card, in either direction, are not rendered. */
 const MAX_RENDERED_DEPTH = 2;
 
-type SwipeDeckProps = {
-  ideaId: string;
-  deck: VideoHook[];
-  frontVideoHook: VideoHook;
-  /** Of all the idea's decks. */
-  keptVideoHooks: VideoHook[];
-  canUndo: boolean;
-  onUndo: Action;
-};
+type SwipeDeckProps = { idea: Idea; deck: VideoHook[]; frontVideoHook: VideoHook; canUndo: boolean; onUndo: Action };
 
-export function SwipeDeck({
-  ideaId,
-  deck,
-  frontVideoHook,
-  keptVideoHooks,
-  canUndo,
-  onUndo,
-}: SwipeDeckProps): ReactNode {
-  const runtime = useRuntime();
+export function SwipeDeck({ idea, deck, frontVideoHook, canUndo, onUndo }: SwipeDeckProps): ReactNode {
+  const ideaId = idea.id;
+  const { saveState, openEditor } = useVideoHookEdits(ideaId);
+  const isReadOnly = useIsBrandReadOnly(idea.brandId);
   const navigation = useNavigation();
   const { colors } = useTheme();
   const frontIndex = deck.indexOf(frontVideoHook);
+  const keptVideoHooks = idea.videoHooks.filter(({ state }) => state === 'kept');
   const lastKeptVideoHook = keptVideoHooks.at(-1);
 
   // VoiceOver's focus stays on the Keep or Skip button while the front card changes.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(frontVideoHook.text);
-  }, [frontVideoHook.text]);
-
-  function decideVideoHook(videoHookId: string, decision: VideoHookDecision): void {
-    setVideoHookState(runtime, { ideaId, videoHookId }, decision);
-    runtime.services.playHaptic('light');
-  }
+  useAnnouncement(frontVideoHook.text);
 
   function getSegmentColor({ type, state }: VideoHook, index: number): string | null {
     if (state === 'skipped') return colors.textTertiary;
@@ -75,10 +59,21 @@ export function SwipeDeck({
           videoHook={videoHook}
           depth={depth}
           size={size}
-          onDecide={(decision) => decideVideoHook(videoHook.id, decision)}
-          onEdit={() => navigation.navigate('EditVideoHook', { ideaId, videoHookId: videoHook.id })}
+          isReadOnly={isReadOnly}
+          onDecide={(decision) => saveState(videoHook.id, decision)}
+          onEdit={() => openEditor(videoHook.id)}
         />
       ));
+
+  function renderShortcutArea(): ReactNode {
+    if (isReadOnly) return <ReadOnlyBrandBanner brandId={idea.brandId} />;
+    if (lastKeptVideoHook) return <ScriptShortcut ideaId={ideaId} videoHook={lastKeptVideoHook} />;
+    return (
+      <Text variant="footnote" color="textTertiary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        Swipe right to keep, left to skip
+      </Text>
+    );
+  }
 
   return (
     <Screen
@@ -104,20 +99,8 @@ export function SwipeDeck({
     >
       <DeckProgress segmentColors={deck.map(getSegmentColor)} currentIndex={frontIndex} />
       <CardArea renderCards={renderCards} />
-      <View style={styles.shortcutArea}>
-        {lastKeptVideoHook ? (
-          <ScriptShortcut ideaId={ideaId} videoHook={lastKeptVideoHook} />
-        ) : (
-          <Text variant="footnote" color="textTertiary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-            Swipe right to keep, left to skip
-          </Text>
-        )}
-      </View>
-      <DeckControls
-        canUndo={canUndo}
-        onDecide={(decision) => decideVideoHook(frontVideoHook.id, decision)}
-        onUndo={onUndo}
-      />
+      <View style={[styles.shortcutArea, isReadOnly && styles.bannerArea]}>{renderShortcutArea()}</View>
+      <DeckControls canUndo={canUndo} onDecide={(decision) => saveState(frontVideoHook.id, decision)} onUndo={onUndo} />
     </Screen>
   );
 }
@@ -135,8 +118,9 @@ const styles = StyleSheet.create({
   },
   shortcutArea: {
     justifyContent: 'center',
-    height: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     marginHorizontal: spacing.xxxl,
     marginVertical: spacing.xs,
   },
+  bannerArea: { marginHorizontal: SCREEN_MARGIN },
 });

@@ -1,7 +1,5 @@
 import { generateVideoHooksRoute } from '@creator/contracts/generationApi';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildIdea } from '../../../../../dev/fakes/records/buildIdea.ts';
 import { buildVideoHookDeck } from '../../../../../dev/fakes/records/buildVideoHookDeck.ts';
@@ -9,6 +7,7 @@ import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { pressButton } from '../../../test/pressButton.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { stubGeneration } from '../../../test/stubGeneration.ts';
+import { swipeCard } from '../../../test/swipeCard.ts';
 
 async function openDeck(ideaOverrides = { videoHooks: buildVideoHookDeck() }) {
   const idea = buildIdea(ideaOverrides);
@@ -16,16 +15,6 @@ async function openDeck(ideaOverrides = { videoHooks: buildVideoHookDeck() }) {
   stubGeneration(context.api);
   await renderApp(context.runtime, 'VideoHookDeck', { ideaId: idea.id });
   return { ...context, getFirstVideoHook: () => context.store.getState().ideas.get(idea.id).videoHooks[0] };
-}
-
-async function swipeCard(movement) {
-  const states = [State.BEGAN, State.ACTIVE, State.END];
-  fireGestureHandler(
-    getByGestureTestId('video-hook-swipe'),
-    states.map((state) => ({ state, ...movement })),
-  );
-  // The gesture reports its decision to the JavaScript thread asynchronously.
-  await new Promise((resolve) => setTimeout(resolve));
 }
 
 it.each([
@@ -44,6 +33,12 @@ it('brings the last card back on undo', async () => {
   await openDeck({ videoHooks: buildVideoHookDeck(Array(9).fill('skipped')) });
   await pressButton('Undo');
   expect(await screen.findByText('9 of 9')).toBeOnTheScreen();
+});
+
+it('disables "Build 9 more" right after the last card', async () => {
+  await openDeck({ videoHooks: buildVideoHookDeck(Array(8).fill('skipped')) });
+  await pressButton('Keep');
+  expect(await screen.findByRole('button', { name: 'Build 9 more' })).toBeDisabled();
 });
 
 it('leads from the first kept card straight to script setup', async () => {

@@ -8,12 +8,12 @@ import { cancelGeneration } from '../../operations/generation/requestGeneration.
 import { useGenerationStatus } from '../../operations/generation/useGenerationStatus.ts';
 import { selectWaitingScriptRequest } from '../../operations/scripts/selectWaitingScriptRequest.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
-import { setVideoHookState } from '../../operations/video-hooks/updateVideoHook.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { DeckLoading } from './DeckLoading.tsx';
 import { KeptVideoHookList } from './KeptVideoHookList.tsx';
 import { SwipeDeck } from './SwipeDeck.tsx';
+import { useVideoHookEdits } from './useVideoHookEdits.ts';
 
 /** The last decided card of the deck, unless a script was made from it. */
 function selectUndoableVideoHookId(state: AppState, ideaId: string): string | null {
@@ -28,15 +28,15 @@ export function VideoHookDeckScreen({ route }: StaticScreenProps<{ ideaId: strin
   const { ideaId } = route.params;
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const videoHooks = useAppState((state) => state.ideas.get(ideaId)?.videoHooks);
+  const { saveState, writeScript } = useVideoHookEdits(ideaId);
+  const idea = useAppState(({ ideas }) => ideas.get(ideaId));
   const undoableVideoHookId = useAppState((state) => selectUndoableVideoHookId(state, ideaId));
   const status = useGenerationStatus((payload) => payload.type === 'generateVideoHooks' && payload.ideaId === ideaId);
-  if (!videoHooks) return null;
+  if (!idea) return null;
+  const { videoHooks } = idea;
 
-  const undoDecision = (): void => {
-    if (undoableVideoHookId === null) return;
-    setVideoHookState(runtime, { ideaId, videoHookId: undoableVideoHookId }, 'new');
-    runtime.services.playHaptic('selection');
+  const undoDecision = async (): Promise<void> => {
+    if (undoableVideoHookId !== null) await saveState(undoableVideoHookId, 'new');
   };
 
   const cancelRequest = (requestId: string): void => {
@@ -53,10 +53,7 @@ export function VideoHookDeckScreen({ route }: StaticScreenProps<{ ideaId: strin
         alternativeAction={
           videoHooks.length > 0
             ? { label: 'Back to my hooks', onPress: () => cancelRequest(status.requestId) }
-            : {
-                label: 'Write my own script',
-                onPress: () => navigation.navigate('WriteScript', { ideaId, videoHookId: null }),
-              }
+            : { label: 'Write my own script', onPress: () => writeScript(null) }
         }
       />
     );
@@ -69,20 +66,10 @@ export function VideoHookDeckScreen({ route }: StaticScreenProps<{ ideaId: strin
   if (!frontVideoHook) {
     return (
       <KeptVideoHookList
-        ideaId={ideaId}
-        videoHooks={videoHooks}
+        idea={idea}
         headerAction={canUndo && <IconButton icon={Undo2} accessibilityLabel="Undo" onPress={undoDecision} />}
       />
     );
   }
-  return (
-    <SwipeDeck
-      ideaId={ideaId}
-      deck={deck}
-      frontVideoHook={frontVideoHook}
-      keptVideoHooks={videoHooks.filter(({ state }) => state === 'kept')}
-      canUndo={canUndo}
-      onUndo={undoDecision}
-    />
-  );
+  return <SwipeDeck idea={idea} deck={deck} frontVideoHook={frontVideoHook} canUndo={canUndo} onUndo={undoDecision} />;
 }

@@ -18,14 +18,16 @@ const EXIT_DIRECTIONS: Record<VideoHookDecision, number> = { kept: 1, skipped: -
 type CardSwipeOptions = {
   state: VideoHook['state'];
   isEnabled: boolean;
-  onDecide: (decision: VideoHookDecision) => void;
+  /** A released card then returns, because the paywall may refuse its decision. */
+  isReadOnly: boolean;
+  onDecide: (decision: VideoHookDecision) => Promise<void>;
 };
 
 /**
  * Moves a card with the finger on the UI thread. The card also follows `state`, so a button sends it
  * off the screen and undo brings it back.
  */
-export function useCardSwipe({ state, isEnabled, onDecide }: CardSwipeOptions): {
+export function useCardSwipe({ state, isEnabled, isReadOnly, onDecide }: CardSwipeOptions): {
   gesture: PanGesture;
   translateX: SharedValue<number>;
 } {
@@ -40,9 +42,9 @@ export function useCardSwipe({ state, isEnabled, onDecide }: CardSwipeOptions): 
   }, [restingX, translateX]);
 
   const commitDecision = (decision: VideoHookDecision): void => {
-    runAction(() => {
+    runAction(async () => {
       try {
-        onDecide(decision);
+        await onDecide(decision);
       } catch (error) {
         translateX.set(withSpring(0, SPRING_CONFIG));
         throw error;
@@ -69,7 +71,7 @@ export function useCardSwipe({ state, isEnabled, onDecide }: CardSwipeOptions): 
         translateX.set(withSpring(0, SPRING_CONFIG));
         return;
       }
-      translateX.set(withTiming(direction * exitDistance, EXIT_TIMING));
+      translateX.set(isReadOnly ? withSpring(0, SPRING_CONFIG) : withTiming(direction * exitDistance, EXIT_TIMING));
       scheduleOnRN(commitDecision, direction > 0 ? 'kept' : 'skipped');
     },
   });
