@@ -59,6 +59,11 @@ describe('the export', () => {
     expect(Object.keys(body).filter((name) => body[name].length === 0)).toEqual([]);
   });
 
+  it('names columns as the API does', async () => {
+    const { body } = await exportAccount(await createPopulatedUser());
+    expect(body.lifetimeCounts).toEqual([{ ideaCount: 2, firstCutCount: 1 }]);
+  });
+
   it('has no secret', async () => {
     expect(JSON.stringify((await exportAccount(await createPopulatedUser())).body)).not.toMatch(
       /token|encrypted|checkpoint/i,
