@@ -141,4 +141,10 @@ test('reading review comments', async ({ page, preview }) => {
   await page.evaluate((record) => window.preview.runtime.store.saveRecord('reviewLinks', record), expiredLink);
   await preview.pressButton('Review link');
   await preview.saveScreenshot('review-expired-with-earlier-link');
+
+  const manyComments = Array.from({ length: 500 }, (_, index) => buildReviewComment({ text: `Note ${index + 1}` }));
+  await updateRecord(page, 'reviewLinks', expiredLink.id, { decision: null, comments: manyComments });
+  await page.getByRole('button', { name: /Note 2$/ }).click();
+  await preview.saveScreenshot('review-many-comments');
+  expect(await page.getByRole('button', { name: /Note \d+$/ }).count()).toBeLessThan(30);
 });
