@@ -39,7 +39,7 @@ export function ChartTooltip({ label, detail, icon, centerX, top, chartWidth }: 
       </Text>
       {detail !== undefined && (
         <Text variant="footnote" color="textInverse" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-          {detail}
+          · {detail}
         </Text>
       )}
     </Row>

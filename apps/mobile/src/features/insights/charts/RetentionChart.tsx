@@ -16,18 +16,18 @@ import { createVerticalScale, listDropOffPoints, RetentionPlot, type RetentionPo
 
 /** VoiceOver's steps and the haptic ticks divide a detailed curve into this many parts. */
 const STEP_COUNT = 20;
-/** It leaves room for the finding below the chart. */
-const WINDOW_HEIGHT_RATIO = 0.195;
+/** The height of the rest of the screen, including the finding below the chart. */
+const RESERVED_HEIGHT = 686;
+const MIN_PLOT_HEIGHT = 108;
 
 function findNearestIndex(curve: RetentionCurve, positionRatio: number): number {
   const distances = curve.map((point) => Math.abs(point.positionRatio - positionRatio));
   return distances.indexOf(Math.min(...distances));
 }
 
-/** Above the point, or below it when it is near the top. */
+/** Always above the point, where it cannot cover the decline that follows. */
 function calculateTooltipTop(pointY: number): number {
-  const top = pointY - TOOLTIP_HEIGHT - spacing.md;
-  return top >= 0 ? top : pointY + spacing.md;
+  return pointY - TOOLTIP_HEIGHT - spacing.md;
 }
 
 type RetentionChartProps = { curve: RetentionCurve; videoAxis: VideoAxis; dropOff: DropOff | null };
@@ -35,7 +35,7 @@ type RetentionChartProps = { curve: RetentionCurve; videoAxis: VideoAxis; dropOf
 /** The share of viewers along a video, with `dropOff` highlighted. Scrubbing snaps to the reported points. */
 export function RetentionChart({ curve, videoAxis, dropOff }: RetentionChartProps): ReactNode {
   const { playHaptic } = useServices();
-  const plotHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+  const plotHeight = Math.max(MIN_PLOT_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [firstPoint, lastPoint] = [curve[0], curve.at(-1)];
   if (!firstPoint || !lastPoint) return null;
