@@ -4,7 +4,6 @@ export const TRACKING_FAILURE_MESSAGES = {
   modelNotInstalled: 'Follow voice needs Dictation. Turn it on in Settings › General › Keyboard.',
   unsupportedLocale: 'Follow voice doesn’t know this language.',
   nothingHeard: 'Follow voice couldn’t hear you.',
-  stalled: 'Follow voice lost your place in the script.',
   stopped: 'Your iPhone stopped following your voice.',
 };
 

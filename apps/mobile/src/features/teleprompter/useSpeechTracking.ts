@@ -3,21 +3,13 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '../../device/useServices.ts';
 import { listUncommonWords } from '../../domain/listUncommonWords.ts';
 import { createPrompterTracker } from '../../domain/teleprompter/createPrompterTracker.ts';
-import { createStallCounter, type StallCounter } from '../../domain/teleprompter/createStallCounter.ts';
 import type { Prompter } from './usePrompter.ts';
 import type { RecorderState } from './useTakeRecorder.ts';
 
 /** A recognizer that receives no audio reports no error, and the text would wait for ever. */
 const FIRST_WORD_TIMEOUT_MS = 8000;
-/** More than the screen shows at the default text size, and more than an ad-libbed sentence. */
-const MAX_STALLED_WORD_COUNT = 20;
 
-type TrackingSession = { tracker: SpeechTracker; countStalledWords: StallCounter; hasHeardWords: boolean };
-
-function seekSession(session: TrackingSession, wordIndex: number): void {
-  session.tracker.seekTo(wordIndex);
-  session.countStalledWords = createStallCounter();
-}
+type TrackingSession = { tracker: SpeechTracker; hasHeardWords: boolean };
 
 /**
  * Moves `prompter` with the speaker's voice. The recognizer runs from the countdown to the end of a take, also while
@@ -33,13 +25,8 @@ export function useSpeechTracking(prompter: Prompter, locale: string, recorderSt
 
   const followWords = useEffectEvent((session: TrackingSession, words: string[]) => {
     const wordIndex = session.tracker.updatePosition(words);
-    if (!isFollowing) {
-      seekSession(session, prompter.wordIndex);
-      return;
-    }
-    const isStalled = session.countStalledWords(words.length, wordIndex) >= MAX_STALLED_WORD_COUNT;
-    if (isStalled && wordIndex < prompter.words.length) prompter.setTrackingFailure('stalled');
-    else prompter.scrollToWord(wordIndex);
+    if (isFollowing) prompter.scrollToWord(wordIndex);
+    else session.tracker.seekTo(prompter.wordIndex);
   });
   const reportFailure = useEffectEvent(prompter.setTrackingFailure);
   const getWordIndex = useEffectEvent(() => prompter.wordIndex);
@@ -47,11 +34,7 @@ export function useSpeechTracking(prompter: Prompter, locale: string, recorderSt
   useEffect(() => {
     if (!isListening) return;
     const controller = new AbortController();
-    const session = {
-      tracker: createPrompterTracker(prompter.words),
-      countStalledWords: createStallCounter(),
-      hasHeardWords: false,
-    };
+    const session = { tracker: createPrompterTracker(prompter.words), hasHeardWords: false };
     session.tracker.seekTo(getWordIndex());
     sessionRef.current = session;
     void liveSpeechRecognizer
@@ -75,7 +58,7 @@ export function useSpeechTracking(prompter: Prompter, locale: string, recorderSt
   }, [isListening, liveSpeechRecognizer, errorReporter, locale, prompter.words, prompter.beats]);
 
   useEffect(() => {
-    if (sessionRef.current) seekSession(sessionRef.current, lastSeek.wordIndex);
+    sessionRef.current?.tracker.seekTo(lastSeek.wordIndex);
   }, [lastSeek]);
 
   // The camera can take the microphone when it starts recording, so the words heard before that do not count.
