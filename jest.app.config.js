@@ -5,9 +5,11 @@ const TRANSFORMED_PACKAGES =
   'sonner-native|lucide-react-native|@shopify/flash-list|@shopify/react-native-skia|@noble|@sentry|immer';
 
 export default {
-  rootDir: import.meta.dirname,
-  testMatch: ['<rootDir>/apps/mobile/**/*.test.{ts,tsx}'],
+  // Unit and acceptance tests have one configuration because it is part of the transform cache's key.
+  testMatch: ['<rootDir>/{apps/mobile,test/acceptance}/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
+  // `test:unit` passes its filter to both Jest configurations, and it may match in only one.
+  passWithNoTests: true,
   preset: 'jest-expo/ios',
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '<rootDir>/apps/mobile/test/environment.js',

@@ -6,6 +6,8 @@ const sharedConfiguration = {
 // These run as ES modules. React Native's packages cannot, so the app's tests have their own configuration.
 export default {
   testTimeout: 30_000,
+  // `test:unit` passes its filter to both Jest configurations, and it may match in only one.
+  passWithNoTests: true,
   projects: [
     { ...sharedConfiguration, displayName: 'packages', testMatch: ['<rootDir>/packages/**/*.test.ts'] },
     {
