@@ -1,3 +1,4 @@
+import { CompiledQuery } from 'kysely';
 import type { Database } from '../../database/Database.ts';
 
 export async function insertNonce(database: Database, nonce: string, expiresAt: Date): Promise<void> {
@@ -39,17 +40,14 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
-export function findUnexpiredSession(
-  database: Database,
-  tokenHash: Buffer,
-  now: Date,
-): Promise<{ id: string; userId: string; expiresAt: Date } | undefined> {
-  return database
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'expiresAt'])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+type StoredSession = { id: string; userId: string; expiresAt: Date };
+
+/** Almost every request runs this query, so it skips the query builder. */
+export async function findStoredSession(database: Database, tokenHash: Buffer): Promise<StoredSession | undefined> {
+  const { rows } = await database.executeQuery<StoredSession>(
+    CompiledQuery.raw('select id, user_id, expires_at from sessions where token_hash = $1', [tokenHash]),
+  );
+  return rows[0];
 }
 
 export async function updateSessionExpiry(database: Database, sessionId: string, expiresAt: Date): Promise<void> {

@@ -6,7 +6,7 @@ import { ApiError } from '../../http/ApiError.ts';
 import type { Session } from '../../http/createRouteRegistrar.ts';
 import {
   consumeNonce,
-  findUnexpiredSession,
+  findStoredSession,
   insertNonce,
   insertSession,
   updateSessionExpiry,
@@ -15,6 +15,7 @@ import {
 
 export { findUserIdByAppleId, revokeUserSessions, updateUserEmail } from './authRepository.ts';
 
+const DAY_MS = 24 * 3_600_000;
 const NONCE_LIFETIME_MINUTES = 10;
 /** A session expires after this many days without a request. */
 const SESSION_IDLE_TIMEOUT_DAYS = 90;
@@ -33,7 +34,7 @@ function hashToken(sessionToken: string): Buffer {
 }
 
 function calculateSessionExpiry(now: Date): Date {
-  return dayjs(now).add(SESSION_IDLE_TIMEOUT_DAYS, 'day').toDate();
+  return new Date(now.getTime() + SESSION_IDLE_TIMEOUT_DAYS * DAY_MS);
 }
 
 export async function issueNonce({ database, clock }: AuthDependencies): Promise<string> {
@@ -71,9 +72,10 @@ export async function findSession(
   sessionToken: string,
 ): Promise<Session | null> {
   const now = clock.getCurrentTime();
-  const session = await findUnexpiredSession(database, hashToken(sessionToken), now);
-  if (!session) return null;
+  const session = await findStoredSession(database, hashToken(sessionToken));
+  if (!session || session.expiresAt <= now) return null;
   const expiresAt = calculateSessionExpiry(now);
-  if (dayjs(expiresAt).diff(session.expiresAt, 'day') >= 1) await updateSessionExpiry(database, session.id, expiresAt);
+  const isExtensionDue = expiresAt.getTime() - session.expiresAt.getTime() >= DAY_MS;
+  if (isExtensionDue) await updateSessionExpiry(database, session.id, expiresAt);
   return { sessionId: session.id, userId: session.userId };
 }
