@@ -12,6 +12,12 @@ export type MediaStorage = {
   deleteFile: (fileName: string) => Promise<void>;
   /** Returns fewer than `byteCount` bytes only at the end of the file. */
   readBytes: (fileName: string, byteOffset: number, byteCount: number) => Promise<Uint8Array<ArrayBuffer>>;
+  /** Like `readBytes`, without an allocation. Returns the part of `buffer` that was filled. */
+  fillBuffer: (
+    fileName: string,
+    byteOffset: number,
+    buffer: Uint8Array<ArrayBuffer>,
+  ) => Promise<Uint8Array<ArrayBuffer>>;
   createReadStream: (fileName: string, byteOffset: number, byteCount: number) => Readable;
   listFiles: () => Promise<StoredFile[]>;
 };

@@ -8,23 +8,26 @@ export async function createDiskMediaStorage(mediaDirectory: string): Promise<Me
   await fs.mkdir(mediaDirectory, { recursive: true, mode: 0o700 });
   const getPath = (fileName: string): string => path.join(mediaDirectory, fileName);
 
+  const fillBuffer: MediaStorage['fillBuffer'] = async (fileName, byteOffset, buffer) => {
+    const file = await fs.open(getPath(fileName));
+    try {
+      const { size } = await file.stat();
+      const bytes = buffer.subarray(0, Math.max(0, size - byteOffset));
+      const { bytesRead } = await file.read(bytes, 0, bytes.length, byteOffset);
+      if (bytesRead < bytes.length) throw new Error(`Read ${bytesRead} of ${bytes.length} bytes from ${fileName}`);
+      return bytes;
+    } finally {
+      await file.close();
+    }
+  };
+
   return {
     writeFile: (fileName, chunks) => fs.writeFile(getPath(fileName), chunks, { flush: true }),
     renameFile: (fileName, newFileName) => fs.rename(getPath(fileName), getPath(newFileName)),
     deleteFile: (fileName) => fs.rm(getPath(fileName), { force: true }),
 
-    readBytes: async (fileName, byteOffset, byteCount) => {
-      const file = await fs.open(getPath(fileName));
-      try {
-        const { size } = await file.stat();
-        const bytes = new Uint8Array(Math.max(0, Math.min(byteCount, size - byteOffset)));
-        const { bytesRead } = await file.read(bytes, 0, bytes.length, byteOffset);
-        if (bytesRead < bytes.length) throw new Error(`Read ${bytesRead} of ${bytes.length} bytes from ${fileName}`);
-        return bytes;
-      } finally {
-        await file.close();
-      }
-    },
+    fillBuffer,
+    readBytes: (fileName, byteOffset, byteCount) => fillBuffer(fileName, byteOffset, new Uint8Array(byteCount)),
 
     createReadStream: (fileName, byteOffset, byteCount) =>
       createReadStream(getPath(fileName), { start: byteOffset, end: byteOffset + byteCount - 1 }),

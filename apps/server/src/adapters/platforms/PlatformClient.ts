@@ -26,7 +26,7 @@ export type PublishVideo = {
   durationMs: number;
   /** A signed URL that is valid for 24 hours, for a platform that fetches the video. */
   downloadUrl: string;
-  /** Returns fewer than `byteCount` bytes only at the end of the file. */
+  /** Returns fewer than `byteCount` bytes only at the end of the file. The next call overwrites them. */
   readBytes: (byteOffset: number, byteCount: number) => Promise<Uint8Array<ArrayBuffer>>;
 };
 

@@ -19,7 +19,8 @@ export type PlatformRequest = {
   headers?: Record<string, string>;
   /** Sent as JSON, in place of `body`. */
   json?: object;
-  body?: URLSearchParams | FormData | Uint8Array<ArrayBuffer>;
+  /** An array is sent as the concatenation of its parts. */
+  body?: URLSearchParams | Uint8Array | Uint8Array[];
   timeoutMs?: number;
 };
 
@@ -42,20 +43,31 @@ function parseJson(text: string): unknown {
   }
 }
 
+/** `fetch` would copy a byte array twice, so bytes are sent as a stream. */
+function encodeBody({ json, body }: PlatformRequest): { headers?: Record<string, string>; body?: BodyInit } {
+  if (json) return { headers: { 'Content-Type': 'application/json; charset=UTF-8' }, body: JSON.stringify(json) };
+  if (body === undefined || body instanceof URLSearchParams) return { body };
+  const parts = Array.isArray(body) ? body : [body];
+  const byteCount = parts.reduce((sum, part) => sum + part.length, 0);
+  const stream = new ReadableStream({
+    start: (controller) => {
+      for (const part of parts) controller.enqueue(part);
+      controller.close();
+    },
+  });
+  return { headers: { 'Content-Length': String(byteCount) }, body: stream };
+}
+
 /** Resolves for every status code and follows no redirect. A timeout or a lost connection is a `transient` error. */
 export async function sendPlatformRequest(request: PlatformRequest): Promise<PlatformResponse> {
-  const { method, url, query, accessToken, json, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
-  const headers = new Headers(request.headers);
+  const { method, url, query, accessToken, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
+  const { headers: bodyHeaders, body } = encodeBody(request);
+  const headers = new Headers({ ...request.headers, ...bodyHeaders });
   if (accessToken) headers.set('Authorization', `Bearer ${accessToken}`);
-  if (json) headers.set('Content-Type', 'application/json; charset=UTF-8');
+  const signal = AbortSignal.timeout(timeoutMs);
+  const options = { method, headers, body, signal, duplex: 'half', redirect: 'manual' } as const;
   try {
-    const response = await fetch(buildUrl(url, query), {
-      method,
-      headers,
-      body: json ? JSON.stringify(json) : request.body,
-      redirect: 'manual',
-      signal: AbortSignal.timeout(timeoutMs),
-    });
+    const response = await fetch(buildUrl(url, query), options);
     return { statusCode: response.status, headers: response.headers, body: parseJson(await response.text()) };
   } catch (error) {
     // The path and query of an upload URL are secrets.

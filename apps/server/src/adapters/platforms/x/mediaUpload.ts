@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { remoteIdSchema, UPLOAD_TIMEOUT_MS } from '../platformHttp.ts';
 import { callX, type XConnection } from './xApi.ts';
@@ -34,11 +35,16 @@ export async function appendSegment(
   segmentIndex: number,
   bytes: Uint8Array<ArrayBuffer>,
 ): Promise<void> {
-  const body = new FormData();
-  body.set('segment_index', String(segmentIndex));
-  body.set('media', new Blob([bytes]));
+  // Node 24 retains every `Blob` that is sent in a `FormData`, which would keep the whole video in memory.
+  const boundary = randomUUID();
+  const prefix =
+    `--${boundary}\r\nContent-Disposition: form-data; name="segment_index"\r\n\r\n${segmentIndex}\r\n` +
+    `--${boundary}\r\nContent-Disposition: form-data; name="media"; filename="blob"\r\n` +
+    'Content-Type: application/octet-stream\r\n\r\n';
+  const body = [Buffer.from(prefix), bytes, Buffer.from(`\r\n--${boundary}--\r\n`)];
+  const headers = { 'Content-Type': `multipart/form-data; boundary=${boundary}` };
   const path = `${UPLOAD_PATH}/${mediaId}/append`;
-  await callX(connection, { method: 'POST', path, body, timeoutMs: UPLOAD_TIMEOUT_MS }, z.unknown());
+  await callX(connection, { method: 'POST', path, headers, body, timeoutMs: UPLOAD_TIMEOUT_MS }, z.unknown());
 }
 
 export function finalizeUpload(connection: XConnection, mediaId: string): Promise<ProcessingInfo> {
