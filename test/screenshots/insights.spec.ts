@@ -89,6 +89,9 @@ test('watch time', async ({ page, preview }) => {
   const openPost = (platform, index = 0) => preview.openScreen('WatchTime', { postId: listPosts(platform)[index].id });
   await preview.openApp({ seed, currentTime, screenName: 'WatchTime', params: {} });
   await preview.saveScreenshot('watch-time');
+  await callStore(page, 'saveValue', 'account', buildAccount({ tier: 'pro', highestTier: 'studio' }));
+  await preview.saveScreenshot('watch-time-read-only');
+  await callStore(page, 'saveValue', 'account', seed.account);
   await selectTab(page, /−8%/);
   await scrubChart(page, 'Viewers still watching', 0.3);
   await preview.saveScreenshot('watch-time-scrubbed');

@@ -17,7 +17,12 @@ const saveAccount = (page, account) =>
   page.evaluate((value) => window.preview.runtime.store.saveValue('account', value), account);
 
 const STUDIO_ACCOUNT = buildAccount({
-  entitlement: { tier: 'studio', expiresAt: '2027-02-04T12:00:00.000Z', syncedAt: '2027-01-21T00:00:00.000Z' },
+  entitlement: {
+    tier: 'studio',
+    highestTier: 'studio',
+    expiresAt: '2027-02-04T12:00:00.000Z',
+    syncedAt: '2027-01-21T00:00:00.000Z',
+  },
   generationUsage: { generationCount: 412, generationLimit: 1000, resetsAt: '2027-02-04T12:00:00.000Z' },
   referral: { code: 'MW7KQ24', referredCount: 4, hasEnteredCode: false },
   linkedAccounts: ['tiktok', 'instagram', 'youtube', 'x'].map((platform) =>

@@ -5,6 +5,8 @@ import { tierSchema } from './tiers.ts';
 
 export const entitlementSchema = z.object({
   tier: tierSchema,
+  /** The highest tier that the user has ever had. Its screens stay readable after a downgrade. */
+  highestTier: tierSchema,
   /** Null on the free tier. */
   expiresAt: instantSchema.nullable(),
 });

@@ -1,7 +1,7 @@
 import { getEntitlementRoute } from '@creator/contracts/billingApi';
 import { createApiClient } from './createApiClient.ts';
 
-const ENTITLEMENT = { tier: 'free', expiresAt: null };
+const ENTITLEMENT = { tier: 'free', highestTier: 'free', expiresAt: null };
 
 function requestEntitlement({
   isOk = true,

@@ -32,7 +32,7 @@ export function launchApp(disk, previousApi) {
   api.stubResponse(revokeReviewLinkRoute, { reviewLink: null });
   for (const route of [deleteSessionRoute, deleteAccountRoute, unlinkAccountRoute]) api.stubResponse(route, {});
   if (api.listRequests(deleteAccountRoute).length > 0) api.stubError(getEntitlementRoute, 'unauthorized');
-  else api.stubResponse(getEntitlementRoute, { tier: 'studio', expiresAt: null });
+  else api.stubResponse(getEntitlementRoute, { tier: 'studio', highestTier: 'studio', expiresAt: null });
 
   recoverInterruptedOperations(runtime);
   return context;

@@ -6,7 +6,7 @@ import { pressButton } from '../../../test/pressButton.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { requireTier } from '../../operations/billing/requireTier.ts';
 
-const PRO_ENTITLEMENT = { tier: 'pro', expiresAt: '2100-01-01T00:00:00.000Z' };
+const PRO_ENTITLEMENT = { tier: 'pro', highestTier: 'pro', expiresAt: '2100-01-01T00:00:00.000Z' };
 
 async function openPaywall({ isServerReachable = true, ...accountControls } = {}) {
   const context = createTestRuntime({ seed: { account: buildAccount() } });

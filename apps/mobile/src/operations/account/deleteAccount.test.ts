@@ -6,7 +6,7 @@ import { deleteAccount } from './deleteAccount.ts';
 
 function setUpAccount() {
   const context = createPublishingContext({ posts: [buildScheduledPost()] });
-  context.api.stubResponse(getEntitlementRoute, { tier: 'pro', expiresAt: null });
+  context.api.stubResponse(getEntitlementRoute, { tier: 'pro', highestTier: 'pro', expiresAt: null });
   return context;
 }
 

@@ -7,3 +7,8 @@ export function useTier(): Tier {
   const now = useCurrentTime();
   return useAppState((state) => getTier(state.account, now));
 }
+
+/** A screen of a tier above `useTier()` is read-only up to this tier, and locked beyond it. */
+export function useHighestTier(): Tier {
+  return useAppState((state) => state.account?.entitlement?.highestTier ?? 'free');
+}

@@ -43,6 +43,12 @@ it('returns to the free tier when the subscription expires', async () => {
   expect(await getTier(user)).toBe('free');
 });
 
+it('still reports the highest tier after the subscription expires', async () => {
+  const user = await createUser({ tier: 'studio' });
+  clock.advanceTime(32 * 86_400_000);
+  expect((await callRoute(getEntitlementRoute, { user })).body.highestTier).toBe('studio');
+});
+
 it('does not entitle a second account with the same subscription', async () => {
   const signedTransaction = await signTransaction(PRO_MONTHLY);
   await submitTransaction(await createUser(), signedTransaction);

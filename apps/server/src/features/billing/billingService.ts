@@ -1,4 +1,5 @@
 import type { Entitlement } from '@creator/contracts/billingApi';
+import { tierSchema } from '@creator/contracts/tiers';
 import type {
   AppStoreTransaction,
   AppStoreVerifier,
@@ -31,10 +32,16 @@ export async function findActiveSubscription(
   return selectActiveTransaction(await listUserTransactions(database, userId), clock.getCurrentTime());
 }
 
-export async function getEntitlement(dependencies: EntitlementDependencies, userId: string): Promise<Entitlement> {
-  const subscription = await findActiveSubscription(dependencies, userId);
-  if (!subscription) return { tier: 'free', expiresAt: null };
-  return { tier: subscription.tier, expiresAt: getEntitlementEnd(subscription).toISOString() };
+export async function getEntitlement(
+  { database, clock }: EntitlementDependencies,
+  userId: string,
+): Promise<Entitlement> {
+  const transactions = await listUserTransactions(database, userId);
+  const highestTier =
+    tierSchema.options.findLast((tier) => transactions.some((entry) => entry.tier === tier)) ?? 'free';
+  const subscription = selectActiveTransaction(transactions, clock.getCurrentTime());
+  if (!subscription) return { tier: 'free', highestTier, expiresAt: null };
+  return { tier: subscription.tier, highestTier, expiresAt: getEntitlementEnd(subscription).toISOString() };
 }
 
 function getVerifiedPayload<Payload>(result: VerificationResult<Payload>): Payload {

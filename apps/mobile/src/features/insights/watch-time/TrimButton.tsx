@@ -8,6 +8,7 @@ import { showUndoToast } from '../../../design-system/UndoToast.tsx';
 import type { CutReference } from '../../../domain/cut.ts';
 import { formatCount } from '../../../domain/formatCount.ts';
 import type { TrimSuggestion } from '../../../domain/insights/suggestTrim.ts';
+import { requireTier } from '../../../operations/billing/requireTier.ts';
 import { editCut, undoCutEdit } from '../../../operations/first-cut/editCut.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 
@@ -15,10 +16,12 @@ type TrimButtonProps = { reference: CutReference; trim: Extract<TrimSuggestion, 
 
 /** Applies the trim to the cut, and then leads to it. The export that was published is immutable. */
 export function TrimButton({ reference, trim }: TrimButtonProps): ReactNode {
-  const { store, services } = useRuntime();
+  const runtime = useRuntime();
+  const { store, services } = runtime;
   const navigation = useNavigation();
 
-  function applyTrim(clips: Clip[]): void {
+  async function applyTrim(clips: Clip[]): Promise<void> {
+    if (!(await requireTier(runtime, 'studio', 'watchTime'))) return;
     if (editCut(store, reference, { clips }) !== 'saved') return;
     services.playHaptic('success');
     showUndoToast('Your new cut is ready', () => undoCutEdit(store, reference));

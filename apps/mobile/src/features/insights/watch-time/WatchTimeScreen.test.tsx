@@ -34,8 +34,14 @@ function buildWatchedPost(platform, watchData) {
 const YOUTUBE_POST = buildWatchedPost('youtube', { retentionCurve: buildRetentionCurve(LOSSES) });
 const TIKTOK_POST = buildWatchedPost('tiktok', {});
 
-async function openWatchTime({ posts = [YOUTUBE_POST], ideas = [IDEA], tier = 'studio', deletedPath } = {}) {
-  const context = createTestRuntime({ seed: { account: buildAccount({ tier }), ideas, posts } });
+async function openWatchTime({
+  posts = [YOUTUBE_POST],
+  ideas = [IDEA],
+  tier = 'studio',
+  highestTier,
+  deletedPath,
+} = {}) {
+  const context = createTestRuntime({ seed: { account: buildAccount({ tier, highestTier }), ideas, posts } });
   writeSampleFiles(context.device.disk);
   context.device.disk.files.delete(deletedPath);
   await renderApp(context.runtime, 'WatchTime', {});
@@ -43,6 +49,13 @@ async function openWatchTime({ posts = [YOUTUBE_POST], ideas = [IDEA], tier = 's
 }
 
 const queryTrimButton = () => screen.queryByRole('button', { name: /^Trim/ });
+
+it('asks for Studio instead of trimming after a downgrade', async () => {
+  const { getCut } = await openWatchTime({ tier: 'pro', highestTier: 'studio' });
+  await pressButton(/^Trim/);
+  await screen.findByText('Watch time comes with Studio.');
+  expect(getCut()).toEqual(CUT);
+});
 
 it('is locked below Studio', async () => {
   await openWatchTime({ tier: 'pro' });

@@ -5,20 +5,20 @@ import { EmptyState } from '../../../design-system/EmptyState.tsx';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { Screen } from '../../../design-system/Screen.tsx';
 import { findDefaultWatchTimePost } from '../../../domain/insights/listWatchTimePosts.ts';
-import { useTier } from '../../../operations/billing/useTier.ts';
+import { useHighestTier } from '../../../operations/billing/useTier.ts';
 import { usePublishedPosts } from '../../../operations/metrics/usePublishedPosts.ts';
 import { LockedWatchTime } from './LockedWatchTime.tsx';
 import { PostWatchTime } from './PostWatchTime.tsx';
 
 export function WatchTimeScreen({ route }: StaticScreenProps<{ postId?: string }>): ReactNode {
-  const tier = useTier();
+  const highestTier = useHighestTier();
   const posts = usePublishedPosts();
   // Chosen once, so that a sync does not replace the post that the user is reading.
   const [defaultPostId] = useState(() => findDefaultWatchTimePost(posts)?.id);
   const postId = route.params.postId ?? defaultPostId;
   const post = postId === undefined ? findDefaultWatchTimePost(posts) : posts.find(({ id }) => id === postId);
 
-  if (tier !== 'studio') return <LockedWatchTime />;
+  if (highestTier !== 'studio') return <LockedWatchTime />;
   if (post) return <PostWatchTime key={post.id} post={post} />;
   return (
     <Screen header={<NavigationBar title="Watch time" />}>
