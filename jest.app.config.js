@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import preset from 'jest-expo/ios/jest-preset.js';
 
 /** Packages that publish untranspiled or ES module code. */
@@ -10,6 +11,8 @@ export default {
   testTimeout: 60_000,
   // `test:unit` passes its filter to both Jest configurations, and it may match in only one.
   passWithNoTests: true,
+  // An acceptance test runs its own server, so PostgreSQL's connection limit bounds this too.
+  maxWorkers: Math.min(4, availableParallelism()),
   preset: 'jest-expo/ios',
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '<rootDir>/apps/mobile/test/environment.js',

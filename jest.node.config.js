@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 const sharedConfiguration = {
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'esnext' } }] },
@@ -8,6 +10,8 @@ export default {
   testTimeout: 30_000,
   // `test:unit` passes its filter to both Jest configurations, and it may match in only one.
   passWithNoTests: true,
+  // Each worker's server opens up to 21 connections, and PostgreSQL allows 100 by default.
+  maxWorkers: Math.min(3, availableParallelism()),
   projects: [
     { ...sharedConfiguration, displayName: 'packages', testMatch: ['<rootDir>/packages/**/*.test.ts'] },
     {
