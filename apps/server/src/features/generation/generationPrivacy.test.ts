@@ -78,16 +78,18 @@ it('does not store the request', async () => {
 describe('a database error whose detail quotes the reply', () => {
   async function failReplyWrite() {
     await sql`alter table generations add constraint refuse_reply check (reply is null) not valid`.execute(database);
-    await requestScript(VALID_REPLY);
+    const { user } = await requestScript(VALID_REPLY);
     await sql`alter table generations drop constraint refuse_reply`.execute(database);
+    return user;
   }
 
   it.each([
     ['the log', logLines],
     ['Sentry', sentryEnvelopes],
-  ])('reaches %s without idea text', async (_description, entries) => {
-    await failReplyWrite();
+  ])('reaches %s without idea text or the session token', async (_description, entries) => {
+    const { sessionToken } = await failReplyWrite();
     expect(entries.join()).toContain('refuse_reply');
     expect(entries.join()).not.toContain(IDEA_WORD);
+    expect(entries.join()).not.toContain(sessionToken);
   });
 });
