@@ -80,6 +80,8 @@ test('editing a filmed script without generations', async ({ page, preview }) =>
   const params = { ideaId: idea.id, scriptId: script.id };
   await preview.openApp({ seed: { ideas: [idea], account }, screenName: 'ScriptEditor', params });
 
+  // The sortable grid ignores touches until it has measured its rows; saveScreenshot waits for the layout to settle.
+  await preview.saveScreenshot('script-editor-before-drag');
   await page.getByLabel('Reorder beat 1').hover();
   await page.mouse.down();
   await page.waitForTimeout(400);
