@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_JSON_BODY_BYTES } from '@creator/contracts/limits';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { NotificationAdapters } from './adapters/notifications/createNotificationAdapters.ts';
 import { createQueues } from './createQueues.ts';
 import type { CoreDependencies } from './dependencies.ts';
 import { registerAccountRoutes } from './features/account/accountRoutes.ts';
 import { registerAuthRoutes } from './features/auth/authRoutes.ts';
-import { findSession, type AuthDependencies } from './features/auth/authService.ts';
+import type { AuthDependencies } from './features/auth/authService.ts';
+import { createSessionFinder } from './features/auth/sessionsService.ts';
 import { registerBillingRoutes } from './features/billing/billingRoutes.ts';
 import { getEntitlement, type BillingDependencies } from './features/billing/billingService.ts';
 import { registerGenerationRoutes } from './features/generation/generationRoutes.ts';
@@ -28,8 +28,10 @@ import { registerReferralsRoutes } from './features/referrals/referralsRoutes.ts
 import { registerReviewPageRoutes, registerReviewRoutes } from './features/review/reviewRoutes.ts';
 import { registerUsageRoutes } from './features/usage/usageRoutes.ts';
 import { ApiError } from './http/ApiError.ts';
+import { compileResponseSerializer } from './http/compileResponseSerializer.ts';
 import { createRouteRegistrar } from './http/createRouteRegistrar.ts';
 import { registerErrorHandler } from './http/registerErrorHandler.ts';
+import { registerSecurityHeaders } from './http/registerSecurityHeaders.ts';
 import { SingleLineLogController } from './http/SingleLineLogController.ts';
 
 type HttpOptions = {
@@ -58,12 +60,9 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
     trustProxy: dependencies.trustedProxies,
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileResponseSerializer);
   registerErrorHandler(server, dependencies.errorReporter);
-  // The review page, which is the only document, sets its own policy.
-  await server.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
-  });
+  registerSecurityHeaders(server);
   await server.register(rateLimit, {
     max: dependencies.maxRequestsPerMinute,
     timeWindow: '1 minute',
@@ -72,7 +71,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   await createQueues(dependencies.jobQueue);
 
   const registerRoute = createRouteRegistrar(server, {
-    findSession: (sessionToken) => findSession(dependencies, sessionToken),
+    findSession: createSessionFinder(dependencies),
     getTier: async (userId) => (await getEntitlement(dependencies, userId)).tier,
   });
   registerAuthRoutes(registerRoute, dependencies);

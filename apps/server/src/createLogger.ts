@@ -1,11 +1,25 @@
 import type { FastifyRequest } from 'fastify';
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import {
+  destination as createDestination,
+  pino,
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger,
+} from 'pino';
+
+const BUFFER_BYTE_COUNT = 8192;
+const FLUSH_INTERVAL_MS = 200;
+
+/** Writes many lines in one system call. The buffer is also flushed when the process exits. */
+function createBufferedStdout(): DestinationStream {
+  return createDestination({ sync: false, minLength: BUFFER_BYTE_COUNT, periodicFlush: FLUSH_INTERVAL_MS });
+}
 
 /**
  * Logs a request's route pattern instead of its URL, which can hold a signature or an OAuth code, and
  * an error's stack without its other properties, which can hold query values or a model prompt.
  */
-export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+export function createLogger(level: LevelWithSilent, destination: DestinationStream = createBufferedStdout()): Logger {
   return pino(
     {
       level,

@@ -1,5 +1,6 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/Database.ts';
+import { precompileQuery, type GetPlaceholder } from '../../database/precompileQuery.ts';
 import { withCamelCaseJson } from '../../database/withCamelCaseJson.ts';
 
 /** The foreign keys delete the user's other rows. Returns the user's encrypted Apple refresh token. */
@@ -13,7 +14,8 @@ export async function deleteUser(transaction: Database, userId: string): Promise
 }
 
 /** Columns are listed one by one, so that a secret in a new column is never exported by default. */
-export function readUserData(database: Database, userId: string): Promise<Record<string, Record<string, unknown>[]>> {
+const queryUserData = precompileQuery((database, getPlaceholder: GetPlaceholder<{ userId: string }>) => {
+  const userId = getPlaceholder('userId');
   const queries = {
     users: database.selectFrom('users').select(['id', 'email', 'createdAt']).where('id', '=', userId),
     purchases: database
@@ -55,9 +57,15 @@ export function readUserData(database: Database, userId: string): Promise<Record
       .where('userId', '=', userId),
   };
   // One statement, so that the tables are consistent with each other.
-  return withCamelCaseJson(database)
-    .selectNoFrom(
-      Object.entries(queries).map(([name, query]) => jsonArrayFrom<Record<string, unknown>>(query).as(name)),
-    )
-    .executeTakeFirstOrThrow();
+  return database.selectNoFrom(
+    Object.entries(queries).map(([name, query]) => jsonArrayFrom<Record<string, unknown>>(query).as(name)),
+  );
+});
+
+export async function readUserData(
+  database: Database,
+  userId: string,
+): Promise<Record<string, Record<string, unknown>[]>> {
+  const [userData = {}] = await queryUserData(withCamelCaseJson(database), { userId });
+  return userData;
 }

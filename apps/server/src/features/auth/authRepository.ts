@@ -1,5 +1,6 @@
-import { CompiledQuery } from 'kysely';
-import type { Database } from '../../database/Database.ts';
+import type { Insertable } from 'kysely';
+import type { Database, Tables } from '../../database/Database.ts';
+import { precompileQuery, type GetPlaceholder } from '../../database/precompileQuery.ts';
 
 export async function insertNonce(database: Database, nonce: string, expiresAt: Date): Promise<void> {
   await database.insertInto('signInNonces').values({ nonce, expiresAt }).execute();
@@ -33,22 +34,17 @@ export async function upsertUser(database: Database, user: AppleUser): Promise<s
   return id;
 }
 
-export async function insertSession(
-  database: Database,
-  session: { tokenHash: Buffer; userId: string; expiresAt: Date },
-): Promise<void> {
+export async function insertSession(database: Database, session: Insertable<Tables['sessions']>): Promise<void> {
   await database.insertInto('sessions').values(session).execute();
 }
 
-type StoredSession = { id: string; userId: string; expiresAt: Date };
-
-/** Almost every request runs this query, so it skips the query builder. */
-export async function findStoredSession(database: Database, tokenHash: Buffer): Promise<StoredSession | undefined> {
-  const { rows } = await database.executeQuery<StoredSession>(
-    CompiledQuery.raw('select id, user_id, expires_at from sessions where token_hash = $1', [tokenHash]),
-  );
-  return rows[0];
-}
+export const listSessions = precompileQuery(
+  (database, getPlaceholder: GetPlaceholder<{ tokenHashes: readonly Buffer[] }>) =>
+    database
+      .selectFrom('sessions')
+      .selectAll()
+      .where('tokenHash', '=', database.fn.any(getPlaceholder('tokenHashes'))),
+);
 
 export async function updateSessionExpiry(database: Database, sessionId: string, expiresAt: Date): Promise<void> {
   await database.updateTable('sessions').set({ expiresAt }).where('id', '=', sessionId).execute();

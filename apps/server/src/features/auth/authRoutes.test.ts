@@ -4,6 +4,8 @@ import { describe, expect, it } from '@jest/globals';
 import { decodeJwt } from 'jose';
 import { createFakeAppleIdentity } from '../../../../../dev/fakes/outside-services/fakeAppleIdentity.ts';
 import { setUpTestServer } from '../../../test/setUpTestServer.ts';
+import { revokeUserSessions } from './authRepository.ts';
+import { createSessionFinder } from './sessionsService.ts';
 
 const DAY_MS = 86_400_000;
 const { callRoute, createUser, issueCredential, database, clock } = await setUpTestServer();
@@ -86,5 +88,20 @@ describe('a session', () => {
     const user = await createUser();
     await callRoute(deleteSessionRoute, { user });
     expect(await getSessionStatusCode(user)).toBe(401);
+  });
+
+  it('is refused as soon as another process has deleted it', async () => {
+    const user = await createUser();
+    await getSessionStatusCode(user);
+    await revokeUserSessions(database, user.userId);
+    expect(await getSessionStatusCode(user)).toBe(401);
+  });
+
+  it('belongs to its own token when lookups share a query', async () => {
+    const users = [await createUser(), await createUser(), await createUser()];
+    const callers = [users[2], { sessionToken: 'unknown' }, users[0], users[1], users[2]];
+    const findSession = createSessionFinder({ database, clock });
+    const sessions = await Promise.all(callers.map(({ sessionToken }) => findSession(sessionToken)));
+    expect(sessions.map((session) => session?.userId)).toEqual(callers.map(({ userId }) => userId));
   });
 });

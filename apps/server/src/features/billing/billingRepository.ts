@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database, Tables } from '../../database/Database.ts';
+import { precompileQuery, type GetPlaceholder } from '../../database/precompileQuery.ts';
 
 export type StoredTransaction = Tables['appStoreTransactions'];
 
@@ -78,11 +79,10 @@ export async function extendGracePeriod(database: Database, transactionId: strin
     .execute();
 }
 
-export function listUserTransactions(database: Database, userId: string): Promise<StoredTransaction[]> {
-  return database
+export const listUserTransactions = precompileQuery((database, getPlaceholder: GetPlaceholder<{ userId: string }>) =>
+  database
     .selectFrom('appStoreTransactions')
     .innerJoin('subscriptions', 'subscriptions.originalTransactionId', 'appStoreTransactions.originalTransactionId')
     .selectAll('appStoreTransactions')
-    .where('subscriptions.userId', '=', userId)
-    .execute();
-}
+    .where('subscriptions.userId', '=', getPlaceholder('userId')),
+);

@@ -29,14 +29,14 @@ export async function findActiveSubscription(
   { database, clock }: EntitlementDependencies,
   userId: string,
 ): Promise<StoredTransaction | undefined> {
-  return selectActiveTransaction(await listUserTransactions(database, userId), clock.getCurrentTime());
+  return selectActiveTransaction(await listUserTransactions(database, { userId }), clock.getCurrentTime());
 }
 
 export async function getEntitlement(
   { database, clock }: EntitlementDependencies,
   userId: string,
 ): Promise<Entitlement> {
-  const transactions = await listUserTransactions(database, userId);
+  const transactions = await listUserTransactions(database, { userId });
   const highestTier =
     tierSchema.options.findLast((tier) => transactions.some((entry) => entry.tier === tier)) ?? 'free';
   const subscription = selectActiveTransaction(transactions, clock.getCurrentTime());

@@ -1,5 +1,6 @@
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database, Tables } from '../../database/Database.ts';
+import { precompileQuery, type GetPlaceholder } from '../../database/precompileQuery.ts';
 
 export type AccountRow = Selectable<Tables['linkedAccounts']>;
 type LinkAuthorization = Tables['linkAuthorizations'];
@@ -28,16 +29,15 @@ export async function deleteExpiredAuthorizations(database: Database, now: Date)
 }
 
 /** Excludes unlinked accounts, as `findAccount` and `lockAccount` do. */
-export function listUserAccounts(database: Database, userId: string): Promise<AccountRow[]> {
-  return database
+export const listUserAccounts = precompileQuery((database, getPlaceholder: GetPlaceholder<{ userId: string }>) =>
+  database
     .selectFrom('linkedAccounts')
     .selectAll()
-    .where('userId', '=', userId)
+    .where('userId', '=', getPlaceholder('userId'))
     .where('status', '<>', 'unlinked')
     .orderBy('brandId')
-    .orderBy('platform')
-    .execute();
-}
+    .orderBy('platform'),
+);
 
 export function findAccount(database: Database, accountId: string): Promise<AccountRow | undefined> {
   return database

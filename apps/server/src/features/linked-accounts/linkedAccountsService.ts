@@ -69,7 +69,7 @@ export async function listLinkedAccounts(
   { database, clock }: LinkedAccountsDependencies,
   userId: string,
 ): Promise<LinkedAccount[]> {
-  const accounts = await listUserAccounts(database, userId);
+  const accounts = await listUserAccounts(database, { userId });
   return accounts.map((account) => toLinkedAccount(account, clock.getCurrentTime()));
 }
 
@@ -136,7 +136,7 @@ export async function completeAccountLink(
   };
 
   const { account, replacedAccount } = await runUserTransaction(database, userId, async (transaction) => {
-    const replacedAccount = (await listUserAccounts(transaction, userId)).find(
+    const replacedAccount = (await listUserAccounts(transaction, { userId })).find(
       (other) => other.brandId === brandId && other.platform === platform && other.remoteAccountId !== remoteAccountId,
     );
     if (replacedAccount) await markAccountUnlinked(transaction, replacedAccount.id, clock.getCurrentTime());

@@ -8,7 +8,7 @@ export async function prepareTokenRevocation(
   transaction: Database,
   userId: string,
 ): Promise<() => Promise<void>> {
-  const accounts = await listUserAccounts(transaction, userId);
+  const accounts = await listUserAccounts(transaction, { userId });
   return async () => {
     await Promise.all(accounts.map((account) => revokeAccountTokens(dependencies, account)));
   };

@@ -5,7 +5,8 @@ import { DAY_MS, HOUR_MS, setUpPublishingServer } from '../../../test/setUpPubli
 import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
 import { runTransition } from '../publishing/postTransitions.ts';
 import { fetchDueMetrics } from './metricsJobs.ts';
-import { CHANGED_METRICS_PAGE_SIZE, storeMetrics } from './metricsService.ts';
+import { CHANGED_METRICS_PAGE_SIZE } from './metricsRepository.ts';
+import { storeMetrics } from './metricsService.ts';
 
 const testServer = await setUpPublishingServer();
 const { callRoute, createUser, deleteUser, dependencies, database, clock, reportedErrors } = testServer;

@@ -1,7 +1,10 @@
 import { sql, type NotNull, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { createChangePageReader } from '../../database/createChangePageReader.ts';
 import type { Database, Tables } from '../../database/Database.ts';
 
-export type MetricsRow = Selectable<Tables['postMetrics']>;
+export const CHANGED_METRICS_PAGE_SIZE = 25;
+
+type MetricsRow = Selectable<Tables['postMetrics']>;
 export type DuePost = { id: string; userId: string; linkedAccountId: string; remotePostId: string; publishedAt: Date };
 
 export function listPostsWithDueMetrics(database: Database, now: Date, maxRowCount: number): Promise<DuePost[]> {
@@ -32,15 +35,17 @@ export async function claimMetricsFetch(
   return numUpdatedRows > 0;
 }
 
-export function selectMetrics(database: Database): SelectQueryBuilder<Tables, 'postMetrics', MetricsRow> {
+function selectMetrics(database: Database): SelectQueryBuilder<Tables, 'postMetrics', MetricsRow> {
   return database.selectFrom('postMetrics').selectAll();
 }
+
+export const readChangedMetrics = createChangePageReader(selectMetrics, CHANGED_METRICS_PAGE_SIZE);
 
 export function findMetrics(database: Database, postId: string): Promise<MetricsRow | undefined> {
   return selectMetrics(database).where('postId', '=', postId).executeTakeFirst();
 }
 
-/** `transaction` must hold the user's lock; see `readChangePage`. */
+/** `transaction` must hold the user's lock; see `createChangePageReader`. */
 export async function upsertMetrics(transaction: Database, metrics: Omit<MetricsRow, 'changeNumber'>): Promise<void> {
   const columns = {
     ...metrics,

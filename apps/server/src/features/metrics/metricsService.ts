@@ -2,12 +2,9 @@ import type { RouteResponse } from '@creator/contracts/apiRoute';
 import type { listChangedMetricsRoute, ViewSnapshot } from '@creator/contracts/metricsApi';
 import type { PostMetrics } from '../../adapters/platforms/PlatformClient.ts';
 import type { Database } from '../../database/Database.ts';
-import { readChangePage } from '../../database/readChangePage.ts';
-import { findMetrics, selectMetrics, upsertMetrics } from './metricsRepository.ts';
+import { findMetrics, readChangedMetrics, upsertMetrics } from './metricsRepository.ts';
 
 export { deleteAccountMetrics } from './metricsRepository.ts';
-
-export const CHANGED_METRICS_PAGE_SIZE = 25;
 
 function getUtcDate({ fetchedAt }: ViewSnapshot): string {
   return fetchedAt.slice(0, 'YYYY-MM-DD'.length);
@@ -41,11 +38,7 @@ export async function listChangedMetrics(
   userId: string,
   cursor: string | undefined,
 ): Promise<RouteResponse<typeof listChangedMetricsRoute>> {
-  const { rows, ...page } = await readChangePage(selectMetrics(database), {
-    userId,
-    cursor,
-    pageSize: CHANGED_METRICS_PAGE_SIZE,
-  });
+  const { rows, ...page } = await readChangedMetrics(database, userId, cursor);
   return {
     postMetrics: rows.map(({ postId, fetchedAt, viewSnapshots, averageWatchMs, retentionCurve }) => ({
       postId,

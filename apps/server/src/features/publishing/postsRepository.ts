@@ -1,12 +1,17 @@
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { createChangePageReader } from '../../database/createChangePageReader.ts';
 import type { Database, Tables } from '../../database/Database.ts';
+
+export const CHANGED_POSTS_PAGE_SIZE = 100;
 
 export type PostRow = Selectable<Tables['posts']>;
 export type PostChanges = Updateable<Tables['posts']>;
 
-export function selectPosts(database: Database): SelectQueryBuilder<Tables, 'posts', PostRow> {
+function selectPosts(database: Database): SelectQueryBuilder<Tables, 'posts', PostRow> {
   return database.selectFrom('posts').selectAll();
 }
+
+export const readChangedPosts = createChangePageReader(selectPosts, CHANGED_POSTS_PAGE_SIZE);
 
 export function findPost(database: Database, postId: string): Promise<PostRow | undefined> {
   return selectPosts(database).where('id', '=', postId).executeTakeFirst();
@@ -17,7 +22,7 @@ export function insertPost(transaction: Database, post: Insertable<Tables['posts
   return transaction.insertInto('posts').values(post).returningAll().executeTakeFirstOrThrow();
 }
 
-/** Makes a change that the app sees. `transaction` must hold the user's lock; see `readChangePage`. */
+/** Makes a change that the app sees. `transaction` must hold the user's lock; see `createChangePageReader`. */
 export function revisePost(transaction: Database, postId: string, changes: PostChanges): Promise<PostRow> {
   return transaction
     .updateTable('posts')

@@ -4,7 +4,7 @@ import { listChangedPostsRoute, markPostPublishedRoute, retryPostRoute } from '@
 import { describe, expect, it, jest } from '@jest/globals';
 import { DAY_MS, HOUR_MS, padVideo, setUpPublishingServer } from '../../../test/setUpPublishingServer.ts';
 import { revisePost } from './postsRepository.ts';
-import { CHANGED_POSTS_PAGE_SIZE } from './postsService.ts';
+import { CHANGED_POSTS_PAGE_SIZE } from './postsRepository.ts';
 import { runTransition } from './postTransitions.ts';
 
 const testServer = await setUpPublishingServer();

@@ -1,10 +1,16 @@
 import type { RouteResponse } from '@creator/contracts/apiRoute';
 import type { listChangedPostsRoute, ServerPost } from '@creator/contracts/postsApi';
 import type { Database } from '../../database/Database.ts';
-import { readChangePage } from '../../database/readChangePage.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { retainVideo } from '../media/mediaService.ts';
-import { findPost, insertTombstone, selectPosts, revisePost, updatePost, type PostRow } from './postsRepository.ts';
+import {
+  findPost,
+  insertTombstone,
+  readChangedPosts,
+  revisePost,
+  updatePost,
+  type PostRow,
+} from './postsRepository.ts';
 import {
   FAILED_VIDEO_RETENTION_DAYS,
   INITIAL_PROGRESS,
@@ -16,8 +22,6 @@ import {
   type PublishingDependencies,
 } from './postTransitions.ts';
 import { toServerPost } from './toServerPost.ts';
-
-export const CHANGED_POSTS_PAGE_SIZE = 100;
 
 type PostKey = { userId: string; postId: string };
 /** A command with an outdated `expectedRevision` changes nothing, and returns the current post. */
@@ -105,10 +109,6 @@ export async function listChangedPosts(
   userId: string,
   cursor: string | undefined,
 ): Promise<RouteResponse<typeof listChangedPostsRoute>> {
-  const { rows, ...page } = await readChangePage(selectPosts(database), {
-    userId,
-    cursor,
-    pageSize: CHANGED_POSTS_PAGE_SIZE,
-  });
+  const { rows, ...page } = await readChangedPosts(database, userId, cursor);
   return { posts: rows.map(toServerPost), ...page };
 }

@@ -1,13 +1,18 @@
 import type { Referral } from '@creator/contracts/referralsApi';
 import { sql } from 'kysely';
 import type { Database } from '../../database/Database.ts';
+import { precompileQuery, type GetPlaceholder } from '../../database/precompileQuery.ts';
 
-export function findReferral(database: Database, userId: string): Promise<Referral | undefined> {
-  return database
+const listReferrals = precompileQuery((database, getPlaceholder: GetPlaceholder<{ userId: string }>) =>
+  database
     .selectFrom('referrals')
     .select(['code', 'referredCount', 'hasEnteredCode'])
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+    .where('userId', '=', getPlaceholder('userId')),
+);
+
+export async function findReferral(database: Database, userId: string): Promise<Referral | undefined> {
+  const [referral] = await listReferrals(database, { userId });
+  return referral;
 }
 
 /** Does nothing when the user has a code or `code` is taken. */

@@ -2,7 +2,7 @@ import { getReviewLinkStatus } from '@creator/contracts/reviewRules';
 import type { CoreDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { hashReviewToken } from './reviewLinksService.ts';
-import { findReviewLink, type ReviewLinkRow } from './reviewRepository.ts';
+import { findLinkByTokenHash, type ReviewLinkRow } from './reviewRepository.ts';
 
 export type InactiveLinkReason = 'notFound' | 'expired' | 'revoked';
 
@@ -21,7 +21,7 @@ export async function getActiveLink(
   { database, clock }: Pick<CoreDependencies, 'database' | 'clock'>,
   token: string,
 ): Promise<ReviewLinkRow & { mediaId: string }> {
-  const link = await findReviewLink(database, { tokenHash: hashReviewToken(token) });
+  const link = await findLinkByTokenHash(database, hashReviewToken(token));
   if (!link) throw new InactiveLinkError('notFound');
   const status = getReviewLinkStatus(link, clock.getCurrentTime());
   if (status !== 'active') throw new InactiveLinkError(status);

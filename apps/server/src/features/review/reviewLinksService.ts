@@ -9,8 +9,8 @@ import {
 } from '@creator/contracts/reviewApi';
 import dayjs from 'dayjs';
 import type { Database } from '../../database/Database.ts';
-import { readChangePage } from '../../database/readChangePage.ts';
 import { runUserTransaction } from '../../database/runUserTransaction.ts';
+import { withCamelCaseJson } from '../../database/withCamelCaseJson.ts';
 import type { CoreDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { findStoredVideo, releaseVideo, retainVideo, type MediaDependencies } from '../media/mediaService.ts';
@@ -18,16 +18,14 @@ import {
   findReviewLink,
   insertReviewLink,
   listCommentRows,
+  readChangedLinks,
   reviseReviewLink,
-  selectLinksWithComments,
   type ReviewLinkRow,
   type ReviewLinkWithComments,
   type VisibleComment,
 } from './reviewRepository.ts';
 
 export const REVIEW_PAGE_PREFIX = '/r';
-/** Each link carries all its comments, so a page is short. */
-export const CHANGED_LINKS_PAGE_SIZE = 10;
 const TOKEN_BYTE_COUNT = 16;
 
 export type ReviewDependencies = MediaDependencies & Pick<CoreDependencies, 'jobQueue' | 'secretCipher'>;
@@ -41,7 +39,7 @@ function toReviewComment(comment: VisibleComment): ReviewComment {
 }
 
 export async function listComments(database: Database, reviewLinkId: string): Promise<ReviewComment[]> {
-  return (await listCommentRows(database, reviewLinkId)).map(toReviewComment);
+  return (await listCommentRows(database, { reviewLinkId })).map(toReviewComment);
 }
 
 function toServerReviewLink(
@@ -65,7 +63,8 @@ function toServerReviewLink(
 }
 
 async function readServerReviewLink(dependencies: ReviewDependencies, link: ReviewLinkRow): Promise<ServerReviewLink> {
-  return toServerReviewLink(dependencies, { ...link, comments: await listCommentRows(dependencies.database, link.id) });
+  const comments = await listCommentRows(dependencies.database, { reviewLinkId: link.id });
+  return toServerReviewLink(dependencies, { ...link, comments });
 }
 
 export async function createReviewLink(
@@ -126,10 +125,6 @@ export async function listChangedReviewLinks(
   userId: string,
   cursor: string | undefined,
 ): Promise<RouteResponse<typeof listChangedReviewLinksRoute>> {
-  const { rows, ...page } = await readChangePage(selectLinksWithComments(dependencies.database), {
-    userId,
-    cursor,
-    pageSize: CHANGED_LINKS_PAGE_SIZE,
-  });
+  const { rows, ...page } = await readChangedLinks(withCamelCaseJson(dependencies.database), userId, cursor);
   return { reviewLinks: rows.map((link) => toServerReviewLink(dependencies, link)), ...page };
 }

@@ -1,7 +1,11 @@
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { createChangePageReader } from '../../database/createChangePageReader.ts';
 import type { Database, Tables } from '../../database/Database.ts';
-import { withCamelCaseJson } from '../../database/withCamelCaseJson.ts';
+import { precompileQuery, type GetPlaceholder } from '../../database/precompileQuery.ts';
+
+/** Each link carries all its comments, so a page is short. */
+export const CHANGED_LINKS_PAGE_SIZE = 10;
 
 export type ReviewLinkRow = Selectable<Tables['reviewLinks']>;
 type ReviewCommentRow = Selectable<Tables['reviewComments']>;
@@ -12,10 +16,7 @@ export type VisibleComment = Pick<ReviewCommentRow, 'id' | 'authorName' | 'text'
 };
 export type ReviewLinkWithComments = ReviewLinkRow & { comments: VisibleComment[] };
 
-type ReviewLinkKey =
-  | Pick<ReviewLinkRow, 'tokenHash'>
-  | Pick<ReviewLinkRow, 'userId' | 'id'>
-  | Pick<ReviewLinkRow, 'userId' | 'idempotencyKey'>;
+type ReviewLinkKey = Pick<ReviewLinkRow, 'userId' | 'id'> | Pick<ReviewLinkRow, 'userId' | 'idempotencyKey'>;
 
 export function findReviewLink(database: Database, key: ReviewLinkKey): Promise<ReviewLinkRow | undefined> {
   return database
@@ -23,6 +24,15 @@ export function findReviewLink(database: Database, key: ReviewLinkKey): Promise<
     .selectAll()
     .where((builder) => builder.and(key))
     .executeTakeFirst();
+}
+
+const listLinksByTokenHash = precompileQuery((database, getPlaceholder: GetPlaceholder<{ tokenHash: string }>) =>
+  database.selectFrom('reviewLinks').selectAll().where('tokenHash', '=', getPlaceholder('tokenHash')),
+);
+
+export async function findLinkByTokenHash(database: Database, tokenHash: string): Promise<ReviewLinkRow | undefined> {
+  const [link] = await listLinksByTokenHash(database, { tokenHash });
+  return link;
 }
 
 /** `transaction` must hold the user's lock, as for `reviseReviewLink`. */
@@ -33,7 +43,7 @@ export function insertReviewLink(
   return transaction.insertInto('reviewLinks').values(link).returningAll().executeTakeFirstOrThrow();
 }
 
-/** Puts the link into the app's next sync. `transaction` must hold the user's lock; see `readChangePage`. */
+/** Puts the link into the app's next sync. `transaction` must hold the user's lock; see `createChangePageReader`. */
 export function reviseReviewLink(
   transaction: Database,
   reviewLinkId: string,
@@ -59,19 +69,15 @@ function selectComments(database: Database): SelectQueryBuilder<Tables, 'reviewC
     .orderBy('createdAt');
 }
 
-export function listCommentRows(database: Database, reviewLinkId: string): Promise<VisibleComment[]> {
-  return selectComments(database).where('reviewLinkId', '=', reviewLinkId).execute();
-}
+export const listCommentRows = precompileQuery((database, getPlaceholder: GetPlaceholder<{ reviewLinkId: string }>) =>
+  selectComments(database).where('reviewLinkId', '=', getPlaceholder('reviewLinkId')),
+);
 
-export function selectLinksWithComments(
-  database: Database,
-): SelectQueryBuilder<Tables, 'reviewLinks', ReviewLinkWithComments> {
+/** Its `database` argument must come from `withCamelCaseJson`. */
+export const readChangedLinks = createChangePageReader((database) => {
   const comments = selectComments(database).where('reviewLinkId', '=', sql.ref<string>('reviewLinks.id'));
-  return withCamelCaseJson(database)
-    .selectFrom('reviewLinks')
-    .selectAll()
-    .select(jsonArrayFrom(comments).as('comments'));
-}
+  return database.selectFrom('reviewLinks').selectAll().select(jsonArrayFrom(comments).as('comments'));
+}, CHANGED_LINKS_PAGE_SIZE);
 
 export async function listCommentIdempotencyKeys(database: Database, reviewLinkId: string): Promise<string[]> {
   const rows = await database

@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS } from '../../../test/setUpPublishingServer.ts';
 import { setUpReviewServer } from '../../../test/setUpReviewServer.ts';
 import { deleteUnusedMedia } from '../media/mediaJobs.ts';
 import { deleteOldReviewLinks } from './reviewJobs.ts';
-import { CHANGED_LINKS_PAGE_SIZE } from './reviewLinksService.ts';
+import { CHANGED_LINKS_PAGE_SIZE } from './reviewRepository.ts';
 
 const testServer = await setUpReviewServer();
 const { server, clock, database, dependencies, createUser, prepareUpload, listMediaFileNames } = testServer;
