@@ -8,7 +8,7 @@ import { weekPlanSchema } from './weekPlan.ts';
 const seriesSchema = z.object({ id: z.uuid(), name: z.string() });
 export type Series = z.infer<typeof seriesSchema>;
 
-/** A brand with its plans and signals. It is stored under one key. */
+/** A brand with its plans and signals. Its week plans have their own storage key. */
 export const brandSchema = z.object({
   id: z.uuid(),
   createdAt: instantSchema,

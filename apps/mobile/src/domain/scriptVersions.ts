@@ -1,4 +1,3 @@
-// The functions that take a `script` and return nothing mutate it. Call them on a draft.
 import { compareInstants } from './compareInstants.ts';
 import { findScriptVersion, type Beat, type Script, type ScriptVersion } from './script.ts';
 import type { Take } from './take.ts';
@@ -24,28 +23,34 @@ export function listScriptVersions(script: Script): ScriptVersion[] {
   );
 }
 
-export function setCurrentVersion(script: Script, versionId: string): void {
-  const version = findScriptVersion(script, versionId);
-  if (!version) return;
-  script.previousVersions = listScriptVersions(script).filter(({ id }) => id !== versionId);
-  script.currentVersion = version;
-  if (script.offeredVersionId === versionId) script.offeredVersionId = null;
+export function setCurrentVersion(script: Script, versionId: string): Script {
+  const currentVersion = findScriptVersion(script, versionId);
+  if (!currentVersion) return script;
+  return {
+    ...script,
+    currentVersion,
+    previousVersions: listScriptVersions(script).filter(({ id }) => id !== versionId),
+    offeredVersionId: script.offeredVersionId === versionId ? null : script.offeredVersionId,
+  };
 }
 
 /** Also drops the oldest versions beyond the limit, except those that a take references. */
-function appendToHistory(script: Script, version: ScriptVersion, takes: readonly Take[]): void {
+function appendToHistory(script: Script, version: ScriptVersion, takes: readonly Take[]): Script {
   const versions = [...script.previousVersions, version];
   const expiredVersions = versions
     .filter((candidate) => !isFilmed(candidate, takes))
     .slice(0, -MAX_UNFILMED_VERSION_COUNT);
-  script.previousVersions = versions.filter((candidate) => !expiredVersions.includes(candidate));
+  return { ...script, previousVersions: versions.filter((candidate) => !expiredVersions.includes(candidate)) };
+}
+
+function removeFromHistory(script: Script, versionId: string): Script {
+  return { ...script, previousVersions: script.previousVersions.filter(({ id }) => id !== versionId) };
 }
 
 /** Adds `version` to the history and offers it to the creator. Repeating it has no effect. */
-export function offerRewrite(script: Script, version: ScriptVersion, takes: readonly Take[]): void {
-  if (findScriptVersion(script, version.id)) return;
-  appendToHistory(script, version, takes);
-  script.offeredVersionId = version.id;
+export function offerRewrite(script: Script, version: ScriptVersion, takes: readonly Take[]): Script {
+  if (findScriptVersion(script, version.id)) return script;
+  return { ...appendToHistory(script, version, takes), offeredVersionId: version.id };
 }
 
 /** Makes `version` current, or only offers it when the script no longer has `baseBeats`. */
@@ -53,9 +58,10 @@ export function applyRewrite(
   script: Script,
   { version, baseBeats }: { version: ScriptVersion; baseBeats: readonly Beat[] },
   takes: readonly Take[],
-): void {
-  offerRewrite(script, version, takes);
-  if (areBeatsEqual(script.currentVersion.beats, baseBeats)) setCurrentVersion(script, version.id);
+): Script {
+  const updatedScript = offerRewrite(script, version, takes);
+  const hasBaseBeats = areBeatsEqual(script.currentVersion.beats, baseBeats);
+  return hasBaseBeats ? setCurrentVersion(updatedScript, version.id) : updatedScript;
 }
 
 /**
@@ -66,19 +72,16 @@ export function applyEdit(
   script: Script,
   edit: Pick<ScriptVersion, 'id' | 'createdAt' | 'beats'>,
   takes: readonly Take[],
-): void {
+): Script {
   const { currentVersion, previousVersions } = script;
-  if (areBeatsEqual(currentVersion.beats, edit.beats)) return;
+  if (areBeatsEqual(currentVersion.beats, edit.beats)) return script;
   const isMutable = currentVersion.origin === 'edited' && !isFilmed(currentVersion, takes);
   const equalVersion = previousVersions.findLast(({ beats }) => areBeatsEqual(beats, edit.beats));
 
   if (equalVersion) {
-    setCurrentVersion(script, equalVersion.id);
-    if (isMutable) script.previousVersions = script.previousVersions.filter(({ id }) => id !== currentVersion.id);
-  } else if (isMutable) {
-    currentVersion.beats = edit.beats;
-  } else {
-    appendToHistory(script, { ...currentVersion, ...edit, origin: 'edited' }, takes);
-    setCurrentVersion(script, edit.id);
+    const revertedScript = setCurrentVersion(script, equalVersion.id);
+    return isMutable ? removeFromHistory(revertedScript, currentVersion.id) : revertedScript;
   }
+  if (isMutable) return { ...script, currentVersion: { ...currentVersion, beats: edit.beats } };
+  return setCurrentVersion(appendToHistory(script, { ...currentVersion, ...edit, origin: 'edited' }, takes), edit.id);
 }

@@ -8,8 +8,8 @@ function createStoreWithIdea() {
   const disk = createFakeDisk();
   const { keyValueStorage } = createFakeStorage(disk);
   const store = createAppStore(keyValueStorage);
-  const { idea } = buildScriptedIdea();
-  store.saveRecord('ideas', idea);
+  store.saveRecord('ideas', buildScriptedIdea().idea);
+  const [idea] = store.getState().ideas.values();
   const renameIdea = (title) => store.updateRecord('ideas', idea.id, (draft) => void (draft.title = title));
   return { disk, keyValueStorage, store, idea, renameIdea, reopenStore: () => createAppStore(keyValueStorage) };
 }
@@ -64,7 +64,7 @@ describe('a brand', () => {
   ])('stores the change %j in %j', (changes, entryNames) => {
     const { store, keyValueStorage } = createStoreWithBrand();
     const writeValue = jest.spyOn(keyValueStorage, 'writeValue');
-    store.saveRecord('brands', { ...brand, ...changes });
+    store.saveRecord('brands', { ...store.getState().brands.get(brand.id), ...changes });
     expect(writeValue.mock.calls.map(([key]) => key)).toEqual(entryNames.map((name) => `${name}/${brand.id}`));
   });
 

@@ -1,17 +1,22 @@
 import { produce, type Draft } from 'immer';
+import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../device/storage/StorageServices.ts';
+import type { Collection } from './Collection.ts';
 import { loadState } from './loadState.ts';
-import { listChangedEntryNames, listEntryNames, sortKeysForDeletion } from './storageKeys.ts';
-import { serializeEntry, type EntryName } from './storedEntry.ts';
-import type {
-  AppState,
-  CollectionName,
-  Collections,
-  Records,
-  TransientState,
-  ValueName,
-  Values,
+import { parseChanges } from './parseChanges.ts';
+import { listChangedEntries, listRecordKeys, sortKeysForDeletion } from './storageKeys.ts';
+import { serializeEntry } from './storedEntry.ts';
+import {
+  COLLECTION_SCHEMAS,
+  VALUE_SCHEMAS,
+  type AppState,
+  type CollectionName,
+  type Collections,
+  type Records,
+  type TransientState,
+  type ValueName,
+  type Values,
 } from './storeSchema.ts';
 
 /** Mutates an Immer draft. Parts that it leaves unchanged keep their identity. */
@@ -44,8 +49,8 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
   const { getState, getInitialState, setState, subscribe } = createStore(() => loadState(storage));
   let unreadableKeys = new Set(getState().unreadableKeys);
 
-  function writeEntry(entryName: EntryName, key: string, data: unknown): void {
-    const text = serializeEntry(entryName, data);
+  function writeEntry(key: string, data: unknown): void {
+    const text = serializeEntry(data);
     if (unreadableKeys.has(key)) {
       storage.writeValue(UNREADABLE_PREFIX + key, storage.readValue(key) ?? '');
       unreadableKeys.delete(key);
@@ -53,23 +58,27 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     storage.writeValue(key, text);
   }
 
-  function getCollection<Name extends CollectionName>(name: Name): ReadonlyMap<string, Records[Name]> {
+  function getCollection<Name extends CollectionName>(name: Name): Collection<Records[Name]> {
     const collections: Collections = getState();
     return collections[name];
   }
 
-  function writeRecord<Name extends CollectionName>(name: Name, record: Records[Name]): void {
-    for (const entryName of listChangedEntryNames(name, record, getCollection(name).get(record.id)))
-      writeEntry(entryName, `${entryName}/${record.id}`, record);
+  /** Returns the record as it was stored. */
+  function writeRecord<Name extends CollectionName>(name: Name, record: Records[Name]): Records[Name] {
+    const schemas: { [Key in CollectionName]: z.ZodType<Records[Key]> } = COLLECTION_SCHEMAS;
+    const previousRecord = getCollection(name).get(record.id);
+    const validRecord = parseChanges(schemas[name], record, previousRecord);
+    for (const { key, data } of listChangedEntries(name, validRecord, previousRecord)) writeEntry(key, data);
+    return validRecord;
   }
 
   const saveRecord: AppStore['saveRecord'] = (name, record) => {
-    writeRecord(name, record);
-    setState({ [name]: new Map(getCollection(name)).set(record.id, record) });
+    const savedRecord = writeRecord(name, record);
+    setState({ [name]: getCollection(name).withRecord(savedRecord) });
   };
 
   const saveValue: AppStore['saveValue'] = (name, value) => {
-    writeEntry(name, name, value);
+    writeEntry(name, VALUE_SCHEMAS[name].parse(value));
     setState({ [name]: value });
   };
 
@@ -91,14 +100,11 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
 
     saveRecords: (name, records) => {
       if (records.length === 0) return;
-      const collection = new Map(getCollection(name));
+      const savedRecords = [];
       try {
-        for (const record of records) {
-          writeRecord(name, record);
-          collection.set(record.id, record);
-        }
+        for (const record of records) savedRecords.push(writeRecord(name, record));
       } finally {
-        setState({ [name]: collection });
+        setState({ [name]: getCollection(name).withRecords(savedRecords) });
       }
     },
 
@@ -110,10 +116,10 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     },
 
     deleteRecord: (name, id) => {
-      const collection = new Map(getCollection(name));
-      if (!collection.delete(id)) return;
-      for (const entryName of listEntryNames(name)) storage.deleteValue(`${entryName}/${id}`);
-      setState({ [name]: collection });
+      const collection = getCollection(name);
+      if (!collection.has(id)) return;
+      for (const key of listRecordKeys(name, id)) storage.deleteValue(key);
+      setState({ [name]: collection.withoutRecord(id) });
     },
 
     readUnreadableEntries: () =>

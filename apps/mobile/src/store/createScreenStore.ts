@@ -1,7 +1,8 @@
 import { combineUnsubscribes } from '../device/combineUnsubscribes.ts';
+import type { Unsubscribe } from '../device/Unsubscribe.ts';
 import type { AppState } from './storeSchema.ts';
 
-type Subscribe = (listener: () => void) => () => void;
+type Subscribe = (listener: () => void) => Unsubscribe;
 
 export type ReadableStore = { getState: () => AppState; subscribe: Subscribe };
 
@@ -15,18 +16,36 @@ export function createScreenStore(
   store: ReadableStore,
   { isVisible, subscribeToFocus }: ScreenVisibility,
 ): ReadableStore {
+  const listeners = new Set<() => void>();
   let state = store.getState();
+  let unsubscribe: Unsubscribe | undefined;
+
+  function notifyListeners(): void {
+    for (const listener of listeners) listener();
+  }
+
+  function subscribeToChanges(): Unsubscribe {
+    return combineUnsubscribes([
+      subscribeToFocus(notifyListeners),
+      store.subscribe(() => {
+        if (isVisible()) notifyListeners();
+      }),
+    ]);
+  }
+
   return {
     getState: () => {
       if (isVisible()) state = store.getState();
       return state;
     },
-    subscribe: (listener) =>
-      combineUnsubscribes([
-        subscribeToFocus(listener),
-        store.subscribe(() => {
-          if (isVisible()) listener();
-        }),
-      ]),
+    // The listeners share one subscription, so a write costs a hidden screen one call of `isVisible`.
+    subscribe: (listener) => {
+      if (listeners.size === 0) unsubscribe = subscribeToChanges();
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+        if (listeners.size === 0) unsubscribe?.();
+      };
+    },
   };
 }

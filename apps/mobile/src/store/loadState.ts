@@ -1,31 +1,37 @@
 import type { KeyValueStorage } from '../device/storage/StorageServices.ts';
 import type { Brand } from '../domain/brand.ts';
+import { Collection } from './Collection.ts';
 import { isEntryName, parseEntry, type EntryName, type ValidationMode } from './storedEntry.ts';
 import {
-  COLLECTION_SCHEMAS,
   DEFAULT_VALUES,
   type AppState,
   type Collections,
+  type Records,
   type TransientState,
   type Values,
 } from './storeSchema.ts';
 
-type StoredCollections = Omit<Collections, 'brands'> & {
-  brands: ReadonlyMap<string, Omit<Brand, 'weekPlans'>>;
-  weekPlans: ReadonlyMap<string, Pick<Brand, 'weekPlans'>>;
+type RecordEntries = Omit<Records, 'brands'> & {
+  brands: Omit<Brand, 'weekPlans'>;
+  weekPlans: Pick<Brand, 'id' | 'weekPlans'>;
 };
+type RecordLists = { [Name in keyof RecordEntries]: RecordEntries[Name][] };
 
-function joinWeekPlans({ brands, weekPlans, ...collections }: StoredCollections): Collections {
-  const joinedBrands = new Map<string, Brand>();
-  for (const [id, brand] of brands) joinedBrands.set(id, { ...brand, weekPlans: weekPlans.get(id)?.weekPlans ?? [] });
-  return { ...collections, brands: joinedBrands };
+function buildCollections({ brands, weekPlans, ideas, posts, queuedRequests, reviewLinks }: RecordLists): Collections {
+  const weekPlansByBrandId = new Map(weekPlans.map((entry) => [entry.id, entry.weekPlans]));
+  return {
+    brands: Collection.from(brands.map((brand) => ({ ...brand, weekPlans: weekPlansByBrandId.get(brand.id) ?? [] }))),
+    ideas: Collection.from(ideas),
+    posts: Collection.from(posts),
+    queuedRequests: Collection.from(queuedRequests),
+    reviewLinks: Collection.from(reviewLinks),
+  };
 }
 
 /** Reads every entry. An unreadable one is listed in `unreadableKeys` and does not affect the others. */
 export function loadState(storage: KeyValueStorage, validationMode: ValidationMode = 'fast'): AppState {
-  const collections: Partial<Record<EntryName, Map<string, unknown>>> = Object.fromEntries(
-    [...Object.keys(COLLECTION_SCHEMAS), 'weekPlans'].map((name) => [name, new Map<string, unknown>()]),
-  );
+  const records: RecordLists = { brands: [], weekPlans: [], ideas: [], posts: [], queuedRequests: [], reviewLinks: [] };
+  const recordsByEntryName: Partial<Record<EntryName, unknown[]>> = records;
   const values: Record<string, unknown> = { ...DEFAULT_VALUES };
   const unreadableKeys: string[] = [];
 
@@ -37,7 +43,7 @@ export function loadState(storage: KeyValueStorage, validationMode: ValidationMo
     try {
       const data = parseEntry(entryName, recordId, storage.readValue(key) ?? '', validationMode);
       if (recordId === undefined) values[entryName] = data;
-      else collections[entryName]?.set(recordId, data);
+      else recordsByEntryName[entryName]?.push(data);
     } catch {
       // The error is dropped because a JSON syntax error quotes the user's text.
       unreadableKeys.push(key);
@@ -45,5 +51,5 @@ export function loadState(storage: KeyValueStorage, validationMode: ValidationMo
   }
 
   const transientState: TransientState = { isOnline: true, requestProgress: new Map(), unreadableKeys };
-  return { ...joinWeekPlans(collections as StoredCollections), ...(values as Values), ...transientState };
+  return { ...buildCollections(records), ...(values as Values), ...transientState };
 }

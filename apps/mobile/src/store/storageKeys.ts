@@ -4,6 +4,7 @@ import type { EntryName } from './storedEntry.ts';
 import type { CollectionName, Records } from './storeSchema.ts';
 
 type StoredRecord = Records[CollectionName];
+type Entry = { key: string; data: unknown };
 
 /** Each entry comes before those that it cannot be used without. */
 const DELETION_ORDER: readonly string[] = [
@@ -20,20 +21,33 @@ function isBrand(record: StoredRecord | undefined): record is Brand {
   return record !== undefined && 'weekPlans' in record;
 }
 
-/** The entries that hold a record of the collection. The record exists while the last one does. */
-export function listEntryNames(name: CollectionName): EntryName[] {
-  return name === 'brands' ? ['weekPlans', 'brands'] : [name];
+function getRecordKey(entryName: EntryName, id: string): string {
+  return `${entryName}/${id}`;
 }
 
-/** The entries to write when `record` replaces `previousRecord`. */
-export function listChangedEntryNames(
+/** The keys that hold a record of the collection. The record exists while the last one does. */
+export function listRecordKeys(name: CollectionName, id: string): string[] {
+  const key = getRecordKey(name, id);
+  return name === 'brands' ? [getRecordKey('weekPlans', id), key] : [key];
+}
+
+/** The entries to write when `record` replaces `previousRecord`, in the order of `listRecordKeys`. */
+export function listChangedEntries(
   name: CollectionName,
   record: StoredRecord,
   previousRecord: StoredRecord | undefined,
-): EntryName[] {
-  if (!isBrand(record) || !isBrand(previousRecord)) return listEntryNames(name);
-  if (record.weekPlans === previousRecord.weekPlans) return ['brands'];
-  return shallow(record, { ...previousRecord, weekPlans: record.weekPlans }) ? ['weekPlans'] : listEntryNames(name);
+): Entry[] {
+  const key = getRecordKey(name, record.id);
+  if (!isBrand(record)) return [{ key, data: record }];
+
+  const { weekPlans, ...brandFields } = record;
+  const weekPlansEntry = { key: getRecordKey('weekPlans', record.id), data: { id: record.id, weekPlans } };
+  const brandEntry = { key, data: brandFields };
+  if (isBrand(previousRecord)) {
+    if (weekPlans === previousRecord.weekPlans) return [brandEntry];
+    if (shallow(record, { ...previousRecord, weekPlans })) return [weekPlansEntry];
+  }
+  return [weekPlansEntry, brandEntry];
 }
 
 /** In this order, a deletion that stops halfway leaves a usable library. Keys that nothing depends on come first. */

@@ -11,6 +11,7 @@ import { profileSchema } from '../domain/profile.ts';
 import { queuedRequestSchema } from '../domain/queuedRequest.ts';
 import { reviewLinkSchema } from '../domain/reviewLink.ts';
 import { DEFAULT_TELEPROMPTER_SETTINGS, teleprompterSettingsSchema } from '../domain/teleprompterSettings.ts';
+import type { Collection } from './Collection.ts';
 
 /** Each record of a collection has its own storage key, `<collection>/<id>`. */
 export const COLLECTION_SCHEMAS = {
@@ -37,7 +38,7 @@ export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
 export type ValueName = keyof typeof VALUE_SCHEMAS;
 export type Records = { [Name in CollectionName]: z.infer<(typeof COLLECTION_SCHEMAS)[Name]> };
 export type Values = { [Name in ValueName]: z.infer<(typeof VALUE_SCHEMAS)[Name]> };
-export type Collections = { [Name in CollectionName]: ReadonlyMap<string, Records[Name]> };
+export type Collections = { [Name in CollectionName]: Collection<Records[Name]> };
 
 export const DEFAULT_VALUES: Values = {
   profile: null,

@@ -34,9 +34,9 @@ function formatEntry(dataLength: number, dataText: string): string {
   return `{"version":${FORMAT_VERSION},"dataLength":${dataLength},"data":${dataText}}`;
 }
 
-/** Throws when `data` does not match the entry's schema. */
-export function serializeEntry(entryName: EntryName, data: unknown): string {
-  const dataText = JSON.stringify(ENTRY_SCHEMAS[entryName].parse(data));
+/** `data` must already be validated. */
+export function serializeEntry(data: unknown): string {
+  const dataText = JSON.stringify(data);
   return formatEntry(dataText.length, dataText);
 }
 

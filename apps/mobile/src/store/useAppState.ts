@@ -1,5 +1,5 @@
-import { createContext, use, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { createContext, use, useRef, useSyncExternalStore } from 'react';
+import { areSelectionsEqual } from './areSelectionsEqual.ts';
 import type { ReadableStore } from './createScreenStore.ts';
 import type { AppState } from './storeSchema.ts';
 
@@ -12,6 +12,10 @@ export const StoreContext = createContext<ReadableStore | null>(null);
 export function useAppState<Selection>(selector: (state: AppState) => Selection): Selection {
   const store = use(StoreContext);
   if (!store) throw new Error('useAppState requires a StoreContext provider');
-  const selectStableValue = useShallow(selector);
-  return useSyncExternalStore(store.subscribe, () => selectStableValue(store.getState()));
+  const selectionRef = useRef<Selection>(undefined);
+  return useSyncExternalStore(store.subscribe, () => {
+    const selection = selector(store.getState());
+    if (!areSelectionsEqual(selectionRef.current, selection)) selectionRef.current = selection;
+    return selectionRef.current as Selection;
+  });
 }

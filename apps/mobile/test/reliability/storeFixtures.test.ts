@@ -28,7 +28,7 @@ describe.each(Object.entries(STORE_FIXTURES))('a store of format version %s', (_
 });
 
 it('has a fixture of the current format version with an entry of every kind', () => {
-  const { version } = JSON.parse(serializeEntry('profile', null));
+  const { version } = JSON.parse(serializeEntry(null));
   const entryNames = new Set(Object.keys(STORE_FIXTURES[version]).map((key) => key.split('/')[0]));
   expect(entryNames).toEqual(new Set([...Object.keys({ ...COLLECTION_SCHEMAS, ...VALUE_SCHEMAS }), 'weekPlans']));
 });

@@ -6,7 +6,7 @@ import { createSerialTask } from './createSerialTask.ts';
 import { selectReminderSources } from './selectReminderSources.ts';
 import { syncReminders } from './syncReminders.ts';
 
-/** Typing writes to the store on every keystroke. */
+/** Typing writes to the store on every keystroke, so a sync waits for a period of this length without changes. */
 const DEBOUNCE_DELAY_MS = 1000;
 
 /** Keeps the device's reminders equal to the store's until the returned function is called. */
@@ -20,14 +20,22 @@ export function startReminderSync(runtime: AppRuntime): () => void {
     reminders = await syncReminders(runtime, reminders);
   }, errorReporter.reportError);
 
+  /** Starts the debounce timer if the sources changed since the last call, and returns whether they did. */
+  function debounceChanges(): boolean {
+    const previousSources = sources;
+    sources = selectReminderSources(runtime.store.getState());
+    if (shallow(sources, previousSources)) return false;
+    debounceTimer = setTimeout(() => {
+      debounceTimer = undefined;
+      if (!debounceChanges()) runSync();
+    }, DEBOUNCE_DELAY_MS);
+    return true;
+  }
+
   runSync();
   return combineUnsubscribes([
-    runtime.store.subscribe((state) => {
-      const previousSources = sources;
-      sources = selectReminderSources(state);
-      if (shallow(sources, previousSources)) return;
-      clearTimeout(debounceTimer);
-      debounceTimer = setTimeout(runSync, DEBOUNCE_DELAY_MS);
+    runtime.store.subscribe(() => {
+      if (debounceTimer === undefined) debounceChanges();
     }),
     // Timers stop in the background, so leaving syncs the last write. Returning replaces the reminders that fired.
     appState.subscribeToForeground(runSync),

@@ -1,3 +1,4 @@
+import { replaceById } from '../../domain/replaceById.ts';
 import type { Beat, Script, ScriptReference } from '../../domain/script.ts';
 import { applyEdit, setCurrentVersion } from '../../domain/scriptVersions.ts';
 import type { Take } from '../../domain/take.ts';
@@ -13,12 +14,14 @@ export function addScript({ store }: AppRuntime, ideaId: string, script: Script)
 export function updateScript(
   { store }: AppRuntime,
   { ideaId, scriptId }: ScriptReference,
-  recipe: (draft: Script, takes: readonly Take[]) => void,
+  transformScript: (script: Script, takes: readonly Take[]) => Script,
 ): void {
-  store.updateRecord('ideas', ideaId, (idea) => {
-    const script = idea.scripts.find(({ id }) => id === scriptId);
-    if (script) recipe(script, idea.takes);
-  });
+  const idea = store.getState().ideas.get(ideaId);
+  const script = idea?.scripts.find(({ id }) => id === scriptId);
+  if (!idea || !script) return;
+  const updatedScript = transformScript(script, idea.takes);
+  if (updatedScript !== script)
+    store.saveRecord('ideas', { ...idea, scripts: replaceById(idea.scripts, updatedScript) });
 }
 
 export function saveBeats(runtime: AppRuntime, reference: ScriptReference, beats: Beat[]): void {
@@ -33,7 +36,5 @@ export function restoreScriptVersion(runtime: AppRuntime, reference: ScriptRefer
 
 /** The version stays in the history. */
 export function declineOfferedVersion(runtime: AppRuntime, reference: ScriptReference): void {
-  updateScript(runtime, reference, (script) => {
-    script.offeredVersionId = null;
-  });
+  updateScript(runtime, reference, (script) => ({ ...script, offeredVersionId: null }));
 }

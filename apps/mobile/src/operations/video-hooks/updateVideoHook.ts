@@ -1,5 +1,6 @@
 import { MAX_VIDEO_HOOK_LENGTH } from '@creator/contracts/generationApi';
 import { formatCount } from '../../domain/formatCount.ts';
+import { replaceById } from '../../domain/replaceById.ts';
 import { sanitizeText } from '../../domain/sanitizeText.ts';
 import type { VideoHook, VideoHookReference } from '../../domain/videoHook.ts';
 import { selectVideoHook } from '../../store/scriptSelectors.ts';
@@ -8,9 +9,7 @@ import { recordVoiceSignal, removeVoiceSignal } from '../generation/voiceSignals
 
 function saveVideoHook({ store }: AppRuntime, ideaId: string, videoHook: VideoHook): void {
   const idea = store.getState().ideas.get(ideaId);
-  if (!idea) return;
-  const videoHooks = idea.videoHooks.map((candidate) => (candidate.id === videoHook.id ? videoHook : candidate));
-  store.saveRecord('ideas', { ...idea, videoHooks });
+  if (idea) store.saveRecord('ideas', { ...idea, videoHooks: replaceById(idea.videoHooks, videoHook) });
 }
 
 /** Keeping or skipping records a voice signal. The state `new` undoes that, and removes the signal. */
