@@ -115,7 +115,7 @@ export function createFakeSystem(fetch: SystemServices['fetch']): {
       },
       chooseMenuItem: async (items, title) => {
         controls.shownDialogs.push({ title });
-        return items.find((item) => item.label === controls.dialogAnswers.menuLabel) ?? null;
+        return items.find((item) => item.label === controls.dialogAnswers.menuLabel && !item.isDisabled) ?? null;
       },
       promptForText: async (options) => {
         controls.shownDialogs.push(options);

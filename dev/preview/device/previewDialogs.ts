@@ -21,11 +21,12 @@ function showDialog({ title, message, input, items, cancelLabel = 'Cancel' }: Di
   if (title) form.append(createElement('h2', { textContent: title }));
   if (message) form.append(createElement('p', { textContent: message }));
   if (input) form.append(input);
-  for (const [index, { label, isDestructive }] of items.entries()) {
+  for (const [index, { label, isDestructive, isDisabled = false }] of items.entries()) {
     form.append(
       createElement('button', {
         textContent: label,
         value: String(index),
+        disabled: isDisabled,
         className: isDestructive ? 'destructive' : '',
       }),
     );

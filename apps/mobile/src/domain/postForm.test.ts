@@ -44,11 +44,11 @@ it.each([
     { choices: { privacyLevel: 'FOLLOWER_OF_CREATOR' } },
     /Choose who can view/,
   ],
-  ['an empty commercial disclosure', { choices: { isCommercialContent: true } }, /your brand, another brand or both/],
+  ['an empty commercial disclosure', { choices: { isCommercialContent: true } }, /yourself, a third party, or both/],
   [
     'private branded content',
     { choices: { isCommercialContent: true, isBrandedContent: true, privacyLevel: 'SELF_ONLY' } },
-    /can’t be private/,
+    /cannot be set to private/,
   ],
   ['missing creator info', { creatorInfo: null }, /haven’t loaded/],
   ['a capped creator', { creatorInfo: { status: 'blocked', platformMessage: 'Cap' } }, /isn’t taking posts/],

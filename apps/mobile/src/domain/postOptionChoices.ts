@@ -15,6 +15,8 @@ export type PostOptionChoices = Omit<TikTokOptions, 'platform' | 'privacyLevel'>
 
 type PostOptionsResult = { status: 'valid'; options: PostOptions } | { status: 'invalid'; message: string };
 
+export const PRIVATE_BRANDED_CONTENT_MESSAGE = 'Branded content visibility cannot be set to private.';
+
 /** The initial state that the platforms prescribe, overridden by what was confirmed before. */
 export function createOptionChoices(confirmedOptions: PostOptions | null): PostOptionChoices {
   const choices = {
@@ -32,6 +34,15 @@ export function createOptionChoices(confirmedOptions: PostOptions | null): PostO
   return { ...choices, isCommercialContent: choices.promotesOwnBrand || choices.isBrandedContent };
 }
 
+/** In the wording that TikTok prescribes. Publishing must be disabled while there is a problem. */
+export function findDisclosureProblem(choices: PostOptionChoices): string | null {
+  const { isCommercialContent, promotesOwnBrand, isBrandedContent, privacyLevel } = choices;
+  if (!isCommercialContent) return null;
+  if (!promotesOwnBrand && !isBrandedContent)
+    return 'You need to indicate if your content promotes yourself, a third party, or both.';
+  return isBrandedContent && privacyLevel === 'SELF_ONLY' ? PRIVATE_BRANDED_CONTENT_MESSAGE : null;
+}
+
 function buildTikTokOptions(choices: PostOptionChoices, creatorInfo: CreatorInfo | null): PostOptionsResult {
   const { privacyLevel, isCommercialContent, coverTimeMs } = choices;
   const promotesOwnBrand = isCommercialContent && choices.promotesOwnBrand;
@@ -40,13 +51,14 @@ function buildTikTokOptions(choices: PostOptionChoices, creatorInfo: CreatorInfo
   if (!creatorInfo)
     return { status: 'invalid', message: 'TikTok’s settings haven’t loaded. Reload them, or leave TikTok out.' };
   if (creatorInfo.status === 'blocked')
-    return { status: 'invalid', message: 'TikTok isn’t taking posts from this account right now. Leave it out.' };
+    return {
+      status: 'invalid',
+      message: 'TikTok isn’t taking posts from this account right now. Try again later, or leave it out.',
+    };
   if (privacyLevel === null || !creatorInfo.privacyLevelOptions.includes(privacyLevel))
     return { status: 'invalid', message: 'Choose who can view this on TikTok.' };
-  if (isCommercialContent && !promotesOwnBrand && !isBrandedContent)
-    return { status: 'invalid', message: 'Tell TikTok whether this promotes your brand, another brand or both.' };
-  if (isBrandedContent && privacyLevel === 'SELF_ONLY')
-    return { status: 'invalid', message: 'Branded content can’t be private on TikTok.' };
+  const disclosureProblem = findDisclosureProblem(choices);
+  if (disclosureProblem !== null) return { status: 'invalid', message: disclosureProblem };
 
   return {
     status: 'valid',

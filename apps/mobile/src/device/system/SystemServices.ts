@@ -20,7 +20,7 @@ export type ConfirmOptions = {
   cancelLabel?: string;
   isDestructive?: boolean;
 };
-export type MenuItem = { label: string; isDestructive?: boolean };
+export type MenuItem = { label: string; isDestructive?: boolean; isDisabled?: boolean };
 export type TextPromptOptions = { title: string; message?: string; confirmLabel: string; defaultText?: string };
 
 export type Dialogs = {

@@ -29,6 +29,7 @@ export const dialogs: Dialogs = {
           title,
           options: [...items.map((item) => item.label), 'Cancel'],
           cancelButtonIndex: items.length,
+          disabledButtonIndices: items.flatMap((item, index) => (item.isDisabled ? [index] : [])),
           destructiveButtonIndex: items.flatMap((item, index) => (item.isDestructive ? [index] : [])),
         },
         (selectedIndex) => {

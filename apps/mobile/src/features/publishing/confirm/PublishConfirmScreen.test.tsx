@@ -168,6 +168,64 @@ it("keeps a draft's edited caption when the sheet closes", async () => {
   expect(device.system.shownDialogs).toEqual([]);
 });
 
+it('opens the mobile YouTube terms from their notice', async () => {
+  const { device } = await openConfirm();
+  await fireEvent.press(screen.getByRole('link', { name: /you certify that the content you are uploading/ }));
+  expect(device.system.openedUrls).toEqual(['http://m.youtube.com/terms']);
+});
+
+describe("TikTok's commercial content disclosure", () => {
+  async function enableDisclosure() {
+    const posts = [buildPost({ source: SOURCE, platform: 'tiktok' })];
+    const context = await openConfirm({ posts, account: buildLinkedUser(['tiktok']) });
+    context.api.stubResponse(getCreatorInfoRoute, {
+      status: 'allowed',
+      nickname: 'Maya Lifts',
+      privacyLevelOptions: ['PUBLIC_TO_EVERYONE', 'SELF_ONLY'],
+      isCommentDisabled: false,
+      isDuetDisabled: false,
+      isStitchDisabled: false,
+      maxDurationMs: 600_000,
+    });
+    await pressButton('Reload');
+    await fireEvent(await screen.findByLabelText('Commercial content'), 'valueChange', true);
+    return context;
+  }
+
+  async function choosePrivateAudience(device) {
+    device.system.dialogAnswers.menuLabel = 'Only me';
+    await pressButton(/^Who can view/);
+  }
+
+  const getBrandedCheckbox = () => screen.getByRole('checkbox', { name: 'Branded content' });
+
+  it.each(['Publish now', 'Schedule 1 post'])('disables %s while no option is checked', async (name) => {
+    await enableDisclosure();
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
+  it('adds the Branded Content Policy to the declaration', async () => {
+    await enableDisclosure();
+    await fireEvent.press(getBrandedCheckbox());
+    expect(screen.getByRole('link')).toHaveTextContent(
+      'By posting, you agree to TikTok’s Branded Content Policy and Music Usage Confirmation.',
+    );
+  });
+
+  it('disables the private audience for branded content', async () => {
+    const { device } = await enableDisclosure();
+    await fireEvent.press(getBrandedCheckbox());
+    await choosePrivateAudience(device);
+    expect(screen.queryByText('Only me')).toBeNull();
+  });
+
+  it('disables branded content for the private audience', async () => {
+    const { device } = await enableDisclosure();
+    await choosePrivateAudience(device);
+    expect(getBrandedCheckbox()).toBeDisabled();
+  });
+});
+
 describe('editing a scheduled post', () => {
   const post = buildScheduledPost({ source: SOURCE });
 

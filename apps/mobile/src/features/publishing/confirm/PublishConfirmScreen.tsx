@@ -6,14 +6,11 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { useDiscardPrompt } from '../../../components/useDiscardPrompt.ts';
-import { Button } from '../../../design-system/Button.tsx';
-import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { PageSheet } from '../../../design-system/PageSheet.tsx';
-import { Row } from '../../../design-system/Row.tsx';
 import { Separator } from '../../../design-system/Separator.tsx';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
+import { Text } from '../../../design-system/Text.tsx';
 import { findExportedVideo, type ExportedVideo } from '../../../domain/exportedVideo.ts';
-import { formatCount } from '../../../domain/formatCount.ts';
 import type { Post } from '../../../domain/post.ts';
 import type { PublishMode } from '../../../domain/postForm.ts';
 import { requestNotificationPermission } from '../../../operations/notifications/requestNotificationPermission.ts';
@@ -22,7 +19,7 @@ import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { useCloseWhenMissing } from '../useCloseWhenMissing.ts';
 import { PostFormSection } from './PostFormSection.tsx';
-import { PublishNotices } from './PublishNotices.tsx';
+import { PublishButtons } from './PublishButtons.tsx';
 import { usePostForms } from './usePostForms.ts';
 import { useSectionScroll } from './useSectionScroll.ts';
 import { VideoSummary } from './VideoSummary.tsx';
@@ -78,7 +75,6 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
     else navigation.dispatch(StackActions.replace('Published', { postIds }));
   }
 
-  const isDisabled = selectedEntries.length === 0;
   return (
     <PageSheet
       title={isEditing ? 'Edit post' : 'Ready to post?'}
@@ -94,20 +90,7 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
               action={{ label: 'Show', onPress: () => scrollToSection(invalidEntry.post.id) }}
             />
           )}
-          <Row>
-            <Button
-              label="Publish now"
-              variant="secondary"
-              isDisabled={isDisabled}
-              onPress={() => submitPosts('now')}
-            />
-            <Button
-              label={isDisabled ? 'Schedule' : `Schedule ${formatCount(selectedEntries.length, 'post')}`}
-              isDisabled={isDisabled}
-              onPress={() => submitPosts('schedule')}
-              style={commonStyles.fill}
-            />
-          </Row>
+          <PublishButtons selectedEntries={selectedEntries} onSubmit={submitPosts} />
         </>
       }
     >
@@ -139,7 +122,9 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
             />
           </View>
         ))}
-        <PublishNotices selectedEntries={selectedEntries} />
+        <Text variant="footnote" color="textTertiary" style={styles.uploadNote}>
+          Your video uploads to our server once, and is deleted there after it’s posted.
+        </Text>
       </View>
     </PageSheet>
   );
@@ -152,4 +137,8 @@ export function PublishConfirmScreen({ route: { params } }: StaticScreenProps<Pu
   return video && <PublishConfirmSheet posts={posts} video={video} isEditing={params.isEditing ?? false} />;
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: 14 }, section: { gap: 14 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 14 },
+  section: { gap: 14 },
+  uploadNote: { marginTop: 'auto' },
+});

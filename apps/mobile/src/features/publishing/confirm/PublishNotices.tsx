@@ -1,70 +1,83 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../design-system/layout.ts';
-import { Text } from '../../../design-system/Text.tsx';
-import { useActionRunner } from '../../../design-system/useActionRunner.ts';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../../design-system/layout.ts';
+import { PressableScale } from '../../../design-system/PressableScale.tsx';
+import { Text, type TextProps } from '../../../design-system/Text.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
 import { useServices } from '../../../device/useServices.ts';
-import type { PostFormEntry } from './usePostForms.ts';
+import type { PostOptionChoices } from '../../../domain/postOptionChoices.ts';
 
-const POLICY_URLS = {
-  'Music Usage Confirmation': 'https://www.tiktok.com/legal/page/global/music-usage-confirmation/en',
-  'Branded Content Policy': 'https://www.tiktok.com/legal/page/global/bc-policy/en',
-  'YouTube Terms of Service': 'http://m.youtube.com/terms',
+type Policy = { label: string; url: string };
+
+const MUSIC_POLICY: Policy = {
+  label: 'Music Usage Confirmation',
+  url: 'https://www.tiktok.com/legal/page/global/music-usage-confirmation/en',
 };
+const BRANDED_CONTENT_POLICY: Policy = {
+  label: 'Branded Content Policy',
+  url: 'https://www.tiktok.com/legal/page/global/bc-policy/en',
+};
+const YOUTUBE_MOBILE_TERMS_URL = 'http://m.youtube.com/terms';
 
-function Notice({ children }: { children: ReactNode }): ReactNode {
+function NoticeText(textProps: TextProps): ReactNode {
+  return <Text variant="footnote" color="textTertiary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} {...textProps} />;
+}
+
+/** The whole notice takes the press, because one line of text is too small a touch target. */
+function LinkText({ children }: { children: string }): ReactNode {
   return (
-    <Text variant="footnote" color="textTertiary">
+    <NoticeText color="textSecondary" style={styles.link}>
       {children}
-    </Text>
+    </NoticeText>
   );
 }
 
-function PolicyLink({ name }: { name: keyof typeof POLICY_URLS }): ReactNode {
+/** The declaration that TikTok's Content Sharing Guidelines prescribe before the publish button. */
+export function TikTokNotice({ choices }: { choices: PostOptionChoices }): ReactNode {
+  const { dialogs, openUrl } = useServices();
+  const isBrandedContent = choices.isCommercialContent && choices.isBrandedContent;
+
+  async function openPolicy(): Promise<void> {
+    const policy = isBrandedContent
+      ? await dialogs.chooseMenuItem([BRANDED_CONTENT_POLICY, MUSIC_POLICY])
+      : MUSIC_POLICY;
+    if (policy) await openUrl(policy.url);
+  }
+
+  return (
+    <PressableScale role="link" onPress={openPolicy} style={styles.notice}>
+      <NoticeText align="center">
+        By posting, you agree to TikTok’s
+        {isBrandedContent ? (
+          <>
+            {' '}
+            <LinkText>{BRANDED_CONTENT_POLICY.label}</LinkText> and{' '}
+          </>
+        ) : (
+          '\n'
+        )}
+        <LinkText>{MUSIC_POLICY.label}</LinkText>.
+      </NoticeText>
+    </PressableScale>
+  );
+}
+
+/** The notice of section 9.1 of the YouTube API Services Terms of Service, with this app's buttons for "upload". */
+export function YouTubeNotice(): ReactNode {
   const { openUrl } = useServices();
-  const runAction = useActionRunner();
   return (
-    <Text
-      role="link"
-      variant="footnote"
-      color="textSecondary"
-      onPress={() => runAction(() => openUrl(POLICY_URLS[name]))}
-      style={styles.link}
-    >
-      {name}
-    </Text>
-  );
-}
-
-/** What confirming uploads, and the declarations that TikTok and YouTube prescribe before the button. */
-export function PublishNotices({ selectedEntries }: { selectedEntries: PostFormEntry[] }): ReactNode {
-  const tikTokChoices = selectedEntries.find(({ post }) => post.platform === 'tiktok')?.form.optionChoices;
-  return (
-    <View style={styles.notices}>
-      <Notice>Your video uploads to our server once, and is deleted there after it’s posted.</Notice>
-      {tikTokChoices && (
-        <Notice>
-          By posting, you agree to TikTok’s{' '}
-          {tikTokChoices.isCommercialContent && tikTokChoices.isBrandedContent && (
-            <>
-              <PolicyLink name="Branded Content Policy" /> and{' '}
-            </>
-          )}
-          <PolicyLink name="Music Usage Confirmation" />.
-        </Notice>
-      )}
-      {selectedEntries.some(({ post }) => post.platform === 'youtube') && (
-        <Notice>
-          By publishing or scheduling, you certify that the content you are uploading complies with the{' '}
-          <PolicyLink name="YouTube Terms of Service" /> (including the YouTube Community Guidelines). Please be sure
-          not to violate others’ copyright or privacy rights.
-        </Notice>
-      )}
-    </View>
+    <PressableScale role="link" onPress={() => openUrl(YOUTUBE_MOBILE_TERMS_URL)} style={styles.notice}>
+      <NoticeText>
+        By clicking “Publish now” or “Schedule,” you certify that the content you are uploading complies with the
+        YouTube Terms of Service (including the YouTube Community Guidelines) at{' '}
+        <LinkText>{YOUTUBE_MOBILE_TERMS_URL}</LinkText>. Please be sure not to violate others’ copyright or privacy
+        rights.
+      </NoticeText>
+    </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: spacing.sm, marginTop: 'auto', paddingTop: spacing.sm },
+  notice: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   link: { textDecorationLine: 'underline' },
 });

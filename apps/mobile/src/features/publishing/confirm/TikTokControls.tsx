@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { GroupedList } from '../../../design-system/GroupedList.tsx';
-import { radii } from '../../../design-system/layout.ts';
+import { radii, spacing } from '../../../design-system/layout.ts';
 import { ListRow } from '../../../design-system/ListRow.tsx';
 import { Skeleton } from '../../../design-system/Skeleton.tsx';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
@@ -9,26 +10,30 @@ import { SwitchRow } from '../../../design-system/SwitchRow.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { useServices } from '../../../device/useServices.ts';
 import type { CutExport } from '../../../domain/cut.ts';
-import type { PostOptionChoices } from '../../../domain/postOptionChoices.ts';
+import { PRIVATE_BRANDED_CONTENT_MESSAGE, type PostOptionChoices } from '../../../domain/postOptionChoices.ts';
 import { AUDIENCE_LABELS } from '../audienceLabels.ts';
+import { Checkbox } from './Checkbox.tsx';
 import { CoverFrameRow } from './CoverFrameRow.tsx';
 import type { OptionControlsProps } from './OptionControlsProps.ts';
 import { TikTokInteractionRow } from './TikTokInteractionRow.tsx';
 import type { CreatorInfoQuery } from './useCreatorInfo.ts';
+
+/** The height of the controls at the default text size, so that loading them moves nothing. */
+const LOADED_HEIGHT = 290;
 
 type TikTokControlsProps = OptionControlsProps & { cutExport: CutExport; creatorInfoQuery: CreatorInfoQuery };
 
 function describeDisclosure({ isCommercialContent, isBrandedContent, promotesOwnBrand }: PostOptionChoices): string {
   if (isCommercialContent && isBrandedContent) return 'Your video will be labeled as “Paid partnership”';
   if (isCommercialContent && promotesOwnBrand) return 'Your video will be labeled as “Promotional content”';
-  return 'It promotes a brand, product or service';
+  return 'Promotes you, a brand or a product';
 }
 
 /** The controls that TikTok's content sharing guidelines require before a post. */
 export function TikTokControls({ choices, onChange, cutExport, creatorInfoQuery }: TikTokControlsProps): ReactNode {
   const { dialogs } = useServices();
   const { creatorInfo, isLoading, reloadInfo } = creatorInfoQuery;
-  if (isLoading) return <Skeleton height={100} borderRadius={radii.card} />;
+  if (isLoading) return <Skeleton height={LOADED_HEIGHT} borderRadius={radii.card} />;
   if (creatorInfo?.status !== 'allowed') {
     return (
       <StatusBanner
@@ -40,12 +45,17 @@ export function TikTokControls({ choices, onChange, cutExport, creatorInfoQuery 
     );
   }
 
+  const isPrivate = choices.privacyLevel === 'SELF_ONLY';
   const choosePrivacyLevel = async (): Promise<void> => {
     const items = creatorInfo.privacyLevelOptions.map((privacyLevel) => ({
       privacyLevel,
       label: AUDIENCE_LABELS[privacyLevel],
+      isDisabled: privacyLevel === 'SELF_ONLY' && choices.isCommercialContent && choices.isBrandedContent,
     }));
-    const item = await dialogs.chooseMenuItem(items, 'Who can view this video');
+    const title = items.some(({ isDisabled }) => isDisabled)
+      ? PRIVATE_BRANDED_CONTENT_MESSAGE
+      : 'Who can view this video';
+    const item = await dialogs.chooseMenuItem(items, title);
     if (item) onChange({ privacyLevel: item.privacyLevel });
   };
 
@@ -72,22 +82,30 @@ export function TikTokControls({ choices, onChange, cutExport, creatorInfoQuery 
         onChange={(isCommercialContent) => onChange({ isCommercialContent })}
       />
       {choices.isCommercialContent && (
-        <SwitchRow
-          title="Your brand"
-          subtitle="You or your own business"
-          isOn={choices.promotesOwnBrand}
+        <Checkbox
+          label="Your brand"
+          description="You are promoting yourself or your own business."
+          isChecked={choices.promotesOwnBrand}
           onChange={(promotesOwnBrand) => onChange({ promotesOwnBrand })}
+          style={styles.checkbox}
         />
       )}
       {choices.isCommercialContent && (
-        <SwitchRow
-          title="Branded content"
-          subtitle="Another brand. It can’t be private."
-          isOn={choices.isBrandedContent}
-          isDisabled={choices.privacyLevel === 'SELF_ONLY' && !choices.isBrandedContent}
+        <Checkbox
+          label="Branded content"
+          description={
+            isPrivate ? PRIVATE_BRANDED_CONTENT_MESSAGE : 'You are promoting another brand or a third party.'
+          }
+          isChecked={choices.isBrandedContent}
+          isDisabled={isPrivate && !choices.isBrandedContent}
           onChange={(isBrandedContent) => onChange({ isBrandedContent })}
+          style={styles.checkbox}
         />
       )}
     </GroupedList>
   );
 }
+
+const styles = StyleSheet.create({
+  checkbox: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

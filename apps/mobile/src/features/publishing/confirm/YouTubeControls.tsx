@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../../design-system/SegmentedControl.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { AUDIENCE_LABELS } from '../audienceLabels.ts';
 import type { OptionControlsProps } from './OptionControlsProps.ts';
+import { YouTubeNotice } from './PublishNotices.tsx';
 
 const PRIVACY_SEGMENTS = (['public', 'unlisted', 'private'] as const).map((value) => ({
   value,
@@ -37,6 +38,7 @@ export function YouTubeControls({ choices, onChange }: OptionControlsProps): Rea
           onPress={() => onChange({ isMadeForKids: true })}
         />
       </Row>
+      <YouTubeNotice />
     </>
   );
 }
