@@ -137,3 +137,8 @@ it('renders only the first rows of a long schedule', async () => {
   await openOutbox({ posts: Array.from({ length: 200 }, () => buildScheduledPost({ source: SOURCE })) });
   expect(screen.getAllByText('Scheduled').length).toBeLessThan(30);
 });
+
+it('renders only some of 100 failed posts', async () => {
+  await openOutbox({ posts: Array.from({ length: 100 }, () => ({ ...rejectedPost, id: crypto.randomUUID() })) });
+  expect(screen.getAllByText('Didn’t post to Shorts').length).toBeLessThan(30);
+});

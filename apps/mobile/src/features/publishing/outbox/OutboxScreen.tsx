@@ -10,110 +10,87 @@ import { Screen } from '../../../design-system/Screen.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { Title } from '../../../design-system/Title.tsx';
 import { useCurrentTime } from '../../../device/system/useCurrentTime.ts';
-import type { Post } from '../../../domain/post.ts';
-import { selectUserRequests } from '../../../operations/request-queue/useRequestStatus.ts';
 import { syncServerState } from '../../../operations/syncServerState.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
-import { useAppState } from '../../../store/useAppState.ts';
 import { ConnectionBanner } from './ConnectionBanner.tsx';
 import { FailedPostCard } from './FailedPostCard.tsx';
 import { GenerationRow } from './GenerationRow.tsx';
-import { selectFailedPosts, selectOutgoingPosts, selectRecentPosts } from './outboxSelectors.ts';
 import { PostRow } from './PostRow.tsx';
 import { RefusedChangeCard } from './RefusedChangeCard.tsx';
 import { ReviewRequestRow } from './ReviewRequestRow.tsx';
+import { useOutboxSections, type OutboxItem, type OutboxSection } from './useOutboxSections.ts';
 
-type PostSection = {
-  key: string;
-  data: Post[];
-  hasLeadingSeparator: boolean;
-  header?: ReactElement | null;
-  footer?: ReactElement | null;
-};
+function OutboxEntry({ item, isFirst, now }: { item: OutboxItem; isFirst: boolean; now: Date }): ReactNode {
+  switch (item.kind) {
+    case 'refusedChange':
+      return <RefusedChangeCard request={item.request} />;
+    case 'failedPost':
+      return <FailedPostCard post={item.post} variant={isFirst ? 'primary' : 'inverse'} />;
+    case 'generation':
+      return <GenerationRow request={item.request} hasSeparator={!isFirst} />;
+    case 'reviewRequest':
+      return <ReviewRequestRow request={item.request} hasSeparator={!isFirst} />;
+    case 'post':
+      return <PostRow post={item.post} now={now} hasSeparator={!isFirst} />;
+  }
+}
+
+function renderSectionTitle({ section: { title } }: { section: OutboxSection }): ReactElement | null {
+  if (title === undefined) return null;
+  return (
+    <Text role="heading" variant="calloutStrong" color="textSecondary" style={styles.sectionTitle}>
+      {title}
+    </Text>
+  );
+}
+
+function renderSectionFootnote({ section: { footnote } }: { section: OutboxSection }): ReactElement | null {
+  if (footnote === undefined) return null;
+  return (
+    <Text variant="footnote" color="textTertiary">
+      {footnote}
+    </Text>
+  );
+}
 
 export function OutboxScreen(): ReactNode {
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
   const now = useCurrentTime();
-  const requests = useAppState(selectUserRequests);
-  const failedPosts = useAppState(selectFailedPosts);
-  const outgoingPosts = useAppState(selectOutgoingPosts);
-  const recentPosts = useAppState((state) => selectRecentPosts(state, now));
-  const reviewRequests = requests.filter(
-    ({ payload }) => payload.type === 'createReviewLink' || payload.type === 'revokeReviewLink',
-  );
-  const generations = requests.filter((request) => 'ideaId' in request.payload && !reviewRequests.includes(request));
-  const refusedChanges = requests.filter(({ payload, failure }) => 'postId' in payload && failure !== null);
-  const requestRowCount = generations.length + reviewRequests.length;
-  const isEmpty = requestRowCount + outgoingPosts.length + failedPosts.length + refusedChanges.length === 0;
+  const sections = useOutboxSections(now);
+  const isEmpty = sections.every(({ key }) => key === 'recent');
 
   useEffect(() => {
     void syncServerState(runtime);
   }, [runtime]);
-
-  const sections: PostSection[] = [
-    {
-      key: 'outgoing',
-      data: outgoingPosts,
-      hasLeadingSeparator: requestRowCount > 0,
-      footer: outgoingPosts.some(({ state }) => state === 'scheduled') ? (
-        <Text variant="footnote" color="textTertiary">
-          Scheduled posts go out even if your phone is off.
-        </Text>
-      ) : null,
-    },
-    {
-      key: 'recent',
-      data: recentPosts,
-      hasLeadingSeparator: false,
-      header:
-        recentPosts.length > 0 ? (
-          <Text role="heading" variant="calloutStrong" color="textSecondary" style={styles.recentHeading}>
-            Last 7 days
-          </Text>
-        ) : null,
-    },
-  ];
 
   const listHeader = (
     <View style={styles.header}>
       <Title>Going out</Title>
       {!isEmpty && <ConnectionBanner />}
       <RelinkBanners />
-      {refusedChanges.map((request) => (
-        <RefusedChangeCard key={request.id} request={request} />
-      ))}
-      {failedPosts.map((post, index) => (
-        <FailedPostCard key={post.id} post={post} variant={index === 0 ? 'primary' : 'inverse'} />
-      ))}
       {isEmpty && (
-        <EmptyState icon={Send} title="Nothing waiting" message="Posts you schedule show up here until they’re out." />
+        <EmptyState
+          icon={Send}
+          title="Nothing waiting"
+          message={'Posts you schedule show up here\nuntil they’re out.'}
+        />
       )}
-      <View>
-        {generations.map((request, index) => (
-          <GenerationRow key={request.id} request={request} hasSeparator={index > 0} />
-        ))}
-        {reviewRequests.map((request, index) => (
-          <ReviewRequestRow key={request.id} request={request} hasSeparator={generations.length + index > 0} />
-        ))}
-      </View>
     </View>
   );
 
   return (
     <Screen header={<NavigationBar />} isScrollable={false} contentStyle={styles.body}>
-      <SectionList<Post, PostSection>
+      <SectionList<OutboxItem, OutboxSection>
         sections={sections}
         alwaysBounceVertical={false}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         ListHeaderComponent={listHeader}
         ListHeaderComponentStyle={isEmpty && styles.emptyHeader}
-        renderSectionHeader={({ section }) => section.header ?? null}
-        renderSectionFooter={({ section }) => section.footer ?? null}
-        renderItem={({ item, index, section }) => (
-          <PostRow post={item} now={now} hasSeparator={index > 0 || section.hasLeadingSeparator} />
-        )}
+        renderSectionHeader={renderSectionTitle}
+        renderSectionFooter={renderSectionFootnote}
+        renderItem={({ item, index }) => <OutboxEntry item={item} isFirst={index === 0} now={now} />}
       />
     </Screen>
   );
@@ -124,5 +101,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
   header: { flexGrow: 1, gap: spacing.md },
   emptyHeader: { flexGrow: 1 },
-  recentHeading: { marginTop: spacing.xxl },
+  sectionTitle: { marginTop: spacing.xxl },
 });

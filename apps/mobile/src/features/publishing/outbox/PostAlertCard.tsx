@@ -58,6 +58,6 @@ export function PostAlertCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: spacing.xl, borderRadius: 28 },
+  card: { gap: spacing.lg, marginTop: spacing.md, padding: spacing.xl, borderRadius: 28 },
   labels: { flex: 1, gap: spacing.xs },
 });
