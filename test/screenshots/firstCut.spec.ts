@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { buildFilmedIdea } from '../../dev/fakes/records/buildTake.ts';
+import { buildCut } from '../../dev/fakes/records/buildCut.ts';
+import { buildFilmedIdea, buildTake } from '../../dev/fakes/records/buildTake.ts';
 import { test } from '../browser/support/previewTest.ts';
 import { moveIdeasToReadOnlyBrand } from './moveIdeasToReadOnlyBrand.ts';
 
@@ -8,6 +9,8 @@ const SAMPLE_TAKE_DURATION_MS = 30_700;
 const FIRST_SENTENCE_END_MS = 3600;
 const PROCESSING_TIMEOUT_MS = 60_000;
 const EXPORT_TIMEOUT_MS = 200_000;
+const WORDS_PATH = 'documents/words.json';
+const WAVEFORM_PATH = 'documents/waveform.json';
 
 /** Resolves to a function that opens the processing screen of the sample take. */
 async function openAppWithTake(preview, durationMs = SAMPLE_TAKE_DURATION_MS) {
@@ -15,6 +18,21 @@ async function openAppWithTake(preview, durationMs = SAMPLE_TAKE_DURATION_MS) {
   take.durationMs = durationMs;
   await preview.openApp({ seed: { ideas: [idea] } });
   return () => preview.openScreen('FirstCutProcessing', { ideaId: idea.id, takeId: take.id });
+}
+
+/** The caller writes or stubs the analysis files. */
+function buildAnalyzedCut(durationMs) {
+  const { idea, take } = buildFilmedIdea();
+  take.durationMs = durationMs;
+  const analysis = {
+    takeId: take.id,
+    transcriptStatus: 'transcribed',
+    isTooNoisy: false,
+    wordsPath: WORDS_PATH,
+    waveformPath: WAVEFORM_PATH,
+  };
+  const cut = buildCut(take, { takeAnalyses: [analysis] });
+  return { idea: { ...idea, cuts: [cut] }, cut, reference: { ideaId: idea.id, cutId: cut.id } };
 }
 
 async function pauseOnSecondWord(page) {
@@ -45,8 +63,9 @@ test('editing a cut', async ({ page, preview }) => {
   await preview.pressButton('Done');
 
   await preview.pressButton('Words');
-  await preview.pressButton('wait, (retake, cut)');
   await preview.saveScreenshot('first-cut-words');
+  await preview.pressButton('wait, (retake, cut)');
+  await preview.saveScreenshot('first-cut-retake-actions');
   await preview.pressButton('Restore word');
   await preview.pressButton('muscles');
   await preview.saveScreenshot('first-cut-word-actions');
@@ -95,6 +114,9 @@ test('processing, and a cut without captions', async ({ page, preview }) => {
   await page.evaluate(() => window.resolveTranscription({ status: 'unavailable', reason: 'modelNotInstalled' }));
   await pauseOnSecondWord(page);
   await preview.saveScreenshot('first-cut-no-captions');
+  await preview.pressButton('Captions');
+  await preview.saveScreenshot('first-cut-captions-unavailable');
+  await preview.pressButton('Back');
 
   await moveIdeasToReadOnlyBrand(page);
   await preview.saveScreenshot('first-cut-read-only');
@@ -103,12 +125,84 @@ test('processing, and a cut without captions', async ({ page, preview }) => {
     const { store } = window.preview.runtime;
     store.updateRecord('ideas', [...store.getState().ideas.keys()][0], ({ cuts }) => {
       cuts[0].takeAnalyses[0].isTooNoisy = true;
+      cuts[0].clips[0].removedRanges = [{ startMs: 3800, endMs: 4400, reason: 'filler', isRestored: false }];
     });
   });
   await preview.saveScreenshot('first-cut-two-banners');
   const backButton = await page.getByRole('button', { name: 'Back' }).boundingBox();
   const trimButton = await page.getByRole('button', { name: 'Trim' }).boundingBox();
   expect(trimButton.y).toBeGreaterThan(backButton.y + backButton.height);
+});
+
+test('loading and failing', async ({ page, preview }) => {
+  const { idea, cut, reference } = buildAnalyzedCut(SAMPLE_TAKE_DURATION_MS);
+  const silentTake = buildTake(idea.scripts[0], { takeNumber: 2, hasAudio: false });
+  await preview.openApp({ seed: { ideas: [{ ...idea, takes: [...idea.takes, silentTake] }] } });
+  await preview.openScreen('FirstCutProcessing', { ideaId: idea.id, takeId: silentTake.id });
+  await preview.saveScreenshot('first-cut-no-sound');
+  await preview.pressButton('Close');
+
+  await page.evaluate(() => {
+    const { errorReporter, files, mediaReader } = window.preview.runtime.services;
+    // The app reports these failures, and a reported error would fail the test.
+    errorReporter.reportError = () => undefined;
+    mediaReader.extractAudio = () => Promise.reject(new Error('extractAudio failed'));
+    window.deferredRead = Promise.withResolvers();
+    files.readText = () => window.deferredRead.promise;
+  });
+  await preview.openScreen('FirstCut', reference);
+  await preview.saveScreenshot('first-cut-loading');
+  await preview.openScreen('CutWords', reference);
+  await preview.saveScreenshot('first-cut-words-loading');
+  await preview.pressButton('Back');
+  await page.evaluate(() => window.deferredRead.reject(new Error('readText failed')));
+  await expect(page.getByText('This cut didn’t open')).toBeVisible();
+  await preview.saveScreenshot('first-cut-open-failed');
+
+  await preview.openScreen('CutExport', { ...reference, destination: 'share' });
+  await expect(page.getByText('The export didn’t finish')).toBeVisible();
+  await preview.saveScreenshot('first-cut-export-failed');
+  await preview.openScreen('FirstCutProcessing', { ideaId: idea.id, takeId: cut.clips[0].takeId });
+  await expect(page.getByText('Your First Cut didn’t come through')).toBeVisible();
+  await preview.saveScreenshot('first-cut-processing-failed');
+});
+
+test('a ten-minute take', async ({ page, preview }) => {
+  const { idea, cut, reference } = buildAnalyzedCut(600_000);
+  const sentenceWords = 'Um, I do a set of ten with an empty bar before I add any weight.'.split(' ');
+  const words = Array.from({ length: 1500 }, (_, index) => ({
+    text: sentenceWords[index % sentenceWords.length],
+    startMs: index * 400,
+    endMs: (index + 1) * 400,
+    beatIndex: 0,
+  }));
+  cut.clips[0].removedRanges = words
+    .filter(({ text }) => text === 'Um,')
+    .map(({ startMs, endMs }) => ({ startMs, endMs, reason: 'filler', isRestored: false }));
+  const levels = Array.from({ length: 600 }, (_, index) => Math.sin(index / 9) ** 2);
+  await preview.openApp({ seed: { ideas: [idea] } });
+  await page.evaluate(
+    (entries) =>
+      Promise.all(
+        entries.map(([path, data]) => window.preview.runtime.services.files.writeText(path, JSON.stringify(data))),
+      ),
+    [
+      [WORDS_PATH, words],
+      [WAVEFORM_PATH, levels],
+    ],
+  );
+  await preview.openScreen('FirstCut', reference);
+  await preview.pressButton('Pause');
+  await preview.saveScreenshot('first-cut-long');
+
+  await preview.pressButton('Words');
+  await page.getByRole('slider', { name: 'Timeline' }).click();
+  await preview.saveScreenshot('first-cut-words-long');
+  expect(await page.getByRole('button').count()).toBeLessThan(300);
+
+  await page.mouse.click(60, 300);
+  for (let index = 0; index < 40; index += 1) await preview.pressButton('Next word');
+  await expect(page.locator('button[aria-selected=true]:visible')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('exporting a cut', async ({ page, preview }, testInfo) => {

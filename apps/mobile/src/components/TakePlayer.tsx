@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import VideoOff from 'lucide-react-native/icons/video-off';
@@ -18,32 +17,28 @@ import { useServices } from '../device/useServices.ts';
 import type { FilePath } from '../domain/filePath.ts';
 import { formatDuration } from '../domain/formatDuration.ts';
 import { isVideoMissing } from '../operations/takes/isVideoMissing.ts';
+import { usePauseWhenHidden } from './usePauseWhenHidden.ts';
 
 type TakePlayerProps = {
   videoPath: FilePath;
   durationMs: number;
-  /** Crops more from the bottom than from the top, which keeps a face in a square view. */
-  isCropRaised?: boolean;
+  /**
+   * `landscape` crops more from the bottom than from the top, which keeps a face in view.
+   * `portrait` omits the duration, which would leave no width for the scrubber.
+   */
+  shape: 'landscape' | 'portrait';
   style?: StyleProp<ViewStyle>;
 };
 
-function StoredVideoPlayer({ videoPath, durationMs, isCropRaised, style }: TakePlayerProps): ReactNode {
-  const { VideoPlayer, files, appState } = useServices();
+function StoredVideoPlayer({ videoPath, durationMs, shape, style }: TakePlayerProps): ReactNode {
+  const { VideoPlayer, files } = useServices();
   const { colors } = useTheme();
   const playerRef = useRef<PlayerHandle>(null);
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
   const togglePlayback = (): void => setIsPlaying(!isPlaying);
 
-  useFocusEffect(
-    useCallback(() => {
-      const unsubscribe = appState.subscribeToForeground(() => setIsPlaying(false));
-      return () => {
-        unsubscribe();
-        setIsPlaying(false);
-      };
-    }, [appState]),
-  );
+  usePauseWhenHidden(useCallback(() => setIsPlaying(false), []));
 
   return (
     <View style={[styles.player, { backgroundColor: colors.surfaceRaised }, style]}>
@@ -53,7 +48,7 @@ function StoredVideoPlayer({ videoPath, durationMs, isCropRaised, style }: TakeP
         isPlaying={isPlaying}
         onTimeUpdate={setPositionMs}
         onPlaybackEnd={() => setIsPlaying(false)}
-        style={[StyleSheet.absoluteFill, isCropRaised && styles.raisedCrop]}
+        style={[StyleSheet.absoluteFill, shape === 'landscape' && styles.raisedCrop]}
       />
       <Pressable accessible={false} onPress={togglePlayback} style={StyleSheet.absoluteFill} />
       <VideoOverlaySurface style={styles.controls}>
@@ -77,9 +72,11 @@ function StoredVideoPlayer({ videoPath, durationMs, isCropRaised, style }: TakeP
           onValueChange={(newPositionMs) => playerRef.current?.seekTo(newPositionMs)}
           style={commonStyles.fill}
         />
-        <Text variant="footnote" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.time}>
-          {formatDuration(durationMs)}
-        </Text>
+        {shape === 'landscape' && (
+          <Text variant="footnote" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.time}>
+            {formatDuration(durationMs)}
+          </Text>
+        )}
       </VideoOverlaySurface>
     </View>
   );
@@ -110,7 +107,7 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     margin: spacing.sm,
     padding: spacing.xs,
     paddingRight: spacing.lg,

@@ -1,24 +1,26 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../design-system/Button.tsx';
-import { commonStyles } from '../../design-system/commonStyles.ts';
+import { spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
 import { Text } from '../../design-system/Text.tsx';
+import { applyCaptionEdits } from '../../domain/buildCutTimeline.ts';
 import type { CutReference } from '../../domain/cut.ts';
 import { CaptionStylePicker } from './captions/CaptionStylePicker.tsx';
 import { BottomPanel } from './editor/BottomPanel.tsx';
 import { CutEditorProvider } from './editor/CutEditorProvider.tsx';
+import { TranscriptSkeleton } from './editor/EditorSkeletons.tsx';
 import { UndoButton } from './editor/UndoButton.tsx';
+import { useCutEditor } from './editor/useCutEditor.ts';
 import { useCutPlayback } from './preview/useCutPlayback.ts';
-import { ActionPopover } from './words/ActionPopover.tsx';
 import { AudioBar } from './words/AudioBar.tsx';
-import type { TranscriptToken } from './words/buildTranscriptParagraphs.ts';
+import { buildTranscriptParagraphs } from './words/buildTranscriptParagraphs.ts';
 import { RemovalLegend } from './words/RemovalLegend.tsx';
-import type { ViewHandle } from './words/TokenView.tsx';
+import { TokenToolbar, TOOLBAR_HEIGHT } from './words/TokenToolbar.tsx';
 import { Transcript } from './words/Transcript.tsx';
-import { useTokenActions } from './words/useTokenActions.ts';
+import { useTokenSelection } from './words/useTokenSelection.ts';
 
 const TITLE = 'Words and captions';
 /** On a shorter screen the words need all the space. The captions screen has the same picker. */
@@ -26,52 +28,63 @@ const MIN_HEIGHT_FOR_STYLE_PICKER = 780;
 
 function WordsEditor(): ReactNode {
   const navigation = useNavigation();
+  const { cut, wordsByTakeId } = useCutEditor();
   const playback = useCutPlayback({ shouldAutoplay: false });
-  const listTokenActions = useTokenActions();
-  const [selection, setSelection] = useState<{ token: TranscriptToken; anchor: ViewHandle | null } | null>(null);
+  const { selectedKey, selectToken, clearSelection } = useTokenSelection(playback);
   const { height, fontScale } = useWindowDimensions();
   const hasStylePicker = height / fontScale >= MIN_HEIGHT_FOR_STYLE_PICKER;
-
-  function selectToken(token: TranscriptToken, anchor: ViewHandle | null): void {
-    playback.pause();
-    playback.seekTo({ clipIndex: token.clipIndex, sourceMs: token.startMs });
-    setSelection({ token, anchor });
-  }
+  const paragraphs = useMemo(
+    () => buildTranscriptParagraphs(cut.clips, applyCaptionEdits(wordsByTakeId, cut.captionEdits)),
+    [cut.clips, cut.captionEdits, wordsByTakeId],
+  );
+  const tokens = paragraphs.flat();
+  const selectedIndex = tokens.findIndex(({ key }) => key === selectedKey);
+  const selectedToken = tokens[selectedIndex];
 
   return (
-    <View style={commonStyles.fill}>
-      <Screen
-        isScrollable={false}
-        header={<NavigationBar title={TITLE} trailing={<UndoButton />} />}
-        footer={!hasStylePicker && <Button label="Done" onPress={() => navigation.goBack()} />}
-      >
-        <AudioBar playback={playback} />
-        <Transcript playback={playback} selectedKey={selection?.token.key} onSelect={selectToken} />
-        <RemovalLegend />
-        {hasStylePicker && (
-          <BottomPanel>
-            <Text role="heading" variant="headline">
-              Caption style
-            </Text>
-            <CaptionStylePicker />
-          </BottomPanel>
+    <Screen
+      isScrollable={false}
+      header={<NavigationBar title={TITLE} trailing={<UndoButton />} />}
+      footer={!hasStylePicker && <Button label="Done" onPress={() => navigation.goBack()} />}
+    >
+      <AudioBar playback={playback} />
+      <Transcript
+        paragraphs={paragraphs}
+        playback={playback}
+        selectedKey={selectedKey}
+        onSelect={selectToken}
+        onDeselect={clearSelection}
+      />
+      <View style={styles.toolbarSlot}>
+        {selectedToken ? (
+          <TokenToolbar
+            token={selectedToken}
+            previousToken={tokens[selectedIndex - 1]}
+            nextToken={tokens[selectedIndex + 1]}
+            onSelect={selectToken}
+          />
+        ) : (
+          <RemovalLegend />
         )}
-      </Screen>
-      {selection && (
-        <ActionPopover
-          anchor={selection.anchor}
-          actions={listTokenActions(selection.token)}
-          onDismiss={() => setSelection(null)}
-        />
+      </View>
+      {hasStylePicker && (
+        <BottomPanel>
+          <Text role="heading" variant="headline">
+            Caption style
+          </Text>
+          <CaptionStylePicker />
+        </BottomPanel>
       )}
-    </View>
+    </Screen>
   );
 }
 
 export function CutWordsScreen({ route }: StaticScreenProps<CutReference>): ReactNode {
   return (
-    <CutEditorProvider reference={route.params} title={TITLE}>
+    <CutEditorProvider reference={route.params} title={TITLE} skeleton={<TranscriptSkeleton />}>
       <WordsEditor />
     </CutEditorProvider>
   );
 }
+
+const styles = StyleSheet.create({ toolbarSlot: { justifyContent: 'center', minHeight: TOOLBAR_HEIGHT + spacing.md } });

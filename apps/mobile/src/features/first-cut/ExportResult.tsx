@@ -19,6 +19,8 @@ import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { Title } from '../../design-system/Title.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
+import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
+import { usePendingAction } from '../../design-system/usePendingAction.ts';
 import { useServices } from '../../device/useServices.ts';
 import { buildShareCaption } from '../../domain/buildShareCaption.ts';
 import type { CutExport } from '../../domain/cut.ts';
@@ -35,19 +37,26 @@ const MIN_PLAYER_HEIGHT = 362;
 
 type DeliveryOutcome = 'saved' | 'denied' | 'shared';
 
+const OUTCOME_TITLES: Record<DeliveryOutcome, string> = {
+  saved: 'Saved to your camera roll',
+  shared: 'Caption copied, ready to paste',
+  denied: 'Photos access is off',
+};
+
 function DeliveryBanner({ outcome }: { outcome: DeliveryOutcome }): ReactNode {
   const { permissions } = useServices();
+  const title = OUTCOME_TITLES[outcome];
   switch (outcome) {
     case 'saved':
-      return <StatusBanner severity="success" icon={CircleCheck} title="Saved to your camera roll" />;
+      return <StatusBanner severity="success" icon={CircleCheck} title={title} />;
     case 'shared':
-      return <StatusBanner severity="success" icon={ClipboardCheck} title="Caption copied, ready to paste" />;
+      return <StatusBanner severity="success" icon={ClipboardCheck} title={title} />;
     case 'denied':
       return (
         <StatusBanner
           severity="warning"
           icon={ImageOff}
-          title="Photos access is off"
+          title={title}
           action={{ label: 'Open Settings', onPress: permissions.openSettings }}
         />
       );
@@ -60,15 +69,13 @@ export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: Cu
   const { services } = runtime;
   const navigation = useNavigation();
   const [outcome, setOutcome] = useState<DeliveryOutcome | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
+  const { isPending: isSaving, startAction: saveToPhotos } = usePendingAction(async () =>
+    setOutcome(await saveExportToPhotos(services, cutExport)),
+  );
   const playerHeight = Math.max(MIN_PLAYER_HEIGHT, useWindowDimensions().height * PLAYER_HEIGHT_RATIO);
   const hasRoomForTitle = outcome === null || playerHeight > MIN_PLAYER_HEIGHT;
   const isDelivered = outcome === 'saved' || outcome === 'shared';
-
-  async function saveToPhotos(): Promise<void> {
-    setIsSaving(true);
-    setOutcome(await saveExportToPhotos(services, cutExport).finally(() => setIsSaving(false)));
-  }
+  useAnnouncement(outcome ? OUTCOME_TITLES[outcome] : 'Ready to post');
 
   async function shareVideo(): Promise<void> {
     await shareExport(services, cutExport, buildShareCaption(idea, cut));
@@ -114,6 +121,7 @@ export function ExportResult({ idea, cut, cutExport }: IdeaCut & { cutExport: Cu
       <TakePlayer
         videoPath={cutExport.videoPath}
         durationMs={cutExport.durationMs}
+        shape="portrait"
         style={[styles.player, { height: playerHeight }]}
       />
       {hasRoomForTitle && (

@@ -1,14 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildFilmedIdea } from '../../../../../dev/fakes/records/buildTake.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { pressButton } from '../../../test/pressButton.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { openFirstCut } from '../../operations/first-cut/openFirstCut.ts';
 
-async function setUpTake({ hasAudio = true, firstCutCount = 0 } = {}) {
+async function setUpTake({ hasAudio = true, firstCutCount = 0, ...seed } = {}) {
   const { idea, take } = buildFilmedIdea();
   take.hasAudio = hasAudio;
-  const context = createTestRuntime({ seed: { ideas: [idea], lifetimeCounts: { ideaCount: 1, firstCutCount } } });
+  const context = createTestRuntime({
+    seed: { ideas: [idea], lifetimeCounts: { ideaCount: 1, firstCutCount }, ...seed },
+  });
   context.device.disk.files.set(take.videoPath, new Uint8Array(1));
   await renderApp(context.runtime);
   return { ...context, startFirstCut: () => void openFirstCut(context.runtime, idea.id, take.id) };
@@ -47,4 +50,15 @@ it('succeeds on a retry after a failure', async () => {
   startFirstCut();
   await pressButton('Try again');
   expect(await screen.findByRole('button', { name: 'Export' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['free', 1],
+  ['pro', 0],
+])('mentions the free First Cut after a failure on the %s tier %i times', async (tier, expectedCount) => {
+  const { device, startFirstCut } = await setUpTake({ account: buildAccount({ tier }) });
+  device.disk.availableByteCount = 100_000;
+  startFirstCut();
+  await screen.findByText('Your iPhone is full');
+  expect(screen.queryAllByText(/free First Cut/)).toHaveLength(expectedCount);
 });

@@ -42,6 +42,13 @@ it('restores every removal of one kind', async () => {
   await expectDuration('0:05');
 });
 
+it('shows one duration when nothing is removed', async () => {
+  await openEditor();
+  await restorePauses();
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Cut 1 filler' }));
+  expect(await screen.findByLabelText('Length 0:06')).toHaveTextContent('0:06');
+});
+
 it('restores a single removal', async () => {
   await openEditor();
   await pressButton('Trim');
@@ -94,6 +101,38 @@ describe('words', () => {
     await openEditor();
     await pressButton('Words');
     await chooseWordAction('Long', 'Cut word');
+    expect(await screen.findByRole('button', { name: 'Long (word, cut)' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Previous word', 'Long'],
+    ['Next word', 'Ramp'],
+  ])('moves the selection with %s', async (buttonName, expectedWord) => {
+    await openEditor();
+    await pressButton('Words');
+    await chooseWordAction('holds.', buttonName);
+    expect(screen.getByRole('button', { name: expectedWord })).toBeSelected();
+  });
+
+  it('keeps a word selected after it is cut', async () => {
+    await openEditor();
+    await pressButton('Words');
+    await chooseWordAction('Long', 'Cut word');
+    expect(await screen.findByRole('button', { name: 'Restore word' })).toBeOnTheScreen();
+  });
+
+  it('clears the selection when playback starts', async () => {
+    await openEditor();
+    await pressButton('Words');
+    await chooseWordAction('Long', 'Play');
+    expect(screen.getByRole('button', { name: 'Long' })).not.toBeSelected();
+  });
+
+  it('cuts a word with its accessibility action', async () => {
+    await openEditor();
+    await pressButton('Words');
+    const word = await screen.findByRole('button', { name: 'Long' });
+    await fireEvent(word, 'accessibilityAction', { nativeEvent: { actionName: 'Cut word' } });
     expect(await screen.findByRole('button', { name: 'Long (word, cut)' })).toBeOnTheScreen();
   });
 

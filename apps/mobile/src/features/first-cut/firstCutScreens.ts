@@ -8,10 +8,13 @@ import { FirstCutScreen } from './FirstCutScreen.tsx';
 // From iOS 26 a swipe anywhere goes back, which would compete with scrubbing. The edge swipe remains.
 const screenConfig = { layout: DarkLayout, options: { fullScreenGestureEnabled: false } };
 
+// Leaving cancels the task, so only a button does that.
+const taskScreenConfig = { layout: DarkLayout, options: { gestureEnabled: false } };
+
 export const firstCutScreens = {
-  FirstCutProcessing: { ...screenConfig, screen: FirstCutProcessingScreen },
+  FirstCutProcessing: { ...taskScreenConfig, screen: FirstCutProcessingScreen },
   FirstCut: { ...screenConfig, screen: FirstCutScreen },
   CutWords: { ...screenConfig, screen: CutWordsScreen },
   CutCaptions: { ...screenConfig, screen: CutCaptionsScreen },
-  CutExport: { ...screenConfig, screen: CutExportScreen },
+  CutExport: { ...taskScreenConfig, screen: CutExportScreen },
 };

@@ -19,7 +19,13 @@ export function SelectedTake({ take }: { take: Take }): ReactNode {
   return (
     <View style={styles.container}>
       {isFocused ? (
-        <TakePlayer key={take.id} videoPath={take.videoPath} durationMs={take.durationMs} isCropRaised style={size} />
+        <TakePlayer
+          key={take.id}
+          videoPath={take.videoPath}
+          durationMs={take.durationMs}
+          shape="landscape"
+          style={size}
+        />
       ) : (
         <Thumbnail path={take.thumbnailPath} {...size} borderRadius={radii.sheet} />
       )}

@@ -3,13 +3,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Video from 'lucide-react-native/icons/video';
 import { useMemo, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { MissingVideoNotice } from '../../../components/MissingVideoNotice.tsx';
 import { Button } from '../../../design-system/Button.tsx';
-import { SCREEN_COLORS } from '../../../design-system/colors.ts';
-import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { EmptyState } from '../../../design-system/EmptyState.tsx';
+import { SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { Screen } from '../../../design-system/Screen.tsx';
 import { useActionRunner } from '../../../design-system/useActionRunner.ts';
@@ -22,6 +21,7 @@ import { isVideoMissing } from '../../../operations/takes/isVideoMissing.ts';
 import { startFilming } from '../../../operations/takes/startFilming.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
+import { PreviewSkeleton } from './EditorSkeletons.tsx';
 import { rebuildCut } from './rebuildCut.ts';
 import { CutEditorContext, type CutEditor } from './useCutEditor.ts';
 import { useEditorResources, type EditorResources } from './useEditorResources.ts';
@@ -60,10 +60,15 @@ function LoadedProvider({ idea, cut, resources, children }: LoadedProviderProps)
   return <CutEditorContext value={editor}>{children}</CutEditorContext>;
 }
 
-type CutEditorProviderProps = { reference: CutReference; title: string; children: ReactNode };
+type CutEditorProviderProps = { reference: CutReference; title: string; skeleton?: ReactNode; children: ReactNode };
 
 /** The root of each editing screen. It shows the loading and failure states, and then provides `useCutEditor`. */
-export function CutEditorProvider({ reference, title, children }: CutEditorProviderProps): ReactNode {
+export function CutEditorProvider({
+  reference,
+  title,
+  skeleton = <PreviewSkeleton />,
+  children,
+}: CutEditorProviderProps): ReactNode {
   const runtime = useRuntime();
   const ideaCut = useAppState((state) => findCut(state, reference));
   const resources = useEditorResources(ideaCut?.cut.takeAnalyses);
@@ -80,8 +85,10 @@ export function CutEditorProvider({ reference, title, children }: CutEditorProvi
   }
   if (resources === 'loading') {
     return (
-      <Screen header={<NavigationBar title={title} />} contentStyle={commonStyles.centered}>
-        <ActivityIndicator aria-label="Opening your cut" color={SCREEN_COLORS.dark.textTertiary} />
+      <Screen header={<NavigationBar title={title} />} isScrollable={false}>
+        <View accessible aria-busy aria-label="Opening your cut" style={styles.skeleton}>
+          {skeleton}
+        </View>
       </Screen>
     );
   }
@@ -105,3 +112,5 @@ export function CutEditorProvider({ reference, title, children }: CutEditorProvi
     </LoadedProvider>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.lg, paddingHorizontal: SCREEN_MARGIN } });

@@ -33,6 +33,8 @@ export function DurationSummary({ playback, isOriginal }: { playback: CutPlaybac
   const { timeline, originalSegments } = useCutEditor();
   const originalMs = calculateOutputDurationMs(originalSegments);
   const cutMs = calculateOutputDurationMs(timeline.segments);
+  const [originalText, cutText] = [formatDuration(originalMs), formatDuration(cutMs)];
+  const isShortened = cutText !== originalText;
   const displayedMs = originalMs + (cutMs - originalMs) * useCountdownProgress();
   const elapsedText = useStore(playback.store, ({ position }) =>
     formatDuration(mapSourceToOutput(isOriginal ? originalSegments : timeline.segments, position)),
@@ -42,17 +44,19 @@ export function DurationSummary({ playback, isOriginal }: { playback: CutPlaybac
     <Row gap={spacing.md}>
       <Text
         variant="largeTitle"
-        aria-label={`Cut from ${formatDuration(originalMs)} to ${formatDuration(cutMs)}`}
+        aria-label={isShortened ? `Cut from ${originalText} to ${cutText}` : `Length ${cutText}`}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={commonStyles.fill}
       >
-        <Text variant="largeTitle" color="textTertiary">
-          {formatDuration(originalMs)}
-        </Text>
-        <Text variant="title2" color="textTertiary">
-          {'  to  '}
-        </Text>
+        {isShortened && (
+          <Text variant="largeTitle" color="textTertiary">
+            {originalText}
+            <Text variant="title2" color="textTertiary">
+              &nbsp; to &nbsp;
+            </Text>
+          </Text>
+        )}
         {formatDuration(displayedMs)}
       </Text>
       <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.time}>

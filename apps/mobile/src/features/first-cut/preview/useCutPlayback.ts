@@ -1,8 +1,7 @@
 import type { SourcePosition } from '@creator/video-editing';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import { useServices } from '../../../device/useServices.ts';
+import { usePauseWhenHidden } from '../../../components/usePauseWhenHidden.ts';
 
 const START_POSITION: SourcePosition = { clipIndex: 0, sourceMs: 0 };
 
@@ -38,18 +37,8 @@ function createCutPlayback(isPlaying: boolean): CutPlayback {
   };
 }
 
-/** Pauses when the screen loses focus or the app leaves the foreground. */
 export function useCutPlayback({ shouldAutoplay }: { shouldAutoplay: boolean }): CutPlayback {
-  const { appState } = useServices();
   const [playback] = useState(() => createCutPlayback(shouldAutoplay));
-  useFocusEffect(
-    useCallback(() => {
-      const unsubscribe = appState.subscribeToForeground(playback.pause);
-      return () => {
-        unsubscribe();
-        playback.pause();
-      };
-    }, [appState, playback]),
-  );
+  usePauseWhenHidden(playback.pause);
   return playback;
 }

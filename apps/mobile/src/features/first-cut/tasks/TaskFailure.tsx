@@ -1,3 +1,4 @@
+import { FREE_FIRST_CUT_LIMIT } from '@creator/contracts/tiers';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -7,26 +8,43 @@ import { Button } from '../../../design-system/Button.tsx';
 import { EmptyState } from '../../../design-system/EmptyState.tsx';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { Screen } from '../../../design-system/Screen.tsx';
+import { useAnnouncement } from '../../../design-system/useAnnouncement.ts';
+import { useTier } from '../../../operations/billing/useTier.ts';
 import type { MediaTaskFailure } from '../../../operations/first-cut/runMediaTask.ts';
+import { useAppState } from '../../../store/useAppState.ts';
+import { TaskFootnote } from './TaskFootnote.tsx';
 
 type TaskFailureProps = { navigationTitle: string; title: string; failure: MediaTaskFailure; onRetry: () => void };
 
-export function TaskFailure({ navigationTitle, title, failure, onRetry }: TaskFailureProps): ReactNode {
-  if (failure === 'videoMissing') return <MissingVideoNotice navigationTitle={navigationTitle} />;
+function RetryableFailure({ navigationTitle, title, failure, onRetry }: TaskFailureProps): ReactNode {
+  const isFreeCutUnused = useAppState((state) => state.lifetimeCounts.firstCutCount < FREE_FIRST_CUT_LIMIT);
+  const hasQuotaNote = useTier() === 'free' && isFreeCutUnused;
+  const content =
+    failure === 'diskFull'
+      ? {
+          icon: HardDrive,
+          title: 'Your iPhone is full',
+          message: 'Free up some space, then try again.\nYour work is safe.',
+        }
+      : { icon: CircleAlert, title, message: 'Your work is safe.' };
+  useAnnouncement(content.title);
+
   return (
     <Screen
       header={<NavigationBar title={navigationTitle} isModal />}
-      footer={<Button label="Try again" icon={RotateCw} onPress={onRetry} />}
+      footer={
+        <>
+          {hasQuotaNote && <TaskFootnote text="That didn’t use your free First Cut" />}
+          <Button label="Try again" icon={RotateCw} onPress={onRetry} />
+        </>
+      }
     >
-      {failure === 'diskFull' ? (
-        <EmptyState
-          icon={HardDrive}
-          title="Your iPhone is full"
-          message="Free up some space, then try again. Your work is safe, and that didn’t use a First Cut."
-        />
-      ) : (
-        <EmptyState icon={CircleAlert} title={title} message="Your work is safe, and that didn’t use a First Cut." />
-      )}
+      <EmptyState {...content} />
     </Screen>
   );
+}
+
+export function TaskFailure(props: TaskFailureProps): ReactNode {
+  if (props.failure === 'videoMissing') return <MissingVideoNotice navigationTitle={props.navigationTitle} />;
+  return <RetryableFailure {...props} />;
 }

@@ -16,8 +16,8 @@ import { Screen } from '../../../design-system/Screen.tsx';
 import { Separator } from '../../../design-system/Separator.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
-import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
 import type { FilePath } from '../../../domain/filePath.ts';
+import { TaskFootnote } from './TaskFootnote.tsx';
 
 const PICTURE_HEIGHT_RATIO = 0.41;
 const MARK_SIZE = 22;
@@ -79,9 +79,7 @@ export function TaskProgress<Step>({
       contentStyle={styles.content}
       footer={
         <>
-          <Text variant="footnote" color="textTertiary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-            {footnote}
-          </Text>
+          <TaskFootnote text={footnote} />
           <Button label="Cancel" variant="secondary" onPress={() => navigation.goBack()} />
         </>
       }
@@ -107,7 +105,13 @@ export function TaskProgress<Step>({
         {steps.map(({ label, color }, index) => (
           <Fragment key={label}>
             {index > 0 && <Separator />}
-            <Row accessible aria-busy={index === currentIndex} gap={spacing.md} style={styles.step}>
+            <Row
+              accessible
+              aria-label={index < currentIndex ? `${label}, done` : label}
+              aria-busy={index === currentIndex}
+              gap={spacing.md}
+              style={styles.step}
+            >
               <View
                 style={[
                   commonStyles.centered,

@@ -15,7 +15,7 @@ export function RemovalLegend(): ReactNode {
   return (
     <Row gap={spacing.md} style={styles.legend}>
       <Text variant="footnote" color="textTertiary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.hint}>
-        Tap to edit
+        Tap a word
       </Text>
       {summarizeRemovals(cut.clips).map(({ reason }) => (
         <Row key={reason} gap={spacing.xs}>
@@ -30,7 +30,7 @@ export function RemovalLegend(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexWrap: 'wrap', rowGap: 0, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md },
+  legend: { flexWrap: 'wrap', rowGap: 0, paddingHorizontal: SCREEN_MARGIN },
   hint: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: radii.full },
 });

@@ -1,30 +1,30 @@
 import Scissors from 'lucide-react-native/icons/scissors';
-import { useRef, type ComponentRef, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { applyOpacity, type ColorName } from '../../../design-system/colors.ts';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { Icon } from '../../../design-system/Icon.tsx';
-import { radii, spacing } from '../../../design-system/layout.ts';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
+import { useActionRunner } from '../../../design-system/useActionRunner.ts';
 import { formatSeconds, REMOVAL_STYLES } from '../editor/removalStyles.ts';
 import type { CutPlayback } from '../preview/useCutPlayback.ts';
 import type { TranscriptToken } from './buildTranscriptParagraphs.ts';
-
-const TOKEN_HIT_SLOP = { top: 4, bottom: 4 };
-
-export type ViewHandle = ComponentRef<typeof View>;
+import type { ViewHandle } from './useScrollIntoView.ts';
+import { useTokenActions } from './useTokenActions.ts';
 
 type TokenViewProps = {
+  ref?: Ref<ViewHandle>;
   token: TranscriptToken;
   playback: CutPlayback;
   /** The words of one range share one background, which is rounded only at its ends. */
   isJoinedToPrevious: boolean;
   isJoinedToNext: boolean;
   isSelected: boolean;
-  onSelect: (token: TranscriptToken, anchor: ViewHandle | null) => void;
+  onPress: () => void;
 };
 
 function getTokenText({ word, startMs, endMs }: TranscriptToken): string {
@@ -38,16 +38,19 @@ function describeToken(token: TranscriptToken): string {
   return `${getTokenText(token)} (${REMOVAL_STYLES[reason].noun}, ${isRestored ? 'kept' : 'cut'})`;
 }
 
+/** VoiceOver offers the toolbar's actions on the token itself, because the toolbar follows the whole transcript. */
 export function TokenView({
+  ref,
   token,
   playback,
   isJoinedToPrevious,
   isJoinedToNext,
   isSelected,
-  onSelect,
+  onPress,
 }: TokenViewProps): ReactNode {
   const { colors } = useTheme();
-  const anchorRef = useRef<ViewHandle>(null);
+  const runAction = useActionRunner();
+  const actions = useTokenActions(token);
   const { word, entry, clipIndex, startMs, endMs } = token;
   const isSpoken = useStore(
     playback.store,
@@ -61,11 +64,15 @@ export function TokenView({
 
   return (
     <Pressable
-      ref={anchorRef}
+      ref={ref}
       role="button"
       aria-label={describeToken(token)}
-      hitSlop={TOKEN_HIT_SLOP}
-      onPress={() => onSelect(token, anchorRef.current)}
+      aria-selected={isSelected}
+      accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        runAction(() => actions.find(({ label }) => label === nativeEvent.actionName)?.run())
+      }
+      onPress={onPress}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <Row
@@ -92,7 +99,7 @@ export function TokenView({
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%', paddingVertical: 5 },
+  target: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
   pressed: { opacity: 0.6 },
   token: { minHeight: 26, paddingHorizontal: 2.5 },
   // The highlight extends into the spaces beside a word, so that it moves no text.

@@ -1,77 +1,78 @@
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
-import { applyCaptionEdits } from '../../../domain/buildCutTimeline.ts';
 import { isRightToLeftText } from '../../../domain/isRightToLeftText.ts';
-import { useCutEditor } from '../editor/useCutEditor.ts';
 import type { CutPlayback } from '../preview/useCutPlayback.ts';
-import { buildTranscriptParagraphs, findParagraphIndex, type TranscriptToken } from './buildTranscriptParagraphs.ts';
-import { TokenView, type ViewHandle } from './TokenView.tsx';
+import { findParagraphIndex, type TranscriptToken } from './buildTranscriptParagraphs.ts';
+import { TokenView } from './TokenView.tsx';
+import { useScrollIntoView } from './useScrollIntoView.ts';
 
 type TranscriptProps = {
+  paragraphs: TranscriptToken[][];
   playback: CutPlayback;
-  selectedKey: string | undefined;
-  onSelect: (token: TranscriptToken, anchor: ViewHandle | null) => void;
+  selectedKey: string | null;
+  onSelect: (token: TranscriptToken) => void;
+  onDeselect: () => void;
 };
 
-export function Transcript({ playback, selectedKey, onSelect }: TranscriptProps): ReactNode {
-  const { cut, wordsByTakeId } = useCutEditor();
-  const paragraphs = useMemo(
-    () => buildTranscriptParagraphs(cut.clips, applyCaptionEdits(wordsByTakeId, cut.captionEdits)),
-    [cut.clips, cut.captionEdits, wordsByTakeId],
-  );
-
-  const listRef = useRef<FlatList<TranscriptToken[]>>(null);
+/** Keeps the selected token in view, or without one the paragraph at the position of `playback`. */
+export function Transcript({ paragraphs, playback, selectedKey, onSelect, onDeselect }: TranscriptProps): ReactNode {
+  const listRef = useRef<FlashListRef<TranscriptToken[]>>(null);
+  const { viewportRef, saveScrollOffset, scrollIntoView } = useScrollIntoView(listRef);
   const isMotionReduced = useReducedMotion();
-  const playingIndex = useStore(playback.store, ({ isPlaying, position }) =>
-    isPlaying ? findParagraphIndex(paragraphs, position) : -1,
-  );
-  useEffect(() => {
-    if (playingIndex >= 0)
-      listRef.current?.scrollToIndex({ index: playingIndex, viewPosition: 0.5, animated: !isMotionReduced });
-  }, [playingIndex, isMotionReduced]);
+  const isPlaying = useStore(playback.store, (state) => state.isPlaying);
+  const paragraphIndex = useStore(playback.store, ({ position }) => findParagraphIndex(paragraphs, position));
 
-  return (
-    <FlatList
-      ref={listRef}
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
-      }
-      data={paragraphs}
-      extraData={selectedKey}
-      initialNumToRender={6}
-      windowSize={5}
-      style={commonStyles.fill}
-      contentContainerStyle={styles.content}
-      renderItem={({ item: tokens }) => (
-        <View
-          style={[
-            styles.paragraph,
-            isRightToLeftText(tokens.map(({ word }) => word?.text).join('')) && styles.rightToLeft,
-          ]}
-        >
-          {tokens.map((token, index) => (
+  const scrollToParagraph = useEffectEvent((index: number, isAnimated: boolean) => {
+    if (index >= 0 && selectedKey === null)
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: isAnimated && !isMotionReduced });
+  });
+  useEffect(() => scrollToParagraph(paragraphIndex, isPlaying), [paragraphIndex, isPlaying]);
+
+  function renderParagraph({ item: tokens }: { item: TranscriptToken[] }): ReactElement {
+    const isRightToLeft = isRightToLeftText(tokens.map(({ word }) => word?.text).join(''));
+    return (
+      <View style={[styles.paragraph, isRightToLeft && styles.rightToLeft]}>
+        {tokens.map((token, index) => {
+          const isSelected = token.key === selectedKey;
+          return (
             <TokenView
               key={token.key}
+              ref={isSelected ? scrollIntoView : undefined}
               token={token}
               playback={playback}
               isJoinedToPrevious={tokens[index - 1]?.entry === token.entry}
               isJoinedToNext={tokens[index + 1]?.entry === token.entry}
-              isSelected={token.key === selectedKey}
-              onSelect={onSelect}
+              isSelected={isSelected}
+              onPress={isSelected ? onDeselect : () => onSelect(token)}
             />
-          ))}
-        </View>
-      )}
-    />
+          );
+        })}
+      </View>
+    );
+  }
+
+  return (
+    <View ref={viewportRef} style={commonStyles.fill}>
+      <FlashList
+        ref={listRef}
+        data={paragraphs}
+        renderItem={renderParagraph}
+        indicatorStyle="white"
+        onScroll={saveScrollOffset}
+        onScrollBeginDrag={onDeselect}
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN - 2.5, paddingTop: spacing.lg },
-  paragraph: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: spacing.lg },
+  content: { paddingHorizontal: SCREEN_MARGIN - 2.5, paddingTop: spacing.sm },
+  paragraph: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: spacing.md },
   rightToLeft: { flexDirection: 'row-reverse' },
 });

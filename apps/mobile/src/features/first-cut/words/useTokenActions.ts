@@ -17,10 +17,10 @@ import type { TranscriptToken } from './buildTranscriptParagraphs.ts';
 /** A longer text would be scaled down until it could not be read. */
 const MAX_CAPTION_LENGTH = 40;
 
-export type TokenAction = { label: string; icon: IconComponent; run: Action };
+type TokenAction = { label: string; icon: IconComponent; run: Action };
 
-/** Returns a function that lists what the user can do with a token. */
-export function useTokenActions(): (token: TranscriptToken) => TokenAction[] {
+/** What the user can do with a token. */
+export function useTokenActions({ clip, clipIndex, word, entry }: TranscriptToken): TokenAction[] {
   const runtime = useRuntime();
   const { dialogs } = runtime.services;
   const { idea, cut, reference, wordsByTakeId, applyEdit, replaceClip } = useCutEditor();
@@ -39,7 +39,7 @@ export function useTokenActions(): (token: TranscriptToken) => TokenAction[] {
     applyEdit({ captionEdits: [...otherEdits, { takeId, wordIndex, text }] });
   }
 
-  function buildRangeAction({ clip, clipIndex, range, rangeIndex }: RangeEntry): TokenAction {
+  function buildRangeAction({ range, rangeIndex }: RangeEntry): TokenAction {
     return {
       label: formatToggleLabel(range),
       icon: range.isRestored ? Scissors : Undo2,
@@ -59,31 +59,29 @@ export function useTokenActions(): (token: TranscriptToken) => TokenAction[] {
     return [{ label: 'Reshoot', icon: RefreshCcw, run: () => runIdeaEdit(runtime, idea.id, openCamera) }];
   }
 
-  return ({ clip, clipIndex, word, entry }) => {
-    const rangeActions = entry ? [buildRangeAction(entry)] : [];
-    if (!word) return rangeActions;
-    const takeWords = wordsByTakeId.get(clip.takeId) ?? [];
-    if (!entry) {
-      return [
-        {
-          label: 'Cut word',
-          icon: Scissors,
-          run: () => replaceClip(clipIndex, removeWord(clip, takeWords, word.wordIndex)),
-        },
-        {
-          label: 'Edit caption',
-          icon: Pencil,
-          run: () => runIdeaEdit(runtime, idea.id, () => editCaption(clip.takeId, word)),
-        },
-        ...listReshootActions(clip.takeId, word),
-      ];
-    }
-    const wordAction = {
-      label: 'Restore word',
-      icon: Undo2,
-      run: () => replaceClip(clipIndex, restoreWord(clip, takeWords, word)),
-    };
-    if (entry.range.reason === 'manual') return [wordAction];
-    return entry.range.reason === 'filler' ? rangeActions : [...rangeActions, wordAction];
+  const rangeActions = entry ? [buildRangeAction(entry)] : [];
+  if (!word) return rangeActions;
+  const takeWords = wordsByTakeId.get(clip.takeId) ?? [];
+  if (!entry) {
+    return [
+      {
+        label: 'Cut word',
+        icon: Scissors,
+        run: () => replaceClip(clipIndex, removeWord(clip, takeWords, word.wordIndex)),
+      },
+      {
+        label: 'Edit caption',
+        icon: Pencil,
+        run: () => runIdeaEdit(runtime, idea.id, () => editCaption(clip.takeId, word)),
+      },
+      ...listReshootActions(clip.takeId, word),
+    ];
+  }
+  const wordAction = {
+    label: 'Restore word',
+    icon: Undo2,
+    run: () => replaceClip(clipIndex, restoreWord(clip, takeWords, word)),
   };
+  if (entry.range.reason === 'manual') return [wordAction];
+  return entry.range.reason === 'filler' ? rangeActions : [...rangeActions, wordAction];
 }

@@ -1,0 +1,41 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, type ComponentRef, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export type ViewHandle = ComponentRef<typeof View>;
+
+type ScrollIntoView = {
+  /** For a view with the same frame as the list. */
+  viewportRef: RefObject<ViewHandle | null>;
+  /** For the list's `onScroll`. */
+  saveScrollOffset: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** Scrolls the shortest distance that shows all of `view`, a descendant of a list item. */
+  scrollIntoView: (view: ViewHandle | null) => void;
+};
+
+export function useScrollIntoView<Item>(listRef: RefObject<FlashListRef<Item> | null>): ScrollIntoView {
+  const isMotionReduced = useReducedMotion();
+  const viewportRef = useRef<ViewHandle>(null);
+  const scrollOffsetRef = useRef(0);
+
+  const scrollIntoView = useCallback(
+    (view: ViewHandle | null) => {
+      view?.measureInWindow((_left, top, _width, height) => {
+        viewportRef.current?.measureInWindow((_viewportLeft, viewportTop, _viewportWidth, viewportHeight) => {
+          const topOverflow = Math.max(0, viewportTop - top);
+          const bottomOverflow = Math.max(0, top + height - viewportTop - viewportHeight);
+          const offset = scrollOffsetRef.current + bottomOverflow - topOverflow;
+          listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+        });
+      });
+    },
+    [listRef, isMotionReduced],
+  );
+
+  function saveScrollOffset({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+  }
+
+  return { viewportRef, saveScrollOffset, scrollIntoView };
+}
