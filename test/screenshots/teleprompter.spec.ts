@@ -23,6 +23,13 @@ function changeDevice(page, changes) {
   }, changes);
 }
 
+async function rehearseWithOutcome(page, recognitionOutcome) {
+  await page.evaluate((outcome) => {
+    window.preview.runtime.services.liveSpeechRecognizer.recognizeSpeech = () => Promise.resolve(outcome);
+  }, recognitionOutcome);
+  await page.getByRole('button', { name: /^(Rehearse|Resume) script/ }).click();
+}
+
 test('recording a take', async ({ page, preview }) => {
   await openScreen(preview, 'Teleprompter', buildScriptedIdea().idea);
   await expect(page.getByRole('button', { name: 'Start recording' })).toBeEnabled();
@@ -85,13 +92,16 @@ test('a voice that cannot be followed', async ({ page, preview }) => {
   await preview.saveScreenshot('teleprompter-follow-voice-waiting');
 });
 
-test('a language that cannot be followed', async ({ page, preview }) => {
+test('unavailable speech recognition', async ({ page, preview }) => {
   const { idea, script } = buildScriptedIdea();
-  const spokenText = 'หยุดยืดกล้ามเนื้อก่อนยกน้ำหนัก การยืดค้างนานทำให้กล้ามเนื้อผ่อนคลายในเวลาที่คุณต้องการแรงมากที่สุด';
-  script.currentVersion.beats = [{ id: crypto.randomUUID(), cueText: '', spokenText, overlayText: '' }];
   await openScreen(preview, 'Teleprompter', { ...idea, takes: [buildTake(script)] });
   await page.getByRole('radio', { name: 'Follow voice' }).click();
+  await rehearseWithOutcome(page, 'unsupportedLocale');
   await preview.saveScreenshot('teleprompter-follow-voice-unsupported');
+  await preview.pressButton('Pause script');
+  await page.getByRole('radio', { name: 'Follow voice' }).click();
+  await rehearseWithOutcome(page, 'permissionDenied');
+  await preview.saveScreenshot('teleprompter-follow-voice-denied');
 
   await page.evaluate(() => {
     window.preview.runtime.services.speechTranscriber.transcribeFile = () =>
@@ -166,6 +176,27 @@ test('take list', async ({ page, preview }) => {
     await page.getByRole('radio', { name: takeName }).click();
     await preview.saveScreenshot(screenshotName);
   }
+});
+
+test('a long take list, and importing', async ({ page, preview }) => {
+  const script = buildScript();
+  const takes = Array.from({ length: 120 }, (_, index) =>
+    buildTake(script, { takeNumber: index + 1, thumbnailPath: SAMPLE_PATHS[`portrait${(index % 3) + 1}`] }),
+  );
+  const idea = buildIdea({ scripts: [{ ...script, selectedTakeId: takes[59].id }], takes });
+  await preview.openApp({ seed: { ideas: [idea] } });
+  await page.evaluate(() => {
+    const { photoLibrary, speechTranscriber } = window.preview.runtime.services;
+    photoLibrary.pickVideo = () => Promise.withResolvers().promise;
+    speechTranscriber.transcribeFile = () => Promise.withResolvers().promise;
+  });
+  await preview.openScreen('Takes', { ideaId: idea.id, scriptId: script.id });
+  await expect(page.getByRole('radio', { name: /^Take 60,/ })).toBeInViewport();
+  await preview.saveScreenshot('takes-many-checking');
+
+  await preview.pressButton('More');
+  await preview.pressButton('Import from Photos');
+  await preview.saveScreenshot('takes-importing');
 });
 
 test('reshooting a beat', async ({ page, preview }) => {

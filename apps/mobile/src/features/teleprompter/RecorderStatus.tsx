@@ -2,14 +2,16 @@ import { MAX_TAKE_DURATION_MS } from '@creator/contracts/limits';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EarOff from 'lucide-react-native/icons/ear-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { radii, spacing } from '../../design-system/layout.ts';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
+import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
 import { VideoOverlaySurface } from '../../design-system/VideoOverlaySurface.tsx';
+import { useServices } from '../../device/useServices.ts';
 import { formatDuration } from '../../domain/formatDuration.ts';
 import { StallHint } from './StallHint.tsx';
 import { TAKE_FAILURE_TEXTS, type TakeFailure } from './takeFailures.ts';
@@ -30,16 +32,18 @@ function getRecorderBanner(limitMs: number, failure: TakeFailure | null): Banner
   return { severity: 'warning', icon: HardDrive, title: 'Storage is running low', message };
 }
 
-function getTrackingBanner({ trackingFailure, settings }: Prompter): BannerProps | null {
+function getTrackingBanner(
+  { trackingFailure, settings }: Prompter,
+  settingsAction: BannerProps['action'],
+): BannerProps | null {
   if (!trackingFailure) return null;
   const title = settings.mode === 'script' ? 'Switched to set speed' : 'Tap for the next cue';
-  return { severity: 'warning', icon: EarOff, title, message: TRACKING_FAILURE_MESSAGES[trackingFailure] };
+  const action = trackingFailure === 'permissionDenied' ? settingsAction : undefined;
+  return { severity: 'warning', icon: EarOff, title, message: TRACKING_FAILURE_MESSAGES[trackingFailure], action };
 }
 
 function Countdown({ remainingSeconds }: { remainingSeconds: number }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(String(remainingSeconds));
-  }, [remainingSeconds]);
+  useAnnouncement(String(remainingSeconds));
   return (
     <VideoOverlaySurface style={[commonStyles.centered, styles.countdown]}>
       <Text
@@ -57,8 +61,12 @@ function Countdown({ remainingSeconds }: { remainingSeconds: number }): ReactNod
 /** Fills the space between the script and the controls with the countdown, the saving state or a problem. */
 export function RecorderStatus({ state, prompter }: { state: RecorderState; prompter: Prompter }): ReactNode {
   const { colors } = useTheme();
+  const { permissions } = useServices();
   const recorderBanner = state.status === 'idle' ? getRecorderBanner(state.limitMs, state.failure) : null;
-  const bannerProps = recorderBanner ?? getTrackingBanner(prompter);
+  // Opening Settings would end a recording.
+  const settingsAction = state.status === 'idle' ? { label: 'Settings', onPress: permissions.openSettings } : undefined;
+  const bannerProps = recorderBanner ?? getTrackingBanner(prompter, settingsAction);
+  useAnnouncement(state.status === 'saving' ? 'Saving your take' : null);
   return (
     <View style={[commonStyles.fill, commonStyles.centered]}>
       {state.status === 'countingDown' && <Countdown remainingSeconds={state.remainingSeconds} />}

@@ -116,3 +116,11 @@ it('shows the empty state after the last take is deleted', async () => {
   await chooseMenuItem(device, 'Delete Take 2');
   expect(await screen.findByText('No takes yet')).toBeOnTheScreen();
 });
+
+it('renders only some of 200 takes', async () => {
+  const { idea, script } = buildFilmedIdea();
+  idea.takes = Array.from({ length: 200 }, (_, index) => buildTake(script, { takeNumber: index + 1 }));
+  const { runtime } = createTestRuntime({ seed: { ideas: [idea] } });
+  await renderApp(runtime, 'Takes', { ideaId: idea.id, scriptId: script.id });
+  expect((await screen.findAllByRole('radio')).length).toBeLessThan(30);
+});

@@ -4,14 +4,13 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { toast } from 'sonner-native';
 import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { EmptyState } from '../../design-system/EmptyState.tsx';
 import { IconButton } from '../../design-system/IconButton.tsx';
-import { spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
@@ -31,6 +30,7 @@ import { selectTake } from '../../operations/takes/selectTake.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { CoverageBar } from './reshoot/CoverageBar.tsx';
 import { SelectedTake } from './SelectedTake.tsx';
+import { TakeList } from './TakeList.tsx';
 import { TakeRow } from './TakeRow.tsx';
 import { useScriptTakes, type ScriptParams, type ScriptTakes } from './useScriptTakes.ts';
 import { useTakeImport } from './useTakeImport.ts';
@@ -123,13 +123,16 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
   );
 
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.content}>
-      <ReadOnlyBrandBanner brandId={idea.brandId} />
-      {isImporting && <StatusBanner severity="neutral" icon={ImagePlus} title="Importing your video…" />}
-      <View role="radiogroup" style={styles.list}>
-        {[...takes].reverse().map((take) => (
+    <Screen header={header} footer={footer} isScrollable={false}>
+      <View style={commonStyles.screenMargins}>
+        <ReadOnlyBrandBanner brandId={idea.brandId} />
+        {isImporting && <StatusBanner severity="neutral" icon={ImagePlus} title="Importing your video…" />}
+      </View>
+      <TakeList
+        takes={takes}
+        selectedTake={selectedTake}
+        renderTake={(take) => (
           <TakeRow
-            key={take.id}
             take={take}
             isSelected={take.id === selectedTake.id}
             hasCut={hasCut(take)}
@@ -140,8 +143,8 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
             onSelect={() => (isReadOnly ? setViewedTakeId(take.id) : selectTake(runtime, idea.id, take))}
             onOpenMenu={() => showMenu([createDeleteItem(take)])}
           />
-        ))}
-      </View>
+        )}
+      />
     </Screen>
   );
 }
@@ -150,5 +153,3 @@ export function TakesScreen({ route }: StaticScreenProps<ScriptParams>): ReactNo
   const scriptTakes = useScriptTakes(route.params);
   return scriptTakes && <Takes {...scriptTakes} />;
 }
-
-const styles = StyleSheet.create({ content: { gap: spacing.sm }, list: { marginHorizontal: -spacing.md } });

@@ -205,3 +205,11 @@ describe('camera access', () => {
     expect(await screen.findByRole('button', { name: 'Start recording' })).toBeEnabled();
   });
 });
+
+it('leads to Settings when speech tracking is denied', async () => {
+  const { runtime, device } = await openTeleprompter({ settings: { isSpeechTrackingEnabled: true } });
+  jest.spyOn(runtime.services.liveSpeechRecognizer, 'recognizeSpeech').mockResolvedValue('permissionDenied');
+  await pressButton('Rehearse script');
+  await pressButton('Settings');
+  expect(device.system.openedUrls).toEqual(['app-settings:']);
+});

@@ -9,7 +9,8 @@ const teleprompterOptions: NativeStackNavigationOptions = { animation: 'slide_fr
 
 export const teleprompterScreens = {
   Teleprompter: { screen: TeleprompterScreen, options: teleprompterOptions },
-  Takes: TakesScreen,
+  // From iOS 26 a swipe anywhere goes back, which would compete with scrubbing. The edge swipe remains.
+  Takes: { screen: TakesScreen, options: { fullScreenGestureEnabled: false } },
   TakeBeats: TakeBeatsScreen,
   BeatReshoot: { screen: BeatReshootScreen, options: teleprompterOptions },
 };

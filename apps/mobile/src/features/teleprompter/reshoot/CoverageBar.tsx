@@ -57,6 +57,6 @@ export function CoverageBar({ idea, take }: CoverageBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: MIN_TOUCH_SIZE, marginHorizontal: SCREEN_MARGIN },
+  bar: { minHeight: MIN_TOUCH_SIZE, marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.xs },
   segment: { flex: 1, height: 8, borderRadius: radii.full },
 });
