@@ -127,13 +127,42 @@ div:has(> [data-testid$='-sheet']) {
 .system-dialog .destructive {
   color: #ff453a;
 }
+
 .system-date-picker {
+  position: relative;
+  display: grid;
+  place-content: center stretch;
   align-self: center;
-  padding: 8px 10px;
-  border: 0;
-  border-radius: 12px;
+  color: CanvasText;
+  font: 17px/34px Inter_400Regular;
+  text-align: center;
+  white-space: pre;
+}
+.system-date-picker span:is(:only-of-type, :nth-of-type(3)) {
+  padding: 0 12px;
+  border-radius: 17px;
   background: rgb(128 128 128 / 20%);
-  font: 15px Inter_500Medium;
+}
+.system-date-picker.spinner {
+  width: 320px;
+  height: 216px;
+  font-size: 21px;
+  word-spacing: 6px;
+  mask-image: linear-gradient(
+    transparent 6%,
+    rgb(0 0 0 / 45%) 42%,
+    black 42% 58%,
+    rgb(0 0 0 / 45%) 58%,
+    transparent 94%
+  );
+}
+.system-date-picker input {
+  position: absolute;
+  box-sizing: border-box;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+  cursor: pointer;
 }
 
 .system-notification {

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../design-system/Button.tsx';
 import { commonStyles } from '../design-system/commonStyles.ts';
 import { Icon } from '../design-system/Icon.tsx';
@@ -19,6 +20,9 @@ import { requestNotificationPermission } from '../operations/notifications/reque
 import { DayButton } from './DayButton.tsx';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner.tsx';
 import { ReminderRow } from './ReminderRow.tsx';
+
+/** On a shorter screen, the wheel's 216 points would push the save button out of the sheet. */
+const MIN_HEIGHT_FOR_TIME_WHEEL = 800;
 
 type FutureTimeFormProps = {
   initialTime: Date;
@@ -39,6 +43,8 @@ export function FutureTimeForm({
   const services = useServices();
   const { DateTimePicker, playHaptic } = services;
   const { colors, colorScheme } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const hasTimeWheel = height / fontScale >= MIN_HEIGHT_FOR_TIME_WHEEL;
   const now = useCurrentTime();
   const [time, setTime] = useState(initialTime);
   const selectedDate = getLocalDate(time);
@@ -57,6 +63,16 @@ export function FutureTimeForm({
     requestNotificationPermission({ services });
   }
 
+  const timePicker = (
+    <DateTimePicker
+      {...pickerProps}
+      accessibilityLabel="Time"
+      mode="time"
+      display={hasTimeWheel ? 'spinner' : 'compact'}
+      onChange={(pickedTime) => setTime(combineDateAndTime(selectedDate, pickedTime))}
+    />
+  );
+
   return (
     <>
       <Row role="radiogroup" gap={0} justify="space-between">
@@ -70,17 +86,16 @@ export function FutureTimeForm({
           />
         ))}
       </Row>
-      <View style={commonStyles.centered}>
-        <DateTimePicker
-          {...pickerProps}
-          accessibilityLabel="Time"
-          mode="time"
-          display="spinner"
-          onChange={(pickedTime) => setTime(combineDateAndTime(selectedDate, pickedTime))}
-        />
-      </View>
+      {hasTimeWheel && <View style={commonStyles.centered}>{timePicker}</View>}
       <View>
-        <Row gap={spacing.md} style={styles.dateRow}>
+        {!hasTimeWheel && (
+          <Row gap={spacing.md} style={styles.pickerRow}>
+            <Icon icon={Clock} color="textSecondary" />
+            <Text style={commonStyles.fill}>Time</Text>
+            {timePicker}
+          </Row>
+        )}
+        <Row gap={spacing.md} style={styles.pickerRow}>
           <Icon icon={CalendarDays} color="textSecondary" />
           <Text style={commonStyles.fill}>Date</Text>
           <DateTimePicker
@@ -115,4 +130,4 @@ function listNearbyDates(selectedDate: string, today: string): string[] {
   return listLocalDates(addDays(today, weekOffset * DAYS_PER_WEEK), DAYS_PER_WEEK);
 }
 
-const styles = StyleSheet.create({ dateRow: { minHeight: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({ pickerRow: { minHeight: MIN_TOUCH_SIZE } });
