@@ -128,6 +128,16 @@ test('a busy month', async ({ page, preview }) => {
   await preview.saveScreenshot('calendar-week-empty');
 });
 
+test('no ideas, and a time that has passed', async ({ page, preview }) => {
+  await openCalendar(preview, { account: buildAccount({ tier: 'pro' }) });
+  await preview.pressButton('Add to calendar');
+  await preview.saveScreenshot('calendar-add-empty');
+  await selectTab(page, 'Post');
+  await preview.pressButton('Decide later');
+  await page.getByLabel('Time', { exact: true }).fill('08:00');
+  await preview.saveScreenshot('calendar-past-time');
+});
+
 test('reminders', async ({ page, preview }) => {
   await openCalendar(preview, buildBusyMonth('studio'));
   await returnToApp(page, 'denied', getJanuaryTime(21, '10:05'));

@@ -77,6 +77,10 @@ test('before there are results', async ({ page, preview }) => {
   await preview.saveScreenshot('insights-stale');
   await callStore(page, 'saveValue', 'account', buildAccount({ tier: 'studio' }));
   await preview.saveScreenshot('insights-unlinked');
+  await callStore(page, 'saveValue', 'account', buildAccount({ tier: 'studio', isSessionExpired: true }));
+  await selectTab(page, 'Series');
+  await preview.saveScreenshot('insights-signed-out-no-series');
+  await selectTab(page, 'Hook type');
   await page.evaluate(() => window.preview.device.system.isOnline.setValue(false));
   await preview.saveScreenshot('insights-offline');
   await page.getByText(/^Updated/).scrollIntoViewIfNeeded();
@@ -115,7 +119,23 @@ test('watch time', async ({ page, preview }) => {
   await callStore(page, 'deleteRecord', 'ideas', listPosts('youtube')[1].source.ideaId);
   await preview.saveScreenshot('watch-time-deleted');
 
+  const [instagramPost] = listPosts('instagram');
+  await callStore(page, 'saveRecord', 'posts', {
+    ...instagramPost,
+    metrics: { ...instagramPost.metrics, averageWatchMs: null },
+  });
+  await openPost('instagram');
+  await preview.saveScreenshot('watch-time-pending');
+
+  await page.evaluate(() => {
+    const { files } = window.preview.runtime.services;
+    const { readText } = files;
+    window.deferredRead = Promise.withResolvers();
+    files.readText = (path) => window.deferredRead.promise.then(() => readText(path));
+  });
   await openPost('youtube');
+  await preview.saveScreenshot('watch-time-loading');
+  await page.evaluate(() => window.deferredRead.resolve());
   await preview.pressButton('Trim 4 seconds');
   await preview.saveScreenshot('watch-time-trimmed');
   await preview.pressButton('Open the new cut');

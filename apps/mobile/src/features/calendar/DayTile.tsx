@@ -4,6 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { PostVideoThumbnail } from '../../components/PostVideoThumbnail.tsx';
 import { VideoHookGlyph } from '../../components/VideoHookGlyph.tsx';
 import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
 import { applyOpacity, type ColorName, type Colors } from '../../design-system/colors.ts';
@@ -15,7 +16,6 @@ import { ThemeProvider, useTheme } from '../../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import { PlannedGlyph } from './PlannedGlyph.tsx';
 import type { DaySummary } from './summarizeDay.ts';
-import { VideoThumbnail } from './VideoThumbnail.tsx';
 
 const MARK_SIZE = 17;
 const NUMBER_HEIGHT = 20;
@@ -87,7 +87,7 @@ export function DayTile({ dayNumber, summary, isToday, width, height }: DayTileP
   if (summary.kind === 'published') {
     return (
       <ThemeProvider colorScheme="dark">
-        <VideoThumbnail post={summary.post} width={width} height={height} labelHeight={NUMBER_HEIGHT} />
+        <PostVideoThumbnail post={summary.post} width={width} height={height} labelHeight={NUMBER_HEIGHT} />
         <LinearGradient
           colors={[applyOpacity(colors.textOnFill, 0), applyOpacity(colors.textOnFill, 0.85)]}
           locations={[0.35, 1]}

@@ -1,6 +1,7 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PostVideoThumbnail } from '../../components/PostVideoThumbnail.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { Icon } from '../../design-system/Icon.tsx';
 import { spacing } from '../../design-system/layout.ts';
@@ -10,7 +11,6 @@ import { useTheme } from '../../design-system/theme.tsx';
 import type { CalendarDay } from '../../domain/buildCalendarDays.ts';
 import { DEFAULT_SCHEDULED_FILL } from './DayTile.tsx';
 import { summarizeDay } from './summarizeDay.ts';
-import { VideoThumbnail } from './VideoThumbnail.tsx';
 
 /** Larger than its swatch, which crops away the thumbnail's own corners. */
 const THUMBNAIL_SIZE = 20;
@@ -35,7 +35,7 @@ export function MonthLegend({ days }: { days: CalendarDay[] }): ReactNode {
       <LegendEntry label="Posted">
         <View style={[commonStyles.centered, styles.swatch]}>
           {publishedDay ? (
-            <VideoThumbnail post={publishedDay.post} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+            <PostVideoThumbnail post={publishedDay.post} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
           ) : (
             <Icon icon={Clapperboard} size={12} color="textSecondary" />
           )}

@@ -19,6 +19,8 @@ import { useAppState } from '../../store/useAppState.ts';
 import type { PeriodUnit } from './calendarPeriod.ts';
 
 const BUTTON_SIZE = 36;
+/** It extends upward, because the list below the toolbar takes the touches there. */
+const TODAY_HIT_SLOP = { top: MIN_TOUCH_SIZE - typography.footnote.lineHeight, left: spacing.md, right: spacing.md };
 const STEPS = [
   { label: 'Previous', icon: ChevronLeft, offset: -1 },
   { label: 'Next', icon: ChevronRight, offset: 1 },
@@ -54,11 +56,7 @@ export function PeriodToolbar({
             {progressText}
           </Text>
           {onShowToday && (
-            <PressableScale
-              aria-label="Back to today"
-              hitSlop={calculateHitSlop(typography.footnote.lineHeight)}
-              onPress={onShowToday}
-            >
+            <PressableScale aria-label="Back to today" hitSlop={TODAY_HIT_SLOP} onPress={onShowToday}>
               <Text variant="footnoteStrong" color="accentText" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
                 Today
               </Text>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { POST_STATUS_STYLES } from '../../components/postStatusStyles.ts';
+import { PostVideoThumbnail } from '../../components/PostVideoThumbnail.tsx';
 import type { PostGroupItem } from '../../domain/buildCalendarDays.ts';
 import { formatClockTime } from '../../domain/clockTime.ts';
 import { formatViewCount } from '../../domain/formatViewCount.ts';
@@ -10,7 +11,6 @@ import type { PostStatus } from '../../operations/publishing/selectPostStatus.ts
 import { useAppState } from '../../store/useAppState.ts';
 import { AGENDA_THUMBNAIL_SIZE, AgendaRow } from './AgendaRow.tsx';
 import { selectGroupStatus } from './selectGroupStatus.ts';
-import { VideoThumbnail } from './VideoThumbnail.tsx';
 
 export function PostGroupRow({ item }: { item: PostGroupItem }): ReactNode {
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export function PostGroupRow({ item }: { item: PostGroupItem }): ReactNode {
   return (
     <AgendaRow
       variant={status === 'published' ? 'plain' : 'card'}
-      leading={<VideoThumbnail post={posts[0]} {...AGENDA_THUMBNAIL_SIZE} />}
+      leading={<PostVideoThumbnail post={posts[0]} {...AGENDA_THUMBNAIL_SIZE} />}
       title={getPostName(posts[0])}
       status={status === 'scheduled' ? undefined : POST_STATUS_STYLES[status]}
       detail={describeGroup(item, status)}

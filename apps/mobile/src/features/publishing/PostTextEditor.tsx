@@ -3,15 +3,19 @@ import { PLATFORM_FEED_NAMES, type Platform } from '@creator/contracts/platforms
 import type { PostText } from '@creator/contracts/postsApi';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../design-system/layout.ts';
+import { calculateHitSlop, spacing } from '../../design-system/layout.ts';
 import { Row } from '../../design-system/Row.tsx';
 import { Separator } from '../../design-system/Separator.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { TextField } from '../../design-system/TextField.tsx';
+import { typography } from '../../design-system/typography.ts';
 import { hasPostText } from '../../domain/post.ts';
 import { CharacterCounter } from './CharacterCounter.tsx';
 import { HashtagEditor } from './HashtagEditor.tsx';
 import { ProblemMessage } from './ProblemMessage.tsx';
+
+/** Extends a field of one line to the minimum touch size. */
+const FIELD_PADDING = calculateHitSlop(typography.body.lineHeight);
 
 type PostTextEditorProps = {
   platform: Platform;
@@ -66,6 +70,7 @@ export function PostTextEditor({ platform, text, heading, onChange }: PostTextEd
             returnKeyType="done"
             value={text.title ?? ''}
             onChangeText={(title) => onChange({ title })}
+            style={styles.field}
           />
           {renderProblems('title')}
           <Separator />
@@ -79,6 +84,7 @@ export function PostTextEditor({ platform, text, heading, onChange }: PostTextEd
         scrollEnabled={false}
         value={text.caption}
         onChangeText={(caption) => onChange({ caption })}
+        style={styles.field}
       />
       {renderProblems('caption')}
       <HashtagEditor hashtags={text.hashtags} onChange={(hashtags) => onChange({ hashtags })} />
@@ -87,4 +93,7 @@ export function PostTextEditor({ platform, text, heading, onChange }: PostTextEd
   );
 }
 
-const styles = StyleSheet.create({ editor: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  editor: { gap: spacing.md },
+  field: { marginVertical: -FIELD_PADDING, paddingTop: FIELD_PADDING, paddingBottom: FIELD_PADDING },
+});

@@ -7,6 +7,7 @@ import {
 import type { DropOff } from '../../../domain/insights/findDropOffs.ts';
 import { suggestTrim, type TrimSuggestion } from '../../../domain/insights/suggestTrim.ts';
 import { listCutTakes } from '../../../operations/first-cut/findCut.ts';
+import { isVideoMissing } from '../../../operations/takes/isVideoMissing.ts';
 import type { PublishedVideo } from './usePublishedVideo.ts';
 
 export type SentenceTrim = TrimSuggestion | { status: 'footageMissing' };
@@ -30,8 +31,8 @@ export function analyzeDropOff(files: FileStorage, { dropOff, isDetailed, video 
     return { kind: 'passage', text: texts.join(' ') };
   }
 
-  const hasFootage = listCutTakes(video).every(({ videoPath }) => files.getByteCount(videoPath) !== null);
-  if (!hasFootage) return { kind: 'sentence', sentence, trim: { status: 'footageMissing' } };
+  if (listCutTakes(video).some((take) => isVideoMissing(files, take)))
+    return { kind: 'sentence', sentence, trim: { status: 'footageMissing' } };
   return {
     kind: 'sentence',
     sentence,

@@ -1,16 +1,16 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Thumbnail } from '../../components/Thumbnail.tsx';
-import { commonStyles } from '../../design-system/commonStyles.ts';
-import { Icon } from '../../design-system/Icon.tsx';
-import { radii } from '../../design-system/layout.ts';
-import { useTheme } from '../../design-system/theme.tsx';
-import { findExportedVideo } from '../../domain/exportedVideo.ts';
-import type { Post } from '../../domain/post.ts';
-import { useAppState } from '../../store/useAppState.ts';
+import { commonStyles } from '../design-system/commonStyles.ts';
+import { Icon } from '../design-system/Icon.tsx';
+import { radii } from '../design-system/layout.ts';
+import { useTheme } from '../design-system/theme.tsx';
+import { findExportedVideo } from '../domain/exportedVideo.ts';
+import type { Post } from '../domain/post.ts';
+import { useAppState } from '../store/useAppState.ts';
+import { Thumbnail } from './Thumbnail.tsx';
 
-type VideoThumbnailProps = {
+type PostVideoThumbnailProps = {
   post: Post;
   width: number;
   height: number;
@@ -19,7 +19,12 @@ type VideoThumbnailProps = {
 };
 
 /** A frame of the post's export, else of its idea's newest take, else a placeholder. */
-export function VideoThumbnail({ post: { source }, width, height, labelHeight = 0 }: VideoThumbnailProps): ReactNode {
+export function PostVideoThumbnail({
+  post: { source },
+  width,
+  height,
+  labelHeight = 0,
+}: PostVideoThumbnailProps): ReactNode {
   const { colors } = useTheme();
   const path = useAppState(
     ({ ideas }) =>
