@@ -32,6 +32,12 @@ it('aligns each reading of a repeated sentence to its own occurrence', async () 
   expect(await listScriptIndexes('taste it taste it', 'Taste it. Taste it.')).toEqual([0, 1, 2, 3]);
 });
 
+it('aligns a common first word when the speaker restarts a long script', async () => {
+  const spokenText = Array.from({ length: 50 }, (_, index) => `The step${index} comes${index}.`).join(' ');
+  const scriptIndexes = await listScriptIndexes(`${spokenText} the step0 comes0`, spokenText);
+  expect(scriptIndexes.slice(-3)).toEqual([0, 1, 2]);
+});
+
 it('aligns a script without spaces character by character', async () => {
   expect(await listScriptIndexes('今天 我们 做饭', '今天我们做饭。')).toEqual([0, 2, 4]);
 });

@@ -11,6 +11,8 @@ export type ScriptAlignment = {
   matches: WordMatch[];
 };
 
+/** Of each word and phrase, on each side of the speaker's position. Matching every "the" would take quadratic time. */
+const MAX_OCCURRENCE_COUNT = 16;
 const MIN_PASSAGE_MATCH_COUNT = 3;
 /** Below this share of both the script and the take, matches are coincidences. */
 const MIN_MATCHED_SHARE = 0.2;
@@ -24,7 +26,8 @@ async function findBestMatches(
   const search = createPathSearch(scriptWords, 0);
   for (let wordIndex = 0; wordIndex < spokenKeys.length; wordIndex++) {
     await checkpoint(wordIndex / spokenKeys.length);
-    search.addWord(findMatches(spokenKeys, wordIndex));
+    const vicinity = { scriptIndex: search.getScriptIndex(), maxOccurrenceCount: MAX_OCCURRENCE_COUNT };
+    search.addWord(findMatches(spokenKeys, wordIndex, vicinity));
   }
   return search.listBestMatches();
 }

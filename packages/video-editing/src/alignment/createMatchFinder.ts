@@ -18,7 +18,7 @@ type ScriptSpan = Pick<WordMatch, 'startScriptIndex' | 'endScriptIndex'>;
 /** Limits a search to the nearest `maxOccurrenceCount` occurrences on each side of `scriptIndex`. */
 type Vicinity = { scriptIndex: number; maxOccurrenceCount: number };
 
-type MatchFinder = (spokenKeys: readonly string[], startWordIndex: number, vicinity?: Vicinity) => WordMatch[];
+type MatchFinder = (spokenKeys: readonly string[], startWordIndex: number, vicinity: Vicinity) => WordMatch[];
 
 const MAX_SPAN_WORD_COUNT = 4;
 /** Shorter names sound like too many other words. */
@@ -58,7 +58,7 @@ function selectNearestSpans(spans: ScriptSpan[], { scriptIndex, maxOccurrenceCou
   return spans.slice(Math.max(0, index - maxOccurrenceCount), index + maxOccurrenceCount);
 }
 
-/** Returns a function that lists every match that starts at a spoken word. Only names match by their sound. */
+/** Returns a function that lists the matches that start at a spoken word. Only names match by their sound. */
 export function createMatchFinder(scriptWords: readonly ScriptWord[]): MatchFinder {
   const scriptKeys = scriptWords.map(({ key }) => key);
   const spansByKey = new Map<string, ScriptSpan[]>();
@@ -76,11 +76,28 @@ export function createMatchFinder(scriptWords: readonly ScriptWord[]): MatchFind
 
   return (spokenKeys, startWordIndex, vicinity) => {
     const matches: WordMatch[] = [];
+    const addMatch = (spokenWordCount: number, { startScriptIndex, endScriptIndex }: ScriptSpan): void => {
+      matches.push({
+        startWordIndex,
+        endWordIndex: startWordIndex + spokenWordCount,
+        startScriptIndex,
+        endScriptIndex,
+      });
+    };
+    const isUnlistedOccurrence = (scriptIndex: number): boolean =>
+      scriptKeys[scriptIndex] === spokenKeys[startWordIndex] &&
+      !matches.some(({ startScriptIndex }) => startScriptIndex === scriptIndex);
+
     listSpanKeys(spokenKeys, startWordIndex).forEach((key, offset) => {
-      const spans = findSpans(key) ?? [];
-      for (const { startScriptIndex, endScriptIndex } of vicinity ? selectNearestSpans(spans, vicinity) : spans) {
-        if (offset > 0 && endScriptIndex - startScriptIndex > 1) continue;
-        matches.push({ startWordIndex, endWordIndex: startWordIndex + offset + 1, startScriptIndex, endScriptIndex });
+      for (const span of selectNearestSpans(findSpans(key) ?? [], vicinity)) {
+        const { startScriptIndex, endScriptIndex } = span;
+        const isPhrase = offset > 0 && endScriptIndex - startScriptIndex > 1;
+        if (!isPhrase) {
+          addMatch(offset + 1, span);
+        } else if (isUnlistedOccurrence(startScriptIndex)) {
+          // A phrase is rarer than its first word, so it also finds that word at the target of a long jump.
+          addMatch(1, { startScriptIndex, endScriptIndex: startScriptIndex + 1 });
+        }
       }
     });
     return matches;

@@ -7,6 +7,8 @@ type Path = { match: WordMatch; score: number; previous: Path | undefined };
 type PathSearch = {
   /** Call it for each spoken word in order, with the matches that start at that word. */
   addWord: (matches: readonly WordMatch[]) => void;
+  /** The script index after the last match of the best sequence so far. */
+  getScriptIndex: () => number;
   /** The best sequence of matches for the words so far, in spoken order. */
   listBestMatches: () => WordMatch[];
 };
@@ -68,6 +70,7 @@ export function createPathSearch(scriptWords: readonly ScriptWord[], startScript
       }
       openPaths = openPaths.filter(({ match }) => match.endWordIndex > wordCount);
     },
+    getScriptIndex: () => bestPath?.match.endScriptIndex ?? startScriptIndex,
     listBestMatches: () => {
       const matches: WordMatch[] = [];
       for (let path = bestPath; path; path = path.previous) matches.push(path.match);
