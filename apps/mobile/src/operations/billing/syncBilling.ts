@@ -1,6 +1,7 @@
 import { getEntitlementRoute, submitTransactionRoute, type Entitlement } from '@creator/contracts/billingApi';
 import type { ApiResult } from '../../api/createApiClient.ts';
 import type { StoreTransaction } from '../../device/account/AccountServices.ts';
+import { getLastKnownTier } from '../../domain/account.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { syncUsage } from './syncUsage.ts';
 
@@ -29,8 +30,11 @@ export async function submitTransaction(
 
 /** While the server says "free", also submits any purchase that has not reached it. */
 export async function syncBilling(runtime: AppRuntime): Promise<void> {
-  const result = await runtime.api.sendRequest(getEntitlementRoute, {});
-  if (result.status !== 'succeeded') return;
+  const { api, store } = runtime;
+  const tierBeforeRequest = getLastKnownTier(store.getState().account);
+  const result = await api.sendRequest(getEntitlementRoute, {});
+  // Closing the App Store's sheet starts a sync, whose reply can be older than the purchase that was stored meanwhile.
+  if (result.status !== 'succeeded' || getLastKnownTier(store.getState().account) !== tierBeforeRequest) return;
   saveEntitlement(runtime, result.data);
   if (result.data.tier !== 'free') return;
   for (const transaction of await runtime.services.purchases.listActiveTransactions()) {

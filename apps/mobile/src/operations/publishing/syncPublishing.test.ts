@@ -3,6 +3,7 @@ import { listChangedPostsRoute } from '@creator/contracts/postsApi';
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildLinkedAccount, buildScheduledPost } from '../../../../../dev/fakes/records/buildPost.ts';
 import { createPublishingContext, CURRENT_TIME, SOURCE } from '../../../test/createPublishingContext.ts';
+import { applyCancellation } from './applyServerPost.ts';
 import { startPostPolling } from './startPostPolling.ts';
 import { syncPublishing } from './syncPublishing.ts';
 
@@ -28,6 +29,17 @@ describe('syncPublishing', () => {
     stubChangedPosts([{ ...buildScheduledPost(), state: 'cancelled' }]);
     await syncPublishing(runtime);
     expect(listPosts()).toEqual([]);
+  });
+
+  it('does not revive a post that was cancelled while the page was loading', async () => {
+    const post = buildScheduledPost({ source: SOURCE });
+    const { runtime, api, listPosts } = createPublishingContext({ posts: [post] });
+    api.stubResponse(listChangedPostsRoute, () => {
+      applyCancellation(runtime, post.id);
+      return { posts: [post], cursor: '1', hasMore: false };
+    });
+    await syncPublishing(runtime);
+    expect(listPosts()).toMatchObject([{ state: 'draft' }]);
   });
 
   it('follows the cursor through every page', async () => {

@@ -16,14 +16,17 @@ export async function syncLinkedAccounts({ api, store }: AppRuntime): Promise<vo
 /** Resolves to whether every change that the server has is now stored. */
 export async function syncPosts(runtime: AppRuntime): Promise<boolean> {
   const { api, store } = runtime;
-  const requestAccount = store.getState().account;
+  const { account: requestAccount, posts: postsBeforeRequest } = store.getState();
   const query = { cursor: requestAccount?.syncCursors.posts };
   const result = await api.sendRequest(listChangedPostsRoute, { query });
   // Another user can have signed in while the request was pending.
   if (result.status !== 'succeeded' || store.getState().account?.userId !== requestAccount?.userId) return false;
   const { posts, cursor, hasMore } = result.data;
+  // A cancellation deletes the post with its revision, so this older reply would store it as scheduled again.
+  const wasDeleted = (postId: string): boolean => postsBeforeRequest.has(postId) && !store.getState().posts.has(postId);
+  const remainingPosts = posts.filter(({ id }) => !wasDeleted(id));
+  applyServerPosts(runtime, remainingPosts);
   // The cursor is stored last, so a page that fails to store is requested again.
-  applyServerPosts(runtime, posts);
   store.updateValue('account', (account) => {
     account.syncCursors.posts = cursor;
   });
