@@ -51,7 +51,17 @@ export const fileStorage: FileStorage = {
     }
   },
   writeBytes: (path, bytes) => prepareFile(path).write(bytes),
-  appendBytes: (path, bytes) => prepareFile(path).write(bytes, { append: true }),
+  // On a full disk, `File.write` with `append` raises an Objective-C exception, which ends the app. A handle rejects.
+  appendBytes: async (path, bytes) => {
+    const file = prepareFile(path);
+    if (!file.exists) file.create();
+    const handle = file.open(FileMode.Append);
+    try {
+      await handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
+  },
   deletePath: (path) => {
     // `exists` is true only for the class that matches what is at the path.
     for (const entry of [getFile(path), new Directory(...splitPath(path))]) {
