@@ -7,7 +7,7 @@ describe.each([
   ['replacing a record', (collection) => collection.withRecord(editedFirst), [editedFirst, second]],
   ['adding a record', (collection) => collection.withRecord(third), [first, second, third]],
   ['saving several', (collection) => collection.withRecords([third, editedFirst]), [editedFirst, second, third]],
-  ['deleting a record', (collection) => collection.withoutRecord('first'), [second]],
+  ['deleting a record', (collection) => collection.withoutRecords(new Set(['first'])), [second]],
 ])('%s', (_description, changeCollection, expectedRecords) => {
   const expectedMap = new Map(expectedRecords.map((record) => [record.id, record]));
 

@@ -39,8 +39,8 @@ export class Collection<Item extends { id: string }> implements ReadonlyMap<stri
     return new Collection(mergedRecords, indexesById);
   }
 
-  withoutRecord(id: string): Collection<Item> {
-    return Collection.from(this.records.filter((record) => record.id !== id));
+  withoutRecords(ids: ReadonlySet<string>): Collection<Item> {
+    return Collection.from(this.records.filter(({ id }) => !ids.has(id)));
   }
 
   get size(): number {

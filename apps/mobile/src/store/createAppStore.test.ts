@@ -27,6 +27,15 @@ it('notifies subscribers once when it saves several records', () => {
   expect(ideaCounts).toEqual([3]);
 });
 
+it('keeps the records that follow a failed deletion', () => {
+  const { disk, store, idea } = createStoreWithIdea();
+  const otherIdea = buildIdea();
+  store.saveRecord('ideas', otherIdea);
+  disk.remainingWriteCount = 1;
+  expect(() => store.deleteRecords('ideas', [idea.id, otherIdea.id])).toThrow(/remainingWriteCount/);
+  expect([...store.getState().ideas.keys()]).toEqual([otherIdea.id]);
+});
+
 it('still returns an unreadable entry after a write has replaced it', () => {
   const { disk, reopenStore } = createStoreWithIdea();
   disk.values.set('captureDraft', '{"version');

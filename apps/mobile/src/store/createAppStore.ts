@@ -30,6 +30,8 @@ export type AppStore = Pick<StoreApi<AppState>, 'getState' | 'getInitialState' |
   /** Does nothing when the record is missing, so a late reply cannot revive a deleted record. */
   updateRecord: <Name extends CollectionName>(name: Name, id: string, recipe: Recipe<Records[Name]>) => void;
   deleteRecord: (name: CollectionName, id: string) => void;
+  /** Updates the state once. When a deletion fails, the records before it stay deleted. */
+  deleteRecords: (name: CollectionName, ids: Iterable<string>) => void;
   saveValue: <Name extends ValueName>(name: Name, value: Values[Name]) => void;
   /** Does nothing when the value is null. */
   updateValue: <Name extends ValueName>(name: Name, recipe: Recipe<NonNullable<Values[Name]>>) => void;
@@ -77,6 +79,20 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     setState({ [name]: getCollection(name).withRecord(savedRecord) });
   };
 
+  const deleteRecords: AppStore['deleteRecords'] = (name, ids) => {
+    const collection = getCollection(name);
+    const deletedIds = new Set<string>();
+    try {
+      for (const id of ids) {
+        if (!collection.has(id)) continue;
+        for (const key of listRecordKeys(name, id)) storage.deleteValue(key);
+        deletedIds.add(id);
+      }
+    } finally {
+      if (deletedIds.size > 0) setState({ [name]: collection.withoutRecords(deletedIds) });
+    }
+  };
+
   const saveValue: AppStore['saveValue'] = (name, value) => {
     writeEntry(name, VALUE_SCHEMAS[name].parse(value));
     setState({ [name]: value });
@@ -95,6 +111,8 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     subscribe,
     saveRecord,
     saveValue,
+    deleteRecord: (name, id) => deleteRecords(name, [id]),
+    deleteRecords,
     reloadWithFullValidation,
     setTransientState: setState,
 
@@ -113,13 +131,6 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       if (!record) return;
       const updatedRecord = produce(record, recipe);
       if (updatedRecord !== record) saveRecord(name, updatedRecord);
-    },
-
-    deleteRecord: (name, id) => {
-      const collection = getCollection(name);
-      if (!collection.has(id)) return;
-      for (const key of listRecordKeys(name, id)) storage.deleteValue(key);
-      setState({ [name]: collection.withoutRecord(id) });
     },
 
     readUnreadableEntries: () =>

@@ -10,7 +10,7 @@ import {
   type ServerRecords,
 } from '../account/serverRecords.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
-import { deleteIdea } from '../ideas/deleteIdea.ts';
+import { deleteIdeas } from '../ideas/deleteIdea.ts';
 import { removePostRequests } from '../publishing/postRequests.ts';
 import { switchBrand } from './switchBrand.ts';
 
@@ -42,11 +42,10 @@ export async function deleteBrand(runtime: AppRuntime, brandId: string): Promise
 
   if (store.getState().profile?.activeBrandId === brandId) switchBrand(runtime, remainingBrand.id);
   const { ideas, posts } = readRecords();
-  for (const { id } of posts) {
-    removePostRequests(runtime, id);
-    store.deleteRecord('posts', id);
-  }
-  for (const { id } of ideas) deleteIdea(runtime, id);
+  const postIds = posts.map(({ id }) => id);
+  for (const postId of postIds) removePostRequests(runtime, postId);
+  store.deleteRecords('posts', postIds);
+  deleteIdeas(runtime, brandId, new Set(ideas.map(({ id }) => id)));
   store.deleteRecord('brands', brandId);
   return 'succeeded';
 }

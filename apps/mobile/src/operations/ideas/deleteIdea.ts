@@ -2,22 +2,26 @@ import { getIdeaCacheDirectory, getIdeaDirectory } from '../../domain/filePath.t
 import type { AppRuntime } from '../AppRuntime.ts';
 import { removeIdeaPosts } from '../publishing/removeIdeaPosts.ts';
 import { revokeIdeaReviewLinks } from '../review/revokeIdeaReviewLinks.ts';
-import { detachIdeaFromBrand } from './moveIdeaToBrand.ts';
+import { detachIdeasFromBrand } from './detachIdeasFromBrand.ts';
 
 /**
- * Deletes an idea with everything made from it, except its published posts. References go first and files
- * last, so a failure halfway leaves nothing that points at something missing.
+ * Deletes ideas of one brand with everything made from them, except their published posts. References go
+ * first and files last, so a failure halfway leaves nothing that points at something missing.
  */
-export function deleteIdea(runtime: AppRuntime, ideaId: string): void {
+export function deleteIdeas(runtime: AppRuntime, brandId: string, ideaIds: ReadonlySet<string>): void {
   const { store, requestQueue, services } = runtime;
-  const idea = store.getState().ideas.get(ideaId);
-  if (!idea) return;
+  requestQueue.removeRequests(({ orderingKey }) => ideaIds.has(orderingKey));
+  removeIdeaPosts(runtime, ideaIds);
+  for (const ideaId of ideaIds) revokeIdeaReviewLinks(runtime, ideaId);
+  detachIdeasFromBrand(runtime, brandId, ideaIds);
+  store.deleteRecords('ideas', ideaIds);
+  for (const ideaId of ideaIds) {
+    services.files.deletePath(getIdeaDirectory(ideaId));
+    services.files.deletePath(getIdeaCacheDirectory(ideaId));
+  }
+}
 
-  requestQueue.removeRequests(({ orderingKey }) => orderingKey === ideaId);
-  removeIdeaPosts(runtime, ideaId);
-  revokeIdeaReviewLinks(runtime, ideaId);
-  detachIdeaFromBrand(runtime, idea);
-  store.deleteRecord('ideas', ideaId);
-  services.files.deletePath(getIdeaDirectory(ideaId));
-  services.files.deletePath(getIdeaCacheDirectory(ideaId));
+export function deleteIdea(runtime: AppRuntime, ideaId: string): void {
+  const idea = runtime.store.getState().ideas.get(ideaId);
+  if (idea) deleteIdeas(runtime, idea.brandId, new Set([ideaId]));
 }

@@ -1,24 +1,13 @@
-import type { Idea } from '../../domain/idea.ts';
-import { listPostSlots } from '../../domain/weekPlan.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { switchBrand } from '../brands/switchBrand.ts';
 import { selectIsEditableDraft } from '../publishing/selectPostStatus.ts';
+import { detachIdeasFromBrand } from './detachIdeasFromBrand.ts';
 import { selectIdeaPosts } from './selectIdeaPosts.ts';
 
 /** A confirmed post is tied to its brand's account and insights, so its idea stays in that brand. */
 export function selectCanMoveIdea(state: AppState, ideaId: string): boolean {
   return selectIdeaPosts(state, ideaId).every((post) => selectIsEditableDraft(state, post));
-}
-
-/** Removes the idea from its brand's week plans and voice signals. */
-export function detachIdeaFromBrand({ store }: AppRuntime, idea: Idea): void {
-  store.updateRecord('brands', idea.brandId, (brand) => {
-    brand.voiceSignals = brand.voiceSignals.filter((signal) => signal.ideaId !== idea.id);
-    for (const postSlot of listPostSlots(brand.weekPlans)) {
-      if (postSlot.ideaId === idea.id) postSlot.ideaId = null;
-    }
-  });
 }
 
 /** Moves the idea with its draft posts, and switches to that brand so that the idea stays in view. */
@@ -28,7 +17,7 @@ export function moveIdeaToBrand(runtime: AppRuntime, ideaId: string, brandId: st
   const idea = state.ideas.get(ideaId);
   if (!idea || idea.brandId === brandId || !selectCanMoveIdea(state, ideaId)) return;
 
-  detachIdeaFromBrand(runtime, idea);
+  detachIdeasFromBrand(runtime, idea.brandId, new Set([ideaId]));
   for (const post of selectIdeaPosts(state, ideaId)) {
     const source = post.source && { ...post.source, seriesId: null };
     store.saveRecord('posts', { ...post, brandId, source, linkedAccountId: null, handle: null, options: null });

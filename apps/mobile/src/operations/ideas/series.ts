@@ -32,16 +32,14 @@ export function renameSeries({ store }: AppRuntime, seriesId: string, name: stri
 /** Its ideas and posts stay, without a series. */
 export function deleteSeries({ store }: AppRuntime, seriesId: string): void {
   const state = store.getState();
-  for (const { id } of selectBrandIdeas(state)) {
-    store.updateRecord('ideas', id, (idea) => {
-      if (idea.seriesId === seriesId) idea.seriesId = null;
-    });
-  }
-  for (const { id } of selectBrandPosts(state)) {
-    store.updateRecord('posts', id, ({ source }) => {
-      if (source?.seriesId === seriesId) source.seriesId = null;
-    });
-  }
+  const ideas = selectBrandIdeas(state).flatMap((idea) =>
+    idea.seriesId === seriesId ? [{ ...idea, seriesId: null }] : [],
+  );
+  const posts = selectBrandPosts(state).flatMap((post) =>
+    post.source?.seriesId === seriesId ? [{ ...post, source: { ...post.source, seriesId: null } }] : [],
+  );
+  store.saveRecords('ideas', ideas);
+  store.saveRecords('posts', posts);
   store.updateRecord('brands', selectActiveBrand(state).id, (brand) => {
     brand.series = brand.series.filter(({ id }) => id !== seriesId);
   });

@@ -55,13 +55,13 @@ describe('removeIdeaPosts', () => {
   it('deletes drafts and keeps published posts', () => {
     const publishedPost = buildPost({ source: SOURCE, state: 'published' });
     const { runtime, listPosts } = createPublishingContext({ posts: [buildPost({ source: SOURCE }), publishedPost] });
-    removeIdeaPosts(runtime, SOURCE.ideaId);
+    removeIdeaPosts(runtime, new Set([SOURCE.ideaId]));
     expect(listPosts()).toEqual([publishedPost]);
   });
 
   it("queues a cancellation for the post's owner while signed out", () => {
     const { runtime, listQueuedRequests } = createPublishingContext({ posts: [post], account: null });
-    removeIdeaPosts(runtime, SOURCE.ideaId);
+    removeIdeaPosts(runtime, new Set([SOURCE.ideaId]));
     expect(listQueuedRequests()).toMatchObject([
       { userId: post.userId, payload: { type: 'cancelPost', postId: post.id } },
     ]);
@@ -70,7 +70,7 @@ describe('removeIdeaPosts', () => {
   it('leaves no draft after the cancellation of a deleted idea', async () => {
     const { runtime, store, api, drainQueue, listPosts } = createPublishingContext({ posts: [post] });
     api.stubResponse(cancelPostRoute, { post: { ...post, state: 'cancelled', revision: 2 } });
-    removeIdeaPosts(runtime, SOURCE.ideaId);
+    removeIdeaPosts(runtime, new Set([SOURCE.ideaId]));
     store.deleteRecord('ideas', SOURCE.ideaId);
     await drainQueue();
     expect(listPosts()).toEqual([]);

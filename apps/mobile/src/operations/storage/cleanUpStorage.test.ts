@@ -17,6 +17,7 @@ function createLibrary() {
     {
       takeId: cutTake.id,
       transcriptStatus: 'transcribed',
+      isTooNoisy: false,
       wordsPath: getPath(`${name}-words.json`),
       waveformPath: getPath(`${name}-waveform.json`),
     },
