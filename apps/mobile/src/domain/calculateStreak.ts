@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { getLocalDate } from './localDate.ts';
 import type { Post } from './post.ts';
 import { listPostSlots, type PostSlot, type WeekPlan } from './weekPlan.ts';
@@ -27,8 +28,19 @@ export function calculateStreak(history: PublishingHistory): Streak {
   return { current, best };
 }
 
+/** Today shows both the streak and the week strip, which would otherwise each scan every post at launch. */
+const buildMemoizedDayStatuses = memoizeOne(buildDayStatuses);
+
 /** Statuses by local date. */
-export function calculateDayStatuses({ posts, weekPlans, today }: PublishingHistory): Map<string, DayStatus> {
+export function calculateDayStatuses({ posts, weekPlans, today }: PublishingHistory): ReadonlyMap<string, DayStatus> {
+  return buildMemoizedDayStatuses(posts, weekPlans, today);
+}
+
+function buildDayStatuses(
+  posts: readonly Post[],
+  weekPlans: readonly WeekPlan[],
+  today: string,
+): Map<string, DayStatus> {
   const publishTimes: Date[] = [];
   for (const { state, publishedAt } of posts) {
     if (state === 'published' && publishedAt) publishTimes.push(new Date(publishedAt));

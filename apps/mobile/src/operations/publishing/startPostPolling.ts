@@ -1,6 +1,7 @@
 import { hasActiveSession } from '../../domain/account.ts';
 import { isPostDue } from '../../domain/post.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { selectUnpublishedUserPosts } from './selectUserPosts.ts';
 import { syncLinkedAccounts, syncPosts } from './syncPublishing.ts';
 
 const POLLING_INTERVAL_MS = 2000;
@@ -9,10 +10,11 @@ const SLOW_POLLING_INTERVAL_MS = 15_000;
 const FAST_POLL_COUNT = 60;
 
 function shouldPoll({ store, services }: AppRuntime): boolean {
-  const { account, isOnline, posts } = store.getState();
+  const state = store.getState();
+  const { account, isOnline } = state;
   if (!isOnline || !hasActiveSession(account) || !services.appState.isInForeground()) return false;
   const now = services.clock.getCurrentTime();
-  return [...posts.values()].some((post) => post.userId === account?.userId && isPostDue(post, now));
+  return selectUnpublishedUserPosts(state).some((post) => post.userId === account?.userId && isPostDue(post, now));
 }
 
 async function pollPosts(runtime: AppRuntime): Promise<void> {
