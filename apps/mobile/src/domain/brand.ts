@@ -1,7 +1,7 @@
 import { nicheSchema } from '@creator/contracts/niches';
 import { instantSchema } from '@creator/contracts/primitives';
 import { z } from 'zod';
-import { captionSettingsSchema } from './captionSettings.ts';
+import { captionSettingsSchema, DEFAULT_CAPTION_SETTINGS } from './captionSettings.ts';
 import { voiceSignalSchema } from './voiceSignal.ts';
 import { weekPlanSchema } from './weekPlan.ts';
 
@@ -27,3 +27,19 @@ export const brandSchema = z.object({
   dismissedActionKeys: z.array(z.string()),
 });
 export type Brand = z.infer<typeof brandSchema>;
+
+const DEFAULT_BRAND_NAME = 'My brand';
+
+export function createEmptyBrand(id: string, now: Date): Omit<Brand, 'niche' | 'topics'> {
+  return {
+    id,
+    createdAt: now.toISOString(),
+    name: DEFAULT_BRAND_NAME,
+    voiceSamples: [],
+    captionSettings: DEFAULT_CAPTION_SETTINGS,
+    series: [],
+    weekPlans: [],
+    voiceSignals: [],
+    dismissedActionKeys: [],
+  };
+}

@@ -1,6 +1,7 @@
-import { unlinkAccountRoute, type LinkedAccount } from '@creator/contracts/linkedAccountsApi';
+import type { LinkedAccount } from '@creator/contracts/linkedAccountsApi';
 import { cancelPostRoute } from '@creator/contracts/postsApi';
 import { revokeReviewLinkRoute } from '@creator/contracts/reviewApi';
+import { getReviewLinkStatus } from '@creator/contracts/reviewRules';
 import type { Post } from '../../domain/post.ts';
 import type { ReviewLink } from '../../domain/reviewLink.ts';
 import type { AppState } from '../../store/storeSchema.ts';
@@ -8,6 +9,7 @@ import type { AppRuntime } from '../AppRuntime.ts';
 import { applyCancellation, applyServerPost } from '../publishing/applyServerPost.ts';
 import { removePostRequests } from '../publishing/postRequests.ts';
 import { selectIsEditableDraft } from '../publishing/selectPostStatus.ts';
+import { sendUnlinkRequest } from '../publishing/unlinkAccount.ts';
 import { applyServerReviewLink } from '../review/applyServerReviewLink.ts';
 import { requireSession } from './requireSession.ts';
 import { sendWithSession, type SessionResult } from './sendWithSession.ts';
@@ -27,9 +29,7 @@ export function selectPendingPosts(state: AppState): Post[] {
 }
 
 export function selectActiveReviewLinks({ reviewLinks }: AppState, now: Date): ReviewLink[] {
-  return [...reviewLinks.values()].filter(
-    ({ revokedAt, expiresAt }) => revokedAt === null && expiresAt > now.toISOString(),
-  );
+  return [...reviewLinks.values()].filter((reviewLink) => getReviewLinkStatus(reviewLink, now) === 'active');
 }
 
 async function cancelServerPost(runtime: AppRuntime, postId: string): Promise<DeletionOutcome> {
@@ -49,18 +49,6 @@ async function revokeServerLink(runtime: AppRuntime, reviewLinkId: string): Prom
   );
   if (result.status === 'succeeded' && result.data.reviewLink) applyServerReviewLink(runtime, result.data.reviewLink);
   return result.status;
-}
-
-async function unlinkServerAccount(runtime: AppRuntime, linkedAccountId: string): Promise<DeletionOutcome> {
-  const result = await sendWithSession(runtime, () =>
-    runtime.api.sendRequest(unlinkAccountRoute, { params: { linkedAccountId } }),
-  );
-  const isAlreadyUnlinked = result.status === 'failed' && result.error.code === 'notFound';
-  if (result.status !== 'succeeded' && !isAlreadyUnlinked) return result.status;
-  runtime.store.updateValue('account', (account) => {
-    account.linkedAccounts = account.linkedAccounts.filter(({ id }) => id !== linkedAccountId);
-  });
-  return 'succeeded';
 }
 
 /**
@@ -88,25 +76,15 @@ export async function cancelServerRecords(
   if (!canContinue) return 'cancelled';
 
   const steps = [
-    ...posts.filter(isOwnRecord).map(
-      ({ id }) =>
-        () =>
-          cancelServerPost(runtime, id),
-    ),
-    ...reviewLinks.filter(isOwnRecord).map(
-      ({ id }) =>
-        () =>
-          revokeServerLink(runtime, id),
-    ),
-    ...linkedAccounts.map(
-      ({ id }) =>
-        () =>
-          unlinkServerAccount(runtime, id),
-    ),
+    { records: posts.filter(isOwnRecord), cancelRecord: cancelServerPost },
+    { records: reviewLinks.filter(isOwnRecord), cancelRecord: revokeServerLink },
+    { records: linkedAccounts, cancelRecord: sendUnlinkRequest },
   ];
-  for (const runStep of steps) {
-    const outcome = await runStep();
-    if (outcome !== 'succeeded') return outcome;
+  for (const { records, cancelRecord } of steps) {
+    for (const { id } of records) {
+      const outcome = await cancelRecord(runtime, id);
+      if (outcome !== 'succeeded') return outcome;
+    }
   }
   return 'succeeded';
 }

@@ -1,3 +1,4 @@
+import { createEmptyBrand } from '../../domain/brand.ts';
 import { MAX_BRAND_COUNT, sanitizeBrandDetails, type BrandDetails } from '../../domain/brandDetails.ts';
 import { replanWeeks } from '../../domain/planWeeks.ts';
 import { selectProfile } from '../../store/selectors.ts';
@@ -16,13 +17,8 @@ export async function createBrand(
   if (store.getState().brands.size >= MAX_BRAND_COUNT) return 'limitReached';
   const id = services.generateUuid();
   store.saveRecord('brands', {
+    ...createEmptyBrand(id, services.clock.getCurrentTime()),
     ...sanitizeBrandDetails(details),
-    id,
-    createdAt: services.clock.getCurrentTime().toISOString(),
-    series: [],
-    weekPlans: [],
-    voiceSignals: [],
-    dismissedActionKeys: [],
   });
   switchBrand(runtime, id);
   return 'created';

@@ -11,6 +11,8 @@ import { buildCutTimeline, type CutTimeline } from '../../domain/buildCutTimelin
 import { areCutEditsEqual, copyCutEdit, type Cut, type CutExport } from '../../domain/cut.ts';
 import { getIdeaDirectory, type FilePath } from '../../domain/filePath.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { createThumbnail } from '../takes/createThumbnail.ts';
+import { isVideoMissing } from '../takes/isVideoMissing.ts';
 import { listCutTakes, type IdeaCut } from './findCut.ts';
 import { writeOverlayImages } from './overlays/writeOverlayImages.ts';
 import { readCutAnalysis } from './readCutAnalysis.ts';
@@ -23,7 +25,6 @@ import { writeCutAudio } from './writeCutAudio.ts';
 const VIDEO_BYTES_PER_MS = 2000;
 /** Of one 16-bit channel. */
 const AUDIO_BYTES_PER_MS = (2 * OUTPUT_SAMPLE_RATE) / 1000;
-const THUMBNAIL_HEIGHT = 960;
 
 export type ExportStep = 'audio' | 'overlays' | 'video';
 
@@ -40,9 +41,7 @@ type ExportOptions = { signal: AbortSignal; onProgress: (progress: ExportProgres
 
 /** The export that shows the cut as it is now, when its file still exists. */
 export function findCurrentExport({ files }: Services, cut: Cut): CutExport | undefined {
-  return cut.exports.find(
-    ({ edit, videoPath }) => areCutEditsEqual(edit, cut) && files.getByteCount(videoPath) !== null,
-  );
+  return cut.exports.find((cutExport) => areCutEditsEqual(cutExport.edit, cut) && !isVideoMissing(files, cutExport));
 }
 
 function estimateRequiredByteCount(ideaCut: IdeaCut): number {
@@ -52,27 +51,9 @@ function estimateRequiredByteCount(ideaCut: IdeaCut): number {
   return sourceDurationMs * AUDIO_BYTES_PER_MS + outputDurationMs * outputBytesPerMs;
 }
 
-/** Uses a frame with the first caption on it. An export is still usable without a thumbnail. */
-async function createExportThumbnail(
-  services: Services,
-  timeline: CutTimeline,
-  videoPath: FilePath,
-  outputPath: FilePath,
-): Promise<FilePath | null> {
-  const { files, mediaReader, errorReporter } = services;
-  const [cue] = timeline.captionCues;
-  try {
-    await mediaReader.createThumbnail({
-      videoUri: files.getUri(videoPath),
-      outputUri: files.prepareOutputUri(outputPath),
-      timeMs: cue ? Math.round(convertFrameToMs((cue.startFrame + cue.endFrame) / 2)) : 0,
-      maxHeight: THUMBNAIL_HEIGHT,
-    });
-    return outputPath;
-  } catch (error) {
-    errorReporter.reportError(error);
-    return null;
-  }
+/** The time of a frame with the first caption on it. */
+function getThumbnailTimeMs({ captionCues: [cue] }: CutTimeline): number {
+  return cue ? Math.round(convertFrameToMs((cue.startFrame + cue.endFrame) / 2)) : 0;
 }
 
 /** Moves a rendered video into the library and records it. A failure leaves no file behind. */
@@ -87,13 +68,14 @@ async function saveExport(
   const id = services.generateUuid();
   const directory: FilePath = `${getIdeaDirectory(idea.id)}/exports/${id}`;
   const videoPath: FilePath = `${directory}/first-cut.mp4`;
+  const timeMs = getThumbnailTimeMs(timeline);
   try {
     await files.moveFile(files.getUri(renderedPath), videoPath);
     const cutExport: CutExport = {
       id,
       createdAt: services.clock.getCurrentTime().toISOString(),
       videoPath,
-      thumbnailPath: await createExportThumbnail(services, timeline, videoPath, `${directory}/thumbnail.jpg`),
+      thumbnailPath: await createThumbnail(services, { videoPath, timeMs }, `${directory}/thumbnail.jpg`),
       durationMs: calculateOutputDurationMs(timeline.segments),
       byteCount: files.getByteCount(videoPath) ?? 0,
       edit: copyCutEdit(cut),

@@ -1,7 +1,7 @@
 import type { RouteInput } from '@creator/contracts/apiRoute';
 import { generateScriptRoute, videoHookTextSchema } from '@creator/contracts/generationApi';
 import { findFilledText } from '../../domain/findFilledText.ts';
-import { sanitizeText } from '../../domain/sanitizeText.ts';
+import { sanitizeBeatText, sanitizeText } from '../../domain/sanitizeText.ts';
 import { createScript, findScriptVersion, type ScriptVersion } from '../../domain/script.ts';
 import { applyRewrite, offerRewrite } from '../../domain/scriptVersions.ts';
 import type { VideoHook } from '../../domain/videoHook.ts';
@@ -30,14 +30,7 @@ function buildVideoHookText(
 
 function buildRewrite(payload: ScriptAttempt['payload']): ScriptRequestBody['rewrite'] {
   if (payload.type === 'generateScript' || payload.kind === 'rebuild') return null;
-  return {
-    kind: payload.kind,
-    beats: payload.baseBeats.map((beat) => ({
-      cueText: sanitizeText(beat.cueText),
-      spokenText: sanitizeText(beat.spokenText),
-      overlayText: sanitizeText(beat.overlayText),
-    })),
-  };
+  return { kind: payload.kind, beats: payload.baseBeats.map(sanitizeBeatText) };
 }
 
 /** The text must not change while the creator reads it to the camera. */
@@ -84,10 +77,10 @@ export async function sendScriptRequest(
   if (payload.type === 'generateScript') {
     addScript(runtime, idea.id, createScript(payload.scriptId, payload.videoHookId, version));
   } else if (isTeleprompterOpen(runtime)) {
-    updateScript(runtime, payload, (draft, takes) => offerRewrite(draft, version, takes));
+    updateScript(runtime, payload, (currentScript, takes) => offerRewrite(currentScript, version, takes));
   } else {
-    updateScript(runtime, payload, (draft, takes) =>
-      applyRewrite(draft, { version, baseBeats: payload.baseBeats }, takes),
+    updateScript(runtime, payload, (currentScript, takes) =>
+      applyRewrite(currentScript, { version, baseBeats: payload.baseBeats }, takes),
     );
   }
   return result;

@@ -3,7 +3,7 @@ import { rankBrandVideoHookTypes } from '../../domain/insights/rankBrandVideoHoo
 import { reviseNextWeekPlan } from '../../domain/insights/reviseNextWeekPlan.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
-import { buildPlanningInput } from '../planning/buildPlanningInput.ts';
+import { applyPlanner } from '../planning/updateWeekPlans.ts';
 
 /** Equal for two rankings that give the same plan. */
 function getRankingKey(brand: Brand, posts: AppState['posts']): string {
@@ -19,8 +19,7 @@ export function applyResultsToPlans(runtime: AppRuntime, previousPosts: AppState
   const { brands, posts, profile } = runtime.store.getState();
   if (!profile || posts === previousPosts) return;
   for (const brand of brands.values()) {
-    if (getRankingKey(brand, posts) === getRankingKey(brand, previousPosts)) continue;
-    const weekPlans = reviseNextWeekPlan(brand.weekPlans, buildPlanningInput(runtime, brand, profile));
-    runtime.store.saveRecord('brands', { ...brand, weekPlans });
+    const hasRankingChanged = getRankingKey(brand, posts) !== getRankingKey(brand, previousPosts);
+    if (hasRankingChanged) applyPlanner(runtime, reviseNextWeekPlan, brand);
   }
 }

@@ -1,5 +1,4 @@
-import type { Brand } from '../../domain/brand.ts';
-import { DEFAULT_CAPTION_SETTINGS } from '../../domain/captionSettings.ts';
+import { createEmptyBrand, type Brand } from '../../domain/brand.ts';
 import { replanWeeks } from '../../domain/planWeeks.ts';
 import { createPostingSchedule } from '../../domain/postingSchedule.ts';
 import type { Profile } from '../../domain/profile.ts';
@@ -7,8 +6,6 @@ import { selectBrands } from '../../store/selectors.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { buildPlanningInput } from './buildPlanningInput.ts';
-
-const DEFAULT_BRAND_NAME = 'My brand';
 
 export type OnboardingAnswers = Pick<Brand, 'niche' | 'topics'> &
   Pick<Profile, 'postsPerWeek' | 'platforms' | 'blockedStage'>;
@@ -45,18 +42,4 @@ export function completeOnboarding(runtime: OnboardingRuntime, answers: Onboardi
 function selectReferencedBrandId(state: AppState): string | undefined {
   const [libraryRecord] = [...state.ideas.values(), ...state.posts.values()];
   return state.profile?.activeBrandId ?? selectDefaultBrand(state)?.id ?? libraryRecord?.brandId;
-}
-
-function createEmptyBrand(id: string, now: Date): Omit<Brand, 'niche' | 'topics'> {
-  return {
-    id,
-    createdAt: now.toISOString(),
-    name: DEFAULT_BRAND_NAME,
-    voiceSamples: [],
-    captionSettings: DEFAULT_CAPTION_SETTINGS,
-    series: [],
-    weekPlans: [],
-    voiceSignals: [],
-    dismissedActionKeys: [],
-  };
 }

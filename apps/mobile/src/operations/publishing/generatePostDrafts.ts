@@ -3,7 +3,7 @@ import { parseHashtags } from '@creator/contracts/platformRules';
 import { findExportedVideo, findFilmedScriptVersion, type CutExportIds } from '../../domain/exportedVideo.ts';
 import { getPostText, isSamePostText } from '../../domain/post.ts';
 import type { RequestPayload } from '../../domain/queuedRequest.ts';
-import { sanitizeText } from '../../domain/sanitizeText.ts';
+import { sanitizeBeatText } from '../../domain/sanitizeText.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { buildGenerationContext, GENERATION_TIMEOUT_MS } from '../generation/buildGenerationContext.ts';
@@ -62,11 +62,7 @@ export async function sendPostDraftsRequest(
   const body = {
     ...buildGenerationContext(runtime, video.idea, id),
     tone: scriptVersion.tone,
-    beats: scriptVersion.beats.map(({ cueText, spokenText, overlayText }) => ({
-      cueText: sanitizeText(cueText),
-      spokenText: sanitizeText(spokenText),
-      overlayText: sanitizeText(overlayText),
-    })),
+    beats: scriptVersion.beats.map(sanitizeBeatText),
     platforms: [...new Set(payload.drafts.map(({ platform }) => platform))],
   };
   const result = await api.sendRequest(generatePostDraftsRoute, { body, signal, timeoutMs: GENERATION_TIMEOUT_MS });

@@ -4,6 +4,7 @@ import { selectProfile } from '../../store/selectors.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { requireTier } from '../billing/requireTier.ts';
 import { requireWritableBrand } from '../brands/requireWritableBrand.ts';
+import { isVideoMissing } from '../takes/isVideoMissing.ts';
 import { generatePostDrafts } from './generatePostDrafts.ts';
 import { addPostDraft, moveDraftsToExport, selectCutPosts } from './postDrafts.ts';
 
@@ -18,8 +19,7 @@ export async function startAdapt(runtime: AppRuntime, { ideaId, cutId, cutExport
   if (isFirstAdapt() && !(await requireTier(runtime, 'pro', 'publishing'))) return;
   const video = findExportedVideo(store.getState().ideas, ids);
   if (!video || !(await requireWritableBrand(runtime, video.idea.brandId))) return;
-  // Storage cleanup deletes the file of an export and keeps its record.
-  if (runtime.services.files.getByteCount(video.cutExport.videoPath) === null) {
+  if (isVideoMissing(runtime.services.files, video.cutExport)) {
     navigation.navigate('CutExport', { ideaId, cutId, destination: 'adapt' });
     return;
   }

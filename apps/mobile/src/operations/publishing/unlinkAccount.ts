@@ -2,15 +2,31 @@ import { unlinkAccountRoute, type LinkedAccount } from '@creator/contracts/linke
 import { PLATFORM_NAMES } from '@creator/contracts/platforms';
 import { describeScheduledPosts } from '../../domain/describeScheduledPosts.ts';
 import { requireSession } from '../account/requireSession.ts';
-import { sendWithSession } from '../account/sendWithSession.ts';
+import { sendWithSession, type SessionResult } from '../account/sendWithSession.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+
+/** Unlinks the account on the server and then in the store. One that the server no longer has counts as unlinked. */
+export async function sendUnlinkRequest(
+  runtime: AppRuntime,
+  linkedAccountId: string,
+): Promise<SessionResult<unknown>['status']> {
+  const result = await sendWithSession(runtime, () =>
+    runtime.api.sendRequest(unlinkAccountRoute, { params: { linkedAccountId } }),
+  );
+  const isAlreadyUnlinked = result.status === 'failed' && result.error.code === 'notFound';
+  if (result.status !== 'succeeded' && !isAlreadyUnlinked) return result.status;
+  runtime.store.updateValue('account', (account) => {
+    account.linkedAccounts = account.linkedAccounts.filter(({ id }) => id !== linkedAccountId);
+  });
+  return 'succeeded';
+}
 
 /** Asks first, naming the scheduled posts that depend on the link. It needs a connection. */
 export async function unlinkAccount(
   runtime: AppRuntime,
   linkedAccount: LinkedAccount,
 ): Promise<'unlinked' | 'cancelled' | 'failed'> {
-  const { api, store, services } = runtime;
+  const { store, services } = runtime;
   if (!(await requireSession(runtime))) return 'cancelled';
   const scheduledPosts = [...store.getState().posts.values()].filter(
     (post) => post.state === 'scheduled' && post.linkedAccountId === linkedAccount.id,
@@ -26,14 +42,7 @@ export async function unlinkAccount(
   });
   if (!isConfirmed) return 'cancelled';
 
-  const result = await sendWithSession(runtime, () =>
-    api.sendRequest(unlinkAccountRoute, { params: { linkedAccountId: linkedAccount.id } }),
-  );
-  if (result.status === 'cancelled') return 'cancelled';
-  const isAlreadyUnlinked = result.status === 'failed' && result.error.code === 'notFound';
-  if (result.status !== 'succeeded' && !isAlreadyUnlinked) return 'failed';
-  store.updateValue('account', (account) => {
-    account.linkedAccounts = account.linkedAccounts.filter(({ id }) => id !== linkedAccount.id);
-  });
-  return 'unlinked';
+  const status = await sendUnlinkRequest(runtime, linkedAccount.id);
+  if (status === 'succeeded') return 'unlinked';
+  return status === 'cancelled' ? 'cancelled' : 'failed';
 }

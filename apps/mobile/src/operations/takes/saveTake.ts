@@ -5,10 +5,10 @@ import { getNextTakeNumber, getTakeFilePath, listBeatReshoots, listScriptTakes, 
 import { calculateRecordingLimitMs } from '../../domain/teleprompter/calculateRecordingLimitMs.ts';
 import type { AppStore } from '../../store/createAppStore.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { createThumbnail } from './createThumbnail.ts';
 import { detectSound } from './detectSound.ts';
 
 const THUMBNAIL_TIME_MS = 1000;
-const THUMBNAIL_MAX_HEIGHT = 960;
 
 /** What is being filmed. */
 export type TakeSubject = Pick<Take, 'scriptId' | 'scriptVersionId' | 'reshootTarget'> & { ideaId: string };
@@ -24,27 +24,6 @@ export type SaveTakeResult = { status: 'saved'; take: Take } | { status: 'tooLon
 /** AVFoundation identifies a file's container by its extension. */
 function getFileExtension(videoUri: string): string {
   return /\.(\w{2,4})$/.exec(videoUri)?.[1]?.toLowerCase() ?? 'mov';
-}
-
-async function createThumbnail(
-  { files, mediaReader, errorReporter }: Services,
-  videoPath: FilePath,
-  thumbnailPath: FilePath,
-  durationMs: number,
-): Promise<FilePath | null> {
-  try {
-    await mediaReader.createThumbnail({
-      videoUri: files.getUri(videoPath),
-      outputUri: files.prepareOutputUri(thumbnailPath),
-      timeMs: Math.min(THUMBNAIL_TIME_MS, Math.floor(durationMs / 2)),
-      maxHeight: THUMBNAIL_MAX_HEIGHT,
-    });
-    return thumbnailPath;
-  } catch (error) {
-    // iOS can refuse to decode in the background, and that must not lose the take.
-    errorReporter.reportError(error);
-    return null;
-  }
 }
 
 /** A check that fails counts as sound, so that it never blocks a good take. */
@@ -116,8 +95,9 @@ export async function saveTake(runtime: AppRuntime, newTake: NewTake): Promise<S
 
   const { services, store } = runtime;
   const { id, videoPath, durationMs, hasAudio } = result.take;
+  const timeMs = Math.min(THUMBNAIL_TIME_MS, Math.floor(durationMs / 2));
   const decodedFields = {
-    thumbnailPath: await createThumbnail(services, videoPath, getTakeFilePath(newTake.ideaId, id, 'jpg'), durationMs),
+    thumbnailPath: await createThumbnail(services, { videoPath, timeMs }, getTakeFilePath(newTake.ideaId, id, 'jpg')),
     hasAudio: hasAudio && (await checkSound(services, videoPath)),
   };
   store.updateRecord('ideas', newTake.ideaId, (idea) => {

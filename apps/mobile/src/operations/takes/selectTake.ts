@@ -1,9 +1,7 @@
 import type { Take } from '../../domain/take.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { updateScript } from '../scripts/updateScript.ts';
 
-export function selectTake({ store }: AppRuntime, ideaId: string, take: Take): void {
-  store.updateRecord('ideas', ideaId, (idea) => {
-    const script = idea.scripts.find(({ id }) => id === take.scriptId);
-    if (script) script.selectedTakeId = take.id;
-  });
+export function selectTake(runtime: AppRuntime, ideaId: string, { id, scriptId }: Take): void {
+  updateScript(runtime, { ideaId, scriptId }, (script) => ({ ...script, selectedTakeId: id }));
 }
