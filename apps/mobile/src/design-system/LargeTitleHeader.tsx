@@ -15,5 +15,11 @@ export function LargeTitleHeader({ title, trailing }: { title: string; trailing?
 }
 
 const styles = StyleSheet.create({
-  header: { flexWrap: 'wrap', minHeight: 60, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
+  header: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: 60,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -16,6 +16,8 @@ type ListRowProps = {
   leading?: ReactNode;
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Pass false for a pressable row that acts at once, and opens nothing. */
+  hasChevron?: boolean;
   /** Makes a pressable row a radio option: it shows a selection mark instead of a chevron. */
   isSelected?: boolean;
   onPress?: Action;
@@ -29,6 +31,7 @@ export function ListRow({
   leading,
   trailing,
   isDestructive,
+  hasChevron = true,
   isSelected,
   onPress,
 }: ListRowProps): ReactNode {
@@ -59,9 +62,11 @@ export function ListRow({
     return (
       <PressableScale onPress={onPress} style={styles.row}>
         {content}
-        <View style={styles.chevron}>
-          <Icon icon={ChevronRight} size={18} color="textTertiary" />
-        </View>
+        {hasChevron && (
+          <View style={styles.chevron}>
+            <Icon icon={ChevronRight} size={18} color="textTertiary" />
+          </View>
+        )}
       </PressableScale>
     );
   }

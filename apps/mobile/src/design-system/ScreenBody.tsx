@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles } from './commonStyles.ts';
 import { SCREEN_MARGIN, spacing } from './layout.ts';
+import { ScrollFade } from './ScrollFade.tsx';
 import { useTheme } from './theme.tsx';
 
 export type ScrollViewHandle = ComponentRef<typeof KeyboardAwareScrollView>;
@@ -37,21 +38,26 @@ export function ScreenBody({
   return (
     <>
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          ref={scrollViewRef}
-          alwaysBounceVertical={false}
-          bottomOffset={heightAboveKeyboard + spacing.xxl}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          style={commonStyles.fill}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
-            contentStyle,
-          ]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
+        <ScrollFade>
+          {(scrollHandlers) => (
+            <KeyboardAwareScrollView
+              {...scrollHandlers}
+              ref={scrollViewRef}
+              alwaysBounceVertical={false}
+              bottomOffset={heightAboveKeyboard + spacing.xxl}
+              keyboardDismissMode="interactive"
+              keyboardShouldPersistTaps="handled"
+              style={commonStyles.fill}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
+                contentStyle,
+              ]}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          )}
+        </ScrollFade>
       ) : (
         <View style={[commonStyles.fill, { paddingBottom: footer ? 0 : bottomInset }, contentStyle]}>{children}</View>
       )}

@@ -1,12 +1,11 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import type { ColorName } from './colors.ts';
+import { ErrorText } from './ErrorText.tsx';
 import { radii, spacing } from './layout.ts';
-import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
 import { getMaxFontScale, typography, type TextVariant } from './typography.ts';
 import { useActionRunner } from './useActionRunner.ts';
-import { useAnnouncement } from './useAnnouncement.ts';
 
 export type TextFieldHandle = ComponentRef<typeof TextInput>;
 
@@ -34,7 +33,7 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const runAction = useActionRunner();
   const { lineHeight, ...fontStyle } = typography[variant];
-  useAnnouncement(errorMessage);
+
   return (
     <>
       <TextInput
@@ -57,11 +56,7 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {errorMessage ? (
-        <Text role="alert" variant="footnote" color="danger">
-          {errorMessage}
-        </Text>
-      ) : null}
+      {errorMessage ? <ErrorText>{errorMessage}</ErrorText> : null}
     </>
   );
 }

@@ -21,3 +21,6 @@ export const pageSheetOptions: NativeStackNavigationOptions = { presentation: 'm
 
 /** For a `Screen` that covers the app and has a close button. */
 export const fullScreenModalOptions: NativeStackNavigationOptions = { presentation: 'fullScreenModal' };
+
+/** For a screen with a horizontal gesture. iOS 26 otherwise swipes back from anywhere, and competes with it. */
+export const edgeSwipeBackOptions: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };

@@ -50,6 +50,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={isSelected}
             accessibilityValue={{ text: describeTabPosition(index, state.routes.length) }}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={route.name}
             onPress={selectTab}
             style={styles.tab}
           >
