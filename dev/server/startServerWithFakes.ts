@@ -39,6 +39,7 @@ export type ServerWithFakesOptions = {
 export type ServerWithFakes = {
   url: string;
   databaseUrl: string;
+  mediaDirectory: string;
   server: FastifyInstance;
   dependencies: ServerDependencies;
   outsideServices: OutsideServices;
@@ -110,6 +111,7 @@ export async function startServerWithFakes(options: ServerWithFakesOptions): Pro
   return {
     url,
     databaseUrl,
+    mediaDirectory,
     server,
     dependencies,
     outsideServices,

@@ -19,3 +19,5 @@ export type CoreDependencies = {
   /** The origin at which phones and platforms reach this server, without a trailing slash. */
   publicUrl: string;
 };
+
+export type JobDependencies = Pick<CoreDependencies, 'jobQueue' | 'logger' | 'errorReporter'>;

@@ -1,9 +1,9 @@
 import type { ServerDependencies } from './buildServer.ts';
 import { deleteExpiredCredentials } from './features/auth/authRepository.ts';
-import { renewLinks } from './features/linked-accounts/accountTokensService.ts';
-import { deleteExpiredAuthorizations } from './features/linked-accounts/linkedAccountsRepository.ts';
+import { deleteExpiredAuthorizations } from './features/linked-accounts/linkAuthorizationsRepository.ts';
+import { renewLinks } from './features/linked-accounts/renewLinks.ts';
 import { sendRelinkWarnings } from './features/linked-accounts/sendRelinkWarnings.ts';
-import { deleteOrphanedFiles, deleteUnusedMedia } from './features/media/mediaJobs.ts';
+import { deleteUnusedMedia, runDueFileCleanups } from './features/media/mediaJobs.ts';
 import { fetchDueMetrics } from './features/metrics/metricsJobs.ts';
 import { sweepDuePosts } from './features/publishing/publishingJobs.ts';
 import { purgeDisconnectedAccounts } from './features/publishing/purgeDisconnectedAccounts.ts';
@@ -27,7 +27,7 @@ export const PERIODIC_JOBS: PeriodicJob<ServerDependencies>[] = [
     cronExpression: '20 * * * *',
     runJob: ({ database, clock }) => deleteExpiredAuthorizations(database, clock.getCurrentTime()),
   },
-  { queueName: 'delete-orphaned-media-files', cronExpression: '30 * * * *', runJob: deleteOrphanedFiles },
+  { queueName: 'run-due-file-cleanups', cronExpression: '30 * * * *', runJob: runDueFileCleanups },
   { queueName: 'delete-old-review-links', cronExpression: '45 * * * *', runJob: deleteOldReviewLinks },
   { queueName: 'purge-disconnected-accounts', cronExpression: '50 * * * *', runJob: purgeDisconnectedAccounts },
   { queueName: 'renew-links', cronExpression: '40 3 * * *', runJob: renewLinks },

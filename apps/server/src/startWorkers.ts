@@ -1,5 +1,6 @@
 import type { ServerDependencies } from './buildServer.ts';
 import { startAppleRevocationJobs } from './features/account/appleRevocationJobs.ts';
+import { startPlatformRevocationJobs } from './features/linked-accounts/platformRevocationJobs.ts';
 import { startNotificationsJobs } from './features/notifications/notificationsJobs.ts';
 import { startPublishingJobs } from './features/publishing/publishingJobs.ts';
 import { startPeriodicJob } from './jobs/startPeriodicJob.ts';
@@ -10,5 +11,6 @@ export async function startWorkers(dependencies: ServerDependencies): Promise<vo
   await startPublishingJobs(dependencies);
   await startNotificationsJobs(dependencies);
   await startAppleRevocationJobs(dependencies);
+  await startPlatformRevocationJobs(dependencies);
   for (const periodicJob of PERIODIC_JOBS) await startPeriodicJob(dependencies, periodicJob);
 }

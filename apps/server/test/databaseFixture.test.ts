@@ -22,7 +22,7 @@ async function restoreDump() {
   const databaseUrl = await createTemporaryDatabase();
   const client = new Client({ connectionString: databaseUrl });
   await client.connect();
-  await client.query(await fs.readFile(new URL('fixtures/database-0011.sql', import.meta.url), 'utf8'));
+  await client.query(await fs.readFile(new URL('fixtures/database-0010.sql', import.meta.url), 'utf8'));
   await client.end();
   return databaseUrl;
 }

@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
 import {
   completeAccountLinkRoute,
   listLinkedAccountsRoute,
@@ -147,8 +148,8 @@ export async function setUpPublishingServer(options) {
     return database.deleteFrom('users').where('id', '=', userId).execute();
   }
 
-  async function listMediaFileNames() {
-    return (await dependencies.mediaStorage.listFiles()).map(({ fileName }) => fileName);
+  function listMediaFileNames() {
+    return fs.readdir(testServer.mediaDirectory);
   }
 
   return {

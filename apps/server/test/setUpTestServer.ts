@@ -21,7 +21,7 @@ export async function setUpTestServer({
   const clock = createFakeClock();
   const logLines = [];
   const reportedErrors = [];
-  const { url, server, dependencies, outsideServices, stop } = await startServerWithFakes({
+  const { url, mediaDirectory, server, dependencies, outsideServices, stop } = await startServerWithFakes({
     databaseUrl,
     shouldStartWorkers,
     overrides: {
@@ -81,6 +81,7 @@ export async function setUpTestServer({
     dependencies,
     database,
     databaseUrl,
+    mediaDirectory,
     outsideServices,
     clock,
     logLines,

@@ -1,6 +1,4 @@
-import type { CoreDependencies } from '../dependencies.ts';
-
-export type JobDependencies = Pick<CoreDependencies, 'jobQueue' | 'logger' | 'errorReporter'>;
+import type { JobDependencies } from '../dependencies.ts';
 
 export type PeriodicJob<Dependencies> = {
   queueName: string;

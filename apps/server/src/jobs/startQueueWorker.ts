@@ -1,5 +1,5 @@
 import type { JobWithMetadata } from 'pg-boss';
-import type { JobDependencies } from './startPeriodicJob.ts';
+import type { JobDependencies } from '../dependencies.ts';
 
 type QueueWorker<JobData> = {
   queueName: string;

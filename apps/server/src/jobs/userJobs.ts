@@ -1,9 +1,12 @@
 import { fromKysely, type PgBoss, type SendOptions } from 'pg-boss';
 import type { Database } from '../database/Database.ts';
 
-/** Queues the job if `transaction` commits. The queue must have the standard policy, where keys need not be unique. */
+/** A job that is sent with these exists only if `transaction` commits. */
+export type EnqueueContext = { transaction: Database; jobQueue: PgBoss };
+
+/** The queue must have the standard policy, where keys need not be unique. */
 export async function sendUserJob(
-  { transaction, jobQueue }: { transaction: Database; jobQueue: PgBoss },
+  { transaction, jobQueue }: EnqueueContext,
   queueName: string,
   jobData: { userId: string },
   options: Pick<SendOptions, 'id' | 'startAfter'> = {},

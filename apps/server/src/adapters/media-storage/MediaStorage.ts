@@ -1,12 +1,10 @@
 import type { Readable } from 'node:stream';
 
-export type StoredFile = { fileName: string; modifiedAt: Date };
-
 /** The files that every server process shares. Callers choose each `fileName`; it never comes from a request. */
 export type MediaStorage = {
   /** Writes `chunks` as they arrive, and resolves once they are durable. */
   writeFile: (fileName: string, chunks: AsyncIterable<Uint8Array>) => Promise<void>;
-  /** Replaces `newFileName` atomically. */
+  /** Replaces `newFileName` atomically, and resolves once the new name is durable. */
   renameFile: (fileName: string, newFileName: string) => Promise<void>;
   /** Does nothing for a missing file. */
   deleteFile: (fileName: string) => Promise<void>;
@@ -19,5 +17,4 @@ export type MediaStorage = {
     buffer: Uint8Array<ArrayBuffer>,
   ) => Promise<Uint8Array<ArrayBuffer>>;
   createReadStream: (fileName: string, byteOffset: number, byteCount: number) => Readable;
-  listFiles: () => Promise<StoredFile[]>;
 };

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { completeAccountLinkRoute, unlinkAccountRoute } from '@creator/contracts/linkedAccountsApi';
 import { describe, expect, it, jest } from '@jest/globals';
+import { runPlatformRevocationJobs } from '../../../test/runPlatformRevocationJobs.ts';
 import { PLATFORMS, setUpPlatformServer } from '../../../test/setUpPlatformServer.ts';
 import { DAY_MS, MINUTE_MS } from '../../../test/setUpPublishingServer.ts';
-import { renewLinks } from '../../features/linked-accounts/accountTokensService.ts';
+import { renewLinks } from '../../features/linked-accounts/renewLinks.ts';
 
 const testServer = await setUpPlatformServer();
 const { callRoute, createUser, authorizeAccount, linkAccount, configureAccount, dependencies, clock } = testServer;
@@ -94,9 +95,17 @@ describe.each(['tiktok', 'youtube', 'x'])('unlinking from %s', (platform) => {
     const { user, body, tokens } = await linkNewAccount(platform);
     clock.advanceTime(dayCount * DAY_MS);
     await callRoute(unlinkAccountRoute, { user, params: { linkedAccountId: body.id } });
+    await runPlatformRevocationJobs(dependencies);
     await expect(platformClients[platform].refreshTokens(tokens.refreshToken)).rejects.toMatchObject({
       kind: 'relinkRequired',
     });
+  });
+
+  it('needs no retry when the tokens are already revoked', async () => {
+    const { user, body, tokens } = await linkNewAccount(platform);
+    await platformClients[platform].revokeTokens(tokens);
+    await callRoute(unlinkAccountRoute, { user, params: { linkedAccountId: body.id } });
+    await expect(runPlatformRevocationJobs(dependencies)).resolves.toBeUndefined();
   });
 });
 

@@ -23,5 +23,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       nonce text primary key,
       expires_at timestamptz not null
     );
+    create index on sign_in_nonces (expires_at);
   `.execute(database);
 }

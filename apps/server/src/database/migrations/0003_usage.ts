@@ -28,5 +28,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on generations (period_key) where completion_count = 0;
     create index on generations (updated_at);
+    create index on generations (updated_at) where reply is not null;
   `.execute(database);
 }

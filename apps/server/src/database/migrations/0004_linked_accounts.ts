@@ -11,6 +11,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       expires_at timestamptz not null
     );
     create index on link_authorizations (user_id);
+    create index on link_authorizations (expires_at);
 
     create table linked_accounts (
       id uuid primary key default gen_random_uuid(),
@@ -30,5 +31,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create unique index on linked_accounts (user_id, brand_id, platform) where status <> 'unlinked';
     create index on linked_accounts (platform, remote_account_id);
+    create index on linked_accounts (status, expires_at);
+    create index on linked_accounts (status, access_token_expires_at);
+    create index on linked_accounts (unlinked_at) where unlinked_at is not null;
+    create index linked_accounts_link_ends_at_idx on linked_accounts ((
+      case
+        when status = 'expired' then '-infinity'
+        when encrypted_refresh_token is null then access_token_expires_at
+        else expires_at
+      end
+    ));
   `.execute(database);
 }

@@ -9,8 +9,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       byte_count integer not null,
       duration_ms integer,
       reserved_until timestamptz not null,
+      referenced_until timestamptz,
       unique (user_id, sha256, byte_count)
     );
+    create index on media (greatest(reserved_until, referenced_until));
 
     create table media_references (
       owner_id uuid primary key,
@@ -18,5 +20,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       expires_at timestamptz
     );
     create index on media_references (media_id);
+
+    create table file_cleanups (
+      id uuid primary key default gen_random_uuid(),
+      media_id uuid not null,
+      partial_file_name text,
+      due_at timestamptz not null
+    );
+    create index on file_cleanups (due_at);
   `.execute(database);
 }

@@ -3,8 +3,8 @@ import { submitTransactionRoute } from '@creator/contracts/billingApi';
 import { generateVideoHooksRoute } from '@creator/contracts/generationApi';
 import { getReferralRoute } from '@creator/contracts/referralsApi';
 import { expect, it } from '@jest/globals';
-import { sql } from 'kysely';
 import { buildVideoHooksRequest } from '../../../test/generationRequests.ts';
+import { isAnyQueryBlocked } from '../../../test/isAnyQueryBlocked.ts';
 import { SESSION_ROUTE_CASES } from '../../../test/sessionRouteCases.ts';
 import { setUpPopulatedServer } from '../../../test/setUpPopulatedServer.ts';
 import { waitUntil } from '../../../test/waitUntil.ts';
@@ -13,13 +13,6 @@ import { deleteUser } from './accountRepository.ts';
 const { callRoute, createUser, createPopulatedUser, readUserRows, database, outsideServices } =
   await setUpPopulatedServer();
 
-async function isAnyQueryBlocked() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(database);
-  return rows.length > 0;
-}
-
 /** Sends the request after a deletion has locked the user's row and before it cascades, so the session is still valid. */
 async function callDuringDeletion(route, user, input) {
   let pendingResponse;
@@ -27,7 +20,7 @@ async function callDuringDeletion(route, user, input) {
     await transaction.selectFrom('users').select('id').where('id', '=', user.userId).forUpdate().execute();
     let isAnswered = false;
     pendingResponse = callRoute(route, { user, ...input }).finally(() => (isAnswered = true));
-    await waitUntil(() => isAnswered || isAnyQueryBlocked());
+    await waitUntil(() => isAnswered || isAnyQueryBlocked(database));
     await deleteUser(transaction, user.userId);
   });
   return pendingResponse;

@@ -1,6 +1,5 @@
 import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
 import { deleteUserJobs } from '../../jobs/userJobs.ts';
 import {
   findUserIdByAppleId,
@@ -9,37 +8,30 @@ import {
   type AuthDependencies,
 } from '../auth/authService.ts';
 import type { LinkedAccountsDependencies } from '../linked-accounts/accountTokensService.ts';
-import { prepareTokenRevocation } from '../linked-accounts/prepareTokenRevocation.ts';
+import { unlinkAccounts } from '../linked-accounts/unlinkAccounts.ts';
+import { runFileCleanup, scheduleUserFileCleanups } from '../media/fileCleanupsService.ts';
 import type { MediaDependencies } from '../media/mediaService.ts';
-import { prepareFileDeletion } from '../media/prepareFileDeletion.ts';
 import { deleteUser } from './accountRepository.ts';
 import { enqueueAppleRevocation } from './appleRevocationJobs.ts';
 
-export type AccountDependencies = AuthDependencies & JobDependencies & LinkedAccountsDependencies & MediaDependencies;
+export type AccountDependencies = AuthDependencies & LinkedAccountsDependencies & MediaDependencies;
 
 /** The rows go first, in one transaction, which stops every upload, link and post that is in progress. */
 export async function deleteAccount(dependencies: AccountDependencies, userId: string): Promise<void> {
-  const { database, jobQueue, logger, errorReporter } = dependencies;
-  const { revokePlatformTokens, deleteFiles } = await runUserTransaction(database, userId, async (transaction) => {
-    const cleanupSteps = {
-      revokePlatformTokens: await prepareTokenRevocation(dependencies, transaction, userId),
-      deleteFiles: await prepareFileDeletion(dependencies, transaction, userId),
-    };
-    await enqueueAppleRevocation(jobQueue, transaction, {
-      encryptedRefreshToken: await deleteUser(transaction, userId),
-    });
-    return cleanupSteps;
+  const { database, jobQueue, clock, logger, errorReporter } = dependencies;
+  const fileCleanups = await runUserTransaction(database, userId, async (transaction) => {
+    await unlinkAccounts(dependencies, transaction, userId);
+    const cleanups = await scheduleUserFileCleanups(transaction, userId, clock.getCurrentTime());
+    const encryptedRefreshToken = await deleteUser(transaction, userId);
+    await enqueueAppleRevocation({ transaction, jobQueue }, { encryptedRefreshToken });
+    return cleanups;
   });
-  // The account is gone whatever happens here. A file that is left is deleted as an orphan, and a job does nothing.
-  for (const result of await Promise.allSettled([
-    revokePlatformTokens(),
-    deleteFiles(),
-    deleteUserJobs(jobQueue, userId),
-  ])) {
-    if (result.status === 'fulfilled') continue;
-    logger.error({ err: result.reason }, 'Cleanup after account deletion failed');
-    errorReporter.reportError(result.reason);
-  }
+  for (const cleanup of fileCleanups) await runFileCleanup(dependencies, cleanup);
+  // The account is gone whatever happens here, and a job that is left does nothing.
+  await deleteUserJobs(jobQueue, userId).catch((error: unknown) => {
+    logger.error({ err: error }, "Deleting the account's jobs failed");
+    errorReporter.reportError(error);
+  });
 }
 
 /** Applies one of Sign in with Apple's server-to-server notifications. */

@@ -1,7 +1,8 @@
 import { expect, it, jest } from '@jest/globals';
 import { DAY_MS, HOUR_MS, setUpPublishingServer } from '../../../test/setUpPublishingServer.ts';
 import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
-import { callPlatform, renewLinks } from './accountTokensService.ts';
+import { callPlatform } from './accountTokensService.ts';
+import { renewLinks } from './renewLinks.ts';
 
 const { createCreator, linkAccount, listLinkedAccounts, schedulePost, runAllAttempts, dependencies, platforms, clock } =
   await setUpPublishingServer();

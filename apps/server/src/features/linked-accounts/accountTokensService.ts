@@ -10,8 +10,6 @@ import { isPlatformError, PlatformError } from '../../adapters/platforms/Platfor
 import type { CoreDependencies } from '../../dependencies.ts';
 import {
   findAccount,
-  hasActiveLink,
-  listAccountsToRenew,
   lockAccount,
   markAccountExpired,
   updateAccount,
@@ -22,14 +20,10 @@ import {
 const MIN_ACCESS_TOKEN_LIFETIME_MINUTES = 5;
 /** More than one, because the token that a concurrent refresh supplied can itself expire during a long upload. */
 const MAX_REFRESH_COUNT = 3;
-const LINK_RENEWAL_WINDOW_DAYS = 30;
-const UPCOMING_POST_WINDOW_DAYS = 2;
-/** YouTube requires checking an authorization every 30 days. */
-const MAX_IDLE_DAYS = 21;
 
 export type LinkedAccountsDependencies = Pick<
   CoreDependencies,
-  'database' | 'clock' | 'logger' | 'secretCipher' | 'publicUrl'
+  'database' | 'jobQueue' | 'clock' | 'logger' | 'secretCipher' | 'publicUrl'
 > & { platformClients: PlatformClients };
 
 type TokenColumns = Pick<AccountRow, 'encryptedAccessToken' | 'accessTokenExpiresAt'> &
@@ -72,7 +66,10 @@ function requireActiveAccount(account: AccountRow | undefined): AccountRow {
  * Replaces the access token of `staleAccount`, and commits the result before anyone uses it. Refresh tokens can be
  * single-use, so concurrent callers wait for the account's lock and then share the first caller's result.
  */
-function refreshAccount(dependencies: LinkedAccountsDependencies, staleAccount: AccountRow): Promise<AccountRow> {
+export function refreshAccount(
+  dependencies: LinkedAccountsDependencies,
+  staleAccount: AccountRow,
+): Promise<AccountRow> {
   return dependencies.database.transaction().execute(async (transaction) => {
     const account = requireActiveAccount(await lockAccount(transaction, staleAccount.id));
     if (account.encryptedAccessToken !== staleAccount.encryptedAccessToken) return account;
@@ -83,9 +80,13 @@ function refreshAccount(dependencies: LinkedAccountsDependencies, staleAccount: 
   });
 }
 
-function decryptTokens(
+export function decryptTokens(
   { secretCipher }: LinkedAccountsDependencies,
-  { id, encryptedAccessToken, encryptedRefreshToken }: AccountRow,
+  {
+    id,
+    encryptedAccessToken,
+    encryptedRefreshToken,
+  }: Pick<AccountRow, 'id' | 'encryptedAccessToken' | 'encryptedRefreshToken'>,
 ): { accessToken: string; refreshToken: string | null } {
   if (!encryptedAccessToken) throw new Error(`The account with id (${id}) has no access token`);
   return {
@@ -130,40 +131,5 @@ export async function callPlatform<Result>(
     const currentAccount = await findAccount(database, linkedAccountId);
     // The account is still active when a concurrent refresh or relink has replaced the refused tokens.
     throw new PlatformError(currentAccount?.status === 'active' ? 'transient' : 'relinkRequired', error.message);
-  }
-}
-
-/** Revokes tokens that the database no longer holds. A failure is only logged, because it must not block unlinking. */
-export async function revokeAccountTokens(
-  dependencies: LinkedAccountsDependencies,
-  account: AccountRow,
-): Promise<void> {
-  const { database, logger, platformClients } = dependencies;
-  // A platform revokes the whole grant, which another brand's link to the same account shares.
-  if (await hasActiveLink(database, account)) return;
-  try {
-    await platformClients[account.platform]?.revokeTokens?.(decryptTokens(dependencies, account));
-  } catch (error) {
-    logger.warn({ err: error, linkedAccountId: account.id }, 'Token revocation failed');
-  }
-}
-
-/** Refreshes the links that would expire from disuse, and finds revoked ones while the user can still relink. */
-export async function renewLinks(dependencies: LinkedAccountsDependencies): Promise<void> {
-  const { database, clock, logger } = dependencies;
-  const now = dayjs(clock.getCurrentTime());
-  const accounts = await listAccountsToRenew(database, {
-    now: now.toDate(),
-    expiringBefore: now.add(LINK_RENEWAL_WINDOW_DAYS, 'day').toDate(),
-    idleSince: now.subtract(MAX_IDLE_DAYS, 'day').toDate(),
-    postingBefore: now.add(UPCOMING_POST_WINDOW_DAYS, 'day').toDate(),
-  });
-  for (const account of accounts) {
-    try {
-      await refreshAccount(dependencies, account);
-    } catch (error) {
-      if (isPlatformError(error, 'relinkRequired')) await markAccountExpired(database, account);
-      logger.warn({ err: error, linkedAccountId: account.id }, 'Link renewal failed');
-    }
   }
 }

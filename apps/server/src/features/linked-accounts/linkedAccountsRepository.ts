@@ -3,30 +3,6 @@ import type { Database, Tables } from '../../database/Database.ts';
 import { precompileQuery, type GetPlaceholder } from '../../database/precompileQuery.ts';
 
 export type AccountRow = Selectable<Tables['linkedAccounts']>;
-type LinkAuthorization = Tables['linkAuthorizations'];
-
-export async function insertAuthorization(database: Database, authorization: LinkAuthorization): Promise<void> {
-  await database.insertInto('linkAuthorizations').values(authorization).execute();
-}
-
-/** Deletes and returns the authorization, if `userId` started it and it has not expired. */
-export function consumeAuthorization(
-  database: Database,
-  { userId, state }: Pick<LinkAuthorization, 'userId' | 'state'>,
-  now: Date,
-): Promise<LinkAuthorization | undefined> {
-  return database
-    .deleteFrom('linkAuthorizations')
-    .where('state', '=', state)
-    .where('userId', '=', userId)
-    .where('expiresAt', '>', now)
-    .returningAll()
-    .executeTakeFirst();
-}
-
-export async function deleteExpiredAuthorizations(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('linkAuthorizations').where('expiresAt', '<=', now).execute();
-}
 
 /** Excludes unlinked accounts, as `findAccount` and `lockAccount` do. */
 export const listUserAccounts = precompileQuery((database, getPlaceholder: GetPlaceholder<{ userId: string }>) =>
@@ -156,6 +132,7 @@ export async function hasActiveLink(
     .where('platform', '=', platform)
     .where('remoteAccountId', '=', remoteAccountId)
     .where('status', '=', 'active')
+    .limit(1)
     .executeTakeFirst();
   return account !== undefined;
 }

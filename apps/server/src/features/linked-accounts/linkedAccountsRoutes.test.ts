@@ -6,9 +6,14 @@ import {
   startAccountLinkRoute,
   unlinkAccountRoute,
 } from '@creator/contracts/linkedAccountsApi';
-import { describe, expect, it, jest } from '@jest/globals';
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { isAnyQueryBlocked } from '../../../test/isAnyQueryBlocked.ts';
+import { runPlatformRevocationJobs } from '../../../test/runPlatformRevocationJobs.ts';
 import { HOUR_MS, MINUTE_MS, setUpPublishingServer } from '../../../test/setUpPublishingServer.ts';
+import { waitUntil } from '../../../test/waitUntil.ts';
+import { refreshAccount } from './accountTokensService.ts';
 import { getCreatorInfo, listAvailablePlatforms, startAccountLink } from './linkedAccountsService.ts';
+import { PLATFORM_REVOCATION_QUEUE_NAME, startPlatformRevocationJobs } from './platformRevocationJobs.ts';
 
 const testServer = await setUpPublishingServer();
 const { callRoute, createUser, deleteUser, dependencies, database, platforms, clock, logLines } = testServer;
@@ -162,6 +167,8 @@ describe('relinking', () => {
 });
 
 describe('unlinking', () => {
+  beforeEach(() => dependencies.jobQueue.deleteAllJobs(PLATFORM_REVOCATION_QUEUE_NAME));
+
   it('erases the tokens', async () => {
     const creator = await createCreator();
     await unlinkAccount(creator);
@@ -171,20 +178,51 @@ describe('unlinking', () => {
   it('revokes the tokens at the platform', async () => {
     const creator = await createCreatorWithTokens();
     await unlinkAccount(creator);
+    await runPlatformRevocationJobs(dependencies);
     await expect(youTubeClient.refreshTokens(creator.refreshToken)).rejects.toMatchObject({ kind: 'relinkRequired' });
   });
 
-  it('succeeds when revocation fails', async () => {
+  it('retries a revocation that fails', async () => {
+    const { jobQueue } = dependencies;
     const creator = await createCreator();
-    jest.spyOn(youTubeClient, 'revokeTokens').mockRejectedValue(new Error('Unreachable'));
-    expect((await unlinkAccount(creator)).statusCode).toBe(200);
-    expect(await listLinkedAccounts(creator)).toEqual([]);
+    const revokeTokens = jest.spyOn(youTubeClient, 'revokeTokens').mockRejectedValue(new Error('Unreachable'));
+    await unlinkAccount(creator);
+    await startPlatformRevocationJobs(dependencies);
+    await waitUntil(() => revokeTokens.mock.calls.length > 0);
+    await jobQueue.offWork(PLATFORM_REVOCATION_QUEUE_NAME, { wait: true });
+    const jobs = await jobQueue.findJobs(PLATFORM_REVOCATION_QUEUE_NAME, { data: { id: creator.linkedAccountId } });
+    expect(jobs).toMatchObject([{ state: 'retry' }]);
+  });
+
+  it('revokes nothing when the channel has been linked again before the job runs', async () => {
+    const post = await schedulePost();
+    await unlinkAccount(post.creator);
+    await linkAccount(post.creator, post.creator);
+    await runPlatformRevocationJobs(dependencies);
+    expect((await runAllAttempts(post)).state).toBe('published');
+  });
+
+  it('revokes the tokens of a refresh that is in progress while another channel replaces the account', async () => {
+    const creator = await createCreator();
+    const tokens = { accessToken: 'rotated-access-token', refreshToken: 'rotated-refresh-token' };
+    const revokeTokens = jest.spyOn(youTubeClient, 'revokeTokens');
+    let pendingLink;
+    jest.spyOn(youTubeClient, 'refreshTokens').mockImplementation(async () => {
+      pendingLink = linkAccount(creator, { ...creator, username: randomUUID() });
+      await waitUntil(() => isAnyQueryBlocked(database));
+      return { ...tokens, accessTokenLifetimeSeconds: 3600, refreshTokenLifetimeSeconds: null };
+    });
+    await refreshAccount(dependencies, (await listAccountRows(creator))[0]);
+    await pendingLink;
+    await runPlatformRevocationJobs(dependencies);
+    expect(revokeTokens).toHaveBeenCalledWith(tokens);
   });
 
   it("keeps another brand's link to the same channel working", async () => {
     const post = await schedulePost();
     const { body: otherLink } = await linkAccount(post.creator, { username: post.creator.username });
     await unlinkAccount(post.creator, { linkedAccountId: otherLink.id });
+    await runPlatformRevocationJobs(dependencies);
     expect((await runAllAttempts(post)).state).toBe('published');
   });
 

@@ -10,19 +10,11 @@ import {
   callPlatform,
   encryptTokens,
   getPlatformClient,
-  revokeAccountTokens,
   type LinkedAccountsDependencies,
 } from './accountTokensService.ts';
-import {
-  consumeAuthorization,
-  findAccount,
-  insertAuthorization,
-  listUserAccounts,
-  lockAccount,
-  markAccountUnlinked,
-  upsertAccount,
-  type AccountRow,
-} from './linkedAccountsRepository.ts';
+import { consumeAuthorization, insertAuthorization } from './linkAuthorizationsRepository.ts';
+import { findAccount, listUserAccounts, upsertAccount, type AccountRow } from './linkedAccountsRepository.ts';
+import { unlinkAccounts } from './unlinkAccounts.ts';
 
 /** The path of the redirect URI that is registered with every platform. */
 export const OAUTH_CALLBACK_PATH = '/v1/oauth/callback';
@@ -135,30 +127,27 @@ export async function completeAccountLink(
     ...encryptTokens(dependencies, tokens),
   };
 
-  const { account, replacedAccount } = await runUserTransaction(database, userId, async (transaction) => {
-    const replacedAccount = (await listUserAccounts(transaction, { userId })).find(
+  return runUserTransaction(database, userId, async (transaction) => {
+    await unlinkAccounts(
+      dependencies,
+      transaction,
+      userId,
       (other) => other.brandId === brandId && other.platform === platform && other.remoteAccountId !== remoteAccountId,
     );
-    if (replacedAccount) await markAccountUnlinked(transaction, replacedAccount.id, clock.getCurrentTime());
-    return { replacedAccount, account: await upsertAccount(transaction, { ...columns, status: 'active' }) };
+    const account = await upsertAccount(transaction, { ...columns, status: 'active' });
+    return toLinkedAccount(account, clock.getCurrentTime());
   });
-  if (replacedAccount) await revokeAccountTokens(dependencies, replacedAccount);
-  return toLinkedAccount(account, clock.getCurrentTime());
 }
 
 /** Does nothing for an account that is already unlinked, so the request can be repeated. */
-export async function unlinkAccount(
+export function unlinkAccount(
   dependencies: LinkedAccountsDependencies,
   userId: string,
   linkedAccountId: string,
 ): Promise<void> {
-  const unlinkedAccount = await runUserTransaction(dependencies.database, userId, async (transaction) => {
-    const account = await lockAccount(transaction, linkedAccountId);
-    if (account?.userId !== userId) return null;
-    await markAccountUnlinked(transaction, account.id, dependencies.clock.getCurrentTime());
-    return account;
-  });
-  if (unlinkedAccount) await revokeAccountTokens(dependencies, unlinkedAccount);
+  return runUserTransaction(dependencies.database, userId, (transaction) =>
+    unlinkAccounts(dependencies, transaction, userId, ({ id }) => id === linkedAccountId.toLowerCase()),
+  );
 }
 
 export async function getCreatorInfo(

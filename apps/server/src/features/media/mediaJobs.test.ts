@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it, jest } from '@jest/globals';
 import {
   DAY_MS,
@@ -8,8 +7,9 @@ import {
   SAMPLE_VIDEO,
   setUpPublishingServer,
 } from '../../../test/setUpPublishingServer.ts';
-import { generatePartialFileName, getVideoFileName } from './mediaFileNames.ts';
-import { deleteOrphanedFiles, deleteUnusedMedia } from './mediaJobs.ts';
+import { getVideoFileName } from './mediaFileNames.ts';
+import { deleteUnusedMedia, runDueFileCleanups } from './mediaJobs.ts';
+import { receiveUpload } from './receiveUpload.ts';
 
 const testServer = await setUpPublishingServer();
 const { dependencies, platforms, clock } = testServer;
@@ -96,25 +96,59 @@ describe('deleteUnusedMedia', () => {
   });
 });
 
-describe('deleteOrphanedFiles', () => {
+describe('runDueFileCleanups', () => {
+  const { mediaStorage } = dependencies;
+
   async function listFileNamesAfter(durationMs) {
     clock.advanceTime(durationMs);
-    await deleteOrphanedFiles(dependencies);
+    await runDueFileCleanups(dependencies);
     return listMediaFileNames();
   }
 
-  it.each([
-    ['deletes a video without a row', getVideoFileName(randomUUID()), 2 * HOUR_MS, false],
-    ['deletes an abandoned partial file', generatePartialFileName(), 2 * HOUR_MS, false],
-    ['keeps a partial file that was written recently', generatePartialFileName(), MINUTE_MS, true],
-    ["keeps a file that is not the server's", 'notes.txt', 2 * HOUR_MS, true],
-  ])('%s', async (_description, fileName, ageMs, isKept) => {
-    await dependencies.mediaStorage.writeFile(fileName, [Buffer.from('content')]);
-    expect((await listFileNamesAfter(ageMs)).includes(fileName)).toBe(isKept);
+  /** Stops the operation at its call of `methodName`, as a killed process does. Resolves to that call's arguments. */
+  function interruptBefore(methodName, startOperation) {
+    return new Promise((resolve) => {
+      jest.spyOn(mediaStorage, methodName).mockImplementationOnce((...callArguments) => {
+        resolve(callArguments);
+        return new Promise(() => undefined);
+      });
+      startOperation();
+    });
+  }
+
+  async function interruptUpload() {
+    const user = await testServer.createUser({ tier: 'pro' });
+    const { mediaId, uploadUrl } = await testServer.prepareUpload(user);
+    const [partialFileName, videoFileName] = await interruptBefore('renameFile', () =>
+      receiveUpload(dependencies, mediaId, [SAMPLE_VIDEO]),
+    );
+    return { user, uploadUrl, partialFileName, videoFileName };
+  }
+
+  it('deletes the video of a process that stopped after deleting its row', async () => {
+    await createCreator();
+    clock.advanceTime(2 * DAY_MS);
+    const [videoFileName] = await interruptBefore('deleteFile', () => deleteUnusedMedia(dependencies));
+    expect(await listMediaFileNames()).toContain(videoFileName);
+    expect(await listFileNamesAfter(0)).not.toContain(videoFileName);
   });
 
-  it('keeps a video that has a row', async () => {
-    const { mediaId } = await createCreator();
-    expect(await listFileNamesAfter(2 * HOUR_MS)).toContain(getVideoFileName(mediaId));
+  it('keeps the partial file of an interrupted upload for one day', async () => {
+    const { partialFileName } = await interruptUpload();
+    expect(await listFileNamesAfter(23 * HOUR_MS)).toContain(partialFileName);
+    expect(await listFileNamesAfter(2 * HOUR_MS)).not.toContain(partialFileName);
+  });
+
+  it("deletes a video that an interrupted upload renamed after its user's deletion", async () => {
+    const { user, partialFileName, videoFileName } = await interruptUpload();
+    await testServer.deleteUser(user);
+    await mediaStorage.renameFile(partialFileName, videoFileName);
+    expect(await listFileNamesAfter(25 * HOUR_MS)).not.toContain(videoFileName);
+  });
+
+  it('keeps the video when an interrupted upload has been repeated', async () => {
+    const { uploadUrl, videoFileName } = await interruptUpload();
+    await testServer.putVideo(uploadUrl);
+    expect(await listFileNamesAfter(25 * HOUR_MS)).toContain(videoFileName);
   });
 });

@@ -1,30 +1,26 @@
-import dayjs from 'dayjs';
 import { runUserTransactionUnlessDeleted } from '../../database/runUserTransaction.ts';
-import { getVideoFileName, isMediaFileName } from './mediaFileNames.ts';
-import { deleteMediaIfUnused, listMediaIds, listUnusedMedia } from './mediaRepository.ts';
+import { insertFileCleanup, listDueFileCleanups } from './fileCleanupsRepository.ts';
+import { runFileCleanup } from './fileCleanupsService.ts';
+import { deleteMediaIfUnused, listUnusedMedia } from './mediaRepository.ts';
 import type { MediaDependencies } from './mediaService.ts';
 
-/** A file that was written to more recently can belong to an upload in progress. */
-const MIN_ORPHAN_AGE_HOURS = 1;
-
 /** Deletes the videos that have neither a reference nor a reservation. */
-export async function deleteUnusedMedia({ database, clock, mediaStorage }: MediaDependencies): Promise<void> {
+export async function deleteUnusedMedia(dependencies: MediaDependencies): Promise<void> {
+  const { database, clock } = dependencies;
   const now = clock.getCurrentTime();
-  for (const { id, userId } of await listUnusedMedia(database, now)) {
-    const isDeleted = await runUserTransactionUnlessDeleted(database, userId, (transaction) =>
-      deleteMediaIfUnused(transaction, id, now),
-    );
-    if (isDeleted) await mediaStorage.deleteFile(getVideoFileName(id));
+  for (const { id: mediaId, userId } of await listUnusedMedia(database, now)) {
+    const cleanup = await runUserTransactionUnlessDeleted(database, userId, async (transaction) => {
+      const isDeleted = await deleteMediaIfUnused(transaction, mediaId, now);
+      return isDeleted ? insertFileCleanup(transaction, { mediaId, dueAt: now }) : undefined;
+    });
+    if (cleanup) await runFileCleanup(dependencies, cleanup);
   }
 }
 
-/** Deletes the files without a row, which a killed process leaves behind. */
-export async function deleteOrphanedFiles({ database, clock, mediaStorage }: MediaDependencies): Promise<void> {
-  const cutoffTime = dayjs(clock.getCurrentTime()).subtract(MIN_ORPHAN_AGE_HOURS, 'hour');
-  const files = await mediaStorage.listFiles();
-  const knownFileNames = new Set((await listMediaIds(database)).map(getVideoFileName));
-  for (const { fileName, modifiedAt } of files) {
-    const isOrphaned = isMediaFileName(fileName) && !knownFileNames.has(fileName) && cutoffTime.isAfter(modifiedAt);
-    if (isOrphaned) await mediaStorage.deleteFile(fileName);
+/** Runs the cleanups that failed, or whose process was killed. */
+export async function runDueFileCleanups(dependencies: MediaDependencies): Promise<void> {
+  const { database, clock } = dependencies;
+  for (const cleanup of await listDueFileCleanups(database, clock.getCurrentTime())) {
+    await runFileCleanup(dependencies, cleanup);
   }
 }

@@ -89,11 +89,6 @@ export async function deleteMediaIfUnused(database: Database, mediaId: string, n
   return result.numDeletedRows > 0;
 }
 
-export async function listMediaIds(database: Database): Promise<string[]> {
-  const rows = await database.selectFrom('media').select('id').execute();
-  return rows.map((row) => row.id);
-}
-
 export async function listUserMediaIds(database: Database, userId: string): Promise<string[]> {
   const rows = await database.selectFrom('media').select('id').where('userId', '=', userId).execute();
   return rows.map(({ id }) => id);

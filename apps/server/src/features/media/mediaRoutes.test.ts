@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import { PassThrough } from 'node:stream';
 import { MAX_STORED_BYTES_PER_USER, MAX_UPLOAD_BYTES } from '@creator/contracts/limits';
 import { prepareUploadRoute } from '@creator/contracts/mediaApi';
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { HOUR_MS, padVideo, SAMPLE_VIDEO, setUpPublishingServer } from '../../../test/setUpPublishingServer.ts';
 import { waitUntil } from '../../../test/waitUntil.ts';
 import { openVideo } from './mediaService.ts';
@@ -85,6 +85,13 @@ describe('uploading', () => {
   ])('refuses %s', async (_description, file) => {
     const { uploadUrl } = await prepareUserUpload(file);
     expect((await putVideo(uploadUrl, file)).body.userMessage).toBe('This video file can’t be read. Export it again.');
+  });
+
+  it('reports a disk error as a fault of the server, and not of the video', async () => {
+    const { uploadUrl } = await prepareUserUpload();
+    const systemError = Object.assign(new Error('EIO: i/o error, read'), { syscall: 'read' });
+    jest.spyOn(dependencies.mediaStorage, 'readBytes').mockRejectedValue(systemError);
+    expect((await putVideo(uploadUrl)).statusCode).toBe(500);
   });
 
   it('accepts the same upload twice at once', async () => {

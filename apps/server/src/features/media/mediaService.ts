@@ -22,7 +22,7 @@ import { SIGNED_URL_LIFETIME_HOURS, signMediaUrl, type SigningDependencies } fro
 /** The app confirms a video's posts one by one, and the first can be published before the last arrives. */
 const CONFIRMATION_WINDOW_MINUTES = 10;
 
-export type MediaDependencies = Pick<CoreDependencies, 'database'> &
+export type MediaDependencies = Pick<CoreDependencies, 'database' | 'logger' | 'errorReporter'> &
   SigningDependencies & { mediaStorage: MediaStorage };
 
 type StoredVideo = { userId: string; byteCount: number; durationMs: number };

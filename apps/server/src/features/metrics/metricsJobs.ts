@@ -1,7 +1,7 @@
 import { viewSnapshotSchema, watchDataSchema } from '@creator/contracts/metricsApi';
 import { PlatformError } from '../../adapters/platforms/PlatformError.ts';
 import { runUserTransactionUnlessDeleted } from '../../database/runUserTransaction.ts';
-import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
+import type { JobDependencies } from '../../dependencies.ts';
 import { callPlatform, type LinkedAccountsDependencies } from '../linked-accounts/accountTokensService.ts';
 import { updateRemoteIdentity } from '../publishing/postsService.ts';
 import { calculateMetricsDueAt } from './calculateMetricsDueAt.ts';

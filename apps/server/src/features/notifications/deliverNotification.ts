@@ -1,7 +1,6 @@
 import type { NotificationAdapters } from '../../adapters/notifications/createNotificationAdapters.ts';
 import type { Push, PushResult } from '../../adapters/notifications/Notifier.ts';
-import type { CoreDependencies } from '../../dependencies.ts';
-import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
+import type { CoreDependencies, JobDependencies } from '../../dependencies.ts';
 import type { NotificationJobData } from './notificationQueue.ts';
 import { deletePushToken, findUserEmail, listUserPushTokens } from './notificationsRepository.ts';
 

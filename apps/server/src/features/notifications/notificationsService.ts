@@ -1,20 +1,19 @@
-import type { PgBoss } from 'pg-boss';
 import type { Database } from '../../database/Database.ts';
 import { runUserTransaction } from '../../database/runUserTransaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { Session } from '../../http/createRouteRegistrar.ts';
-import { sendUserJob } from '../../jobs/userJobs.ts';
+import { sendUserJob, type EnqueueContext } from '../../jobs/userJobs.ts';
 import { NOTIFICATION_QUEUE_NAME, type NotificationJobData, type UserNotification } from './notificationQueue.ts';
 import { deleteSessionPushToken, lockSession, upsertPushToken } from './notificationsRepository.ts';
 
 /** The notification is sent if `transaction` commits, by a job whose failure cannot affect the transaction. */
 export async function enqueueNotification(
-  { transaction, jobQueue }: { transaction: Database; jobQueue: PgBoss },
+  context: EnqueueContext,
   userId: string,
   notification: UserNotification,
 ): Promise<void> {
   const jobData: NotificationJobData = { ...notification, userId };
-  await sendUserJob({ transaction, jobQueue }, NOTIFICATION_QUEUE_NAME, jobData);
+  await sendUserJob(context, NOTIFICATION_QUEUE_NAME, jobData);
 }
 
 /** Takes `pushToken` from any other session, so a phone gets only the pushes of the user who signed in last. */

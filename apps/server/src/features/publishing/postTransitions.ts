@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { PostFailure } from '@creator/contracts/postsApi';
 import dayjs from 'dayjs';
-import type { PgBoss } from 'pg-boss';
-import type { Database } from '../../database/Database.ts';
 import { runUserTransaction } from '../../database/runUserTransaction.ts';
-import type { JobDependencies } from '../../jobs/startPeriodicJob.ts';
-import { sendUserJob } from '../../jobs/userJobs.ts';
+import type { JobDependencies } from '../../dependencies.ts';
+import { sendUserJob, type EnqueueContext } from '../../jobs/userJobs.ts';
 import type { LinkedAccountsDependencies } from '../linked-accounts/accountTokensService.ts';
 import { releaseVideo, type MediaDependencies } from '../media/mediaService.ts';
 import { calculateMetricsDueAt } from '../metrics/calculateMetricsDueAt.ts';
@@ -22,7 +20,7 @@ export const INITIAL_PROGRESS = { checkpoint: null, publishRequestedAt: null, is
 export type PublishingDependencies = JobDependencies & LinkedAccountsDependencies & MediaDependencies;
 
 /** `transaction` holds the lock of the post's user. */
-export type TransitionContext = { transaction: Database; jobQueue: PgBoss; now: Date };
+export type TransitionContext = EnqueueContext & { now: Date };
 
 /** Every write to a post runs in here, so of two racing changes, the second sees the result of the first. */
 export function runTransition<Result>(
