@@ -5,6 +5,7 @@ import { Row } from '../design-system/Row.tsx';
 import { SelectionMark } from '../design-system/SelectionMark.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
+import { useIsLargeText } from '../design-system/useIsLargeText.ts';
 import { formatClockTime } from '../domain/clockTime.ts';
 import type { PostSlot } from '../domain/weekPlan.ts';
 import { VideoHookGlyph } from './VideoHookGlyph.tsx';
@@ -30,11 +31,12 @@ export function PostSlotCard({
   isPublished = false,
 }: PostSlotCardProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { label, fill } = VIDEO_HOOK_TYPE_STYLES[postSlot.videoHookType];
   return (
     <Row gap={spacing.md} style={[styles.card, { backgroundColor: isMuted ? colors.surface : fill }]}>
       <View style={styles.labels}>
-        <Text variant="title2" color={isMuted ? 'textSecondary' : 'textOnFill'} numberOfLines={2}>
+        <Text variant="title2" color={isMuted ? 'textSecondary' : 'textOnFill'} numberOfLines={isLargeText ? 4 : 2}>
           {title ?? postSlot.contentType}
         </Text>
         <Text variant="footnote" color={isMuted ? 'textTertiary' : 'textOnFill'}>

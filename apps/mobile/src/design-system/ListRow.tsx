@@ -7,6 +7,7 @@ import { PressableScale } from './PressableScale.tsx';
 import { SelectionMark } from './SelectionMark.tsx';
 import { Text } from './Text.tsx';
 import type { Action } from './useActionRunner.ts';
+import { useIsLargeText } from './useIsLargeText.ts';
 
 type ListRowProps = {
   title: string;
@@ -35,7 +36,23 @@ export function ListRow({
   isSelected,
   onPress,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const color = isDestructive ? 'danger' : 'textPrimary';
+  const details = (
+    <>
+      {value !== undefined && (
+        <Text
+          variant="callout"
+          color="textSecondary"
+          numberOfLines={isLargeText ? 2 : 1}
+          style={!isLargeText && styles.value}
+        >
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
@@ -47,13 +64,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && <View style={styles.stackedDetails}>{details}</View>}
       </View>
-      {value !== undefined && (
-        <Text variant="callout" color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
+      {!isLargeText && details}
     </>
   );
 
@@ -88,6 +101,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   labels: { flex: 1 },
+  stackedDetails: { alignItems: 'flex-start' },
   value: { maxWidth: '50%' },
   chevron: { marginHorizontal: -spacing.xs },
 });

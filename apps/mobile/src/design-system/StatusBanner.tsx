@@ -8,9 +8,12 @@ import { radii, spacing } from './layout.ts';
 import { PressableScale } from './PressableScale.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
-import { CONTROL_MAX_FONT_SCALE } from './typography.ts';
 import type { Action } from './useActionRunner.ts';
 import { useAnnouncement } from './useAnnouncement.ts';
+import { useIsLargeText } from './useIsLargeText.ts';
+
+/** A banner often sits in a footer, where larger text would leave no room for the content. */
+const MAX_FONT_SCALE = 1.5;
 
 type StatusBannerProps = {
   severity: 'success' | 'warning' | 'danger' | 'neutral';
@@ -22,35 +25,42 @@ type StatusBannerProps = {
 
 export function StatusBanner({ severity, icon, title, message, action }: StatusBannerProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const hasMessage = message !== undefined;
   const tint: ColorName = severity === 'neutral' ? 'textSecondary' : severity;
   useAnnouncement(severity === 'danger' ? title : null);
+  const actionButton = action && (
+    <PressableScale hitSlop={spacing.md} onPress={action.onPress} style={isLargeText && styles.stackedAction}>
+      <Text variant="calloutStrong" color={tint} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {action.label}
+      </Text>
+    </PressableScale>
+  );
+
   return (
     <Animated.View
       entering={FadeIn.duration(200)}
       style={[styles.banner, { backgroundColor: applyOpacity(colors[tint], 0.14) }]}
     >
       <Icon icon={icon} color={tint} />
-      <View accessible role="alert" style={commonStyles.fill}>
-        {message === undefined ? (
-          <Text variant="callout">{title}</Text>
-        ) : (
-          <>
-            <Text variant="headline" color={severity === 'neutral' ? 'textPrimary' : tint}>
-              {title}
-            </Text>
-            <Text variant="footnote" color="textSecondary">
+      <View style={commonStyles.fill}>
+        <View accessible role="alert">
+          <Text
+            variant={hasMessage ? 'headline' : 'callout'}
+            color={hasMessage && severity !== 'neutral' ? tint : 'textPrimary'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {hasMessage && (
+            <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {message}
             </Text>
-          </>
-        )}
+          )}
+        </View>
+        {isLargeText && actionButton}
       </View>
-      {action && (
-        <PressableScale hitSlop={spacing.md} onPress={action.onPress}>
-          <Text variant="calloutStrong" color={tint} maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
-            {action.label}
-          </Text>
-        </PressableScale>
-      )}
+      {!isLargeText && actionButton}
     </Animated.View>
   );
 }

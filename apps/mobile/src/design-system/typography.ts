@@ -34,7 +34,8 @@ export type TextVariant = keyof typeof typography;
 
 /** The Dynamic Type limit. Titles start large, so they grow less than running text. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return typography[variant].fontSize >= 28 ? 1.25 : 2;
+  if (variant === 'title2') return 1.7;
+  return typography[variant].fontSize >= typography.title1.fontSize ? 1.25 : 2;
 }
 
 /** The Dynamic Type limit of labels inside bars and compact controls. */

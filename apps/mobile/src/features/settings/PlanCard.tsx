@@ -35,20 +35,21 @@ export function PlanCard(): ReactNode {
     <Card>
       <Row>
         <Row align="baseline" style={styles.count}>
-          <Text variant="largeTitle">{usage.generationCount}</Text>
+          <Text variant="largeTitle">{usage.generationCount.toLocaleString('en-US')}</Text>
           <Text variant="callout" color="textSecondary">
             of {formatCount(usage.generationLimit, 'generation')}
+            {tier === 'free' && ' used'}
           </Text>
         </Row>
         <Badge label={TIER_NAMES[tier]} />
       </Row>
       <UsageMeter usage={usage} />
-      <Row style={styles.footer}>
+      <Row>
         <Text variant="footnote" color="textSecondary" style={commonStyles.fill}>
           {tier === 'free' ? freeCountsText : resetText}
         </Text>
-        <PressableScale onPress={openPlan}>
-          <Row gap={2} style={styles.planLink}>
+        <PressableScale onPress={openPlan} style={styles.planLink}>
+          <Row gap={2}>
             <Text variant="footnoteStrong">{tier === 'free' ? 'See plans' : 'Manage plan'}</Text>
             <Icon icon={ChevronRight} size={16} />
           </Row>
@@ -60,6 +61,5 @@ export function PlanCard(): ReactNode {
 
 const styles = StyleSheet.create({
   count: { flex: 1, flexWrap: 'wrap' },
-  footer: { marginVertical: -spacing.md },
-  planLink: { minHeight: MIN_TOUCH_SIZE },
+  planLink: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.md },
 });

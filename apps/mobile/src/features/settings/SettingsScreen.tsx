@@ -1,10 +1,12 @@
+import { useScrollToTop } from '@react-navigation/native';
 import LogIn from 'lucide-react-native/icons/log-in';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { LinkedAccountList } from '../../components/LinkedAccountList.tsx';
 import { UnconfirmedPlanBanner } from '../../components/UnconfirmedPlanBanner.tsx';
 import { GroupedList } from '../../design-system/GroupedList.tsx';
 import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
+import type { ScrollViewHandle } from '../../design-system/ScreenBody.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { requireSession } from '../../operations/account/requireSession.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
@@ -20,8 +22,10 @@ import { ReferralRow } from './referrals/ReferralRow.tsx';
 export function SettingsScreen(): ReactNode {
   const runtime = useRuntime();
   const isSessionExpired = useAppState(({ account }) => account?.isSessionExpired ?? false);
+  const scrollViewRef = useRef<ScrollViewHandle>(null);
+  useScrollToTop(scrollViewRef);
   return (
-    <Screen header={<LargeTitleHeader title="Settings" />}>
+    <Screen header={<LargeTitleHeader title="Settings" />} scrollViewRef={scrollViewRef}>
       <UnreadableRecordsBanner />
       {isSessionExpired ? (
         <StatusBanner

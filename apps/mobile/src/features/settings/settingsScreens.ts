@@ -1,3 +1,4 @@
+import { edgeSwipeBackOptions } from '../../design-system/screenOptions.ts';
 import { DataScreen } from './data/DataScreen.tsx';
 import { DeleteAccountScreen } from './data/DeleteAccountScreen.tsx';
 import { DeleteLocalDataScreen } from './data/DeleteLocalDataScreen.tsx';
@@ -8,7 +9,7 @@ import { StorageScreen } from './storage/StorageScreen.tsx';
 
 export const settingsScreens = {
   Referrals: ReferralsScreen,
-  ProfileAnswer: ProfileAnswerScreen,
+  ProfileAnswer: { screen: ProfileAnswerScreen, options: edgeSwipeBackOptions },
   SpeechLanguage: SpeechLanguageScreen,
   Storage: StorageScreen,
   Data: DataScreen,

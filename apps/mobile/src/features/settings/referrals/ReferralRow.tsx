@@ -9,8 +9,8 @@ import { Icon } from '../../../design-system/Icon.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import { ListRow } from '../../../design-system/ListRow.tsx';
 import { PressableScale } from '../../../design-system/PressableScale.tsx';
-import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
+import { useIsLargeText } from '../../../design-system/useIsLargeText.ts';
 import { useServices } from '../../../device/useServices.ts';
 import { copyReferralCode } from './copyReferralCode.ts';
 import { useReferral } from './useReferral.ts';
@@ -19,14 +19,15 @@ export function ReferralRow(): ReactNode {
   const navigation = useNavigation();
   const services = useServices();
   const { referral } = useReferral();
+  const isLargeText = useIsLargeText();
   const openReferrals = (): void => navigation.navigate('Referrals');
   if (!referral) return <ListRow icon={Gift} title="Invite friends" onPress={openReferrals} />;
 
   const { code, referredCount } = referral;
   // The two buttons are siblings, because VoiceOver cannot reach a button inside another.
   return (
-    <Row style={styles.row}>
-      <PressableScale onPress={openReferrals} style={styles.link}>
+    <View style={isLargeText ? styles.column : styles.row}>
+      <PressableScale onPress={openReferrals} style={[styles.link, !isLargeText && commonStyles.fill]}>
         <Icon icon={Gift} />
         <View style={commonStyles.fill}>
           <Text>Invite friends</Text>
@@ -45,18 +46,23 @@ export function ReferralRow(): ReactNode {
         size="small"
         onPress={() => copyReferralCode(services, code)}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  column: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   link: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: spacing.lg,
     paddingVertical: spacing.md,
   },
 });

@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { radii } from '../../../design-system/layout.ts';
 import { Skeleton } from '../../../design-system/Skeleton.tsx';
+import { SpinnerIcon } from '../../../design-system/SpinnerIcon.tsx';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
 import type { SpeechModelStatus } from '../../../device/audio/AudioServices.ts';
 import { useServices } from '../../../device/useServices.ts';
@@ -57,9 +58,14 @@ export function SpeechModelBanner({ locale }: { locale: string }): ReactNode {
       severity: 'warning',
       icon: CloudOff,
       title: 'Needs a download',
-      message: 'Connect once to get it. Then it works offline.',
+      message: 'You’re offline. Connect once to get it.',
     },
-    downloading: { severity: 'neutral', icon: Download, title: 'Downloading…', message: 'You can leave this screen.' },
+    downloading: {
+      severity: 'neutral',
+      icon: SpinnerIcon,
+      title: 'Downloading…',
+      message: 'You can leave this screen.',
+    },
     failed: {
       severity: 'danger',
       icon: CircleAlert,

@@ -79,7 +79,7 @@ function StorageView({ report, onCleanUp }: { report: StorageReport; onCleanUp: 
           severity="success"
           icon={CircleCheck}
           title="Nothing to clean up"
-          message="Unused takes and old exports will show here."
+          message="Unused takes and old exports show here."
         />
       ) : (
         <GroupedList title="Clean up" footnote="Whatever a cut, a draft or a scheduled post needs always stays.">
