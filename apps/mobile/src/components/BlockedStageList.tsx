@@ -11,6 +11,7 @@ import { OptionCard } from '../design-system/OptionCard.tsx';
 import { SelectionMark } from '../design-system/SelectionMark.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
+import { useIsCompactHeight } from '../design-system/useIsCompactHeight.ts';
 import type { BlockedStage } from '../domain/profile.ts';
 
 const STAGE_OPTIONS: { stage: BlockedStage; icon: IconComponent; title: string; subtitle: string }[] = [
@@ -24,6 +25,7 @@ type BlockedStageListProps = { selectedStage: BlockedStage | null; onSelect: (st
 
 export function BlockedStageList({ selectedStage, onSelect }: BlockedStageListProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompactHeight();
   return (
     <View role="radiogroup" style={styles.list}>
       {STAGE_OPTIONS.map(({ stage, icon, title, subtitle }) => (
@@ -32,7 +34,7 @@ export function BlockedStageList({ selectedStage, onSelect }: BlockedStageListPr
           role="radio"
           isSelected={stage === selectedStage}
           onPress={() => onSelect(stage)}
-          style={styles.card}
+          style={[styles.card, { paddingVertical: isCompact ? spacing.md : 18 }]}
         >
           <View style={[commonStyles.centered, styles.disc, { backgroundColor: colors.surfaceRaised }]}>
             <Icon icon={icon} size={24} />
@@ -52,7 +54,7 @@ export function BlockedStageList({ selectedStage, onSelect }: BlockedStageListPr
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, minHeight: 96 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   disc: { width: 56, height: 56, borderRadius: radii.full },
   labels: { flex: 1, gap: 2 },
 });

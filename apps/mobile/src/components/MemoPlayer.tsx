@@ -2,12 +2,13 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
+import { commonStyles } from '../design-system/commonStyles.ts';
 import { IconButton } from '../design-system/IconButton.tsx';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../design-system/layout.ts';
+import { radii, spacing } from '../design-system/layout.ts';
 import { Row } from '../design-system/Row.tsx';
+import { ScrubArea } from '../design-system/ScrubArea.tsx';
 import { StatusBanner } from '../design-system/StatusBanner.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
@@ -41,16 +42,10 @@ export function MemoPlayer({ memo }: { memo: Memo }): ReactNode {
   const { files } = useServices();
   const { isPlaying, positionMs, togglePlayback, seekTo } = useMemoPlayback(memo.audioPath);
   const levels = useWaveformLevels(memo.waveformPath);
-  const [waveformWidth, setWaveformWidth] = useState(1);
   const isAudioMissing = useMemo(() => files.getByteCount(memo.audioPath) === null, [files, memo.audioPath]);
   const hasStarted = isPlaying || positionMs > 0;
 
   const seekWithinMemo = (targetMs: number): void => seekTo(Math.min(memo.durationMs, Math.max(0, targetMs)));
-  const seekToTouch = ({ x }: { x: number }): void => seekWithinMemo((x / waveformWidth) * memo.durationMs);
-  const seekGesture = useCompetingGestures(
-    usePanGesture({ runOnJS: true, activeOffsetX: [-spacing.sm, spacing.sm], onUpdate: seekToTouch }),
-    useTapGesture({ runOnJS: true, onActivate: seekToTouch }),
-  );
 
   if (isAudioMissing)
     return <StatusBanner severity="neutral" icon={VolumeX} title="This memo’s audio is no longer on this phone." />;
@@ -65,27 +60,20 @@ export function MemoPlayer({ memo }: { memo: Memo }): ReactNode {
         isIconFilled
         onPress={togglePlayback}
       />
-      <GestureDetector gesture={seekGesture}>
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label="Memo position"
-          aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(memo.durationMs)}`}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            seekWithinMemo(positionMs + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_MS)
-          }
-          onLayout={(event) => setWaveformWidth(event.nativeEvent.layout.width)}
-          style={styles.scrubber}
-        >
-          <Waveform
-            levels={levels}
-            height={40}
-            progress={hasStarted ? positionMs / memo.durationMs : 1}
-            color={hasStarted ? 'textPrimary' : 'textTertiary'}
-          />
-        </View>
-      </GestureDetector>
+      <ScrubArea
+        accessibilityLabel="Memo position"
+        valueText={`${formatDuration(positionMs)} of ${formatDuration(memo.durationMs)}`}
+        onScrub={(ratio) => seekTo(ratio * memo.durationMs)}
+        onStep={(direction) => seekWithinMemo(positionMs + direction * ACCESSIBILITY_STEP_MS)}
+        style={commonStyles.fill}
+      >
+        <Waveform
+          levels={levels}
+          height={40}
+          progress={hasStarted ? positionMs / memo.durationMs : 1}
+          color={hasStarted ? 'textPrimary' : 'textTertiary'}
+        />
+      </ScrubArea>
       <Text variant="footnote" color="textSecondary" style={styles.time}>
         {formatDuration(hasStarted ? positionMs : memo.durationMs)}
       </Text>
@@ -95,6 +83,5 @@ export function MemoPlayer({ memo }: { memo: Memo }): ReactNode {
 
 const styles = StyleSheet.create({
   player: { padding: spacing.md, paddingRight: spacing.xl, borderRadius: radii.full },
-  scrubber: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -32,6 +32,7 @@ import { radii, spacing } from '../design-system/layout.ts';
 import { PressableScale } from '../design-system/PressableScale.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
+import { useIsCompactHeight } from '../design-system/useIsCompactHeight.ts';
 import { NICHE_LIBRARY } from '../domain/niches/nicheLibrary.ts';
 
 const NICHE_ICONS: Record<Niche, IconComponent> = {
@@ -64,14 +65,20 @@ const NICHE_ICONS: Record<Niche, IconComponent> = {
 /** Above this Dynamic Type scale, the longest label no longer fits in five columns. */
 const MAX_FIVE_COLUMN_FONT_SCALE = 1.25;
 
+const LAYOUTS = {
+  regular: { ringSize: 62, labelGap: spacing.sm, rowGap: 18 },
+  compact: { ringSize: 52, labelGap: spacing.xs, rowGap: spacing.sm },
+} as const;
+
 type NicheGridProps = { selectedNiche: Niche | null; onSelect: (niche: Niche) => void };
 
 export function NicheGrid({ selectedNiche, onSelect }: NicheGridProps): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const width = fontScale > MAX_FIVE_COLUMN_FONT_SCALE ? '33.3%' : '19.99%';
+  const { ringSize, labelGap, rowGap } = LAYOUTS[useIsCompactHeight() ? 'compact' : 'regular'];
   return (
-    <View role="radiogroup" style={styles.grid}>
+    <View role="radiogroup" style={[styles.grid, { rowGap }]}>
       {nicheSchema.options.map((niche) => {
         const isSelected = niche === selectedNiche;
         return (
@@ -81,18 +88,19 @@ export function NicheGrid({ selectedNiche, onSelect }: NicheGridProps): ReactNod
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onSelect(niche)}
-            style={[styles.cell, { width }]}
+            style={[styles.cell, { width, gap: labelGap }]}
           >
             <View
               style={[
                 styles.ring,
+                { width: ringSize, height: ringSize },
                 isSelected ? { borderColor: colors.textPrimary } : { backgroundColor: colors.surface },
               ]}
             >
               <View style={[commonStyles.centered, styles.disc, isSelected && { backgroundColor: colors.accent }]}>
                 <Icon
                   icon={NICHE_ICONS[niche]}
-                  size={26}
+                  size={Math.round(ringSize * 0.42)}
                   strokeWidth={1.75}
                   color={isSelected ? 'textOnFill' : 'textPrimary'}
                 />
@@ -110,8 +118,8 @@ export function NicheGrid({ selectedNiche, onSelect }: NicheGridProps): ReactNod
 
 const styles = StyleSheet.create({
   // The negative margin aligns the outer circles, which are centred in their cells, with the screen margins.
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 18, marginHorizontal: -5 },
-  cell: { alignItems: 'center', gap: spacing.sm },
-  ring: { width: 62, height: 62, padding: 3, borderWidth: 2.5, borderColor: 'transparent', borderRadius: radii.full },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -5 },
+  cell: { alignItems: 'center' },
+  ring: { padding: 3, borderWidth: 2.5, borderColor: 'transparent', borderRadius: radii.full },
   disc: { flex: 1, borderRadius: radii.full },
 });

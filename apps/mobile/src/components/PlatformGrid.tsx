@@ -1,21 +1,20 @@
 import { PLATFORM_FEED_NAMES, platformSchema, type Platform } from '@creator/contracts/platforms';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../design-system/layout.ts';
 import { OptionCard } from '../design-system/OptionCard.tsx';
 import { Row } from '../design-system/Row.tsx';
 import { SelectionMark } from '../design-system/SelectionMark.tsx';
 import { Text } from '../design-system/Text.tsx';
+import { useIsCompactHeight } from '../design-system/useIsCompactHeight.ts';
 import { PlatformIcon } from './PlatformIcon.tsx';
 
 const CARD_HEIGHT = 128;
-/** On a window shorter than this, the cards are only as tall as their content, so that all four show. */
-const MIN_TALL_WINDOW_HEIGHT = 750;
 
 type PlatformGridProps = { selectedPlatforms: readonly Platform[]; onChange: (platforms: Platform[]) => void };
 
 export function PlatformGrid({ selectedPlatforms, onChange }: PlatformGridProps): ReactNode {
-  const minHeight = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? CARD_HEIGHT : undefined;
+  const minHeight = useIsCompactHeight() ? undefined : CARD_HEIGHT;
   const isSelected = (platform: Platform): boolean => selectedPlatforms.includes(platform);
 
   function togglePlatform(platform: Platform): void {

@@ -7,14 +7,19 @@ import { radii, spacing } from '../design-system/layout.ts';
 import { Row } from '../design-system/Row.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { TextField } from '../design-system/TextField.tsx';
+import { useIsCompactHeight } from '../design-system/useIsCompactHeight.ts';
 import { formatCount } from '../domain/formatCount.ts';
 import { NICHE_LIBRARY } from '../domain/niches/nicheLibrary.ts';
 import { appendTopic, includesTopic, MAX_TOPICS_LENGTH } from '../domain/topics.ts';
+
+/** Longer text is set smaller, so that it and the suggestions stay in view. */
+const MAX_LARGE_TEXT_LENGTH = 90;
 
 type TopicsFieldProps = { niche: Niche; topics: string; onChange: (topics: string) => void };
 
 /** Free text, with the niche's suggestions that it does not contain yet. */
 export function TopicsField({ niche, topics, onChange }: TopicsFieldProps): ReactNode {
+  const isCompact = useIsCompactHeight();
   const { label, topicSuggestions } = NICHE_LIBRARY[niche];
   const suggestions = topicSuggestions.filter((topic) => !includesTopic(topics, topic));
   const excessLength = topics.length - MAX_TOPICS_LENGTH;
@@ -22,9 +27,10 @@ export function TopicsField({ niche, topics, onChange }: TopicsFieldProps): Reac
     <View style={styles.container}>
       <TextField
         accessibilityLabel="Your topics"
-        variant="title1"
+        variant={topics.length > MAX_LARGE_TEXT_LENGTH ? 'title2' : 'title1'}
         isFilled
         multiline
+        scrollEnabled={false}
         placeholder="A few topics, with commas between"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
@@ -33,7 +39,7 @@ export function TopicsField({ niche, topics, onChange }: TopicsFieldProps): Reac
         errorMessage={
           excessLength > 0 ? `That’s ${formatCount(excessLength, 'character')} too long. Keep your favorites.` : null
         }
-        style={styles.field}
+        style={[styles.field, { minHeight: isCompact ? 144 : 208 }]}
       />
       {suggestions.length > 0 && (
         <>
@@ -60,7 +66,6 @@ export function TopicsField({ niche, topics, onChange }: TopicsFieldProps): Reac
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
   field: {
-    height: 208,
     paddingHorizontal: spacing.xxl,
     paddingTop: spacing.xxl,
     paddingBottom: spacing.xxl,

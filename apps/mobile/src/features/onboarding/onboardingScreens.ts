@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createElement } from 'react';
+import { edgeSwipeBackOptions } from '../../design-system/screenOptions.ts';
 import { BlockedStageScreen } from './BlockedStageScreen.tsx';
 import { FirstWeekScreen } from './FirstWeekScreen.tsx';
 import { FrequencyScreen } from './FrequencyScreen.tsx';
@@ -16,7 +17,7 @@ export const onboardingScreens = {
       Welcome: WelcomeScreen,
       Niche: NicheScreen,
       Topics: TopicsScreen,
-      Frequency: FrequencyScreen,
+      Frequency: { screen: FrequencyScreen, options: edgeSwipeBackOptions },
       BlockedStage: BlockedStageScreen,
       FirstWeek: FirstWeekScreen,
     },
