@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: 190,
+    maxWidth: 208,
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: 6,
     paddingRight: spacing.md,

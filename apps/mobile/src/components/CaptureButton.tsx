@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { applyOpacity } from '../design-system/colors.ts';
 import { radii, SCREEN_MARGIN, spacing } from '../design-system/layout.ts';
 import { RecordButton } from '../design-system/RecordButton.tsx';
 import { Row } from '../design-system/Row.tsx';
@@ -81,6 +82,8 @@ export function CaptureButton({ size, panelAlignment }: CaptureButtonProps): Rea
               width: windowSize.width - 2 * SCREEN_MARGIN,
               backgroundColor: colors.surface,
               borderColor: colors.separator,
+              // A shadow as large as the window dims the screen behind the panel.
+              boxShadow: `0 0 0 ${windowSize.height}px ${applyOpacity(colors.background, 0.88)}`,
             },
           ]}
         >
@@ -116,7 +119,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radii.sheet,
-    boxShadow: '0 12px 40px rgba(0, 0, 0, 0.35)',
     pointerEvents: 'none',
   },
   waveform: { height: 110 },

@@ -7,6 +7,7 @@ import { radii, spacing } from '../design-system/layout.ts';
 import { Row } from '../design-system/Row.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../design-system/typography.ts';
 import { startCapture } from '../operations/capture/startCapture.ts';
 import { useRuntime } from '../operations/useRuntime.ts';
 import { CaptureButton } from './CaptureButton.tsx';
@@ -15,7 +16,7 @@ const HALO_WIDTH_RATIO = 0.135;
 const KEYBOARD_BUTTON_SIZE = 52;
 
 /** The large record dot with its halo, and a button for typing instead. `size` is the diameter of the dot. */
-export function CaptureLauncher({ caption, size = 104 }: { caption: string; size?: number }): ReactNode {
+export function CaptureLauncher({ caption, size }: { caption: string | null; size: number }): ReactNode {
   const runtime = useRuntime();
   const { colors } = useTheme();
   const haloStyle = { padding: Math.round(size * HALO_WIDTH_RATIO), borderRadius: radii.full };
@@ -34,9 +35,11 @@ export function CaptureLauncher({ caption, size = 104 }: { caption: string; size
           onPress={() => startCapture(runtime, { mode: 'text' })}
         />
       </Row>
-      <Text variant="callout" color="textSecondary" align="center">
-        {caption}
-      </Text>
+      {caption !== null && (
+        <Text variant="callout" color="textSecondary" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../design-system/Button.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
+import { ErrorText } from '../../design-system/ErrorText.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
-import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
 import { findIdeaTextProblem } from '../../domain/ideaText.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { useTargetBrand } from './useTargetBrand.ts';
@@ -30,14 +30,10 @@ export function SaveIdeaFooter({
   const visibleNote = hasSeveralBrands ? `Saves to ${targetBrand.name}, on this phone` : note;
   const problem = findIdeaTextProblem('transcript', text);
   const errorMessage = text.trim() === '' ? null : problem;
-  useAnnouncement(errorMessage);
+
   return (
     <>
-      {errorMessage !== null && (
-        <Text role="alert" variant="footnote" color="danger" align="center">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== null && <ErrorText align="center">{errorMessage}</ErrorText>}
       {errorMessage === null && visibleNote !== undefined && (
         <Text variant="footnote" color="textTertiary" align="center">
           {visibleNote}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
+import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
 import { CaptureBanner } from './CaptureBanner.tsx';
 import { DraftTextField } from './DraftTextField.tsx';
 import { PermissionNotice } from './PermissionNotice.tsx';
@@ -12,14 +13,11 @@ import { SlotPrompt } from './SlotPrompt.tsx';
 import type { CaptureSession } from './useCaptureSession.ts';
 import { usePostSlot } from './usePostSlot.ts';
 
-/** On a shorter display, the field starts smaller to leave room for the keyboard or the permission notice. */
-const MIN_TALL_WINDOW_HEIGHT = 800;
-
 type TextCaptureProps = { header: ReactNode; session: CaptureSession; onSave: Action };
 
 export function TextCapture({ header, session, onSave }: TextCaptureProps): ReactNode {
   const { colors } = useTheme();
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const postSlot = usePostSlot(session.postSlotId);
   const { draft, deniedPermission } = session;
   return (
@@ -35,7 +33,7 @@ export function TextCapture({ header, session, onSave }: TextCaptureProps): Reac
         accessibilityLabel="Your idea"
         placeholder={postSlot ? 'Your answer' : 'What’s the idea?'}
         autoFocus={deniedPermission === null}
-        style={[styles.field, { minHeight: isTallWindow ? 248 : 140, backgroundColor: colors.surface }]}
+        style={[styles.field, { minHeight: isCompact ? 140 : 248, backgroundColor: colors.surface }]}
       />
       {deniedPermission && <PermissionNotice permissionKind={deniedPermission} />}
     </Screen>

@@ -4,14 +4,10 @@ import Download from 'lucide-react-native/icons/download';
 import Languages from 'lucide-react-native/icons/languages';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ComponentProps, ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { SpinnerIcon } from '../../design-system/SpinnerIcon.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { useServices } from '../../device/useServices.ts';
 import type { DraftTranscription } from './useDraftTranscription.ts';
-
-function SpinnerIcon({ color }: { color: string }): ReactNode {
-  return <ActivityIndicator color={color} />;
-}
 
 /** Says why the memo has no transcript, and what to do next. */
 export function TranscriptionBanner({ transcription }: { transcription: DraftTranscription }): ReactNode {

@@ -47,7 +47,7 @@ export function ActionCard({
     <View
       style={[styles.card, { gap, paddingHorizontal: padding, paddingVertical: padding - spacing.xs, backgroundColor }]}
     >
-      <Row gap={spacing.md}>
+      <Row gap={spacing.md} style={{ minHeight: glyphSize }}>
         <Row style={commonStyles.fill}>
           <Icon icon={icon} color="textOnFill" />
           {label}

@@ -112,8 +112,8 @@ function SlotActions({ postSlot: { id: postSlotId, idea, status } }: { postSlot:
           title="Move it"
           onPress={() => navigation.dispatch(StackActions.replace('MovePostSlot', { postSlotId }))}
         />
-        <ListRow icon={SkipForward} title="Skip it" value="Keeps your streak" onPress={skipSlot} />
-        <ListRow icon={Trash} title="Remove it" isDestructive onPress={deleteSlot} />
+        <ListRow icon={SkipForward} title="Skip it" value="Keeps your streak" hasChevron={false} onPress={skipSlot} />
+        <ListRow icon={Trash} title="Remove it" isDestructive hasChevron={false} onPress={deleteSlot} />
       </GroupedList>
       {idea ? (
         <Row>

@@ -10,6 +10,7 @@ import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
 import { spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
+import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
 import { useDueReminders } from '../../operations/notifications/useDueReminders.ts';
 import { selectPostsNeedingRelink } from '../../operations/publishing/selectPostsNeedingRelink.ts';
 import { useAppState } from '../../store/useAppState.ts';
@@ -17,7 +18,6 @@ import { NextActionCard } from './NextActionCard.tsx';
 import { OutboxLink } from './OutboxLink.tsx';
 import { selectOutboxSummary } from './selectOutboxSummary.ts';
 import { StreakSummary } from './StreakSummary.tsx';
-import { useIsCompactHeight } from './useIsCompactHeight.ts';
 import { useWeekPlanning } from './useWeekPlanning.ts';
 
 export function TodayScreen(): ReactNode {
@@ -33,7 +33,14 @@ export function TodayScreen(): ReactNode {
   return (
     <Screen
       header={<LargeTitleHeader title="Today" trailing={<BrandSwitcher />} />}
-      footer={<CaptureLauncher caption="Got an idea? Say it." size={getRecordDotSize(isCompact, hasOutboxMessage)} />}
+      footer={
+        <View style={!isCompact && styles.launcher}>
+          <CaptureLauncher
+            caption={isCompact && hasOutboxMessage ? null : 'Got an idea? Say it.'}
+            size={getRecordDotSize(isCompact, hasOutboxMessage)}
+          />
+        </View>
+      }
       contentStyle={isCompact ? styles.compactContent : styles.content}
     >
       <StreakSummary isCompact={isCompact} />
@@ -69,4 +76,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.xxl, paddingTop: spacing.xs, paddingBottom: 0 },
   compactContent: { gap: spacing.md, paddingTop: 0, paddingBottom: 0 },
   actions: { gap: spacing.sm },
+  launcher: { marginBottom: spacing.sm },
 });

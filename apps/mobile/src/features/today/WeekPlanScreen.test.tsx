@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildBrand, buildPostSlot } from '../../../../../dev/fakes/records/buildBrand.ts';
 import { buildIdea } from '../../../../../dev/fakes/records/buildIdea.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
@@ -90,4 +92,41 @@ it('plans a slot on an added posting day', async () => {
   await pressOption('checkbox', 'Sunday');
   await pressButton('Update my plan');
   expect(getWeekSlots().at(-1).scheduledAt).toBe(parseLocalTime('2027-01-24T18:00'));
+});
+
+it('searches the titles of a long list of ideas', async () => {
+  await openWeekPlan({ ideas: [...Array.from({ length: 8 }, () => buildIdea()), buildIdea({ title: 'Café squats' })] });
+  await pressButton(/Upcoming slot/);
+  await pressButton('Use an idea I have');
+  await fireEvent.changeText(await screen.findByLabelText('Search titles'), 'cafe');
+  await waitFor(() => expect(screen.getByRole('radio')).toHaveTextContent(/Café squats/));
+});
+
+describe('the posting pace scale', () => {
+  async function openScale() {
+    await openWeekPlan();
+    await pressButton('Posting days');
+    const scale = await screen.findByLabelText('Posting pace');
+    await fireEvent(scale, 'layout', { nativeEvent: { layout: { width: 280 } } });
+    return scale;
+  }
+
+  it.each([
+    [-30, '1 post a week'],
+    [150, '8 posts a week'],
+    [400, '14 posts a week'],
+  ])('follows a drag to x = %d', async (x, expectedLabel) => {
+    await openScale();
+    const states = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END];
+    fireGestureHandler(
+      getByGestureTestId('Posting pace'),
+      states.map((state) => ({ state, x })),
+    );
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('steps with an accessibility action', async () => {
+    await fireEvent(await openScale(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(await screen.findByLabelText('6 posts a week')).toBeOnTheScreen();
+  });
 });
