@@ -3,7 +3,7 @@ import type { PaidTier } from '@creator/contracts/tiers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TIER_NAMES } from '../../components/tierNames.ts';
 import { UnconfirmedPlanBanner } from '../../components/UnconfirmedPlanBanner.tsx';
 import { Button } from '../../design-system/Button.tsx';
@@ -17,8 +17,11 @@ import { StatusBanner } from '../../design-system/StatusBanner.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { Title } from '../../design-system/Title.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
+import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
+import { getLastKnownTier } from '../../domain/account.ts';
 import type { PaywallReason } from '../../operations/billing/requireTier.ts';
 import { useTier } from '../../operations/billing/useTier.ts';
+import { useAppState } from '../../store/useAppState.ts';
 import { LegalLinks } from './LegalLinks.tsx';
 import { REASON_TEXTS } from './paywallContent.ts';
 import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption.tsx';
@@ -30,23 +33,30 @@ import { useStoreProducts } from './useStoreProducts.ts';
 import { VideoHookFan } from './VideoHookFan.tsx';
 
 const TIER_SEGMENTS = (['pro', 'studio'] as const).map((tier) => ({ value: tier, label: TIER_NAMES[tier] }));
-/** On a shorter display, the illustration would push the prices out of view. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 800;
 
 export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; reason: PaywallReason }>): ReactNode {
-  const { height } = useWindowDimensions();
+  const isCompact = useIsCompactHeight();
   const currentTier = useTier();
+  const lastKnownTier = useAppState(({ account }) => getLastKnownTier(account));
   const [selectedTier, setSelectedTier] = useState(route.params.tier);
   const [billingPeriod, setBillingPeriod] = useState<BillingPeriod>('annual');
   const { outcome, isBusy, startPurchase, startRestore, startVerification } = usePurchase();
   const { storeProducts, reloadProducts } = useStoreProducts();
   const plans = listPlans(storeProducts ?? [], selectedTier);
   const selectedPlan = plans.find((plan) => plan.billingPeriod === billingPeriod) ?? plans[0];
+  const hasBanner = outcome !== null || lastKnownTier !== currentTier;
 
   function renderPrimaryButton(): ReactNode {
     if (outcome?.status === 'unverified')
       return <Button label="Check again" isLoading={isBusy} onPress={startVerification} />;
-    if (!selectedPlan) return <Button label="Try again" isLoading={storeProducts === null} onPress={reloadProducts} />;
+    if (!selectedPlan)
+      return (
+        <Button
+          label={storeProducts ? 'Try again' : 'Loading prices'}
+          isLoading={storeProducts === null}
+          onPress={reloadProducts}
+        />
+      );
     const isCurrentTier = selectedTier === currentTier;
     const verb = currentTier === 'free' ? 'Get' : 'Switch to';
     const label = `${verb} ${TIER_NAMES[selectedTier]} ${selectedPlan.billingPeriod === 'annual' ? 'yearly' : 'monthly'}`;
@@ -71,7 +81,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
   return (
     <Screen
       header={<NavigationBar isModal trailing={restoreButton} />}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isCompact && styles.compactContent]}
       footer={
         <>
           {outcome ? <PurchaseOutcomeBanner outcome={outcome} /> : <UnconfirmedPlanBanner />}
@@ -80,9 +90,12 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
         </>
       }
     >
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && outcome === null && <VideoHookFan />}
+      {/* The illustration gives way wherever it would push the prices out of view. */}
+      {!isCompact && !hasBanner && <VideoHookFan />}
       <View style={styles.group}>
-        <Title align="center">Keep them coming</Title>
+        <Title variant={isCompact ? 'title1' : 'largeTitle'} align="center">
+          Keep them coming
+        </Title>
         <Text variant="callout" color="textSecondary" align="center">
           {REASON_TEXTS[route.params.reason]}
         </Text>
@@ -116,6 +129,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: spacing.sm },
+  compactContent: { gap: spacing.md, paddingBottom: 0 },
   restoreButton: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   group: { gap: spacing.sm },
 });

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../design-system/Badge.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
-import { radii, spacing } from '../../design-system/layout.ts';
-import { PressableScale } from '../../design-system/PressableScale.tsx';
+import { spacing } from '../../design-system/layout.ts';
+import { OptionCard } from '../../design-system/OptionCard.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { SelectionMark } from '../../design-system/SelectionMark.tsx';
 import { Text } from '../../design-system/Text.tsx';
-import { useTheme } from '../../design-system/theme.tsx';
 import { useServices } from '../../device/useServices.ts';
 import { calculateSavingPercentage, formatMonthlyEquivalent, type Plan } from './planPrices.ts';
 
@@ -22,21 +21,11 @@ type PlanOptionProps = {
 };
 
 export function PlanOption({ plan, monthlyPlan, isSelected, onSelect }: PlanOptionProps): ReactNode {
-  const { colors } = useTheme();
   const { getDeviceLocale } = useServices();
   const isAnnual = plan.billingPeriod === 'annual';
   const savingPercentage = isAnnual && monthlyPlan ? calculateSavingPercentage(plan, monthlyPlan) : 0;
   return (
-    <PressableScale
-      role="radio"
-      aria-checked={isSelected}
-      haptic="selection"
-      onPress={onSelect}
-      style={[
-        styles.option,
-        { backgroundColor: colors.surface, borderColor: isSelected ? colors.textPrimary : colors.surface },
-      ]}
-    >
+    <OptionCard role="radio" isSelected={isSelected} onPress={onSelect} style={styles.option}>
       <SelectionMark isSelected={isSelected} />
       <View style={commonStyles.fill}>
         <Row style={styles.name}>
@@ -55,7 +44,7 @@ export function PlanOption({ plan, monthlyPlan, isSelected, onSelect }: PlanOpti
           {isAnnual ? 'a year' : 'a month'}
         </Text>
       </View>
-    </PressableScale>
+    </OptionCard>
   );
 }
 
@@ -65,10 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: PLAN_OPTION_HEIGHT,
-    paddingHorizontal: 14,
     paddingVertical: spacing.sm,
-    borderWidth: 2,
-    borderRadius: radii.card,
   },
   name: { flexWrap: 'wrap' },
 });

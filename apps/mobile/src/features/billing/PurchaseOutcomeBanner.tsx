@@ -26,7 +26,7 @@ export function PurchaseOutcomeBanner({ outcome }: { outcome: PurchaseOutcome })
           severity="warning"
           icon={Clock}
           title="Paid, but not active yet"
-          message="We couldn’t confirm it. You won’t be charged twice."
+          message="Check again. You won’t pay twice."
         />
       );
     case 'nothingToRestore':

@@ -10,6 +10,7 @@ import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { SelectionMark } from '../../design-system/SelectionMark.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import type { Action } from '../../design-system/useActionRunner.ts';
+import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
 import type { Brand } from '../../domain/brand.ts';
 import { formatCount } from '../../domain/formatCount.ts';
 import { NICHE_LIBRARY } from '../../domain/niches/nicheLibrary.ts';
@@ -28,6 +29,7 @@ export function BrandRow({ brand, isSelected, onPress }: BrandRowProps): ReactNo
   const ideaCount = useAppState(
     ({ ideas }) => [...ideas.values()].filter(({ brandId }) => brandId === brand.id).length,
   );
+  const paddingVertical = useIsCompactHeight() ? 10 : spacing.lg;
   const isOption = isSelected !== undefined;
   return (
     <PressableScale
@@ -36,7 +38,7 @@ export function BrandRow({ brand, isSelected, onPress }: BrandRowProps): ReactNo
       aria-label={isOption ? undefined : `Edit ${brand.name}`}
       haptic="selection"
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, { paddingVertical }]}
     >
       <BrandAvatar brand={brand} size={48} />
       <View style={[commonStyles.fill, styles.labels]}>
@@ -52,6 +54,6 @@ export function BrandRow({ brand, isSelected, onPress }: BrandRowProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
   labels: { gap: 2 },
 });

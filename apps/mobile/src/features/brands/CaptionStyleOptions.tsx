@@ -15,7 +15,7 @@ const { dark, light } = SCREEN_COLORS;
 
 /** Approximates how each style draws the spoken word. */
 const SAMPLE_STYLES: Record<CaptionStyle, TextStyle> = {
-  highlight: { color: light.surface, backgroundColor: dark.accent },
+  highlight: { color: dark.textOnFill, backgroundColor: dark.accent },
   singleWord: {
     color: VIDEO_HOOK_TYPE_STYLES.contrarian.fill,
     textTransform: 'uppercase',

@@ -29,7 +29,7 @@ export function IdeaBrandScreen({ route }: StaticScreenProps<{ ideaId: string }>
   }
 
   return (
-    <BottomSheet title="Move to a brand" subtitle="It leaves its series and its day in the plan.">
+    <BottomSheet title="Move to a brand" subtitle="It leaves its series and week plan.">
       <GroupedList>
         {brands.map((brand) => (
           <BrandRow

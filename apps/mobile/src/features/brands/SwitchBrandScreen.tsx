@@ -22,7 +22,7 @@ export function SwitchBrandScreen(): ReactNode {
   }
 
   return (
-    <BottomSheet title="Switch brand" subtitle="Each has its own ideas, plan and accounts.">
+    <BottomSheet title="Switch brand" subtitle="Each has its own ideas and accounts.">
       <GroupedList>
         {brands.map((brand) => (
           <BrandRow
