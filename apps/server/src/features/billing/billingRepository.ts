@@ -48,6 +48,7 @@ export async function findLatestBuyerId(
     .select('users.id')
     .where('originalTransactionId', '=', originalTransactionId)
     .orderBy('purchasedAt', 'desc')
+    .limit(1)
     .executeTakeFirst();
   return buyer?.id;
 }

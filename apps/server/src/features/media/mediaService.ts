@@ -69,7 +69,8 @@ export async function openVideo(dependencies: MediaDependencies, mediaId: string
     durationMs: video.durationMs,
     downloadUrl: await signMediaUrl(dependencies, mediaId, 'media-download'),
     readBytes: (byteOffset, byteCount) => {
-      if (buffer.length < byteCount) buffer = new Uint8Array(byteCount);
+      const bufferByteCount = Math.min(byteCount, video.byteCount);
+      if (buffer.length < bufferByteCount) buffer = new Uint8Array(bufferByteCount);
       return dependencies.mediaStorage.fillBuffer(getVideoFileName(mediaId), byteOffset, buffer.subarray(0, byteCount));
     },
   };

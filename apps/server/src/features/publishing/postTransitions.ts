@@ -22,7 +22,7 @@ export type PublishingDependencies = JobDependencies & LinkedAccountsDependencie
 /** `transaction` holds the lock of the post's user. */
 export type TransitionContext = EnqueueContext & { now: Date };
 
-/** Every write to a post runs in here, so of two racing changes, the second sees the result of the first. */
+/** Every change of a post's state runs in here, so of two racing changes, the second sees the result of the first. */
 export function runTransition<Result>(
   { database, jobQueue, clock }: PublishingDependencies,
   userId: string,

@@ -42,6 +42,34 @@ export function updatePost(transaction: Database, postId: string, changes: PostC
     .executeTakeFirstOrThrow();
 }
 
+type AttemptKey = Pick<PostRow, 'id' | 'attemptNumber'>;
+export type AttemptProgress = Pick<PostRow, 'checkpoint' | 'publishRequestedAt'>;
+
+/** Returns undefined when the attempt has been superseded. */
+export function findAttemptProgress(database: Database, attempt: AttemptKey): Promise<AttemptProgress | undefined> {
+  return database
+    .selectFrom('posts')
+    .select(['checkpoint', 'publishRequestedAt'])
+    .where('id', '=', attempt.id)
+    .where('attemptNumber', '=', attempt.attemptNumber)
+    .executeTakeFirst();
+}
+
+/** Returns false, and changes nothing, when the attempt has been superseded. */
+export async function updateAttemptProgress(
+  database: Database,
+  attempt: AttemptKey,
+  changes: PostChanges,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('posts')
+    .set(changes)
+    .where('id', '=', attempt.id)
+    .where('attemptNumber', '=', attempt.attemptNumber)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
 export function listDuePosts(
   database: Database,
   now: Date,
