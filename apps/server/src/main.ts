@@ -17,6 +17,8 @@ import { startJobQueue } from './jobs/startJobQueue.ts';
 import { startWorkers } from './startWorkers.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 90_000;
+/** Leaves time to release the jobs that are still running. The queue's default is 30 seconds. */
+const JOB_SHUTDOWN_TIMEOUT_MS = 80_000;
 
 const settings = readSettingsOrExit(serverSettingsSchema);
 const logger = createLogger(settings.LOG_LEVEL);
@@ -62,7 +64,8 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err: error }) =>
     logger.error({ err: error }, 'Shutting down after an uncaught error');
     errorReporter.reportError(error);
   }
-  await server.close();
+  // The workers take no new job while the last requests finish. Those can still send jobs, so the queue closes later.
+  await Promise.all([server.close(), dependencies.jobQueue.stop({ close: false, timeout: JOB_SHUTDOWN_TIMEOUT_MS })]);
   await dependencies.jobQueue.stop();
   await dependencies.database.destroy();
   await errorReporter.flushReports();

@@ -11,7 +11,7 @@ type SentryErrorReporter = ErrorReporter & { flushReports: () => Promise<void> }
  * attach request bodies, URLs, query values and model prompts. Without `dsn`, nothing is sent.
  */
 export function createSentryErrorReporter(dsn: string | undefined): SentryErrorReporter {
-  Sentry.init({ dsn, defaultIntegrations: false });
+  Sentry.init({ dsn, defaultIntegrations: false, enableRuntimeChannelInjection: false });
   return {
     reportError: (error) => {
       Sentry.captureException(error);
