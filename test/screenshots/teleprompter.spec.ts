@@ -62,6 +62,22 @@ test('recording a take', async ({ page, preview }) => {
   await preview.saveScreenshot('takes-empty');
 });
 
+test('a recording near its limit that fails', async ({ page, preview }) => {
+  await openScreen(preview, 'Teleprompter', buildScriptedIdea().idea);
+  await preview.pressButton('Start recording');
+  await expect(page.getByRole('button', { name: 'Stop recording' })).toBeVisible();
+  await page.evaluate(() => {
+    const { device, runtime } = window.preview;
+    device.system.clock.advanceTime(582_000);
+    runtime.services.errorReporter.reportError = () => undefined;
+    runtime.services.files.moveFile = () => Promise.reject(new Error('moveFile failed'));
+  });
+  await preview.saveScreenshot('teleprompter-near-limit');
+  await preview.pressButton('Stop recording');
+  await expect(page.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+  await preview.saveScreenshot('teleprompter-recording-failed');
+});
+
 test('following the voice', async ({ page, preview }) => {
   const script = buildScript();
   const take = buildTake(script, { transcript: { ...buildTranscript(), wordsPerMinute: 165 } });

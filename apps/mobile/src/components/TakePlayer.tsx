@@ -7,7 +7,6 @@ import { commonStyles } from '../design-system/commonStyles.ts';
 import { Icon } from '../design-system/Icon.tsx';
 import { IconButton } from '../design-system/IconButton.tsx';
 import { radii, spacing } from '../design-system/layout.ts';
-import { Slider } from '../design-system/Slider.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../design-system/typography.ts';
@@ -17,6 +16,7 @@ import { useServices } from '../device/useServices.ts';
 import type { FilePath } from '../domain/filePath.ts';
 import { formatDuration } from '../domain/formatDuration.ts';
 import { isVideoMissing } from '../operations/takes/isVideoMissing.ts';
+import { AdjustableSlider } from './AdjustableSlider.tsx';
 import { usePauseWhenHidden } from './usePauseWhenHidden.ts';
 
 type TakePlayerProps = {
@@ -27,14 +27,21 @@ type TakePlayerProps = {
    * `portrait` omits the duration, which would leave no width for the scrubber.
    */
   shape: 'landscape' | 'portrait';
+  shouldAutoplay?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-function StoredVideoPlayer({ videoPath, durationMs, shape, style }: TakePlayerProps): ReactNode {
+function StoredVideoPlayer({
+  videoPath,
+  durationMs,
+  shape,
+  shouldAutoplay = false,
+  style,
+}: TakePlayerProps): ReactNode {
   const { VideoPlayer, files } = useServices();
   const { colors } = useTheme();
   const playerRef = useRef<PlayerHandle>(null);
-  const [isPlaying, setIsPlaying] = useState(false);
+  const [isPlaying, setIsPlaying] = useState(shouldAutoplay);
   const [positionMs, setPositionMs] = useState(0);
   const togglePlayback = (): void => setIsPlaying(!isPlaying);
 
@@ -62,7 +69,7 @@ function StoredVideoPlayer({ videoPath, durationMs, shape, style }: TakePlayerPr
         <Text variant="footnote" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.time}>
           {formatDuration(positionMs)}
         </Text>
-        <Slider
+        <AdjustableSlider
           accessibilityLabel="Playback position"
           valueText={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
           value={positionMs}

@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { DeletedRecordNotice } from '../../components/DeletedRecordNotice.tsx';
 import { hasTranscript, type CutExport, type CutReference } from '../../domain/cut.ts';
 import { exportCut, type ExportProgress, type ExportStep } from '../../operations/first-cut/exportCut.ts';
 import { findCut, listCutTakes, type IdeaCut } from '../../operations/first-cut/findCut.ts';
@@ -69,5 +70,6 @@ export function CutExportScreen({
   route,
 }: StaticScreenProps<CutReference & { destination: ExportDestination }>): ReactNode {
   const ideaCut = useAppState((state) => findCut(state, route.params));
-  return ideaCut && <CutExporter {...ideaCut} destination={route.params.destination} />;
+  if (!ideaCut) return <DeletedRecordNotice noun="cut" />;
+  return <CutExporter {...ideaCut} destination={route.params.destination} />;
 }

@@ -1,11 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design-system/Button.tsx';
 import { spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
 import { Text } from '../../design-system/Text.tsx';
+import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
 import { applyCaptionEdits } from '../../domain/buildCutTimeline.ts';
 import type { CutReference } from '../../domain/cut.ts';
 import { CaptionStylePicker } from './captions/CaptionStylePicker.tsx';
@@ -23,16 +24,14 @@ import { Transcript } from './words/Transcript.tsx';
 import { useTokenSelection } from './words/useTokenSelection.ts';
 
 const TITLE = 'Words and captions';
-/** On a shorter screen the words need all the space. The captions screen has the same picker. */
-const MIN_HEIGHT_FOR_STYLE_PICKER = 780;
 
 function WordsEditor(): ReactNode {
   const navigation = useNavigation();
   const { cut, wordsByTakeId } = useCutEditor();
   const playback = useCutPlayback({ shouldAutoplay: false });
   const { selectedKey, selectToken, clearSelection } = useTokenSelection(playback);
-  const { height, fontScale } = useWindowDimensions();
-  const hasStylePicker = height / fontScale >= MIN_HEIGHT_FOR_STYLE_PICKER;
+  // On a short screen the words need all the space. The captions screen has the same picker.
+  const hasStylePicker = !useIsCompactHeight();
   const paragraphs = useMemo(
     () => buildTranscriptParagraphs(cut.clips, applyCaptionEdits(wordsByTakeId, cut.captionEdits)),
     [cut.clips, cut.captionEdits, wordsByTakeId],

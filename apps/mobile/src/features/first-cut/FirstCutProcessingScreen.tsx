@@ -2,6 +2,7 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
 import { toast } from 'sonner-native';
+import { DeletedRecordNotice } from '../../components/DeletedRecordNotice.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { EmptyState } from '../../design-system/EmptyState.tsx';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
@@ -70,7 +71,7 @@ export function FirstCutProcessingScreen({ route }: StaticScreenProps<{ ideaId: 
   const navigation = useNavigation();
   const idea = useAppState((state) => state.ideas.get(route.params.ideaId));
   const take = idea?.takes.find(({ id }) => id === route.params.takeId);
-  if (!idea || !take) return null;
+  if (!idea || !take) return <DeletedRecordNotice noun="take" />;
   if (take.hasAudio) return <TakeProcessing key={take.id} idea={idea} take={take} />;
 
   const remedy = take.reshootTarget

@@ -85,10 +85,12 @@ it('makes the cut again when its words file is unreadable', async () => {
   expect(await screen.findByRole('button', { name: 'Export' })).toBeOnTheScreen();
 });
 
-it('renders nothing after the idea is deleted', async () => {
+it('offers the way back after the cut is deleted', async () => {
   const { store, reference } = await openEditor();
   store.deleteRecord('ideas', reference.ideaId);
-  await waitFor(() => expect(screen.queryByTestId('cut-player')).toBeNull());
+  await screen.findByText('This cut was deleted');
+  expect(screen.queryByTestId('cut-player')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
 });
 
 describe('words', () => {
@@ -169,6 +171,15 @@ describe('captions', () => {
     await pressButton('Captions');
     await fireEvent.press(await screen.findByRole('radio', { name: 'Boxed' }));
     expect(store.getState().brands.get(SAMPLE_BRAND_ID).captionSettings.style).toBe('boxed');
+  });
+
+  it('saves the position that VoiceOver adjusts', async () => {
+    const { getIdeaCut } = await openEditor();
+    const { bottomOffset } = getIdeaCut().cut.captionSettings;
+    await pressButton('Captions');
+    const slider = await screen.findByRole('adjustable', { name: 'Caption position' });
+    await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    await waitFor(() => expect(getIdeaCut().cut.captionSettings.bottomOffset).toBeGreaterThan(bottomOffset));
   });
 
   it('turns the punch-in off', async () => {

@@ -1,3 +1,4 @@
+import { edgeSwipeBackOptions } from '../../design-system/screenOptions.ts';
 import { CutCaptionsScreen } from './CutCaptionsScreen.tsx';
 import { CutExportScreen } from './CutExportScreen.tsx';
 import { CutWordsScreen } from './CutWordsScreen.tsx';
@@ -5,8 +6,7 @@ import { DarkLayout } from './DarkLayout.tsx';
 import { FirstCutProcessingScreen } from './FirstCutProcessingScreen.tsx';
 import { FirstCutScreen } from './FirstCutScreen.tsx';
 
-// From iOS 26 a swipe anywhere goes back, which would compete with scrubbing. The edge swipe remains.
-const screenConfig = { layout: DarkLayout, options: { fullScreenGestureEnabled: false } };
+const screenConfig = { layout: DarkLayout, options: edgeSwipeBackOptions };
 
 // Leaving cancels the task, so only a button does that.
 const taskScreenConfig = { layout: DarkLayout, options: { gestureEnabled: false } };

@@ -12,12 +12,12 @@ const PROBLEMS = {
   cameraDenied: {
     icon: CameraOff,
     title: 'The camera is off',
-    message: 'Allow it in Settings to film with your script on screen, or bring a video from Photos.',
+    message: 'Allow it in Settings to film with your script on screen, or import a video.',
   },
   microphoneDenied: {
     icon: MicOff,
     title: 'The microphone is off',
-    message: 'Allow it in Settings so that your takes have sound, or bring a video from Photos.',
+    message: 'Allow it in Settings so that your takes have sound, or import a video.',
   },
   cameraFailed: {
     icon: CameraOff,

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../design-system/layout.ts';
+import { ScreenList } from '../../design-system/ScreenList.tsx';
 import type { Take } from '../../domain/take.ts';
 
 type TakeListProps = {
@@ -16,13 +16,14 @@ export function TakeList({ takes, selectedTake, renderTake }: TakeListProps): Re
   const reversedTakes = [...takes].reverse();
   const selectedIndex = reversedTakes.indexOf(selectedTake);
   return (
-    <FlashList
+    <ScreenList
       key={reversedTakes[0]?.id}
       role="radiogroup"
       data={reversedTakes}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderTake(item)}
       initialScrollIndex={selectedIndex > 0 ? selectedIndex : undefined}
+      initialScrollIndexParams={{ viewOffset: -spacing.xxxl }}
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}
     />

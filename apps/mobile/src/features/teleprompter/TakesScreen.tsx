@@ -6,6 +6,7 @@ import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
+import { DeletedRecordNotice } from '../../components/DeletedRecordNotice.tsx';
 import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
@@ -151,5 +152,5 @@ function Takes({ idea, script, takes, subject }: ScriptTakes): ReactNode {
 
 export function TakesScreen({ route }: StaticScreenProps<ScriptParams>): ReactNode {
   const scriptTakes = useScriptTakes(route.params);
-  return scriptTakes && <Takes {...scriptTakes} />;
+  return scriptTakes ? <Takes {...scriptTakes} /> : <DeletedRecordNotice noun="script" />;
 }

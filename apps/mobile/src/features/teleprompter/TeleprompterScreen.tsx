@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { DeletedRecordNotice } from '../../components/DeletedRecordNotice.tsx';
 import { ThemeProvider } from '../../design-system/theme.tsx';
 import { Teleprompter } from './Teleprompter.tsx';
 import { useScriptTakes, type ScriptParams } from './useScriptTakes.ts';
@@ -7,7 +8,7 @@ import { useScriptTakes, type ScriptParams } from './useScriptTakes.ts';
 export function TeleprompterScreen({ route }: StaticScreenProps<ScriptParams>): ReactNode {
   const navigation = useNavigation();
   const scriptTakes = useScriptTakes(route.params);
-  if (!scriptTakes) return null;
+  if (!scriptTakes) return <DeletedRecordNotice noun="script" />;
   const { idea, script, takes, subject } = scriptTakes;
 
   /** Returns to the take list, or replaces this screen with it. */

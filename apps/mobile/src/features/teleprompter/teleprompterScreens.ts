@@ -1,4 +1,5 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { edgeSwipeBackOptions } from '../../design-system/screenOptions.ts';
 import { BeatReshootScreen } from './reshoot/BeatReshootScreen.tsx';
 import { TakeBeatsScreen } from './reshoot/TakeBeatsScreen.tsx';
 import { TakesScreen } from './TakesScreen.tsx';
@@ -9,8 +10,7 @@ const teleprompterOptions: NativeStackNavigationOptions = { animation: 'slide_fr
 
 export const teleprompterScreens = {
   Teleprompter: { screen: TeleprompterScreen, options: teleprompterOptions },
-  // From iOS 26 a swipe anywhere goes back, which would compete with scrubbing. The edge swipe remains.
-  Takes: { screen: TakesScreen, options: { fullScreenGestureEnabled: false } },
+  Takes: { screen: TakesScreen, options: edgeSwipeBackOptions },
   TakeBeats: TakeBeatsScreen,
   BeatReshoot: { screen: BeatReshootScreen, options: teleprompterOptions },
 };

@@ -18,6 +18,8 @@ import { OverlayCanvas } from '../preview/OverlayCanvas.tsx';
 /** A tile is 3:4 and shows only the safe zone, with the default caption position near its bottom. */
 const TILE_VIEWPORT = { left: (OUTPUT_WIDTH - SAFE_ZONE_WIDTH) / 2, top: 480, width: SAFE_ZONE_WIDTH };
 const RING_INSET = 4;
+/** A shorter word, such as "I", shows too little of a style. */
+const MIN_SAMPLE_WORD_LENGTH = 4;
 
 type StyleSampleProps = { style: CaptionStyle; firstWord: string; secondWord: string | undefined };
 
@@ -36,7 +38,11 @@ export function CaptionStylePicker(): ReactNode {
   const editor = useCutEditor();
   const { cut, timeline, applyEdit } = editor;
   const [tileSize, setTileSize] = useState({ width: 0, height: 0 });
-  const [firstCue, secondCue] = timeline.captionCues;
+  const sampleIndex = Math.max(
+    0,
+    timeline.captionCues.findIndex(({ spokenText }) => spokenText.length >= MIN_SAMPLE_WORD_LENGTH),
+  );
+  const [firstCue, secondCue] = timeline.captionCues.slice(sampleIndex, sampleIndex + 2);
   const thumbnailPath = listCutTakes(editor)[0]?.thumbnailPath ?? null;
 
   return (

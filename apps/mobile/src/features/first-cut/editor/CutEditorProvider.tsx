@@ -5,6 +5,7 @@ import Video from 'lucide-react-native/icons/video';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
+import { DeletedRecordNotice } from '../../../components/DeletedRecordNotice.tsx';
 import { MissingVideoNotice } from '../../../components/MissingVideoNotice.tsx';
 import { Button } from '../../../design-system/Button.tsx';
 import { EmptyState } from '../../../design-system/EmptyState.tsx';
@@ -72,7 +73,7 @@ export function CutEditorProvider({
   const runtime = useRuntime();
   const ideaCut = useAppState((state) => findCut(state, reference));
   const resources = useEditorResources(ideaCut?.cut.takeAnalyses);
-  if (!ideaCut) return null;
+  if (!ideaCut) return <DeletedRecordNotice noun="cut" />;
 
   if (listCutTakes(ideaCut).some((take) => isVideoMissing(runtime.services.files, take))) {
     const filmAgain = (): Promise<void> => startFilming(runtime, reference.ideaId, ideaCut.cut.scriptId);

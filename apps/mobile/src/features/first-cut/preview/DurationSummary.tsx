@@ -16,10 +16,11 @@ import type { CutPlayback } from './useCutPlayback.ts';
 const COUNTDOWN_STEP_COUNT = 15;
 const COUNTDOWN_STEP_MS = 40;
 
-/** Runs once from 0 to 1. It is 1 from the start with Reduce Motion. */
-function useCountdownProgress(): number {
+/** Runs from 0 to 1 when the editor opens. It starts at 1 with Reduce Motion, and when it mounts after a seek. */
+function useCountdownProgress(playback: CutPlayback): number {
   const isMotionReduced = useReducedMotion();
-  const [stepIndex, setStepIndex] = useState(isMotionReduced ? COUNTDOWN_STEP_COUNT : 0);
+  const hasSeeked = playback.store.getState().seekCount > 0;
+  const [stepIndex, setStepIndex] = useState(isMotionReduced || hasSeeked ? COUNTDOWN_STEP_COUNT : 0);
   useEffect(() => {
     if (stepIndex === COUNTDOWN_STEP_COUNT) return;
     const timer = setTimeout(() => setStepIndex(stepIndex + 1), COUNTDOWN_STEP_MS);
@@ -35,7 +36,7 @@ export function DurationSummary({ playback, isOriginal }: { playback: CutPlaybac
   const cutMs = calculateOutputDurationMs(timeline.segments);
   const [originalText, cutText] = [formatDuration(originalMs), formatDuration(cutMs)];
   const isShortened = cutText !== originalText;
-  const displayedMs = originalMs + (cutMs - originalMs) * useCountdownProgress();
+  const displayedMs = originalMs + (cutMs - originalMs) * useCountdownProgress(playback);
   const elapsedText = useStore(playback.store, ({ position }) =>
     formatDuration(mapSourceToOutput(isOriginal ? originalSegments : timeline.segments, position)),
   );

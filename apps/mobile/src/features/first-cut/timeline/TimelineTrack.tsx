@@ -14,6 +14,8 @@ import { Scrubber } from './Scrubber.tsx';
 const WAVEFORM_HEIGHT = 46;
 /** In points. A filler's range is only a few points wide. */
 const RANGE_HIT_SLOP = 6;
+/** Without it, the ranges of a long take would leave nowhere to seek. */
+const MAX_HIT_SLOP_MS = 600;
 
 type TimelineTrackProps = { playback: CutPlayback; onSelectEntry: (entryIndex: number) => void };
 
@@ -23,7 +25,8 @@ export function TimelineTrack({ playback, onSelectEntry }: TimelineTrackProps): 
   const { cut } = useCutEditor();
 
   function selectOrSeek(position: SourcePosition, msPerPoint: number): void {
-    const entryIndex = findNearestEntryIndex(listRangeEntries(cut.clips), position, RANGE_HIT_SLOP * msPerPoint);
+    const hitSlopMs = Math.min(MAX_HIT_SLOP_MS, RANGE_HIT_SLOP * msPerPoint);
+    const entryIndex = findNearestEntryIndex(listRangeEntries(cut.clips), position, hitSlopMs);
     if (entryIndex === null) playback.seekTo(position);
     else onSelectEntry(entryIndex);
   }

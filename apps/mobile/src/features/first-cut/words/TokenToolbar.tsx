@@ -28,7 +28,7 @@ export function TokenToolbar({ token, previousToken, nextToken, onSelect }: Toke
   const { colors } = useTheme();
   const actions = useTokenActions(token);
   return (
-    <Row gap={spacing.xs} style={styles.toolbar}>
+    <Row gap={spacing.xs} style={commonStyles.screenMargins}>
       <IconButton
         icon={ChevronLeft}
         accessibilityLabel="Previous word"
@@ -63,7 +63,6 @@ export function TokenToolbar({ token, previousToken, nextToken, onSelect }: Toke
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.sm },
   actions: { flex: 1, minHeight: TOOLBAR_HEIGHT, paddingHorizontal: spacing.sm, borderRadius: radii.full },
   action: { flexGrow: 1, flexShrink: 1, gap: 2, paddingTop: 2 },
 });

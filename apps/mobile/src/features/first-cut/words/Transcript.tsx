@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
+import { ScrollFade } from '../../../design-system/ScrollFade.tsx';
 import { isRightToLeftText } from '../../../domain/isRightToLeftText.ts';
 import type { CutPlayback } from '../preview/useCutPlayback.ts';
 import { findParagraphIndex, type TranscriptToken } from './buildTranscriptParagraphs.ts';
@@ -29,7 +30,7 @@ export function Transcript({ paragraphs, playback, selectedKey, onSelect, onDese
 
   const scrollToParagraph = useEffectEvent((index: number, isAnimated: boolean) => {
     if (index >= 0 && selectedKey === null)
-      listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: isAnimated && !isMotionReduced });
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: isAnimated && !isMotionReduced });
   });
   useEffect(() => scrollToParagraph(paragraphIndex, isPlaying), [paragraphIndex, isPlaying]);
 
@@ -58,15 +59,23 @@ export function Transcript({ paragraphs, playback, selectedKey, onSelect, onDese
 
   return (
     <View ref={viewportRef} style={commonStyles.fill}>
-      <FlashList
-        ref={listRef}
-        data={paragraphs}
-        renderItem={renderParagraph}
-        indicatorStyle="white"
-        onScroll={saveScrollOffset}
-        onScrollBeginDrag={onDeselect}
-        contentContainerStyle={styles.content}
-      />
+      <ScrollFade>
+        {({ onScroll, onContentSizeChange }) => (
+          <FlashList
+            ref={listRef}
+            data={paragraphs}
+            renderItem={renderParagraph}
+            indicatorStyle="white"
+            onContentSizeChange={onContentSizeChange}
+            onScroll={(event) => {
+              saveScrollOffset(event);
+              onScroll(event);
+            }}
+            onScrollBeginDrag={onDeselect}
+            contentContainerStyle={styles.content}
+          />
+        )}
+      </ScrollFade>
     </View>
   );
 }

@@ -2,6 +2,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type ComponentRef, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { spacing } from '../../../design-system/layout.ts';
+
+/** Keeps the view clear of the list's faded edges. */
+const EDGE_MARGIN = spacing.md;
 
 export type ViewHandle = ComponentRef<typeof View>;
 
@@ -23,9 +27,9 @@ export function useScrollIntoView<Item>(listRef: RefObject<FlashListRef<Item> | 
     (view: ViewHandle | null) => {
       view?.measureInWindow((_left, top, _width, height) => {
         viewportRef.current?.measureInWindow((_viewportLeft, viewportTop, _viewportWidth, viewportHeight) => {
-          const topOverflow = Math.max(0, viewportTop - top);
-          const bottomOverflow = Math.max(0, top + height - viewportTop - viewportHeight);
-          const offset = scrollOffsetRef.current + bottomOverflow - topOverflow;
+          const topOverflow = Math.max(0, viewportTop + EDGE_MARGIN - top);
+          const bottomOverflow = Math.max(0, top + height + EDGE_MARGIN - viewportTop - viewportHeight);
+          const offset = Math.max(0, scrollOffsetRef.current + bottomOverflow - topOverflow);
           listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
         });
       });

@@ -41,7 +41,7 @@ it('requests no generation when the cut already has drafts', async () => {
 it('keeps a caption that was typed before the reply arrived', async () => {
   const { promise, resolve } = Promise.withResolvers();
   const { listPosts } = await openAdapt({ reply: promise });
-  await screen.findByText('Writing a post for each platform…');
+  await screen.findByText('Writing your posts…');
   await pressButton(/^X/);
   await fireEvent.changeText(await screen.findByLabelText('X caption'), 'My own words');
   resolve(REPLY);

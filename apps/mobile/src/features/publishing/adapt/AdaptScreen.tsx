@@ -4,6 +4,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { DeletedRecordNotice } from '../../../components/DeletedRecordNotice.tsx';
 import { ReadOnlyBanner } from '../../../components/ReadOnlyBanner.tsx';
 import { Button } from '../../../design-system/Button.tsx';
 import { IconButton } from '../../../design-system/IconButton.tsx';
@@ -43,7 +44,7 @@ export function AdaptScreen({ route: { params } }: StaticScreenProps<CutExportId
   const drafts = useAppState((state) => selectEditableDrafts(state, params.cutId));
   const generationStatus = useGenerationStatus((payload) => isDraftGenerationForCut(payload, params.cutId));
   const [selectedPostId, setSelectedPostId] = useState<string | null>(null);
-  if (!video) return null;
+  if (!video) return <DeletedRecordNotice noun="cut" />;
 
   const isGenerating = generationStatus?.state === 'sending';
   const defaultDraft = generationStatus && !drafts.some(hasPostText) ? undefined : drafts[0];

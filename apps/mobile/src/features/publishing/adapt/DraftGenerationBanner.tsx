@@ -16,7 +16,7 @@ export function DraftGenerationBanner({ status, onRetry }: { status: RequestStat
         <StatusBanner
           severity="neutral"
           icon={PenLine}
-          title="Writing a post for each platform…"
+          title="Writing your posts…"
           action={{ label: 'Stop', onPress: () => cancelGeneration(runtime, status.requestId) }}
         />
       );

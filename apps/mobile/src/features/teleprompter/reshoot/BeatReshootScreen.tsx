@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { DeletedRecordNotice } from '../../../components/DeletedRecordNotice.tsx';
 import { MissingVideoNotice } from '../../../components/MissingVideoNotice.tsx';
 import { ThemeProvider } from '../../../design-system/theme.tsx';
 import { useServices } from '../../../device/useServices.ts';
@@ -23,7 +24,7 @@ export function BeatReshootScreen({ route }: StaticScreenProps<OriginalTakeParam
   const original = useOriginalTake(route.params);
   const beat = original?.version.beats[beatIndex];
   const beats = useMemo(() => (beat ? [beat] : []), [beat]);
-  if (!original) return null;
+  if (!original) return <DeletedRecordNotice noun="take" />;
   const { idea, take, version } = original;
   if (isVideoMissing(files, take)) return <MissingVideoNotice navigationTitle="Reshoot" />;
 

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { DeletedRecordNotice } from '../../../components/DeletedRecordNotice.tsx';
 import { ReadOnlyBrandBanner } from '../../../components/ReadOnlyBrandBanner.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
@@ -12,7 +13,7 @@ import { useOriginalTake, type OriginalTakeParams } from './useOriginalTake.ts';
 /** How each beat of a take went, with its reshoots. */
 export function TakeBeatsScreen({ route }: StaticScreenProps<OriginalTakeParams>): ReactNode {
   const original = useOriginalTake(route.params);
-  if (!original) return null;
+  if (!original) return <DeletedRecordNotice noun="take" />;
   const { idea, take, version } = original;
   const coverage = take.transcript?.coverage;
 
