@@ -143,6 +143,10 @@ test('from Adapt to published', async ({ page, preview, server }) => {
   await preview.saveScreenshot('published');
   await preview.pressButton('Shorts: Posted');
   await preview.saveScreenshot('post-details-published');
+  await goBack(page);
+  await preview.pressButton('Done');
+  await preview.openScreen('Adapt', source);
+  await preview.saveScreenshot('adapt-confirmed');
 });
 
 test('four linked platforms', async ({ page, preview }) => {

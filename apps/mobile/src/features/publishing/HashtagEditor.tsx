@@ -62,6 +62,7 @@ export function HashtagEditor({ hashtags, onChange }: HashtagEditorProps): React
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus
+          hitSlop={calculateHitSlop(CHIP_HEIGHT)}
           returnKeyType="done"
           value={input.text}
           onChangeText={saveInput}

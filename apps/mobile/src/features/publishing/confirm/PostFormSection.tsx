@@ -25,6 +25,8 @@ import type { PostFormChanges, PostFormEntry } from './usePostForms.ts';
 import { YouTubeControls } from './YouTubeControls.tsx';
 
 const LINK_STATUS_TEXTS = { unlinked: 'Not linked', expired: 'Link expired', unavailable: 'Not available yet' };
+/** A longer handle does not fit beside the time, and gets its own line. */
+const MAX_INLINE_HANDLE_LENGTH = 11;
 
 type PostFormSectionProps = {
   entry: PostFormEntry;
@@ -59,15 +61,21 @@ export function PostFormSection({
     onChange: (changes) => onChange({ optionChoices: { ...form.optionChoices, ...changes } }),
   };
 
+  const accountText = linkStatus === 'active' ? (linkedAccount?.handle ?? '') : LINK_STATUS_TEXTS[linkStatus];
+  const isHandleLong = isSelected && accountText.length > MAX_INLINE_HANDLE_LENGTH;
+  const accountLabel = (
+    <Text variant="footnote" color={linkStatus === 'expired' ? 'warning' : 'textSecondary'}>
+      {accountText}
+    </Text>
+  );
+
   return (
     <View style={styles.section}>
       <Row gap={spacing.md}>
         <PlatformAvatar platform={platform} />
         <View accessible style={commonStyles.fill}>
           <Text variant="headline">{PLATFORM_FEED_NAMES[platform]}</Text>
-          <Text variant="footnote" color={linkStatus === 'expired' ? 'warning' : 'textSecondary'}>
-            {linkStatus === 'active' ? linkedAccount?.handle : LINK_STATUS_TEXTS[linkStatus]}
-          </Text>
+          {!isHandleLong && accountLabel}
         </View>
         <DestinationControls
           entry={entry}
@@ -77,6 +85,7 @@ export function PostFormSection({
           onToggleSelection={isEditing ? undefined : () => onChange({ isExcluded: isSelected })}
         />
       </Row>
+      {isHandleLong && <View style={styles.longHandle}>{accountLabel}</View>}
       {isSelected && (
         <>
           {isPickerOpen && (
@@ -119,4 +128,8 @@ export function PostFormSection({
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: 10 }, indented: { marginLeft: AVATAR_INDENT } });
+const styles = StyleSheet.create({
+  section: { gap: 10 },
+  indented: { marginLeft: AVATAR_INDENT },
+  longHandle: { marginTop: -spacing.sm, marginLeft: AVATAR_INDENT },
+});

@@ -5,6 +5,7 @@ import {
 } from '@creator/contracts/linkedAccountsApi';
 import { confirmPostRoute } from '@creator/contracts/postsApi';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { buildAccount } from '../../../../../../dev/fakes/records/buildAccount.ts';
 import { buildLinkedAccount, buildPost, buildScheduledPost } from '../../../../../../dev/fakes/records/buildPost.ts';
 import { createPublishingContext, SOURCE, VIDEO } from '../../../../test/createPublishingContext.ts';
@@ -166,6 +167,24 @@ it("keeps a draft's edited caption when the sheet closes", async () => {
   await pressButton('Close');
   expect(getPost(draft.id)).toMatchObject({ state: 'draft', caption: 'New caption' });
   expect(device.system.shownDialogs).toEqual([]);
+});
+
+it('plays the video on one press', async () => {
+  const { device } = await openConfirm();
+  await pressButton('Preview the video');
+  expect(device.camera.videoPlayerProps).toMatchObject({ isPlaying: true });
+});
+
+describe('with the keyboard open', () => {
+  const stubKeyboard = (isVisible) => useKeyboardState.mockImplementation((select) => select({ isVisible, height: 0 }));
+  beforeEach(() => void stubKeyboard(true));
+  afterEach(() => void stubKeyboard(false));
+
+  it('hides the publish buttons', async () => {
+    await openConfirm();
+    await screen.findByRole('button', { name: 'Done' });
+    expect(screen.queryByRole('button', { name: 'Publish now' })).toBeNull();
+  });
 });
 
 it('opens the mobile YouTube terms from their notice', async () => {

@@ -3,9 +3,11 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { toast } from 'sonner-native';
 import { useDiscardPrompt } from '../../../components/useDiscardPrompt.ts';
+import { Button } from '../../../design-system/Button.tsx';
 import { PageSheet } from '../../../design-system/PageSheet.tsx';
 import { Separator } from '../../../design-system/Separator.tsx';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
@@ -40,6 +42,7 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
   );
   const markTextSaved = useDiscardPrompt(hasUnsavedText, 'Discard your changes?');
   const { scrollViewRef, contentRef, createSectionRef, scrollToSection } = useSectionScroll();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isConfirmedRef = useRef(false);
   const selectedEntries = entries.filter(({ isSelected }) => isSelected);
   const hasDifferentTimes = new Set(selectedEntries.map(({ form }) => form.scheduledAt)).size > 1;
@@ -80,18 +83,23 @@ function PublishConfirmSheet({ posts, video, isEditing }: PublishConfirmSheetPro
       title={isEditing ? 'Edit post' : 'Ready to post?'}
       scrollViewRef={scrollViewRef}
       footer={
-        <>
-          {invalidEntry && (
-            <StatusBanner
-              severity="danger"
-              icon={CircleAlert}
-              title={`Not sent. Check ${PLATFORM_FEED_NAMES[invalidEntry.post.platform]}.`}
-              message={findProblem(invalidEntry) ?? undefined}
-              action={{ label: 'Show', onPress: () => scrollToSection(invalidEntry.post.id) }}
-            />
-          )}
-          <PublishButtons selectedEntries={selectedEntries} onSubmit={submitPosts} />
-        </>
+        // While typing, the full footer would cover the field and put publishing one stray tap away.
+        isKeyboardVisible ? (
+          <Button label="Done" size="small" variant="secondary" onPress={() => Keyboard.dismiss()} />
+        ) : (
+          <>
+            {invalidEntry && (
+              <StatusBanner
+                severity="danger"
+                icon={CircleAlert}
+                title={`Not sent. Check ${PLATFORM_FEED_NAMES[invalidEntry.post.platform]}.`}
+                message={findProblem(invalidEntry) ?? undefined}
+                action={{ label: 'Show', onPress: () => scrollToSection(invalidEntry.post.id) }}
+              />
+            )}
+            <PublishButtons selectedEntries={selectedEntries} onSubmit={submitPosts} />
+          </>
+        )
       }
     >
       <View ref={contentRef} style={styles.content}>

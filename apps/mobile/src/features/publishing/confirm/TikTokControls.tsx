@@ -84,7 +84,7 @@ export function TikTokControls({ choices, onChange, cutExport, creatorInfoQuery 
       {choices.isCommercialContent && (
         <Checkbox
           label="Your brand"
-          description="You are promoting yourself or your own business."
+          description="Promotes you or your own business"
           isChecked={choices.promotesOwnBrand}
           onChange={(promotesOwnBrand) => onChange({ promotesOwnBrand })}
           style={styles.checkbox}
@@ -93,9 +93,7 @@ export function TikTokControls({ choices, onChange, cutExport, creatorInfoQuery 
       {choices.isCommercialContent && (
         <Checkbox
           label="Branded content"
-          description={
-            isPrivate ? PRIVATE_BRANDED_CONTENT_MESSAGE : 'You are promoting another brand or a third party.'
-          }
+          description={isPrivate ? PRIVATE_BRANDED_CONTENT_MESSAGE : 'Promotes another brand or a third party'}
           isChecked={choices.isBrandedContent}
           isDisabled={isPrivate && !choices.isBrandedContent}
           onChange={(isBrandedContent) => onChange({ isBrandedContent })}

@@ -22,7 +22,13 @@ export function VideoSummary({ video }: { video: ExportedVideo }): ReactNode {
   return (
     <Row gap={spacing.lg} style={styles.summary}>
       {isPlayerOpen ? (
-        <TakePlayer videoPath={videoPath} durationMs={durationMs} shape="portrait" style={styles.player} />
+        <TakePlayer
+          videoPath={videoPath}
+          durationMs={durationMs}
+          shape="portrait"
+          shouldAutoplay
+          style={styles.player}
+        />
       ) : (
         <View>
           <Thumbnail path={thumbnailPath} width={84} height={128} />
@@ -38,7 +44,7 @@ export function VideoSummary({ video }: { video: ExportedVideo }): ReactNode {
         </View>
       )}
       <View style={styles.details}>
-        <Text variant="title2" numberOfLines={isPlayerOpen ? 8 : 3}>
+        <Text variant={isPlayerOpen ? 'headline' : 'title2'} numberOfLines={isPlayerOpen ? 8 : 3}>
           {ideaTitle}
         </Text>
         <Text variant="footnote" color="textSecondary">

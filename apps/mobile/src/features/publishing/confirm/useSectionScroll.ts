@@ -1,6 +1,7 @@
 import { useRef, type ComponentRef, type RefCallback, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { spacing } from '../../../design-system/layout.ts';
 import type { ScrollViewHandle } from '../../../design-system/ScreenBody.tsx';
 
 type ViewHandle = ComponentRef<typeof View>;
@@ -28,7 +29,7 @@ export function useSectionScroll(): SectionScroll {
     scrollToSection: (sectionId) => {
       if (!contentRef.current) return;
       sectionsRef.current.get(sectionId)?.measureLayout(contentRef.current, (_x, y) => {
-        scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+        scrollViewRef.current?.scrollTo({ y: y - spacing.lg, animated: !isMotionReduced });
       });
     },
   };

@@ -142,3 +142,10 @@ it('renders only some of 100 failed posts', async () => {
   await openOutbox({ posts: Array.from({ length: 100 }, () => ({ ...rejectedPost, id: crypto.randomUUID() })) });
   expect(screen.getAllByText('Didn’t post to Shorts').length).toBeLessThan(30);
 });
+
+it("expands a long caption in the post's details", async () => {
+  await openOutbox({ posts: [{ ...scheduledPost, caption: 'Three ramp-up sets. '.repeat(20) }] });
+  await pressButton(/Scheduled/);
+  await pressButton(/Show all/);
+  expect(screen.getByText('#shorts')).toBeOnTheScreen();
+});

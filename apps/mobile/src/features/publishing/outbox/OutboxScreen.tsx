@@ -7,6 +7,7 @@ import { EmptyState } from '../../../design-system/EmptyState.tsx';
 import { SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
 import { NavigationBar } from '../../../design-system/NavigationBar.tsx';
 import { Screen } from '../../../design-system/Screen.tsx';
+import { ScrollFade } from '../../../design-system/ScrollFade.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { Title } from '../../../design-system/Title.tsx';
 import { useCurrentTime } from '../../../device/system/useCurrentTime.ts';
@@ -81,17 +82,22 @@ export function OutboxScreen(): ReactNode {
 
   return (
     <Screen header={<NavigationBar />} isScrollable={false} contentStyle={styles.body}>
-      <SectionList<OutboxItem, OutboxSection>
-        sections={sections}
-        alwaysBounceVertical={false}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        ListHeaderComponent={listHeader}
-        ListHeaderComponentStyle={isEmpty && styles.emptyHeader}
-        renderSectionHeader={renderSectionTitle}
-        renderSectionFooter={renderSectionFootnote}
-        renderItem={({ item, index }) => <OutboxEntry item={item} isFirst={index === 0} now={now} />}
-      />
+      <ScrollFade>
+        {(scrollHandlers) => (
+          <SectionList<OutboxItem, OutboxSection>
+            {...scrollHandlers}
+            sections={sections}
+            alwaysBounceVertical={false}
+            stickySectionHeadersEnabled={false}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            ListHeaderComponent={listHeader}
+            ListHeaderComponentStyle={isEmpty && styles.emptyHeader}
+            renderSectionHeader={renderSectionTitle}
+            renderSectionFooter={renderSectionFootnote}
+            renderItem={({ item, index }) => <OutboxEntry item={item} isFirst={index === 0} now={now} />}
+          />
+        )}
+      </ScrollFade>
     </Screen>
   );
 }

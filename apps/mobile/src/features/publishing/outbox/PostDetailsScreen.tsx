@@ -3,6 +3,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -16,6 +17,7 @@ import { GroupedList } from '../../../design-system/GroupedList.tsx';
 import { spacing } from '../../../design-system/layout.ts';
 import { ListRow } from '../../../design-system/ListRow.tsx';
 import { Row } from '../../../design-system/Row.tsx';
+import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import { useCurrentTime } from '../../../device/system/useCurrentTime.ts';
 import { findExportedVideo } from '../../../domain/exportedVideo.ts';
@@ -34,9 +36,9 @@ import { startPostEdit } from '../../../operations/publishing/startPostEdit.ts';
 import { useRuntime } from '../../../operations/useRuntime.ts';
 import { useAppState } from '../../../store/useAppState.ts';
 import { findAudienceLabel } from '../audienceLabels.ts';
-import { PostTextPreview } from '../PostTextPreview.tsx';
 import { PostThumbnail } from '../PostThumbnail.tsx';
 import { useCloseWhenMissing } from '../useCloseWhenMissing.ts';
+import { CollapsiblePostText } from './CollapsiblePostText.tsx';
 import { describePostFailure } from './describePostFailure.ts';
 import { ROW_THUMBNAIL_SIZE } from './OutboxRow.tsx';
 
@@ -114,8 +116,11 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
         </View>
         <StatusLabel {...POST_STATUS_STYLES[status]} />
       </Row>
-      <PostTextPreview platform={post.platform} text={post} />
-      <GroupedList footnote={status === 'failed' ? describePostFailure(post).message : STATUS_EXPLANATIONS[status]}>
+      {status === 'failed' && (
+        <StatusBanner severity="danger" icon={CircleAlert} title={describePostFailure(post).message} />
+      )}
+      <CollapsiblePostText post={post} />
+      <GroupedList footnote={STATUS_EXPLANATIONS[status]}>
         {status === 'failed' && <ListRow icon={Send} title="Fix it in Going out" onPress={openOutbox} />}
         {permalink !== null && (
           <ListRow
@@ -134,10 +139,16 @@ function PostDetailsSheet({ post }: { post: Post }): ReactNode {
           <ListRow icon={Pencil} title="Open the draft" onPress={() => openDraft(source)} />
         )}
         {!UNCANCELLABLE_STATUSES.includes(status) && (
-          <ListRow icon={Ban} title="Cancel post" isDestructive onPress={cancelPost} />
+          <ListRow icon={Ban} title="Cancel post" isDestructive hasChevron={false} onPress={cancelPost} />
         )}
         {isManuallyPublished(post) && (
-          <ListRow icon={Undo2} title="Undo “I posted this”" isDestructive onPress={undoMarkPosted} />
+          <ListRow
+            icon={Undo2}
+            title="Undo “I posted this”"
+            isDestructive
+            hasChevron={false}
+            onPress={undoMarkPosted}
+          />
         )}
       </GroupedList>
     </BottomSheet>

@@ -68,7 +68,7 @@ export function PostGroupScreen({ route: { params } }: StaticScreenProps<{ postI
             title={`Reschedule ${countText}`}
             onPress={() => startReschedule(runtime, waitingPosts)}
           />
-          <ListRow icon={Ban} title={`Cancel ${countText}`} isDestructive onPress={cancelPosts} />
+          <ListRow icon={Ban} title={`Cancel ${countText}`} isDestructive hasChevron={false} onPress={cancelPosts} />
         </GroupedList>
       )}
     </BottomSheet>

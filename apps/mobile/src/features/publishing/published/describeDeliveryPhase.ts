@@ -26,7 +26,7 @@ export function describeDeliveryPhase(phase: DeliveryPhase, posts: Post[], strea
     case 'queued':
       return 'Nothing is scheduled yet. It sends as soon as the app can reach us.';
     case 'publishing':
-      return 'We’ll take it from here. You can close the app.';
+      return 'We’ll take it from here.\nYou can close the app.';
     case 'failed':
       return describeFailures(posts);
     case 'scheduled':
