@@ -10,7 +10,13 @@ for (const layoutName of ['phone', 'desktop']) {
     if (layoutName === 'desktop') await page.setViewportSize({ width: 1300, height: 820 });
     server.clock.setCurrentTime(new Date());
     const link = await createSampleReviewLink(server);
-    await page.goto(link.url);
+    const videoResponse = Promise.withResolvers();
+    await page.route('**/video.mp4', (route) => videoResponse.promise.then(() => route.continue()), { times: 1 });
+    await page.goto(link.url, { waitUntil: 'domcontentloaded' });
+    await expect(page.locator('#player')).toContainClass('is-loading');
+    await saveScreenshot('loading');
+    videoResponse.resolve();
+    await expect(page.locator('#player')).not.toContainClass('is-loading');
     await saveScreenshot('empty');
 
     for (const comment of SAMPLE_COMMENTS) {

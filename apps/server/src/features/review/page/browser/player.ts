@@ -63,7 +63,14 @@ function renderTime(): void {
   scrubber.style.setProperty('--progress', String(calculateProgress(timeMs)));
 }
 
+/** Safari on iPhone loads only the metadata of a paused video. */
+function isVideoLoading(): boolean {
+  const requiredState = video.paused ? HTMLMediaElement.HAVE_METADATA : HTMLMediaElement.HAVE_FUTURE_DATA;
+  return video.hasAttribute('src') && video.error === null && video.readyState < requiredState;
+}
+
 function renderControls(): void {
+  player.classList.toggle('is-loading', isVideoLoading());
   player.classList.toggle('is-playing', !video.paused);
   player.classList.toggle('is-muted', video.muted);
   playbackButton.setAttribute('aria-label', video.paused ? 'Play' : 'Pause');
@@ -90,7 +97,16 @@ function applyShortcut(event: KeyboardEvent): void {
 
 export function setUpPlayer(): void {
   subscribeToTime(renderTime);
-  for (const eventName of ['play', 'pause', 'volumechange', 'error', 'emptied']) {
+  for (const eventName of [
+    'play',
+    'pause',
+    'volumechange',
+    'error',
+    'emptied',
+    'loadedmetadata',
+    'waiting',
+    'canplay',
+  ]) {
     video.addEventListener(eventName, renderControls);
   }
   for (const eventName of ['loadeddata', 'seeked', 'timeupdate']) video.addEventListener(eventName, drawBackdrop);

@@ -28,7 +28,8 @@
   display: inline-block;
   width: 0.25em;
   height: 0.25em;
-  margin-left: 0.06em;
+  /* The dot takes no width, so it never wraps alone. */
+  margin-inline: 0.06em -0.31em;
   border-radius: 50%;
   background: var(--accent);
 }
@@ -37,4 +38,5 @@
   color: var(--text-secondary);
   font-size: 1.0625rem;
   line-height: 1.4;
+  text-wrap: balance;
 }

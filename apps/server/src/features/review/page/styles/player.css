@@ -40,6 +40,33 @@ video {
   transform: translateX(-50%);
   cursor: pointer;
 }
+/* The delay hides the indicator during a short wait, such as a seek. */
+.is-loading #picture::after {
+  content: '';
+  position: absolute;
+  inset: calc(50% - 18px);
+  border: 3px solid rgb(255 255 255 / 25%);
+  border-top-color: var(--text-primary);
+  border-radius: 50%;
+  opacity: 0;
+  animation: spin 900ms linear 300ms infinite;
+  pointer-events: none;
+}
+
+@keyframes spin {
+  from {
+    opacity: 1;
+  }
+  to {
+    opacity: 1;
+    transform: rotate(1turn);
+  }
+}
+
+#picture:has(+ #video-error:not([hidden])) {
+  visibility: hidden;
+}
+
 #video-error {
   grid-area: 1 / 1;
   z-index: 1;
@@ -143,7 +170,7 @@ video {
   z-index: 1;
   bottom: 30px;
   left: var(--offset);
-  padding: 14px 6px 6px;
+  padding: 14px 10px 6px;
   transform: translateX(-50%);
   cursor: pointer;
   user-select: none;
