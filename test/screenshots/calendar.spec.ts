@@ -144,6 +144,7 @@ test('reminders', async ({ page, preview }) => {
   await preview.saveScreenshot('calendar-notifications-denied');
   await page.getByRole('button', { name: /Film at/ }).click();
   await preview.saveScreenshot('calendar-edit-time-denied');
+  await expect(page.getByRole('button', { name: 'Save time' })).toBeInViewport({ ratio: 1 });
   await goBack(page);
   await selectTab(page, 'Today');
   await preview.saveScreenshot('today-reminder');

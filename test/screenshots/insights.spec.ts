@@ -1,7 +1,11 @@
 import { expect } from '@playwright/test';
 import { buildAccount } from '../../dev/fakes/records/buildAccount.ts';
 import { buildLinkedAccount, buildPost } from '../../dev/fakes/records/buildPost.ts';
-import { buildMeasuredPost, buildPostsByVideoHookType } from '../../dev/fakes/records/buildPostMetrics.ts';
+import {
+  buildMeasuredPost,
+  buildPostMetrics,
+  buildPostsByVideoHookType,
+} from '../../dev/fakes/records/buildPostMetrics.ts';
 import { buildSampleLibrary } from '../../dev/fakes/records/buildSampleLibrary.ts';
 import { test } from '../browser/support/previewTest.ts';
 
@@ -115,6 +119,16 @@ test('watch time', async ({ page, preview }) => {
   await preview.saveScreenshot('watch-time-unavailable');
   await openPost('youtube', 2);
   await preview.saveScreenshot('watch-time-steady');
+  const retentionCurve = [1, 0.9, 0.5, 0.45, 0.4].map((viewerRatio, index) => ({
+    positionRatio: index / 4,
+    viewerRatio,
+  }));
+  await callStore(page, 'saveRecord', 'posts', {
+    ...listPosts('x')[0],
+    metrics: buildPostMetrics({ viewCount: 20, retentionCurve }),
+  });
+  await openPost('x');
+  await preview.saveScreenshot('watch-time-too-early');
   await openPost('youtube', 1);
   await callStore(page, 'deleteRecord', 'ideas', listPosts('youtube')[1].source.ideaId);
   await preview.saveScreenshot('watch-time-deleted');

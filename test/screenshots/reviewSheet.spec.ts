@@ -127,6 +127,8 @@ test('reading review comments', async ({ page, preview }) => {
   await updateRecord(page, 'reviewLinks', link.id, { decision });
   await page.getByRole('button', { name: /^Priya/ }).click();
   await preview.saveScreenshot('review-edited-cut');
+  await preview.pressButton('Done');
+  await preview.saveScreenshot('review-outdated-link');
 
   await preview.pressButton('Close');
   const authorName = 'Maximiliane Featherstonehaugh-Cholmondeley';

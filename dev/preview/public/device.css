@@ -91,6 +91,15 @@ div:has(> [data-testid$='-sheet']) {
 [data-testid='bottom-sheet'] {
   padding-bottom: 30px !important;
 }
+/* A phone with a home button has smaller safe areas. */
+@media (max-height: 667px) {
+  div:has(> [data-testid$='-sheet']) {
+    padding-top: 40px;
+  }
+  [data-testid='bottom-sheet'] {
+    padding-bottom: 0 !important;
+  }
+}
 
 .system-dialog {
   width: 270px;

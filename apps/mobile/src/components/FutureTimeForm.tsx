@@ -2,15 +2,16 @@ import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../design-system/Button.tsx';
 import { commonStyles } from '../design-system/commonStyles.ts';
+import { ErrorText } from '../design-system/ErrorText.tsx';
 import { Icon } from '../design-system/Icon.tsx';
 import { MIN_TOUCH_SIZE, spacing } from '../design-system/layout.ts';
 import { Row } from '../design-system/Row.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
-import { useAnnouncement } from '../design-system/useAnnouncement.ts';
+import { useIsCompactHeight } from '../design-system/useIsCompactHeight.ts';
 import { useCurrentTime } from '../device/system/useCurrentTime.ts';
 import { useServices } from '../device/useServices.ts';
 import { addDays, combineDateAndTime, DAYS_PER_WEEK, getLocalDate, listLocalDates } from '../domain/localDate.ts';
@@ -20,9 +21,6 @@ import { requestNotificationPermission } from '../operations/notifications/reque
 import { DayButton } from './DayButton.tsx';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner.tsx';
 import { ReminderRow } from './ReminderRow.tsx';
-
-/** On a shorter screen, the wheel's 216 points would push the save button out of the sheet. */
-const MIN_HEIGHT_FOR_TIME_WHEEL = 800;
 
 type FutureTimeFormProps = {
   initialTime: Date;
@@ -43,15 +41,14 @@ export function FutureTimeForm({
   const services = useServices();
   const { DateTimePicker, playHaptic } = services;
   const { colors, colorScheme } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const hasTimeWheel = height / fontScale >= MIN_HEIGHT_FOR_TIME_WHEEL;
+  // On a short screen, the wheel's 216 points would push the save button out of the sheet.
+  const hasTimeWheel = !useIsCompactHeight();
   const now = useCurrentTime();
   const [time, setTime] = useState(initialTime);
   const selectedDate = getLocalDate(time);
   const lastDate = getLocalDate(getLatestScheduleTime(now));
   const errorMessage = findScheduleProblem(time.toISOString(), now);
   const pickerProps = { colorScheme, accentColor: colors.accentText, value: time };
-  useAnnouncement(errorMessage);
 
   function selectDate(date: string): void {
     setTime(combineDateAndTime(date, time));
@@ -111,11 +108,7 @@ export function FutureTimeForm({
         <ReminderRow eventTime={time} now={now} settingName={reminderSettingName} />
       </View>
       <NotificationPermissionBanner />
-      {errorMessage !== null && (
-        <Text role="alert" variant="footnote" color="danger" align="center">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== null && <ErrorText align="center">{errorMessage}</ErrorText>}
       <Row>
         {secondaryButton}
         <Button label="Save time" isDisabled={errorMessage !== null} onPress={saveTime} style={commonStyles.fill} />

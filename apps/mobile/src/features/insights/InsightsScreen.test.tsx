@@ -87,8 +87,8 @@ it('compares the selected period with the one before it', async () => {
 it('selects the day under a drag', async () => {
   await openInsights({ posts: [GROWING_POST] });
   await fireEvent(getChart(), 'layout', { nativeEvent: { layout: { width: 300 } } });
-  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: 185 }));
-  fireGestureHandler(getByGestureTestId('chart-scrub'), events);
+  const events = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END].map((state) => ({ state, x: 185 }));
+  fireGestureHandler(getByGestureTestId('Views by day'), events);
   await waitFor(() => expect(getChart()).toHaveAccessibilityValue({ text: 'Jan 10: 100 views' }));
 });
 

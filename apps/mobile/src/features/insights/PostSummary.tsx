@@ -10,14 +10,16 @@ import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { getPostName, type Post } from '../../domain/post.ts';
 
+type PostSummaryProps = { post: Post; detail: string; maxNameLineCount?: number };
+
 /** A published post's frame, name, platform and date, followed by `detail`. It fills the width of a row. */
-export function PostSummary({ post, detail }: { post: Post; detail: string }): ReactNode {
+export function PostSummary({ post, detail, maxNameLineCount = 2 }: PostSummaryProps): ReactNode {
   const subtitle = `${dayjs(post.publishedAt).format('MMM D')} · ${detail}`;
   return (
     <Row gap={spacing.md} style={commonStyles.fill}>
       <PostVideoThumbnail post={post} width={40} height={52} />
       <View style={styles.labels}>
-        <Text variant="headline" numberOfLines={2}>
+        <Text variant="headline" numberOfLines={maxNameLineCount}>
           {getPostName(post)}
         </Text>
         <Row gap={6}>

@@ -1,9 +1,8 @@
-import { pageSheetOptions } from '../../design-system/screenOptions.ts';
+import { edgeSwipeBackOptions, pageSheetOptions } from '../../design-system/screenOptions.ts';
 import { WatchTimePostsScreen } from './watch-time/WatchTimePostsScreen.tsx';
 import { WatchTimeScreen } from './watch-time/WatchTimeScreen.tsx';
 
 export const insightsScreens = {
-  // From iOS 26 a swipe anywhere goes back, which would compete with scrubbing. The edge swipe remains.
-  WatchTime: { screen: WatchTimeScreen, options: { fullScreenGestureEnabled: false } },
+  WatchTime: { screen: WatchTimeScreen, options: edgeSwipeBackOptions },
   WatchTimePosts: { screen: WatchTimePostsScreen, options: pageSheetOptions },
 };

@@ -34,7 +34,7 @@ export function UploadStatus({ status, onCancel, onRetry }: UploadStatusProps): 
   }
   return (
     <>
-      <RequestStatusBanner status={status} queuedMessage="Your link is created when you’re back online." />
+      <RequestStatusBanner status={status} queuedMessage="Your link is created when you’re back." />
       {status.state === 'sending' && (
         <Card>
           <Row>

@@ -45,7 +45,7 @@ export function EmptyInsights({ publishedPosts }: { publishedPosts: readonly Pos
       <EmptyState
         icon={Hourglass}
         title="Views are on their way"
-        message="We check every 6 hours. A platform can take two days to report its first numbers."
+        message="We check every 6 hours. A platform’s first numbers can take two days."
       />
       <PostResultList
         title="Posted"

@@ -63,7 +63,7 @@ export function DropOffCard({ post, video, dropOff, speech }: DropOffCardProps):
 
   if (speech.kind === 'unknown') {
     return (
-      <FindingCard title="Viewers leave here" timeText={video ? timeText : `${timeText} through`}>
+      <FindingCard title="Viewers leave here" timeText={video ? timeText : `${timeText} in`}>
         {describeMissingSpeech(post, video)}
       </FindingCard>
     );

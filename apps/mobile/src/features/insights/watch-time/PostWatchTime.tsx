@@ -21,7 +21,7 @@ function MissingWatchData({ post }: { post: Post }): ReactNode {
       ? {
           icon: EyeOff,
           title: 'TikTok doesn’t share\nwatch time',
-          message: 'It gives apps only the views. Post to Shorts as well to see where viewers leave.',
+          message: 'It gives apps only views. Post to Shorts too, to see where viewers leave.',
         }
       : {
           icon: Hourglass,

@@ -25,7 +25,11 @@ export function WatchTimeLayout({ post, footer, children }: WatchTimeLayoutProps
     <Screen header={<NavigationBar title="Watch time" />} footer={footer} contentStyle={styles.content}>
       {tier !== 'studio' && <ReadOnlyBanner requiredTier="studio" reason="watchTime" />}
       <Row gap={spacing.md}>
-        <PostSummary post={post} detail={viewCount === null ? 'No view count yet' : formatViewCount(viewCount)} />
+        <PostSummary
+          post={post}
+          maxNameLineCount={1}
+          detail={viewCount === null ? 'No view count yet' : formatViewCount(viewCount)}
+        />
         <IconButton
           icon={ChevronsUpDown}
           accessibilityLabel="Pick another post"

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { spacing } from '../../../design-system/layout.ts';
 import { PageSheet } from '../../../design-system/PageSheet.tsx';
 import { PressableScale } from '../../../design-system/PressableScale.tsx';
+import { ScreenList } from '../../../design-system/ScreenList.tsx';
 import { SelectionMark } from '../../../design-system/SelectionMark.tsx';
 import { Separator } from '../../../design-system/Separator.tsx';
 import {
@@ -30,7 +30,7 @@ export function WatchTimePostsScreen({ route }: StaticScreenProps<{ selectedPost
   const posts = useMemo(() => listWatchTimePosts(publishedPosts), [publishedPosts]);
   return (
     <PageSheet title="Pick a post" subtitle="Shorts shares the most detail." isScrollable={false}>
-      <FlashList
+      <ScreenList
         data={posts}
         keyExtractor={({ id }) => id}
         ItemSeparatorComponent={Separator}
