@@ -12,6 +12,7 @@ import { NavigationBar } from '../design-system/NavigationBar.tsx';
 import { Screen } from '../design-system/Screen.tsx';
 import { useTheme } from '../design-system/theme.tsx';
 import type { Action } from '../design-system/useActionRunner.ts';
+import { useAnnouncement } from '../design-system/useAnnouncement.ts';
 import { retryGeneration } from '../operations/generation/requestGeneration.ts';
 import type { RequestStatus } from '../operations/request-queue/useRequestStatus.ts';
 import { useRuntime } from '../operations/useRuntime.ts';
@@ -33,7 +34,9 @@ export function GenerationFailure({
   const runtime = useRuntime();
   const { colors } = useTheme();
   const isQuotaExceeded = status.error.code === 'quotaExceeded';
+  const title = isQuotaExceeded ? 'You’re out of\ngenerations' : failureTitle;
   const message = isQuotaExceeded ? 'Writing your own script is always free.' : 'That didn’t use a generation.';
+  useAnnouncement(title);
   return (
     <Screen
       header={<NavigationBar title={screenTitle} />}
@@ -49,7 +52,7 @@ export function GenerationFailure({
       }
     >
       <EmptyState
-        title={isQuotaExceeded ? 'You’re out of\ngenerations' : failureTitle}
+        title={title}
         message={status.error.userMessage ?? message}
         illustration={
           <View style={styles.illustration}>

@@ -6,6 +6,7 @@ import { radii, spacing } from '../../design-system/layout.ts';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
+import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
 import { RadioOption } from './RadioOption.tsx';
 
 type LengthPickerProps = {
@@ -14,6 +15,7 @@ type LengthPickerProps = {
 };
 
 export function LengthPicker({ selectedLength, onSelect }: LengthPickerProps): ReactNode {
+  const aspectRatio = useIsCompactHeight() ? undefined : 1;
   return (
     <View style={styles.picker}>
       <Row justify="space-between">
@@ -33,7 +35,7 @@ export function LengthPicker({ selectedLength, onSelect }: LengthPickerProps): R
               aria-label={`${lengthSeconds} seconds`}
               isSelected={isSelected}
               onPress={() => onSelect(lengthSeconds)}
-              style={[commonStyles.centered, styles.option]}
+              style={[commonStyles.centered, styles.option, { aspectRatio }]}
             >
               <Text variant="title1" color={isSelected ? 'textInverse' : 'textPrimary'}>
                 {lengthSeconds}
@@ -56,6 +58,6 @@ export function LengthPicker({ selectedLength, onSelect }: LengthPickerProps): R
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.md },
-  option: { flex: 1, aspectRatio: 1, borderRadius: radii.full },
+  option: { flex: 1, paddingVertical: spacing.xs, borderRadius: radii.full },
   unit: { marginTop: -3 },
 });

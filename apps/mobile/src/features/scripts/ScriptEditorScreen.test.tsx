@@ -1,6 +1,7 @@
 import { generateScriptRoute } from '@creator/contracts/generationApi';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
+import { buildIdea } from '../../../../../dev/fakes/records/buildIdea.ts';
 import { buildScriptedIdea, SAMPLE_BEATS } from '../../../../../dev/fakes/records/buildScript.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { pressButton } from '../../../test/pressButton.ts';
@@ -35,6 +36,26 @@ it('re-renders only the beat that is typed in', async () => {
   await fireEvent.changeText(screen.getByLabelText('Beat 2 text'), 'Relax later.');
   const renderFlags = listChangeHandlers().map((handler, index) => handler !== previousHandlers[index]);
   expect(renderFlags).toEqual([false, true, false, false, false]);
+});
+
+it.each(['cue', 'text', 'on-screen text'])('gives the %s of a beat a 44-point touch area', async (fieldName) => {
+  await openEditor();
+  expect(screen.getByLabelText(`Beat 1 ${fieldName}`).parent.parent).toHaveStyle({ minHeight: 44 });
+});
+
+it('says that a script with no request was cancelled', async () => {
+  const idea = buildIdea();
+  const { runtime } = createTestRuntime({ seed: { ideas: [idea] } });
+  await renderApp(runtime, 'ScriptEditor', { ideaId: idea.id, scriptId: crypto.randomUUID() });
+  expect(await screen.findByText('This script was cancelled')).toBeOnTheScreen();
+});
+
+it('renders only part of a long version history', async () => {
+  const { idea, script } = buildScriptedIdea();
+  const previousVersions = Array.from({ length: 100 }, () => ({ ...script.currentVersion, id: crypto.randomUUID() }));
+  const { runtime } = createTestRuntime({ seed: { ideas: [{ ...idea, scripts: [{ ...script, previousVersions }] }] } });
+  await renderApp(runtime, 'ScriptHistory', { ideaId: idea.id, scriptId: script.id });
+  expect((await screen.findAllByRole('radio')).length).toBeLessThan(30);
 });
 
 it('moves a beat with an accessibility action', async () => {

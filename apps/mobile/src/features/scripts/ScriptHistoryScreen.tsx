@@ -1,9 +1,10 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design-system/Button.tsx';
-import { spacing } from '../../design-system/layout.ts';
+import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { PageSheet } from '../../design-system/PageSheet.tsx';
+import { ScreenList } from '../../design-system/ScreenList.tsx';
 import type { ScriptReference } from '../../domain/script.ts';
 import { listScriptVersions } from '../../domain/scriptVersions.ts';
 import { listScriptTakes } from '../../domain/take.ts';
@@ -37,7 +38,7 @@ export function ScriptHistoryScreen({ route }: StaticScreenProps<ScriptReference
     <PageSheet
       title="Version history"
       subtitle="Restoring is free, and keeps the others."
-      contentStyle={styles.list}
+      isScrollable={false}
       footer={
         <Button
           label="Restore this version"
@@ -46,21 +47,28 @@ export function ScriptHistoryScreen({ route }: StaticScreenProps<ScriptReference
         />
       }
     >
-      {listScriptVersions(script)
-        .reverse()
-        .map((version) => (
-          <VersionCard
-            key={version.id}
-            version={version}
-            wordsPerMinute={wordsPerMinute}
-            takeCount={takes.filter((take) => take.scriptVersionId === version.id).length}
-            isCurrent={version.id === currentVersionId}
-            isSelected={version.id === selectedVersionId}
-            onSelect={() => setChosenVersionId(version.id)}
-          />
-        ))}
+      <ScreenList
+        data={listScriptVersions(script).reverse()}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: version }) => (
+          <View style={styles.item}>
+            <VersionCard
+              version={version}
+              wordsPerMinute={wordsPerMinute}
+              takeCount={takes.filter((take) => take.scriptVersionId === version.id).length}
+              isCurrent={version.id === currentVersionId}
+              isSelected={version.id === selectedVersionId}
+              onSelect={() => setChosenVersionId(version.id)}
+            />
+          </View>
+        )}
+      />
     </PageSheet>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
+  item: { paddingBottom: spacing.sm },
+});

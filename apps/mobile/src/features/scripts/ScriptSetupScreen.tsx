@@ -1,7 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { GenerationCostNote } from '../../components/GenerationCostNote.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
@@ -9,6 +8,7 @@ import { spacing } from '../../design-system/layout.ts';
 import { PageSheet } from '../../design-system/PageSheet.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { StatusBanner } from '../../design-system/StatusBanner.tsx';
+import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
 import type { VideoHookReference } from '../../domain/videoHook.ts';
 import { requestScript } from '../../operations/scripts/requestScript.ts';
 import { selectWaitingScriptRequest } from '../../operations/scripts/selectWaitingScriptRequest.ts';
@@ -24,6 +24,7 @@ export function ScriptSetupScreen({ route }: StaticScreenProps<VideoHookReferenc
   const { ideaId, videoHookId } = route.params;
   const runtime = useRuntime();
   const navigation = useNavigation();
+  const isCompact = useIsCompactHeight();
   const videoHook = useAppState((state) => selectVideoHook(state, route.params));
   const [earlierRequest] = useState(() => selectWaitingScriptRequest(runtime.store.getState(), videoHookId));
   const [settings, setSettings] = useState(() => selectSuggestedScriptSettings(runtime.store.getState(), ideaId));
@@ -55,7 +56,7 @@ export function ScriptSetupScreen({ route }: StaticScreenProps<VideoHookReferenc
   );
 
   return (
-    <PageSheet title="Set up your script" footer={footer} contentStyle={styles.content}>
+    <PageSheet title="Set up your script" footer={footer} contentStyle={{ gap: isCompact ? spacing.md : spacing.xl }}>
       <VideoHookBanner videoHook={videoHook} />
       {earlierRequest ? (
         <StatusBanner
@@ -76,7 +77,3 @@ export function ScriptSetupScreen({ route }: StaticScreenProps<VideoHookReferenc
     </PageSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.xl },
-});

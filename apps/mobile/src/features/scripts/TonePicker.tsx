@@ -7,8 +7,11 @@ import { radii, spacing } from '../../design-system/layout.ts';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
+import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
 import { RadioOption } from './RadioOption.tsx';
 import { TONE_STYLES } from './toneStyles.ts';
+
+const OPTION_HEIGHT = 66;
 
 export function TonePicker({
   selectedTone,
@@ -17,6 +20,7 @@ export function TonePicker({
   selectedTone: Tone;
   onSelect: (tone: Tone) => void;
 }): ReactNode {
+  const minHeight = useIsCompactHeight() ? undefined : OPTION_HEIGHT;
   return (
     <View style={styles.picker}>
       <Text role="heading" variant="headline">
@@ -34,7 +38,7 @@ export function TonePicker({
               accessibilityHint={description}
               isSelected={isSelected}
               onPress={() => onSelect(tone)}
-              style={styles.option}
+              style={[styles.option, { minHeight }]}
             >
               <Icon icon={icon} size={22} color={color} />
               <View style={commonStyles.fill}>
@@ -72,7 +76,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 66,
     padding: spacing.sm,
     paddingLeft: spacing.lg,
     borderRadius: radii.card,

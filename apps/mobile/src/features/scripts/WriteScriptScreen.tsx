@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { useDiscardPrompt } from '../../components/useDiscardPrompt.ts';
 import { usePlaceholderSelection } from '../../components/usePlaceholderSelection.ts';
 import { Button } from '../../design-system/Button.tsx';
+import { ErrorText } from '../../design-system/ErrorText.tsx';
 import { PageSheet } from '../../design-system/PageSheet.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { TextField } from '../../design-system/TextField.tsx';
-import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
 import { calculateSpokenDurationMs } from '../../domain/calculateSpokenDurationMs.ts';
 import { findScriptProblem } from '../../domain/findScriptProblem.ts';
 import { formatCount } from '../../domain/formatCount.ts';
@@ -33,11 +33,10 @@ export function WriteScriptScreen({
   const initialText = videoHook ? `${videoHook.text}\n` : '';
   const [text, setText] = useState(initialText);
   const selectionProps = usePlaceholderSelection(initialText);
-  const markSaved = useDiscardPrompt(hasIdea && text.trim() !== initialText.trim(), 'Discard this script?');
+  const allowLeaving = useDiscardPrompt(hasIdea && text.trim() !== initialText.trim(), 'Discard this script?');
   const beats = splitIntoBeats(text);
   const problem = findScriptProblem(beats);
   const visibleProblem = beats.length > 0 ? problem : null;
-  useAnnouncement(visibleProblem);
   if (!hasIdea) return null;
 
   const statistics = [
@@ -49,7 +48,7 @@ export function WriteScriptScreen({
   function saveAndOpen(): void {
     if (!navigation.isFocused()) return;
     const scriptId = saveWrittenScript(runtime, { ideaId, videoHookId, beats });
-    markSaved();
+    allowLeaving();
     navigation.dispatch(StackActions.replace('ScriptEditor', { ideaId, scriptId }));
   }
 
@@ -59,14 +58,13 @@ export function WriteScriptScreen({
       subtitle="Each line becomes a beat. It’s free."
       footer={
         <>
-          <Text
-            role={visibleProblem === null ? undefined : 'alert'}
-            variant="footnote"
-            color={visibleProblem === null ? 'textTertiary' : 'danger'}
-            align="center"
-          >
-            {visibleProblem ?? statistics.join(' · ')}
-          </Text>
+          {visibleProblem === null ? (
+            <Text variant="footnote" color="textTertiary" align="center">
+              {statistics.join(' · ')}
+            </Text>
+          ) : (
+            <ErrorText align="center">{visibleProblem}</ErrorText>
+          )}
           <Button
             label="Save script"
             isDisabled={problem !== null}

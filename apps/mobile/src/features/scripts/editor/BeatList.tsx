@@ -9,6 +9,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { spacing } from '../../../design-system/layout.ts';
+import { ScrollFade } from '../../../design-system/ScrollFade.tsx';
 import { useActionRunner } from '../../../design-system/useActionRunner.ts';
 import { useServices } from '../../../device/useServices.ts';
 import { useSpeakingRate } from '../../../operations/takes/useSpeakingRate.ts';
@@ -45,40 +46,45 @@ export function BeatList({ header, footer, isReadOnly }: BeatListProps): ReactNo
   }, [beatIds, isKeyboardVisible, scrollViewRef]);
 
   return (
-    <KeyboardAwareScrollView
-      ref={scrollViewRef}
-      bottomOffset={CARET_CLEARANCE}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      style={commonStyles.fill}
-      contentContainerStyle={styles.content}
-    >
-      <View style={commonStyles.screenMargins}>{header}</View>
-      <View style={styles.beats}>
-        <Sortable.Grid
-          data={beatIds}
-          renderItem={renderBeat}
-          customHandle
-          scrollableRef={scrollViewRef}
-          overDrag="vertical"
-          rowGap={2}
-          activeItemScale={1.02}
-          dragActivationDelay={80}
-          enableActiveItemSnap={false}
-          itemEntering={null}
-          itemExiting={null}
-          itemsLayoutTransitionMode="reorder"
-          onDragStart={() => playHaptic('selection')}
-          onOrderChange={() => playHaptic('selection')}
-          onDragEnd={({ fromIndex, toIndex }) => runAction(() => editor.moveBeat(fromIndex, toIndex))}
-        />
-      </View>
-      <View style={commonStyles.screenMargins}>{footer}</View>
-    </KeyboardAwareScrollView>
+    <ScrollFade>
+      {(scrollHandlers) => (
+        <KeyboardAwareScrollView
+          {...scrollHandlers}
+          ref={scrollViewRef}
+          bottomOffset={CARET_CLEARANCE}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          style={commonStyles.fill}
+          contentContainerStyle={styles.content}
+        >
+          <View style={commonStyles.screenMargins}>{header}</View>
+          <View style={styles.beats}>
+            <Sortable.Grid
+              data={beatIds}
+              renderItem={renderBeat}
+              customHandle
+              scrollableRef={scrollViewRef}
+              overDrag="vertical"
+
+              activeItemScale={1.02}
+              dragActivationDelay={80}
+              enableActiveItemSnap={false}
+              itemEntering={null}
+              itemExiting={null}
+              itemsLayoutTransitionMode="reorder"
+              onDragStart={() => playHaptic('selection')}
+              onOrderChange={() => playHaptic('selection')}
+              onDragEnd={({ fromIndex, toIndex }) => runAction(() => editor.moveBeat(fromIndex, toIndex))}
+            />
+          </View>
+          <View style={commonStyles.screenMargins}>{footer}</View>
+        </KeyboardAwareScrollView>
+      )}
+    </ScrollFade>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: { paddingBottom: spacing.lg },
   beats: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -5,14 +5,13 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useItemContext } from 'react-native-sortables';
-import { Icon } from '../../../design-system/Icon.tsx';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { Text } from '../../../design-system/Text.tsx';
-import { TextField } from '../../../design-system/TextField.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../../design-system/typography.ts';
 import { calculateSpokenDurationMs } from '../../../domain/calculateSpokenDurationMs.ts';
+import { BeatField } from './BeatField.tsx';
 import { BeatHandle } from './BeatHandle.tsx';
 import { SpokenTextField } from './SpokenTextField.tsx';
 import { useBeats, useEditorState, useScriptEditor } from './useScriptEditor.ts';
@@ -32,15 +31,11 @@ export const BeatRow = memo(function BeatRow({ beatId, index, wordsPerMinute, is
   if (!beat) return null;
 
   const beatName = `Beat ${index + 1}`;
-  const fieldProps = {
-    multiline: true,
-    scrollEnabled: false,
-    editable: !isReadOnly,
-    onFocus: () => editor.startEditSession(beatId),
-  };
+  const hasOverlayField = isActive || beat.overlayText !== '';
+  const fieldProps = { editable: !isReadOnly, onFocus: () => editor.startEditSession(beatId) };
 
   return (
-    <Row gap={0} style={styles.row}>
+    <Row gap={0} style={!hasOverlayField && styles.shortRow}>
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.highlight, { backgroundColor: colors.surface }, highlightStyle]}
       />
@@ -57,20 +52,18 @@ export const BeatRow = memo(function BeatRow({ beatId, index, wordsPerMinute, is
         </Text>
       </View>
       <View style={styles.fields}>
-        <Row gap={6}>
-          <Icon icon={Clapperboard} size={14} color="textSecondary" />
-          <TextField
-            {...fieldProps}
-            {...SHORT_FIELD_PROPS}
-            accessibilityLabel={`${beatName} cue`}
-            placeholder={isReadOnly ? 'No cue' : 'Add a cue'}
-            variant="footnote"
-            color="textSecondary"
-            value={beat.cueText}
-            onChangeText={(cueText) => editor.editBeat(beatId, { cueText })}
-            style={styles.cueField}
-          />
-        </Row>
+        <BeatField
+          {...fieldProps}
+          {...SHORT_FIELD_PROPS}
+          accessibilityLabel={`${beatName} cue`}
+          placeholder={isReadOnly ? 'No cue' : 'Add a cue'}
+          variant="footnote"
+          color="textSecondary"
+          value={beat.cueText}
+          onChangeText={(cueText) => editor.editBeat(beatId, { cueText })}
+          icon={Clapperboard}
+          touchAreaStyle={styles.cueArea}
+        />
         <SpokenTextField
           {...fieldProps}
           accessibilityLabel={`${beatName} text`}
@@ -80,21 +73,20 @@ export const BeatRow = memo(function BeatRow({ beatId, index, wordsPerMinute, is
           value={beat.spokenText}
           onChangeText={(spokenText) => editor.editBeat(beatId, { spokenText })}
         />
-        {(isActive || beat.overlayText !== '') && (
-          <Row gap={6} style={[styles.overlayTag, { backgroundColor: colors.surfaceRaised }]}>
-            <Icon icon={TypeIcon} size={13} color="textSecondary" />
-            <TextField
-              {...fieldProps}
-              {...SHORT_FIELD_PROPS}
-              accessibilityLabel={`${beatName} on-screen text`}
-              placeholder="On-screen text"
-              variant="footnoteStrong"
-              color={findPlaceholder(beat.overlayText) === null ? 'textPrimary' : 'warning'}
-              value={beat.overlayText}
-              onChangeText={(overlayText) => editor.editBeat(beatId, { overlayText })}
-              style={styles.overlayField}
-            />
-          </Row>
+        {hasOverlayField && (
+          <BeatField
+            {...fieldProps}
+            {...SHORT_FIELD_PROPS}
+            accessibilityLabel={`${beatName} on-screen text`}
+            placeholder="On-screen text"
+            variant="footnoteStrong"
+            color={findPlaceholder(beat.overlayText) === null ? 'textPrimary' : 'warning'}
+            value={beat.overlayText}
+            onChangeText={(overlayText) => editor.editBeat(beatId, { overlayText })}
+            icon={TypeIcon}
+            touchAreaStyle={styles.overlayArea}
+            rowStyle={[styles.overlayTag, { backgroundColor: colors.surfaceRaised }]}
+          />
         )}
       </View>
       {isReadOnly ? <View style={styles.handleSpacer} /> : <BeatHandle beatId={beatId} index={index} />}
@@ -103,19 +95,26 @@ export const BeatRow = memo(function BeatRow({ beatId, index, wordsPerMinute, is
 });
 
 const styles = StyleSheet.create({
-  row: { paddingTop: 10, paddingBottom: spacing.md },
-  highlight: { borderRadius: radii.card },
-  timing: { alignSelf: 'flex-start', alignItems: 'center', gap: 3, width: MIN_TOUCH_SIZE },
+  shortRow: { paddingBottom: spacing.xs },
+  // The space between two beats is the top of the cue's touch area, so the highlight is shifted down to centre its text.
+  highlight: { top: 10, bottom: -spacing.xs, borderRadius: radii.card },
+  timing: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    gap: spacing.xs,
+    width: MIN_TOUCH_SIZE,
+    marginTop: spacing.xl,
+  },
   // The text may run under the empty part of the handle's touch area.
   fields: { flex: 1, marginRight: -spacing.md },
   handleSpacer: { width: MIN_TOUCH_SIZE },
-  cueField: { flex: 1, paddingTop: 3, paddingBottom: 3 },
+  cueArea: { justifyContent: 'flex-end', paddingTop: spacing.xl, paddingBottom: 3 },
+  overlayArea: { paddingTop: 6, paddingBottom: spacing.md },
   overlayTag: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    marginTop: spacing.sm,
     paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
     borderRadius: radii.tag,
   },
-  overlayField: { flexShrink: 1, paddingTop: spacing.xs, paddingBottom: spacing.xs },
 });

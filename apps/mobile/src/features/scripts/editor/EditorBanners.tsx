@@ -2,13 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ReadOnlyBanner } from '../../../components/ReadOnlyBanner.tsx';
 import { RequestStatusBanner } from '../../../components/RequestStatusBanner.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { IconButton } from '../../../design-system/IconButton.tsx';
 import { SCREEN_MARGIN, spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
+import { SpinnerIcon } from '../../../design-system/SpinnerIcon.tsx';
 import { StatusBanner } from '../../../design-system/StatusBanner.tsx';
 import type { Action } from '../../../design-system/useActionRunner.ts';
 import { findScriptProblem } from '../../../domain/findScriptProblem.ts';
@@ -63,7 +64,7 @@ export function EditorBanners({ status, isReadOnly }: EditorBannersProps): React
 function RewriteStatusBanner({ status }: { status: RequestStatus }): ReactNode {
   const runtime = useRuntime();
   if (status.state === 'sending')
-    return <StatusBanner severity="neutral" icon={Spinner} title="Rewriting your script…" />;
+    return <StatusBanner severity="neutral" icon={SpinnerIcon} title="Rewriting your script…" />;
   if (status.state !== 'failed')
     return <RequestStatusBanner status={status} queuedMessage="We’ll rewrite it when you’re back." />;
   const isQuotaExceeded = status.error.code === 'quotaExceeded';
@@ -79,10 +80,6 @@ function RewriteStatusBanner({ status }: { status: RequestStatus }): ReactNode {
       }}
     />
   );
-}
-
-function Spinner({ color }: { color: string }): ReactNode {
-  return <ActivityIndicator color={color} />;
 }
 
 function Dismissible({

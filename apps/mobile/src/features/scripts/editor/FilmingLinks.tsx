@@ -40,4 +40,4 @@ export function FilmingLinks(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ links: { flexWrap: 'wrap', paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ links: { flexWrap: 'wrap', paddingVertical: spacing.xs } });

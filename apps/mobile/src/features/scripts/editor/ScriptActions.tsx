@@ -31,7 +31,7 @@ export function ScriptActions(): ReactNode {
         value={formatCount(previousVersionCount + 1, 'version')}
         onPress={() => navigation.navigate('ScriptHistory', reference)}
       />
-      <ListRow icon={Copy} title="Copy script" onPress={copyScript} />
+      <ListRow icon={Copy} title="Copy script" hasChevron={false} onPress={copyScript} />
     </GroupedList>
   );
 }

@@ -84,6 +84,6 @@ export function ScriptSummary({ onPressTone }: { onPressTone: Action }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
+  summary: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   duration: { flexGrow: 1 },
 });

@@ -1,11 +1,13 @@
 import { findPlaceholder } from '@creator/contracts/placeholders';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { PlaceholderText } from '../../../components/PlaceholderText.tsx';
 import { usePlaceholderSelection } from '../../../components/usePlaceholderSelection.ts';
+import { MIN_TOUCH_SIZE } from '../../../design-system/layout.ts';
 import { PressableScale } from '../../../design-system/PressableScale.tsx';
-import { TextField } from '../../../design-system/TextField.tsx';
+import { BeatField, type BeatFieldProps } from './BeatField.tsx';
 
-type SpokenTextFieldProps = ComponentProps<typeof TextField> & { value: string; onFocus: () => void };
+type SpokenTextFieldProps = BeatFieldProps & { value: string; onFocus: () => void };
 
 /** A text field that highlights its placeholders while it is not focused. Tapping it then selects the first one. */
 export function SpokenTextField(fieldProps: SpokenTextFieldProps): ReactNode {
@@ -22,13 +24,14 @@ export function SpokenTextField(fieldProps: SpokenTextFieldProps): ReactNode {
         aria-label={`${accessibilityLabel}: ${value}`}
         accessibilityHint={`Fill in ${placeholder}`}
         onPress={() => setMode('fillingPlaceholder')}
+        style={styles.placeholderButton}
       >
         <PlaceholderText variant={variant}>{value}</PlaceholderText>
       </PressableScale>
     );
   }
   return (
-    <TextField
+    <BeatField
       {...fieldProps}
       onFocus={() => {
         setMode('editing');
@@ -41,5 +44,7 @@ export function SpokenTextField(fieldProps: SpokenTextFieldProps): ReactNode {
 
 function PlaceholderField(fieldProps: SpokenTextFieldProps): ReactNode {
   const selectionProps = usePlaceholderSelection(fieldProps.value);
-  return <TextField {...fieldProps} {...selectionProps} autoFocus />;
+  return <BeatField {...fieldProps} {...selectionProps} autoFocus />;
 }
+
+const styles = StyleSheet.create({ placeholderButton: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE } });
