@@ -7,6 +7,7 @@ import { usePlaceholderSelection } from '../../components/usePlaceholderSelectio
 import { VideoHookGlyph } from '../../components/VideoHookGlyph.tsx';
 import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
 import { Button } from '../../design-system/Button.tsx';
+import { ErrorText } from '../../design-system/ErrorText.tsx';
 import { radii, spacing } from '../../design-system/layout.ts';
 import { PageSheet } from '../../design-system/PageSheet.tsx';
 import { Row } from '../../design-system/Row.tsx';
@@ -14,7 +15,6 @@ import { Text } from '../../design-system/Text.tsx';
 import { TextField } from '../../design-system/TextField.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
 import { useActionRunner } from '../../design-system/useActionRunner.ts';
-import { useAnnouncement } from '../../design-system/useAnnouncement.ts';
 import { sanitizeText } from '../../domain/sanitizeText.ts';
 import type { VideoHookReference } from '../../domain/videoHook.ts';
 import { runIdeaEdit } from '../../operations/brands/runIdeaEdit.ts';
@@ -22,6 +22,9 @@ import { useRuntime } from '../../operations/useRuntime.ts';
 import { editVideoHook, findVideoHookProblem } from '../../operations/video-hooks/updateVideoHook.ts';
 import { selectVideoHook } from '../../store/scriptSelectors.ts';
 import { useAppState } from '../../store/useAppState.ts';
+
+/** Longer text is set smaller, so that it fits above the keyboard. */
+const MAX_LARGE_TEXT_LENGTH = 100;
 
 export function EditVideoHookScreen({ route }: StaticScreenProps<VideoHookReference>): ReactNode {
   const runtime = useRuntime();
@@ -35,16 +38,13 @@ export function EditVideoHookScreen({ route }: StaticScreenProps<VideoHookRefere
     videoHook !== undefined && sanitizeText(text) !== videoHook.text,
     'Discard your edit?',
   );
-  const problem = videoHook ? findVideoHookProblem(text) : null;
-  useAnnouncement(problem);
   if (!videoHook) return null;
 
+  const problem = findVideoHookProblem(text);
   const { label, fill } = VIDEO_HOOK_TYPE_STYLES[videoHook.type];
   const placeholder = findPlaceholder(text);
   const hint =
-    placeholder === null
-      ? 'Edits are free, and they teach the app your voice.'
-      : `Swap ${placeholder} for the real thing.`;
+    placeholder === null ? 'Edits are free, and teach the app your voice.' : `Swap ${placeholder} for the real thing.`;
 
   async function saveAndClose(): Promise<void> {
     if (problem !== null || !navigation.isFocused()) return;
@@ -58,7 +58,12 @@ export function EditVideoHookScreen({ route }: StaticScreenProps<VideoHookRefere
   return (
     <PageSheet
       title="Say it your way"
-      footer={<Button label="Save hook" isDisabled={problem !== null} onPress={saveAndClose} />}
+      footer={
+        <>
+          {problem !== null && <ErrorText align="center">{problem}</ErrorText>}
+          <Button label="Save hook" isDisabled={problem !== null} onPress={saveAndClose} />
+        </>
+      }
     >
       <View style={[styles.card, { backgroundColor: fill }]}>
         <Row justify="space-between">
@@ -70,7 +75,7 @@ export function EditVideoHookScreen({ route }: StaticScreenProps<VideoHookRefere
         <TextField
           {...selectionProps}
           accessibilityLabel="Hook"
-          variant="title1"
+          variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'title2' : 'title1'}
           color="textOnFill"
           selectionColor={colors.textOnFill}
           autoFocus
@@ -84,12 +89,8 @@ export function EditVideoHookScreen({ route }: StaticScreenProps<VideoHookRefere
           style={styles.field}
         />
       </View>
-      <Text
-        role={problem === null ? undefined : 'alert'}
-        variant="callout"
-        color={problem === null ? 'textSecondary' : 'danger'}
-      >
-        {problem ?? hint}
+      <Text variant="callout" color="textSecondary">
+        {hint}
       </Text>
     </PageSheet>
   );

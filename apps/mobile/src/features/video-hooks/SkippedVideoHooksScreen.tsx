@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { PlaceholderText } from '../../components/PlaceholderText.tsx';
 import { VideoHookTile } from '../../components/VideoHookTile.tsx';
 import { VIDEO_HOOK_TYPE_STYLES } from '../../components/videoHookTypeStyles.ts';
+import { commonStyles } from '../../design-system/commonStyles.ts';
 import { EmptyState } from '../../design-system/EmptyState.tsx';
 import { IconButton } from '../../design-system/IconButton.tsx';
 import { spacing } from '../../design-system/layout.ts';
 import { PageSheet } from '../../design-system/PageSheet.tsx';
 import { Row } from '../../design-system/Row.tsx';
+import { ScreenList } from '../../design-system/ScreenList.tsx';
 import { Separator } from '../../design-system/Separator.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { useAppState } from '../../store/useAppState.ts';
@@ -23,31 +25,34 @@ export function SkippedVideoHooksScreen({ route }: StaticScreenProps<{ ideaId: s
   const skippedVideoHooks = videoHooks.filter(({ state }) => state === 'skipped').reverse();
 
   return (
-    <PageSheet title="Skipped hooks" subtitle="Changed your mind? Keeping one is free." contentStyle={styles.list}>
-      {skippedVideoHooks.length === 0 && (
+    <PageSheet title="Skipped hooks" subtitle="Keeping one after all is free." isScrollable={false}>
+      {skippedVideoHooks.length === 0 ? (
         <EmptyState icon={Heart} title="Nothing skipped" message="Close this to script a hook you kept." />
+      ) : (
+        <ScreenList
+          data={skippedVideoHooks}
+          keyExtractor={({ id }) => id}
+          ItemSeparatorComponent={Separator}
+          contentContainerStyle={commonStyles.screenMargins}
+          renderItem={({ item: { id, type, text } }) => (
+            <Row gap={spacing.md} style={styles.row}>
+              <VideoHookTile type={type} width={52} height={66} />
+              <View accessible style={styles.labels}>
+                <PlaceholderText variant="headline">{text}</PlaceholderText>
+                <Text variant="footnote" color="textSecondary">
+                  {VIDEO_HOOK_TYPE_STYLES[type].label}
+                </Text>
+              </View>
+              <IconButton icon={Heart} accessibilityLabel={`Keep “${text}”`} onPress={() => saveState(id, 'kept')} />
+            </Row>
+          )}
+        />
       )}
-      {skippedVideoHooks.map(({ id, type, text }, index) => (
-        <View key={id}>
-          {index > 0 && <Separator />}
-          <Row gap={spacing.md} style={styles.row}>
-            <VideoHookTile type={type} width={52} height={66} />
-            <View accessible style={styles.labels}>
-              <PlaceholderText variant="headline">{text}</PlaceholderText>
-              <Text variant="footnote" color="textSecondary">
-                {VIDEO_HOOK_TYPE_STYLES[type].label}
-              </Text>
-            </View>
-            <IconButton icon={Heart} accessibilityLabel={`Keep “${text}”`} onPress={() => saveState(id, 'kept')} />
-          </Row>
-        </View>
-      ))}
     </PageSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 0 },
   row: { paddingVertical: spacing.md },
   labels: { flex: 1, gap: 2 },
 });

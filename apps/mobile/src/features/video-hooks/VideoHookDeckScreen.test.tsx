@@ -2,6 +2,7 @@ import { generateVideoHooksRoute } from '@creator/contracts/generationApi';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildIdea } from '../../../../../dev/fakes/records/buildIdea.ts';
+import { buildVideoHook } from '../../../../../dev/fakes/records/buildScript.ts';
 import { buildVideoHookDeck } from '../../../../../dev/fakes/records/buildVideoHookDeck.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { pressButton } from '../../../test/pressButton.ts';
@@ -87,4 +88,15 @@ it('asks for a distilled idea when it is blank', async () => {
   await openDeck({ summary: ' ' });
   await pressButton('Build hooks');
   expect(await screen.findByText(/Sum up your idea first/)).toBeOnTheScreen();
+});
+
+it('renders only part of a long list of kept video hooks', async () => {
+  await openDeck({ videoHooks: Array.from({ length: 90 }, () => buildVideoHook({ state: 'kept' })) });
+  expect((await screen.findAllByText('Script it')).length).toBeLessThan(30);
+});
+
+it('renders only part of a long list of skipped video hooks', async () => {
+  await openDeck({ videoHooks: Array.from({ length: 90 }, () => buildVideoHook({ state: 'skipped' })) });
+  await pressButton('See 90 skipped');
+  expect((await screen.findAllByLabelText(/^Keep “/)).length).toBeLessThan(30);
 });

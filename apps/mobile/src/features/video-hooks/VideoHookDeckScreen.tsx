@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { DeletedRecordNotice } from '../../components/DeletedRecordNotice.tsx';
 import { GenerationFailure } from '../../components/GenerationFailure.tsx';
 import { IconButton } from '../../design-system/IconButton.tsx';
 import { getLatestDeck } from '../../domain/videoHook.ts';
@@ -32,7 +33,7 @@ export function VideoHookDeckScreen({ route }: StaticScreenProps<{ ideaId: strin
   const idea = useAppState(({ ideas }) => ideas.get(ideaId));
   const undoableVideoHookId = useAppState((state) => selectUndoableVideoHookId(state, ideaId));
   const status = useGenerationStatus((payload) => payload.type === 'generateVideoHooks' && payload.ideaId === ideaId);
-  if (!idea) return null;
+  if (!idea) return <DeletedRecordNotice noun="idea" />;
   const { videoHooks } = idea;
 
   const undoDecision = async (): Promise<void> => {
