@@ -1,7 +1,7 @@
 import type { VideoHookType } from '@creator/contracts/videoHookTypes';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CaptureLauncher } from '../../components/CaptureLauncher.tsx';
 import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
 import { VideoHookGlyph } from '../../components/VideoHookGlyph.tsx';
@@ -13,10 +13,10 @@ import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
 import { radii, spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
+import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { DraftBanner } from './DraftBanner.tsx';
 
-const MIN_TALL_WINDOW_HEIGHT = 750;
 const CARD_ASPECT_RATIO = 0.73;
 const SIDE_CARDS: { type: VideoHookType; direction: -1 | 1 }[] = [
   { type: 'question', direction: -1 },
@@ -66,7 +66,7 @@ function CardFan({ height }: { height: number }): ReactNode {
 }
 
 export function EmptyLibrary({ brandId }: { brandId: string }): ReactNode {
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const hadIdeas = useAppState(({ lifetimeCounts }) => lifetimeCounts.ideaCount > 0);
   return (
     <Screen header={<LargeTitleHeader title="Ideas" />} contentStyle={styles.content}>
@@ -75,11 +75,11 @@ export function EmptyLibrary({ brandId }: { brandId: string }): ReactNode {
         <DraftBanner />
       </View>
       <EmptyState
-        illustration={<CardFan height={isTallWindow ? 176 : 128} />}
+        illustration={<CardFan height={isCompact ? 128 : 176} />}
         title={`Your ${hadIdeas ? 'next' : 'first'} idea\ngoes here`}
         message="What did someone ask you this week?"
       />
-      <CaptureLauncher caption="Tap or hold to talk" size={isTallWindow ? 104 : 88} />
+      <CaptureLauncher caption="Tap or hold to talk" size={isCompact ? 72 : 104} />
     </Screen>
   );
 }

@@ -125,3 +125,17 @@ it('leaves the screen after deleting', async () => {
   await waitFor(() => expect(runtime.navigation.getCurrentRoute().name).toBe('Today'));
   expect(getIdea()).toBeUndefined();
 });
+
+it('offers a way back when the idea is deleted from another screen', async () => {
+  const idea = buildIdea();
+  const { runtime, store } = await openIdea(idea);
+  store.deleteRecord('ideas', idea.id);
+  await screen.findByText('This idea was deleted');
+  await pressButton('Back');
+  await waitFor(() => expect(runtime.navigation.getCurrentRoute().name).toBe('Today'));
+});
+
+it('swipes back only from the edge, so that a drag on the waveform seeks', async () => {
+  const { runtime } = await openIdea(buildIdea({ memo: MEMO }));
+  expect(runtime.navigation.getCurrentOptions().fullScreenGestureEnabled).toBe(false);
+});

@@ -5,6 +5,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DeletedRecordNotice } from '../../components/DeletedRecordNotice.tsx';
 import { MemoPlayer } from '../../components/MemoPlayer.tsx';
 import { ReadOnlyBrandBanner } from '../../components/ReadOnlyBrandBanner.tsx';
 import { GroupedList } from '../../design-system/GroupedList.tsx';
@@ -74,7 +75,7 @@ function IdeaDetail({ idea }: { idea: Idea }): ReactNode {
 
 export function IdeaDetailScreen({ route }: StaticScreenProps<{ ideaId: string }>): ReactNode {
   const idea = useAppState(({ ideas }) => ideas.get(route.params.ideaId));
-  return idea ? <IdeaDetail key={idea.id} idea={idea} /> : null;
+  return idea ? <IdeaDetail key={idea.id} idea={idea} /> : <DeletedRecordNotice noun="idea" />;
 }
 
 const styles = StyleSheet.create({ content: { gap: spacing.xxl }, heading: { gap: spacing.lg } });

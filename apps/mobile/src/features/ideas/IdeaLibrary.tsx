@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -16,6 +16,7 @@ import { LargeTitleHeader } from '../../design-system/LargeTitleHeader.tsx';
 import { radii, SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { Row } from '../../design-system/Row.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
+import { ScreenList } from '../../design-system/ScreenList.tsx';
 import { SearchField } from '../../design-system/SearchField.tsx';
 import { Separator } from '../../design-system/Separator.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
@@ -71,7 +72,7 @@ export function IdeaLibrary({ brandId }: { brandId: string }): ReactNode {
           )
         }
       />
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={list.visibleItems}
         keyExtractor={({ idea }) => idea.id}
@@ -83,9 +84,7 @@ export function IdeaLibrary({ brandId }: { brandId: string }): ReactNode {
           </EmptyState>
         }
         ListEmptyComponentStyle={styles.emptyList}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+
         contentContainerStyle={styles.listContent}
       />
       <View style={[styles.captureButton, { backgroundColor: colors.background }]}>

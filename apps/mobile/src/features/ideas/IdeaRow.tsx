@@ -5,6 +5,7 @@ import { IdeaThumbnail } from '../../components/IdeaThumbnail.tsx';
 import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { Text } from '../../design-system/Text.tsx';
+import { useIsLargeText } from '../../design-system/useIsLargeText.ts';
 import { IDEA_STATUS_LABELS } from '../../domain/ideaStatus.ts';
 import { formatIdeaDate } from './formatIdeaDate.ts';
 import type { IdeaListItem } from './ideaList.ts';
@@ -15,6 +16,7 @@ import { useIdeaMenu } from './useIdeaMenu.ts';
 export const IdeaRow = memo(function IdeaRow({ idea, status, now }: IdeaListItem & { now: Date }): ReactNode {
   const navigation = useNavigation();
   const showMenu = useIdeaMenu(idea);
+  const isLargeText = useIsLargeText();
   const dateText = formatIdeaDate(idea.createdAt, now);
   return (
     <PressableScale
@@ -27,7 +29,7 @@ export const IdeaRow = memo(function IdeaRow({ idea, status, now }: IdeaListItem
     >
       <IdeaThumbnail idea={idea} width={52} height={66} />
       <View style={styles.labels}>
-        <Text variant="headline" numberOfLines={2}>
+        <Text variant="headline" numberOfLines={isLargeText ? 4 : 2}>
           {idea.title}
         </Text>
         <PipelineProgress status={status} dateText={dateText} />

@@ -1,17 +1,20 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet } from '../../design-system/BottomSheet.tsx';
 import { Button } from '../../design-system/Button.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
-import { GroupedList } from '../../design-system/GroupedList.tsx';
+import { EmptyState } from '../../design-system/EmptyState.tsx';
 import { IconButton } from '../../design-system/IconButton.tsx';
 import { spacing } from '../../design-system/layout.ts';
+import { PageSheet } from '../../design-system/PageSheet.tsx';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { Row } from '../../design-system/Row.tsx';
+import { ScreenList } from '../../design-system/ScreenList.tsx';
 import { SelectionMark } from '../../design-system/SelectionMark.tsx';
+import { Separator } from '../../design-system/Separator.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { formatCount } from '../../domain/formatCount.ts';
 import { setIdeaSeries } from '../../operations/ideas/updateIdea.ts';
@@ -30,7 +33,7 @@ type SeriesOptionProps = {
 
 function SeriesOption({ name, detail, isSelected, onSelect, trailing }: SeriesOptionProps): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row>
       <PressableScale
         role="radio"
         aria-checked={isSelected}
@@ -62,6 +65,8 @@ export function IdeaSeriesScreen({ route }: StaticScreenProps<{ ideaId: string }
   const idea = ideas.find(({ id }) => id === ideaId);
   if (!idea) return null;
 
+  const hasSeries = allSeries.length > 0;
+
   function selectSeries(seriesId: string | null): void {
     setIdeaSeries(runtime, ideaId, seriesId);
     navigation.goBack();
@@ -73,13 +78,28 @@ export function IdeaSeriesScreen({ route }: StaticScreenProps<{ ideaId: string }
   }
 
   return (
-    <BottomSheet title="Series" subtitle="Keep ideas on one theme together.">
-      {allSeries.length > 0 && (
-        <GroupedList>
-          <SeriesOption name="No series" isSelected={idea.seriesId === null} onSelect={() => selectSeries(null)} />
-          {allSeries.map((series) => (
+    <PageSheet
+      title="Series"
+      subtitle={idea.title}
+      isScrollable={!hasSeries}
+      footer={
+        <Button label="New series" icon={Plus} variant={hasSeries ? 'secondary' : 'primary'} onPress={createSeries} />
+      }
+    >
+      {hasSeries ? (
+        <ScreenList
+          data={allSeries}
+          keyExtractor={({ id }) => id}
+          ItemSeparatorComponent={Separator}
+          contentContainerStyle={commonStyles.screenMargins}
+          ListHeaderComponent={
+            <>
+              <SeriesOption name="No series" isSelected={idea.seriesId === null} onSelect={() => selectSeries(null)} />
+              <Separator />
+            </>
+          }
+          renderItem={({ item: series }) => (
             <SeriesOption
-              key={series.id}
               name={series.name}
               detail={formatCount(ideas.filter(({ seriesId }) => seriesId === series.id).length, 'idea')}
               isSelected={series.id === idea.seriesId}
@@ -92,28 +112,22 @@ export function IdeaSeriesScreen({ route }: StaticScreenProps<{ ideaId: string }
                 />
               }
             />
-          ))}
-        </GroupedList>
+          )}
+        />
+      ) : (
+        <EmptyState icon={Layers} title="No series yet" message="Keep ideas on one theme together." />
       )}
-      <Button
-        label="New series"
-        icon={Plus}
-        variant={allSeries.length > 0 ? 'secondary' : 'primary'}
-        onPress={createSeries}
-      />
-    </BottomSheet>
+    </PageSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: spacing.sm },
   option: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 56,
-    paddingLeft: spacing.lg,
+    minHeight: 64,
     paddingVertical: spacing.sm,
   },
 });

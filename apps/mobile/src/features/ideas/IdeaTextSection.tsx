@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeTabPosition } from '../../design-system/describeTabPosition.ts';
 import { MIN_TOUCH_SIZE, spacing } from '../../design-system/layout.ts';
 import { PressableScale } from '../../design-system/PressableScale.tsx';
 import { Row } from '../../design-system/Row.tsx';
@@ -18,11 +19,12 @@ export function IdeaTextSection({ idea }: { idea: Idea }): ReactNode {
   return (
     <View style={styles.section}>
       <Row role="tablist" gap={spacing.xl} style={styles.tabs}>
-        {tabs.map(({ field, label }) => (
+        {tabs.map(({ field, label }, index) => (
           <PressableScale
             key={field}
             role="tab"
             aria-selected={field === selectedField}
+            accessibilityValue={{ text: describeTabPosition(index, tabs.length) }}
             haptic="selection"
             style={styles.tab}
             onPress={() => setSelectedField(field)}

@@ -6,10 +6,12 @@ import { Text } from '../../design-system/Text.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
 import { IDEA_STATUS_LABELS, IDEA_STATUSES, type IdeaStatus } from '../../domain/ideaStatus.ts';
 
-/** A dash for each stage with the record dot at the idea's own, its status, and a date at the right edge. */
+/** A dash for each stage with the record dot at the current one, all green once published; then the status and a date. */
 export function PipelineProgress({ status, dateText }: { status: IdeaStatus; dateText: string }): ReactNode {
   const { colors } = useTheme();
   const statusIndex = IDEA_STATUSES.indexOf(status);
+  const isComplete = status === IDEA_STATUSES.at(-1);
+  const reachedColor = isComplete ? colors.success : colors.textSecondary;
   return (
     <Row style={styles.container}>
       <Row gap={3}>
@@ -17,9 +19,9 @@ export function PipelineProgress({ status, dateText }: { status: IdeaStatus; dat
           <View
             key={stage}
             style={
-              index === statusIndex
+              index === statusIndex && !isComplete
                 ? [styles.dot, { backgroundColor: colors.accent }]
-                : [styles.dash, { backgroundColor: index < statusIndex ? colors.textSecondary : colors.separator }]
+                : [styles.dash, { backgroundColor: index <= statusIndex ? reachedColor : colors.separator }]
             }
           />
         ))}
