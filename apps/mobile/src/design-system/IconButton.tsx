@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ColorName } from './colors.ts';
+import { applyOpacity, type ColorName } from './colors.ts';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { calculateHitSlop, MIN_TOUCH_SIZE, radii } from './layout.ts';
 import { PressableScale } from './PressableScale.tsx';
@@ -34,14 +34,15 @@ export function IconButton({
   isDisabled = false,
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
-  const variantColors = VARIANT_COLORS[isDisabled ? 'surface' : variant];
+  const variantColors = VARIANT_COLORS[variant];
+  const backgroundColor = isDisabled ? applyOpacity(colors.surfaceRaised, 0.45) : colors[variantColors.background];
   return (
     <PressableScale
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       hitSlop={calculateHitSlop(size)}
       onPress={onPress}
-      style={[styles.button, { width: size, height: size, backgroundColor: colors[variantColors.background] }]}
+      style={[styles.button, { width: size, height: size, backgroundColor }]}
     >
       <Icon
         icon={icon}
