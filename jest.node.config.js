@@ -12,6 +12,8 @@ export default {
   passWithNoTests: true,
   // Each worker's server opens up to 21 connections, and PostgreSQL allows 100 by default.
   maxWorkers: Math.min(3, availableParallelism()),
+  // A worker's heap reaches 1 GB, and Node can need more than the default 500 ms to free it when exiting.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     { ...sharedConfiguration, displayName: 'packages', testMatch: ['<rootDir>/packages/**/*.test.ts'] },
     {
