@@ -19,7 +19,7 @@ function createBufferedStdout(): DestinationStream {
  * Logs a request's route pattern instead of its URL, which can hold a signature or an OAuth code, and
  * an error's stack without its other properties, which can hold query values or a model prompt.
  */
-export function createLogger(level: LevelWithSilent, destination: DestinationStream = createBufferedStdout()): Logger {
+export function createLogger(level: LevelWithSilent, destination = createBufferedStdout()): Logger {
   return pino(
     {
       level,
