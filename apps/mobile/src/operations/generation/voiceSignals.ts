@@ -1,8 +1,8 @@
 import type { VoiceSignal } from '../../domain/voiceSignal.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 
-/** Twice what the voice summary reads, so that undoing recent signals uncovers older ones. */
-export const MAX_VOICE_SIGNAL_COUNT = 100;
+/** The 50 that the voice summary reads, and enough older ones to undo a whole deck. Every swipe rewrites them all. */
+export const MAX_VOICE_SIGNAL_COUNT = 60;
 
 /** Adds the signal to the brand of its idea, replacing a signal with the same id. */
 export function recordVoiceSignal({ store, services }: AppRuntime, signal: Omit<VoiceSignal, 'createdAt'>): void {
