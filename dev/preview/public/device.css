@@ -24,6 +24,11 @@ textarea {
   outline: none;
 }
 
+/* An icon keeps its size beside long text on iOS. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A multiline text field grows with its text on iOS. */
 textarea {
   field-sizing: content;

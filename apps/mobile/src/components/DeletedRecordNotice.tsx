@@ -5,7 +5,7 @@ import { NavigationBar } from '../design-system/NavigationBar.tsx';
 import { Screen } from '../design-system/Screen.tsx';
 
 /** Replaces a screen whose record was deleted from another screen of the stack. */
-export function DeletedRecordNotice({ noun }: { noun: 'script' | 'take' | 'cut' }): ReactNode {
+export function DeletedRecordNotice({ noun }: { noun: 'idea' | 'script' | 'take' | 'cut' }): ReactNode {
   return (
     <Screen header={<NavigationBar />}>
       <EmptyState

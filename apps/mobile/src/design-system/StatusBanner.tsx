@@ -74,4 +74,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
   },
+  stackedAction: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

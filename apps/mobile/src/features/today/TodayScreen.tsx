@@ -27,6 +27,7 @@ export function TodayScreen(): ReactNode {
   const hasOutboxMessage = failureMessage !== null || pendingMessage !== null;
   const hasRelinkBanner = useAppState((state) => selectPostsNeedingRelink(state).length > 0);
   const dueReminders = useDueReminders();
+  const isCardCompact = isCompact || hasRelinkBanner || dueReminders.length > 0;
   const openOutbox = (): void => navigation.navigate('Outbox');
   useWeekPlanning();
 
@@ -36,7 +37,7 @@ export function TodayScreen(): ReactNode {
       footer={
         <View style={!isCompact && styles.launcher}>
           <CaptureLauncher
-            caption={isCompact && hasOutboxMessage ? null : 'Got an idea? Say it.'}
+            caption={isCardCompact && hasOutboxMessage ? null : 'Got an idea? Say it.'}
             size={getRecordDotSize(isCompact, hasOutboxMessage)}
           />
         </View>
@@ -57,7 +58,7 @@ export function TodayScreen(): ReactNode {
         {dueReminders.map((reminder) => (
           <DueReminderBanner key={reminder.id} reminder={reminder} />
         ))}
-        <NextActionCard isCompact={isCompact || hasRelinkBanner || dueReminders.length > 0} />
+        <NextActionCard isCompact={isCardCompact} />
         {failureMessage === null && pendingMessage !== null && (
           <OutboxLink label={pendingMessage} onPress={openOutbox} />
         )}
