@@ -3,9 +3,7 @@ import { buildBrands } from '../../dev/fakes/records/buildBrand.ts';
 import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
 import { buildLinkedAccount, buildScheduledPost } from '../../dev/fakes/records/buildPost.ts';
 import { test } from '../browser/support/previewTest.ts';
-
-const saveAccount = (page, account) =>
-  page.evaluate((value) => window.preview.runtime.store.saveValue('account', value), account);
+import { saveAccount } from './previewState.ts';
 
 test('brands', async ({ page, preview }) => {
   const brands = buildBrands(5);

@@ -11,6 +11,15 @@ const waitForDuration = (page, durationMs) =>
     return recorderStatus === 'recording' && recordingDurationMs >= minDurationMs;
   }, durationMs);
 
+/** Waits until the app has requested a held transcription, and answers it. */
+async function finishTranscription(page, result) {
+  await page.waitForFunction(() => window.finishTranscription !== undefined);
+  await page.evaluate((value) => {
+    window.finishTranscription(value);
+    window.finishTranscription = undefined;
+  }, result);
+}
+
 async function redoRecording(page, preview) {
   await preview.pressButton('Redo');
   await preview.pressButton('Start over');
@@ -64,14 +73,25 @@ test('recordings that end early or have no transcript', async ({ page, preview }
   });
   await preview.pressButton('Try again');
   await preview.saveScreenshot('capture-downloading');
-  await page.waitForFunction(() => window.finishTranscription !== undefined);
-  await page.evaluate(() => window.finishTranscription({ status: 'transcribed', words: [] }));
+  await finishTranscription(page, { status: 'transcribed', words: [] });
   await expect(page.getByText('We didn’t hear any words')).toBeVisible();
   await preview.saveScreenshot('capture-no-speech');
 
   await redoRecording(page, preview);
   await preview.pressButton('Stop recording');
   await preview.saveScreenshot('capture-transcribing');
+  await finishTranscription(page, { status: 'unavailable', reason: 'dictationDisabled' });
+  await expect(page.getByText('Dictation is off')).toBeVisible();
+  await preview.saveScreenshot('capture-dictation-off');
+  await page.evaluate(() => {
+    window.preview.runtime.services.speechTranscriber.transcribeFile = async () => ({
+      status: 'unavailable',
+      reason: 'permissionDenied',
+    });
+  });
+  await preview.pressButton('Try again');
+  await expect(page.getByText('Speech recognition is off')).toBeVisible();
+  await preview.saveScreenshot('capture-recognition-denied');
 
   await page.evaluate(() => (window.preview.device.disk.availableByteCount = 1_000_000));
   await preview.pressButton('Redo');
@@ -126,4 +146,27 @@ test('holding the record dot', async ({ page, preview }) => {
   await page.mouse.up();
   await expect(page.getByText('Sound right?')).toBeVisible();
   await expect(page.getByText('Your unsaved idea')).toBeHidden();
+});
+
+test('a transcription and a recording that fail', async ({ page, preview }) => {
+  await preview.openApp({ seed: {}, screenName: 'Capture', params: { mode: 'voice' } });
+  await waitForDuration(page, 1000);
+  // The preview logs the errors that the next steps cause on purpose.
+  page.removeAllListeners('console');
+  await page.evaluate(() => {
+    const { audioRecorder, speechTranscriber } = window.preview.runtime.services;
+    speechTranscriber.transcribeFile = () => Promise.reject(new Error('The recognizer stopped'));
+    audioRecorder.startRecording = () => Promise.reject(new Error('The audio session is in use'));
+  });
+  await preview.pressButton('Stop recording');
+  await expect(page.getByText('Couldn’t transcribe')).toBeVisible();
+  await preview.saveScreenshot('capture-transcription-failed');
+
+  await preview.pressButton('Redo');
+  await preview.pressButton('Start over');
+  await preview.saveScreenshot('capture-recording-failed');
+
+  await page.evaluate(() => (window.preview.device.system.permissionStatuses.speechRecognition = 'denied'));
+  await preview.pressButton('Start recording');
+  await preview.saveScreenshot('capture-speech-denied');
 });

@@ -7,6 +7,7 @@ import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
 import { buildLinkedAccount, buildPost, buildScheduledPost } from '../../dev/fakes/records/buildPost.ts';
 import { buildScriptedIdea, buildVideoHook } from '../../dev/fakes/records/buildScript.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { saveRecord, setOnline } from './previewState.ts';
 
 const CURRENT_TIME = '2027-01-21T09:41:00Z';
 const series = ['Gym myths', 'Lifting after 35'].map((name) => ({ id: crypto.randomUUID(), name }));
@@ -66,9 +67,44 @@ test('idea detail', async ({ page, preview }) => {
   await preview.pressButton('Close');
   await preview.pressButton('Discard');
 
-  await page.evaluate(() => window.preview.device.system.isOnline.setValue(false));
+  await setOnline(page, false);
   await preview.pressButton('Build hooks');
   await page.waitForFunction(() => window.preview.runtime.navigation.getCurrentRoute().name === 'VideoHookDeck');
   await preview.pressButton('Back');
   await preview.saveScreenshot('idea-detail-queued');
+});
+
+test('a published idea with long text and no audio', async ({ page, preview }) => {
+  const video = buildExportedIdea({
+    title: 'The day I dropped 315 in front of the whole gym, and what my coach said next',
+    summary: `${capturedIdea.transcript} `.repeat(4),
+    memo: {
+      audioPath: 'documents/missing.m4a',
+      waveformPath: 'documents/missing.json',
+      durationMs: 24_000,
+      wasInterrupted: false,
+    },
+  });
+  const ideaId = video.idea.id;
+  const post = buildPost({
+    source: buildPostSource(video),
+    state: 'published',
+    publishedAt: '2027-01-20T18:00:00.000Z',
+  });
+  await preview.openApp({ seed: { ideas: [video.idea], posts: [post] }, currentTime: CURRENT_TIME });
+  await preview.openScreen('IdeaDetail', { ideaId });
+  await preview.saveScreenshot('idea-detail-long-text');
+
+  await page.getByRole('button', { name: /^Series/ }).click();
+  await preview.saveScreenshot('idea-series-empty');
+  const manySeries = Array.from({ length: 20 }, (_, index) => ({
+    id: crypto.randomUUID(),
+    name: `Lifting after 35 without pain, season ${index + 1}`,
+  }));
+  await saveRecord(page, 'brands', buildBrand({ series: manySeries }));
+  await preview.saveScreenshot('idea-series-full');
+  await preview.pressButton('Close');
+
+  await page.evaluate((id) => window.preview.runtime.store.deleteRecord('ideas', id), ideaId);
+  await preview.saveScreenshot('idea-deleted');
 });

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { test } from '../browser/support/previewTest.ts';
 
 test('onboarding', async ({ page, preview }) => {
@@ -18,6 +19,12 @@ test('onboarding', async ({ page, preview }) => {
 
   await preview.pressButton('Continue');
   await preview.saveScreenshot('onboarding-frequency');
+  await page.getByRole('slider', { name: 'Posting pace' }).click({ position: { x: 10, y: 22 } });
+  await expect(page.getByLabel('1 post a week')).toBeVisible();
+  for (const name of ['TikTok', 'Reels', 'Shorts']) await page.getByRole('checkbox', { name }).click();
+  await preview.saveScreenshot('onboarding-frequency-empty');
+  await page.getByRole('checkbox', { name: 'TikTok' }).click();
+  for (let count = 1; count < 5; count += 1) await preview.pressButton('More posts');
 
   await preview.pressButton('Continue');
   await page.getByRole('radio', { name: 'Before editing' }).click();

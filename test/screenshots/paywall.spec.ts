@@ -26,6 +26,9 @@ test('paywall', async ({ page, preview, server }) => {
   await preview.pressButton('Get Studio yearly');
   await preview.saveScreenshot('paywall-cancelled');
 
+  await preview.pressButton('Restore purchases');
+  await preview.saveScreenshot('paywall-nothing-to-restore');
+
   await setAccountControls(page, { purchaseStatus: 'purchased' });
   await page.route(`${server.url}/**`, (route) => route.abort());
   await preview.pressButton('Get Studio yearly');

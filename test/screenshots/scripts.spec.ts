@@ -7,11 +7,9 @@ import { buildFilmedIdea } from '../../dev/fakes/records/buildTake.ts';
 import { buildVoiceSignal } from '../../dev/fakes/records/buildVideoHookDeck.ts';
 import { test } from '../browser/support/previewTest.ts';
 import { moveIdeasToReadOnlyBrand } from './moveIdeasToReadOnlyBrand.ts';
+import { saveAccount, saveRecord, setOnline } from './previewState.ts';
 
 const FAILED_RESPONSE = { status: 502, json: { code: 'generationFailed', message: 'No reply' } };
-
-const setOnline = (page, isOnline) =>
-  page.evaluate((value) => window.preview.device.system.isOnline.setValue(value), isOnline);
 
 /** Leaves the next script request unanswered, and returns a function that fails it. */
 async function holdNextRequest(page) {
@@ -20,11 +18,11 @@ async function holdNextRequest(page) {
   return async () => (await heldRoute.promise).fulfill(FAILED_RESPONSE);
 }
 
-async function openScriptSetup(preview) {
-  const videoHook = buildVideoHook();
+async function openScriptSetup(preview, videoHook = buildVideoHook()) {
   const idea = buildIdea({ videoHooks: [videoHook] });
   const params = { ideaId: idea.id, videoHookId: videoHook.id };
   await preview.openApp({ seed: { ideas: [idea] }, screenName: 'ScriptSetup', params });
+  return params;
 }
 
 test('generating and rewriting a script', async ({ page, preview }) => {
@@ -98,6 +96,8 @@ test('editing a filmed script without generations', async ({ page, preview }) =>
   await preview.saveScreenshot('script-editor-editing');
   await preview.pressButton('Add beat');
   await expect(page.getByLabel('Beat 3 text')).toBeFocused();
+  // A browser has no keyboard, whose appearance scrolls the new beat into view on the phone.
+  await page.getByLabel('Beat 3 on-screen text').scrollIntoViewIfNeeded();
   await preview.saveScreenshot('script-editor-new-beat');
   await preview.pressButton('Delete beat');
   await page.getByText('[your number]', { exact: true }).click();
@@ -108,16 +108,48 @@ test('editing a filmed script without generations', async ({ page, preview }) =>
   await preview.pressButton('Rebuild');
   await preview.saveScreenshot('generation-limit');
   const generationUsage = { generationCount: 1000, generationLimit: 1000, resetsAt: '2100-02-04T12:00:00.000Z' };
-  await page.evaluate(
-    (studioAccount) => window.preview.runtime.store.saveValue('account', studioAccount),
-    buildAccount({ tier: 'studio', generationUsage }),
-  );
+  await saveAccount(page, buildAccount({ tier: 'studio', generationUsage }));
   await preview.saveScreenshot('generation-limit-studio');
   await preview.pressButton('Got it');
 
   await page.getByLabel('Beat 2 text').fill('Lift more weight. '.repeat(330));
   await preview.pressButton('Done');
   await preview.saveScreenshot('script-editor-too-long');
+});
+
+test('a script request that waits and is cancelled', async ({ page, preview }) => {
+  const text =
+    'I stretched for [your number] years and still wondered why the first set felt so heavy, until one coach watched me warm up.';
+  const params = await openScriptSetup(preview, buildVideoHook({ type: 'story', text }));
+  await preview.signIn();
+  await preview.saveScreenshot('script-setup-long-text');
+
+  await setOnline(page, false);
+  await preview.pressButton('Write my script');
+  await expect(page.getByText('Offline — queued')).toBeVisible();
+  await preview.openScreen('ScriptSetup', params);
+  await preview.saveScreenshot('script-setup-requested');
+  await preview.pressButton('Close');
+
+  const account = await page.evaluate(() => window.preview.runtime.store.getState().account);
+  await saveAccount(page, { ...account, isSessionExpired: true });
+  await setOnline(page, true);
+  await preview.saveScreenshot('script-sign-in-required');
+
+  await page.evaluate(() => window.preview.runtime.requestQueue.removeRequests(() => true));
+  await preview.saveScreenshot('script-cancelled');
+});
+
+test('a long version history', async ({ preview }) => {
+  const { idea, script } = buildFilmedIdea();
+  const previousVersions = Array.from({ length: 30 }, (_, index) => ({
+    ...script.currentVersion,
+    id: crypto.randomUUID(),
+    origin: ['reshape', 'revoice', 'rebuild'][index % 3],
+  }));
+  const seed = { ideas: [{ ...idea, scripts: [{ ...script, previousVersions }] }] };
+  await preview.openApp({ seed, screenName: 'ScriptHistory', params: { ideaId: idea.id, scriptId: script.id } });
+  await preview.saveScreenshot('script-history-full');
 });
 
 test('a read-only script', async ({ page, preview }) => {
@@ -133,12 +165,18 @@ test('writing a script', async ({ page, preview }) => {
   await openScriptSetup(preview);
   await preview.pressButton('Use my own');
   const scriptField = page.getByRole('textbox', { name: 'Script' });
+  await scriptField.clear();
+  await preview.saveScreenshot('script-write-empty');
   await scriptField.fill('Lift more weight. '.repeat(340));
   await preview.saveScreenshot('script-write-too-long');
   await scriptField.fill(SAMPLE_BEATS.map((beat) => beat.spokenText).join('\n\n'));
   await preview.saveScreenshot('script-write');
   await preview.pressButton('Save script');
   await preview.saveScreenshot('script-editor-written');
+
+  const { x, y } = await page.getByLabel('Beat 2 cue').boundingBox();
+  await page.mouse.click(x, y - 20);
+  await expect(page.getByLabel('Beat 2 cue')).toBeFocused();
 });
 
 test('your voice', async ({ page, preview }) => {
@@ -155,13 +193,8 @@ test('your voice', async ({ page, preview }) => {
   await preview.openApp({ seed: { account: buildAccount() }, screenName: 'Voice' });
   await preview.saveScreenshot('voice-empty');
 
-  await page.evaluate(
-    ({ brand, idea }) => {
-      window.preview.runtime.store.saveRecord('brands', brand);
-      window.preview.runtime.store.saveRecord('ideas', idea);
-    },
-    { brand: buildBrand({ voiceSignals, voiceSamples }), idea: buildIdea() },
-  );
+  await saveRecord(page, 'brands', buildBrand({ voiceSignals, voiceSamples }));
+  await saveRecord(page, 'ideas', buildIdea());
   await preview.saveScreenshot('voice');
   await preview.pressButton('Show the exact voice summary');
   await preview.saveScreenshot('voice-sent-data');

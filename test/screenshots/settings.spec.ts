@@ -7,14 +7,11 @@ import { buildLinkedAccount, buildScheduledPost } from '../../dev/fakes/records/
 import { buildTake } from '../../dev/fakes/records/buildTake.ts';
 import { SAMPLE_PATHS } from '../../dev/fakes/records/samplePaths.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { saveAccount, setOnline } from './previewState.ts';
 
 const CURRENT_TIME = '2027-01-21T09:41:00';
 
 const pressRow = (page, title) => page.getByRole('button', { name: title }).first().click();
-const setOnline = (page, isOnline) =>
-  page.evaluate((value) => window.preview.device.system.isOnline.setValue(value), isOnline);
-const saveAccount = (page, account) =>
-  page.evaluate((value) => window.preview.runtime.store.saveValue('account', value), account);
 
 const STUDIO_ACCOUNT = buildAccount({
   entitlement: {
@@ -83,12 +80,25 @@ test('settings for a subscriber', async ({ page, preview }) => {
   await page.getByLabel('Your friend’s code').fill('bcd-2345');
   await preview.pressButton('Enter code');
   await preview.saveScreenshot('settings-referrals');
+  await saveAccount(page, { ...STUDIO_ACCOUNT, referral: { code: 'MW7KQ24', referredCount: 0, hasEnteredCode: true } });
+  await preview.saveScreenshot('settings-referrals-entered');
+  await saveAccount(page, { ...STUDIO_ACCOUNT, referral: null });
+  await preview.saveScreenshot('settings-referrals-failed');
+  const heldRoute = Promise.withResolvers();
+  await page.route('**/v1/referral*', heldRoute.resolve, { times: 1 });
+  await preview.pressButton('Try again');
+  await preview.saveScreenshot('settings-referrals-loading');
+  await (await heldRoute.promise).abort();
   await preview.pressButton('Back');
 
   await pressRow(page, 'Export or delete data');
   await preview.saveScreenshot('settings-data');
   await pressRow(page, 'Delete my account');
   await preview.saveScreenshot('settings-delete-account');
+  await preview.pressButton('Delete account');
+  await preview.pressButton('Delete');
+  await expect(page.getByText('Not deleted yet')).toBeVisible();
+  await preview.saveScreenshot('settings-delete-account-failed');
   await preview.pressButton('Back');
   await pressRow(page, 'Delete data on this iPhone');
   await setOnline(page, false);
@@ -96,9 +106,10 @@ test('settings for a subscriber', async ({ page, preview }) => {
   await preview.pressButton('Back');
   await preview.pressButton('Back');
 
+  await preview.pressButton('Manage plan');
+  await preview.saveScreenshot('settings-manage-plan-studio');
   const proEntitlement = { ...STUDIO_ACCOUNT.entitlement, tier: 'pro' };
   await saveAccount(page, { ...STUDIO_ACCOUNT, entitlement: proEntitlement });
-  await preview.pressButton('Manage plan');
   await preview.saveScreenshot('settings-manage-plan');
   await preview.pressButton('Close');
 
@@ -143,6 +154,17 @@ test('settings without an account', async ({ page, preview }) => {
   await page.evaluate(() => (window.preview.device.audio.speechModelStatus = 'downloadable'));
   await page.getByRole('radio', { name: 'English (UK)' }).click();
   await preview.saveScreenshot('settings-speech-download');
+  await setOnline(page, false);
+  await preview.saveScreenshot('settings-speech-offline');
+  await setOnline(page, true);
+  await page.evaluate(() => {
+    window.preview.runtime.services.speechTranscriber.installSpeechModel = () => Promise.withResolvers().promise;
+  });
+  await preview.pressButton('Download');
+  await preview.saveScreenshot('settings-speech-downloading');
+  await page.evaluate(() => (window.preview.device.audio.speechModelStatus = 'unsupported'));
+  await page.getByRole('radio', { name: 'English (Australia)' }).click();
+  await preview.saveScreenshot('settings-speech-unsupported');
   await preview.pressButton('Back');
 
   await pressRow(page, 'Storage');

@@ -1,5 +1,5 @@
 import { buildAccount } from '../../dev/fakes/records/buildAccount.ts';
-import { buildBrand, buildPostSlot } from '../../dev/fakes/records/buildBrand.ts';
+import { buildBrand, buildBrands, buildPostSlot } from '../../dev/fakes/records/buildBrand.ts';
 import { buildExportedIdea } from '../../dev/fakes/records/buildCut.ts';
 import { buildFilmSlot } from '../../dev/fakes/records/buildFilmSlot.ts';
 import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
@@ -7,6 +7,7 @@ import { buildLinkedAccount, buildPost, buildScheduledPost } from '../../dev/fak
 import { buildScriptedIdea, buildVideoHook } from '../../dev/fakes/records/buildScript.ts';
 import { buildFilmedIdea } from '../../dev/fakes/records/buildTake.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { saveAccount, saveRecord } from './previewState.ts';
 
 const currentTime = '2027-01-21T09:41:00.000Z';
 const getEveningTime = (day) => new Date(Date.UTC(2027, 0, day, 18)).toISOString();
@@ -21,9 +22,6 @@ const postSlots = [
   buildPostSlot({ scheduledAt: getEveningTime(day), videoHookType, contentType }),
 );
 const brands = [buildBrand({ weekPlans: [{ startDate: '2027-01-18', postSlots }] })];
-
-const saveRecord = (page, collectionName, record) =>
-  page.evaluate(([name, value]) => window.preview.runtime.store.saveRecord(name, value), [collectionName, record]);
 
 test('next actions', async ({ page, preview }) => {
   const posts = [4, 5, 7, 8, 9, 11, 12, 14, 15, 16, 18, 19].map(buildPostOn);
@@ -66,7 +64,7 @@ test('next actions', async ({ page, preview }) => {
     availablePlatforms: ['youtube'],
     linkedAccounts: [buildLinkedAccount({ status: 'expired' })],
   });
-  await page.evaluate((value) => window.preview.runtime.store.saveValue('account', value), account);
+  await saveAccount(page, account);
   await preview.saveScreenshot('today-relink');
 });
 
@@ -84,6 +82,12 @@ test('week plan', async ({ page, preview }) => {
   await saveRecord(page, 'ideas', buildScriptedIdea().idea);
   await saveRecord(page, 'ideas', buildIdea({ title: 'Why I stopped maxing out' }));
   await preview.saveScreenshot('attach-idea');
+  for (let day = 1; day <= 12; day += 1)
+    await saveRecord(page, 'ideas', buildIdea({ title: `Dead hangs, day ${day}` }));
+  await preview.saveScreenshot('attach-idea-full');
+  await page.getByLabel('Search titles').fill('kettlebell');
+  await preview.saveScreenshot('attach-idea-no-match');
+  await page.getByLabel('Search titles').fill('ramp');
   await page.getByRole('radio', { name: 'Ramp-up sets' }).click();
 
   await pressRow('Tell your worst lift');
@@ -121,4 +125,21 @@ test('schedule filming', async ({ page, preview }) => {
   await preview.pressButton('Film next, 11:00 AM. Change time');
   await page.getByLabel('Time', { exact: true }).fill('08:00');
   await preview.saveScreenshot('schedule-filming-past-time');
+});
+
+test('the plan of a read-only brand', async ({ page, preview }) => {
+  const [defaultBrand, extraBrand] = buildBrands(2);
+  const readOnlyBrand = { ...extraBrand, name: 'Northside Physio and Sports Recovery', weekPlans: brands[0].weekPlans };
+  const { idea } = buildScriptedIdea({ brandId: readOnlyBrand.id });
+  await preview.openApp({
+    currentTime,
+    seed: { brands: [defaultBrand, readOnlyBrand], ideas: [idea] },
+    screenName: 'SwitchBrand',
+  });
+  await page.getByRole('radio', { name: readOnlyBrand.name }).click();
+  await preview.openScreen('PostSlot', { postSlotId: postSlots[3].id });
+  await preview.saveScreenshot('post-slot-read-only');
+  await preview.pressButton('Close');
+  await preview.openScreen('ScheduleFilming', { ideaId: idea.id });
+  await preview.saveScreenshot('schedule-filming-read-only');
 });

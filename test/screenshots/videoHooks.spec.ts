@@ -4,6 +4,7 @@ import { buildBrands } from '../../dev/fakes/records/buildBrand.ts';
 import { buildIdea } from '../../dev/fakes/records/buildIdea.ts';
 import { buildVideoHookDeck } from '../../dev/fakes/records/buildVideoHookDeck.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { setOnline } from './previewState.ts';
 
 const LONG_TEXT =
   'Everyone at my gym stretches for ten minutes and then wonders why the first set feels so heavy, so I tried three ramp-up sets for a month, wrote down every lift, and what happened to my squat surprised even the coach who has watched me train for six years.';
@@ -49,10 +50,10 @@ test('waiting for a deck', async ({ page, preview }) => {
   const heldRoute = Promise.withResolvers();
   await page.route('**/v1/generations/video-hooks', heldRoute.resolve, { times: 1 });
 
-  await page.evaluate(() => window.preview.device.system.isOnline.setValue(false));
+  await setOnline(page, false);
   await preview.pressButton('Build hooks');
   await preview.saveScreenshot('hook-deck-offline');
-  await page.evaluate(() => window.preview.device.system.isOnline.setValue(true));
+  await setOnline(page, true);
   await preview.saveScreenshot('hook-deck-loading');
 
   await (await heldRoute.promise).fulfill({ status: 502, json: { code: 'generationFailed', message: 'No reply' } });
@@ -82,4 +83,28 @@ test('the deck of a read-only brand', async ({ page, preview }) => {
   await preview.saveScreenshot('hook-deck-read-only');
   await preview.pressButton('2 kept');
   await preview.saveScreenshot('hooks-kept-read-only');
+});
+
+test('a deck whose cards were all skipped', async ({ preview }) => {
+  const idea = buildIdea({ videoHooks: buildVideoHookDeck(Array(9).fill('skipped')) });
+  await preview.openApp({ seed: { ideas: [idea] }, screenName: 'VideoHookDeck', params: { ideaId: idea.id } });
+  await preview.saveScreenshot('hooks-all-skipped');
+
+  await preview.pressButton('See 9 skipped');
+  for (const { text } of idea.videoHooks.toReversed()) await preview.pressButton(`Keep “${text}”`);
+  await preview.saveScreenshot('hooks-skipped-empty');
+});
+
+test('a deck that the server refuses', async ({ page, preview }) => {
+  const idea = buildIdea();
+  await preview.openApp({
+    seed: { ideas: [idea], account: buildAccount() },
+    screenName: 'VideoHookDeck',
+    params: { ideaId: idea.id },
+  });
+  const json = { code: 'quotaExceeded', message: 'No generations remain', remainingCount: 0 };
+  await page.route('**/v1/generations/video-hooks', (route) => route.fulfill({ status: 402, json }));
+  await preview.pressButton('Build hooks');
+  await preview.pressButton('Not now');
+  await preview.saveScreenshot('hook-deck-quota-exceeded');
 });
