@@ -10,9 +10,11 @@ import {
 const BUFFER_BYTE_COUNT = 8192;
 const FLUSH_INTERVAL_MS = 200;
 
-/** Writes many lines in one system call. The buffer is also flushed when the process exits. */
+/** Writes many lines in one system call. It is synchronous, because exiting would drop a write that is in progress. */
 function createBufferedStdout(): DestinationStream {
-  return createDestination({ sync: false, minLength: BUFFER_BYTE_COUNT, periodicFlush: FLUSH_INTERVAL_MS });
+  const stdout = createDestination({ sync: true, minLength: BUFFER_BYTE_COUNT, periodicFlush: FLUSH_INTERVAL_MS });
+  process.once('exit', () => stdout.flushSync());
+  return stdout;
 }
 
 /**
