@@ -8,17 +8,11 @@ import {
 } from '../../dev/fakes/records/buildPostMetrics.ts';
 import { buildSampleLibrary } from '../../dev/fakes/records/buildSampleLibrary.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { saveAccount, saveRecord, setOnline } from './previewState.ts';
 
 const currentTime = '2027-01-21T09:41:00.000Z';
 const INSIGHTS_TAB = { screenName: 'Tabs', params: { screen: 'Insights' } };
 const LONG_TITLE = 'Everything I got wrong about warming up in six years of lifting heavy before work';
-
-function callStore(page, methodName, ...methodArguments) {
-  return page.evaluate(
-    ([name, values]) => window.preview.runtime.store[name](...values),
-    [methodName, methodArguments],
-  );
-}
 
 const selectTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -64,28 +58,28 @@ test('before there are results', async ({ page, preview }) => {
   await preview.openScreen('WatchTime', {});
   await preview.saveScreenshot('watch-time-locked');
   const linkedAccounts = [buildLinkedAccount()];
-  await callStore(page, 'saveValue', 'account', buildAccount({ tier: 'studio', linkedAccounts }));
+  await saveAccount(page, buildAccount({ tier: 'studio', linkedAccounts }));
   await preview.saveScreenshot('watch-time-empty');
   await preview.pressButton('Back');
   await preview.saveScreenshot('insights-empty');
 
-  await callStore(page, 'saveRecord', 'posts', buildPost({ state: 'published', publishedAt: currentTime }));
+  await saveRecord(page, 'posts', buildPost({ state: 'published', publishedAt: currentTime }));
   await preview.saveScreenshot('insights-manual-only');
-  await callStore(page, 'saveRecord', 'posts', buildMeasuredPost({ title: LONG_TITLE, metrics: null }));
+  await saveRecord(page, 'posts', buildMeasuredPost({ title: LONG_TITLE, metrics: null }));
   await preview.saveScreenshot('insights-pending');
 
   for (const post of buildPostsByVideoHookType({ story: [840], list: [310] })) {
     const metrics = { ...post.metrics, fetchedAt: '2027-01-20T06:00:00.000Z' };
-    await callStore(page, 'saveRecord', 'posts', { ...post, metrics });
+    await saveRecord(page, 'posts', { ...post, metrics });
   }
   await preview.saveScreenshot('insights-stale');
-  await callStore(page, 'saveValue', 'account', buildAccount({ tier: 'studio' }));
+  await saveAccount(page, buildAccount({ tier: 'studio' }));
   await preview.saveScreenshot('insights-unlinked');
-  await callStore(page, 'saveValue', 'account', buildAccount({ tier: 'studio', isSessionExpired: true }));
+  await saveAccount(page, buildAccount({ tier: 'studio', isSessionExpired: true }));
   await selectTab(page, 'Series');
   await preview.saveScreenshot('insights-signed-out-no-series');
   await selectTab(page, 'Hook type');
-  await page.evaluate(() => window.preview.device.system.isOnline.setValue(false));
+  await setOnline(page, false);
   await preview.saveScreenshot('insights-offline');
   await page.getByText(/^Updated/).scrollIntoViewIfNeeded();
   await preview.saveScreenshot('insights-too-early');
@@ -97,9 +91,9 @@ test('watch time', async ({ page, preview }) => {
   const openPost = (platform, index = 0) => preview.openScreen('WatchTime', { postId: listPosts(platform)[index].id });
   await preview.openApp({ seed, currentTime, screenName: 'WatchTime', params: {} });
   await preview.saveScreenshot('watch-time');
-  await callStore(page, 'saveValue', 'account', buildAccount({ tier: 'pro', highestTier: 'studio' }));
+  await saveAccount(page, buildAccount({ tier: 'pro', highestTier: 'studio' }));
   await preview.saveScreenshot('watch-time-read-only');
-  await callStore(page, 'saveValue', 'account', seed.account);
+  await saveAccount(page, seed.account);
   await selectTab(page, /−8%/);
   await scrubChart(page, 'Viewers still watching', 0.3);
   await preview.saveScreenshot('watch-time-scrubbed');
@@ -123,18 +117,21 @@ test('watch time', async ({ page, preview }) => {
     positionRatio: index / 4,
     viewerRatio,
   }));
-  await callStore(page, 'saveRecord', 'posts', {
+  await saveRecord(page, 'posts', {
     ...listPosts('x')[0],
     metrics: buildPostMetrics({ viewCount: 20, retentionCurve }),
   });
   await openPost('x');
   await preview.saveScreenshot('watch-time-too-early');
   await openPost('youtube', 1);
-  await callStore(page, 'deleteRecord', 'ideas', listPosts('youtube')[1].source.ideaId);
+  await page.evaluate(
+    (ideaId) => window.preview.runtime.store.deleteRecord('ideas', ideaId),
+    listPosts('youtube')[1].source.ideaId,
+  );
   await preview.saveScreenshot('watch-time-deleted');
 
   const [instagramPost] = listPosts('instagram');
-  await callStore(page, 'saveRecord', 'posts', {
+  await saveRecord(page, 'posts', {
     ...instagramPost,
     metrics: { ...instagramPost.metrics, averageWatchMs: null },
   });

@@ -10,6 +10,7 @@ import {
 } from '../../dev/fakes/records/buildPost.ts';
 import { SAMPLE_PATHS } from '../../dev/fakes/records/samplePaths.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { saveAccount, setOnline } from './previewState.ts';
 
 const currentTime = '2027-01-21T16:41:00.000Z';
 const PLATFORMS = ['tiktok', 'instagram', 'youtube', 'x'];
@@ -59,8 +60,6 @@ function buildLinkedUser(linkOverrides = {}) {
 }
 
 const buildDrafts = (source) => PLATFORMS.map((platform) => buildPost({ source, platform, ...DRAFT_TEXTS[platform] }));
-const setOnline = (page, isOnline) =>
-  page.evaluate((value) => window.preview.device.system.isOnline.setValue(value), isOnline);
 const goBack = (page) => page.evaluate(() => window.preview.runtime.navigation.goBack());
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 const waitForHeading = (page, name) =>
@@ -304,7 +303,7 @@ test('long text, a duplicate post and an expired session', async ({ page, previe
   await preview.saveScreenshot('post-details-long-text');
   await goBack(page);
   await preview.pressButton('Going out');
-  await page.evaluate((value) => window.preview.runtime.store.saveValue('account', value), {
+  await saveAccount(page, {
     ...account,
     isSessionExpired: true,
   });

@@ -5,6 +5,7 @@ import { buildExportedIdea } from '../../dev/fakes/records/buildCut.ts';
 import { buildReviewComment, buildReviewLink } from '../../dev/fakes/records/buildReviewLink.ts';
 import { SAMPLE_COMMENTS } from '../browser/support/createSampleReviewLink.ts';
 import { test } from '../browser/support/previewTest.ts';
+import { saveRecord, setOnline } from './previewState.ts';
 
 const EDITOR_TIMEOUT_MS = 60_000;
 const SAMPLE_TAKE_DURATION_MS = 30_700;
@@ -15,8 +16,6 @@ const WORDS = [
 
 const pauseCut = (page) =>
   page.getByRole('button', { name: 'Pause', exact: true }).click({ timeout: EDITOR_TIMEOUT_MS });
-const setOnline = (page, isOnline) =>
-  page.evaluate((value) => window.preview.device.system.isOnline.setValue(value), isOnline);
 
 function updateRecord(page, collectionName, id, changes) {
   return page.evaluate(
@@ -140,7 +139,7 @@ test('reading review comments', async ({ page, preview }) => {
     decision: { ...decision, status: 'approved', authorName },
     comments: [buildReviewComment({ authorName, text: `See https://example.com/${'a'.repeat(40)}` })],
   });
-  await page.evaluate((record) => window.preview.runtime.store.saveRecord('reviewLinks', record), expiredLink);
+  await saveRecord(page, 'reviewLinks', expiredLink);
   await preview.pressButton('Review link');
   await preview.saveScreenshot('review-expired-with-earlier-link');
 
