@@ -7,6 +7,7 @@ import { commonStyles } from '../design-system/commonStyles.ts';
 import { Icon } from '../design-system/Icon.tsx';
 import { IconButton } from '../design-system/IconButton.tsx';
 import { radii, spacing } from '../design-system/layout.ts';
+import { Slider } from '../design-system/Slider.tsx';
 import { Text } from '../design-system/Text.tsx';
 import { useTheme } from '../design-system/theme.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../design-system/typography.ts';
@@ -16,7 +17,6 @@ import { useServices } from '../device/useServices.ts';
 import type { FilePath } from '../domain/filePath.ts';
 import { formatDuration } from '../domain/formatDuration.ts';
 import { isVideoMissing } from '../operations/takes/isVideoMissing.ts';
-import { AdjustableSlider } from './AdjustableSlider.tsx';
 import { usePauseWhenHidden } from './usePauseWhenHidden.ts';
 
 type TakePlayerProps = {
@@ -69,7 +69,7 @@ function StoredVideoPlayer({
         <Text variant="footnote" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.time}>
           {formatDuration(positionMs)}
         </Text>
-        <AdjustableSlider
+        <Slider
           accessibilityLabel="Playback position"
           valueText={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
           value={positionMs}

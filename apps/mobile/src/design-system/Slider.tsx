@@ -1,10 +1,14 @@
 import SystemSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { applyOpacity } from './colors.ts';
 import { MIN_TOUCH_SIZE } from './layout.ts';
 import { useTheme } from './theme.tsx';
 import { useActionRunner } from './useActionRunner.ts';
+
+/** The most VoiceOver swipes from one end of the range to the other. */
+const MAX_ADJUSTMENT_COUNT = 30;
 
 type SliderProps = {
   accessibilityLabel: string;
@@ -21,6 +25,7 @@ type SliderProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** A wrapper view serves VoiceOver, because the native slider's element neither is adjustable nor forwards increments. */
 export function Slider({
   accessibilityLabel,
   valueText,
@@ -33,21 +38,40 @@ export function Slider({
 }: SliderProps): ReactNode {
   const { colors } = useTheme();
   const runAction = useActionRunner();
+
+  function adjustValue(direction: 1 | -1): void {
+    const { value, minimumValue, maximumValue } = rangeProps;
+    const stepCount = Math.ceil((maximumValue - minimumValue) / step / MAX_ADJUSTMENT_COUNT);
+    const newValue = clamp(value + direction * stepCount * step, minimumValue, maximumValue);
+    runAction(() => onValueChange(newValue));
+    runAction(() => onSlidingComplete?.(newValue));
+  }
+
   return (
-    <SystemSlider
-      {...rangeProps}
-      accessibilityLabel={accessibilityLabel}
-      accessibilityValue={{ text: valueText }}
-      step={step}
-      tapToSeek
-      thumbSize={thumbSize}
-      thumbTintColor={colors.textPrimary}
-      minimumTrackTintColor={colors.textPrimary}
-      maximumTrackTintColor={applyOpacity(colors.textPrimary, 0.24)}
-      onValueChange={(value) => runAction(() => onValueChange(value))}
-      onSlidingComplete={(value) => runAction(() => onSlidingComplete?.(value))}
-      style={[styles.slider, style]}
-    />
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={accessibilityLabel}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => adjustValue(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      style={style}
+    >
+      <View aria-hidden>
+        <SystemSlider
+          {...rangeProps}
+          step={step}
+          tapToSeek
+          thumbSize={thumbSize}
+          thumbTintColor={colors.textPrimary}
+          minimumTrackTintColor={colors.textPrimary}
+          maximumTrackTintColor={applyOpacity(colors.textPrimary, 0.24)}
+          onValueChange={(value) => runAction(() => onValueChange(value))}
+          onSlidingComplete={(value) => runAction(() => onSlidingComplete?.(value))}
+          style={styles.slider}
+        />
+      </View>
+    </View>
   );
 }
 

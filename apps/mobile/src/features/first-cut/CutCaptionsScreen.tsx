@@ -2,13 +2,13 @@ import { OUTPUT_HEIGHT } from '@creator/video-editing';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AdjustableSlider } from '../../components/AdjustableSlider.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { GroupedList } from '../../design-system/GroupedList.tsx';
 import { SCREEN_MARGIN, spacing } from '../../design-system/layout.ts';
 import { NavigationBar } from '../../design-system/NavigationBar.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Screen } from '../../design-system/Screen.tsx';
+import { Slider } from '../../design-system/Slider.tsx';
 import { SwitchRow } from '../../design-system/SwitchRow.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { CAPTION_OFFSET_LIMITS, type CaptionSettings } from '../../domain/captionSettings.ts';
@@ -53,7 +53,7 @@ function CaptionsEditor(): ReactNode {
           {hasWords && (
             <Row gap={spacing.lg} style={styles.positionRow}>
               <Text>Position</Text>
-              <AdjustableSlider
+              <Slider
                 accessibilityLabel="Caption position"
                 valueText={`${Math.round((100 * bottomOffset) / OUTPUT_HEIGHT)}% from the bottom`}
                 value={bottomOffset}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AdjustableSlider } from '../../components/AdjustableSlider.tsx';
 import { commonStyles } from '../../design-system/commonStyles.ts';
 import { spacing } from '../../design-system/layout.ts';
 import { Row } from '../../design-system/Row.tsx';
+import { Slider } from '../../design-system/Slider.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import { FONT_SIZE_RANGE, WORDS_PER_MINUTE_RANGE } from '../../domain/teleprompterSettings.ts';
@@ -49,7 +49,7 @@ export function SettingSlider({ prompter, settingName }: SettingSliderProps): Re
           </Text>
         )}
       </View>
-      <AdjustableSlider
+      <Slider
         {...range}
         accessibilityLabel={label}
         valueText={`${value} ${spokenUnit}${isMeasuredRate ? ', your pace' : ''}`}

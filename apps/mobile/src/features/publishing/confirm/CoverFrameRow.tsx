@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AdjustableSlider } from '../../../components/AdjustableSlider.tsx';
 import { commonStyles } from '../../../design-system/commonStyles.ts';
 import { radii, spacing } from '../../../design-system/layout.ts';
 import { ListRow } from '../../../design-system/ListRow.tsx';
 import { Row } from '../../../design-system/Row.tsx';
+import { Slider } from '../../../design-system/Slider.tsx';
 import { Text } from '../../../design-system/Text.tsx';
 import type { PlayerHandle } from '../../../device/PlayerProps.ts';
 import { useServices } from '../../../device/useServices.ts';
@@ -39,7 +39,7 @@ function CoverFramePicker({ cutExport, choices: { coverTimeMs }, onChange }: Cov
         <Text variant="footnote" color="textSecondary">
           Drag to the frame that people see on your profile.
         </Text>
-        <AdjustableSlider
+        <Slider
           accessibilityLabel="Cover frame time"
           valueText={formatDuration(coverTimeMs)}
           value={coverTimeMs}
