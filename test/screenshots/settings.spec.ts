@@ -165,6 +165,11 @@ test('settings without an account', async ({ page, preview }) => {
   await page.evaluate(() => (window.preview.device.audio.speechModelStatus = 'unsupported'));
   await page.getByRole('radio', { name: 'English (Australia)' }).click();
   await preview.saveScreenshot('settings-speech-unsupported');
+  await page.evaluate(() => {
+    window.preview.runtime.services.speechTranscriber.getSpeechModelStatus = () => Promise.withResolvers().promise;
+  });
+  await page.getByRole('radio', { name: 'English (UK)' }).click();
+  await preview.saveScreenshot('settings-speech-checking');
   await preview.pressButton('Back');
 
   await pressRow(page, 'Storage');
