@@ -25,5 +25,6 @@ export function writeFakeVideoHooks({ summary }: VideoHooksRequest, variantIndex
       type,
       text: variants[type][variantIndex % variants[type].length] ?? '',
     })),
+    title: `My take on ${topic}`,
   };
 }

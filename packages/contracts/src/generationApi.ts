@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ApiRoute } from './apiRoute.ts';
-import { MAX_BEAT_COUNT, MAX_SCRIPT_WORD_COUNT, MAX_SUMMARY_LENGTH } from './limits.ts';
+import { MAX_BEAT_COUNT, MAX_IDEA_TITLE_LENGTH, MAX_SCRIPT_WORD_COUNT, MAX_SUMMARY_LENGTH } from './limits.ts';
 import { nicheSchema } from './niches.ts';
 import { platformSchema } from './platforms.ts';
 import { postTextSchema } from './postsApi.ts';
@@ -43,7 +43,12 @@ export const generateVideoHooksRoute = {
   path: '/v1/generations/video-hooks',
   access: 'signedIn',
   body: generationContextSchema,
-  response: z.object({ videoHooks: z.array(videoHookTextSchema).length(9), generationUsage: generationUsageSchema }),
+  response: z.object({
+    videoHooks: z.array(videoHookTextSchema).length(9),
+    /** A title for the idea, or null when the model wrote no usable one. */
+    title: createTextSchema(MAX_IDEA_TITLE_LENGTH).min(1).nullable(),
+    generationUsage: generationUsageSchema,
+  }),
 } as const satisfies ApiRoute;
 
 export const generateScriptRoute = {

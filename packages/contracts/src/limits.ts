@@ -1,5 +1,6 @@
 export const MAX_MEMO_DURATION_MS = 3 * 60_000;
 export const MAX_TRANSCRIPT_LENGTH = 10_000;
+export const MAX_IDEA_TITLE_LENGTH = 100;
 export const MAX_SUMMARY_LENGTH = 800;
 export const MAX_BEAT_COUNT = 30;
 export const MAX_SCRIPT_WORD_COUNT = 1000;

@@ -9,7 +9,7 @@ export type VideoHooksRequest = RouteInput<typeof generateVideoHooksRoute>['body
 export type ScriptRequest = RouteInput<typeof generateScriptRoute>['body'];
 export type PostDraftsRequest = RouteInput<typeof generatePostDraftsRoute>['body'];
 
-export type VideoHooksReply = Pick<RouteResponse<typeof generateVideoHooksRoute>, 'videoHooks'>;
+export type VideoHooksReply = Pick<RouteResponse<typeof generateVideoHooksRoute>, 'videoHooks' | 'title'>;
 export type ScriptReply = Pick<RouteResponse<typeof generateScriptRoute>, 'beats'>;
 export type PostDraftsReply = Pick<RouteResponse<typeof generatePostDraftsRoute>, 'postDrafts'>;
 

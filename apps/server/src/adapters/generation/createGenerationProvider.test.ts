@@ -9,7 +9,7 @@ import {
 } from '../../../test/generationRequests.ts';
 import { setUpModelServer } from '../../../test/setUpModelServer.ts';
 
-const VIDEO_HOOKS_OUTPUT = { videoHooks: [{ text: 'Skip the mat.', type: 'howTo' }] };
+const VIDEO_HOOKS_OUTPUT = { videoHooks: [{ text: 'Skip the mat.', type: 'howTo' }], title: 'Warm-ups' };
 const FIRST_ATTEMPT = { signal: new AbortController().signal, previousDefect: null };
 const { createProvider, setResponses, receivedRequests } = await setUpModelServer();
 
@@ -42,9 +42,18 @@ describe.each(['anthropic', 'openai-compatible'])('the %s protocol', (protocol) 
   it.each(['HOWTO', 'How-To', 'how_to'])('reads the type "%s" as howTo', async (type) => {
     const { reply } = await generateVideoHooks(
       protocol,
-      buildModelReply({ videoHooks: [{ text: 'Skip the mat.', type }] }),
+      buildModelReply({ ...VIDEO_HOOKS_OUTPUT, videoHooks: [{ text: 'Skip the mat.', type }] }),
     );
     expect(reply).toEqual(VIDEO_HOOKS_OUTPUT);
+  });
+
+  it.each([
+    ['is blank', ' '],
+    ['is too long', 'a'.repeat(101)],
+    ['has a placeholder', '[your number] warm-ups'],
+  ])('returns video hooks without a title that %s', async (_description, title) => {
+    const { reply } = await generateVideoHooks(protocol, buildModelReply({ ...VIDEO_HOOKS_OUTPUT, title }));
+    expect(reply).toEqual({ ...VIDEO_HOOKS_OUTPUT, title: null });
   });
 
   it('reads a platform in any letter case', async () => {
@@ -57,7 +66,10 @@ describe.each(['anthropic', 'openai-compatible'])('the %s protocol', (protocol) 
   });
 
   it('fails on an unknown type', async () => {
-    const response = buildModelReply({ videoHooks: [{ text: 'Skip the mat.', type: 'riddle' }] });
+    const response = buildModelReply({
+      ...VIDEO_HOOKS_OUTPUT,
+      videoHooks: [{ text: 'Skip the mat.', type: 'riddle' }],
+    });
     expect((await generateVideoHooks(protocol, response)).status).toBe('failed');
   });
 

@@ -1,5 +1,6 @@
 // The schemas have no length or count constraints, which Anthropic rejects; the caller checks those.
 // An item never ends in long free text, after which some models close the array early.
+import { generateVideoHooksRoute } from '@creator/contracts/generationApi';
 import { parseHashtags } from '@creator/contracts/platformRules';
 import { platformSchema } from '@creator/contracts/platforms';
 import { videoHookTypeSchema } from '@creator/contracts/videoHookTypes';
@@ -23,10 +24,17 @@ function normalizeHashtags(items: string[]): string[] {
   return parseHashtags(items.map((item) => item.replace(/\s/g, '')).join(' '));
 }
 
+/** The app already has a title, so an unusable one, such as one with a placeholder, is not worth a retry. */
+function discardUnusableTitle(title: string | null): string | null {
+  const isValid = generateVideoHooksRoute.response.shape.title.safeParse(title).success;
+  return isValid && !title?.includes('[') ? title : null;
+}
+
 const textSchema = z.string().trim();
 
 export const videoHooksOutputSchema = z.object({
   videoHooks: z.array(z.object({ text: textSchema, type: createLenientEnumSchema(videoHookTypeSchema.options) })),
+  title: textSchema.nullable().overwrite(discardUnusableTitle),
 });
 
 export const scriptOutputSchema = z.object({

@@ -7,6 +7,7 @@ import { VIDEO_HOOK_GUIDES } from './videoHookGuides.ts';
 import { listKeepRateDirections } from './voiceDirections.ts';
 
 const MAX_VIDEO_HOOK_WORD_COUNT = 12;
+const MAX_TITLE_WORD_COUNT = 7;
 
 function listTypeDirections(type: VideoHookType, { niche, voiceSummary }: VideoHooksRequest): string[] {
   const { guidance, examples, counterexample } = VIDEO_HOOK_GUIDES[type];
@@ -29,6 +30,7 @@ export function buildVideoHooksPrompt(request: VideoHooksRequest): Prompt {
       'The creator compares all nine, so give each its own angle and its own first words. No emoji, hashtags, type labels or surrounding quotation marks.',
       'A pattern shows an angle that suits this audience. Use it only where it fits the idea, reword it freely, and never output its {slots}. Its events and results are illustrations that did not happen to this creator.',
       PLACEHOLDER_RULE,
+      `Also write a title of at most ${describeLength(MAX_TITLE_WORD_COUNT, request.language)}, by which the creator recognizes the idea in their own list. It plainly names the subject, without a tease, a placeholder or a final period.`,
     ],
     hook_types: videoHookTypeSchema.options.flatMap((type) => listTypeDirections(type, request)),
   });
