@@ -35,5 +35,5 @@ it('saves a Pro user’s sixth idea', async () => {
   await renderApp(runtime);
   await recordMemo(device, 'Stop stretching before you lift.');
   await pressButton('Save idea');
-  expect(store.getState().ideas.size).toBe(6);
+  await waitFor(() => expect(store.getState().ideas.size).toBe(6));
 });

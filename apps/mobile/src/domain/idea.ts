@@ -25,9 +25,13 @@ export const ideaSchema = z.object({
   /** The BCP 47 tag of the language that it was spoken or typed in. */
   locale: z.string(),
   title: z.string(),
+  /** While this is false, the first deck of video hooks replaces the title. */
+  isTitleEdited: z.boolean(),
   transcript: z.string(),
   /** The distilled idea: the only part of the transcript that generation receives. */
   summary: z.string(),
+  /** While this is false, editing the transcript replaces the summary. */
+  isSummaryEdited: z.boolean(),
   memo: memoSchema.nullable(),
   videoHooks: z.array(videoHookSchema),
   scripts: z.array(scriptSchema),

@@ -1,4 +1,4 @@
-import { MAX_SUMMARY_LENGTH, MAX_TRANSCRIPT_LENGTH } from '@creator/contracts/limits';
+import { MAX_IDEA_TITLE_LENGTH, MAX_SUMMARY_LENGTH, MAX_TRANSCRIPT_LENGTH } from '@creator/contracts/limits';
 import { formatCount } from './formatCount.ts';
 import type { Idea } from './idea.ts';
 import { sanitizeText } from './sanitizeText.ts';
@@ -6,7 +6,7 @@ import { sanitizeText } from './sanitizeText.ts';
 export type IdeaText = Pick<Idea, 'title' | 'summary' | 'transcript'>;
 
 const MAX_LENGTHS: Record<keyof IdeaText, number> = {
-  title: 100,
+  title: MAX_IDEA_TITLE_LENGTH,
   summary: MAX_SUMMARY_LENGTH,
   transcript: MAX_TRANSCRIPT_LENGTH,
 };

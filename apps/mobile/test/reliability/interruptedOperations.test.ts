@@ -83,7 +83,7 @@ const OPERATIONS = {
   'discarding a memo': { prepare: recordMemo, run: discardDraft },
   'saving an idea': {
     prepare: recordMemo,
-    run: (runtime) => saveDraftAsIdea(runtime, runtime.store.getState().captureDraft),
+    run: saveDraftAsIdea,
     verify: ({ store }) => {
       const { ideas, captureDraft, lifetimeCounts } = store.getState();
       expect([ideas.size, lifetimeCounts.ideaCount]).toEqual(captureDraft ? [1, 1] : [2, 2]);

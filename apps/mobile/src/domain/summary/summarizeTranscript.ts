@@ -1,65 +1,36 @@
-import { MAX_SUMMARY_LENGTH } from '@creator/contracts/limits';
-import { sanitizeText } from '../sanitizeText.ts';
-import { extractSentences } from './extractSentences.ts';
-import { getLanguageRules } from './getLanguageRules.ts';
-import { proposeTitle } from './proposeTitle.ts';
-import { removeDigressions } from './removeDigressions.ts';
-import { scoreSentences, type ScoredSentence } from './scoreSentences.ts';
-import { shortenText } from './shortenText.ts';
+import { countWords } from '@creator/contracts/scripts';
+import { MAX_SENTENCE_WORD_COUNT, type ExtractedIdea } from './ExtractedIdea.ts';
+import { formatSentence, formatTitle } from './formatText.ts';
+import { removeRepetitions } from './removeRepetitions.ts';
+import { extractIdeaWithRules } from './rules/extractIdeaWithRules.ts';
+import { selectSentences } from './selectSentences.ts';
+import { splitIntoLines } from './splitIntoLines.ts';
+import { extractIdeaWithTagger } from './tagger/extractIdeaWithTagger.ts';
 
-const WEIGHTS = {
-  topic: 3,
-  conclusion: 1.5,
-  thought: 1.5,
-  interjection: 0,
-  continuation: 0,
-  fact: 1.25,
-  claim: 0.75,
-  first: 0.75,
-};
-const FALLBACK_TITLE = 'Untitled idea';
+async function extractIdea(lines: string[], locale: string, signal?: AbortSignal): Promise<ExtractedIdea> {
+  const wholeText = { title: lines[0] ?? '', sentences: lines };
+  // A list was typed, so none of it is rambling.
+  if (lines.length > 1 && lines.every((line) => countWords(line) <= MAX_SENTENCE_WORD_COUNT)) return wholeText;
 
-function calculateImportance(sentence: ScoredSentence, index: number): number {
-  let importance = sentence.centrality;
-  if (sentence.marker) importance += WEIGHTS[sentence.marker];
-  if (sentence.hasFact) importance += WEIGHTS.fact;
-  if (sentence.isClaim) importance += WEIGHTS.claim;
-  if (index === 0) importance += WEIGHTS.first;
-  return importance;
+  const text = lines.join('\n');
+  const [language = ''] = locale.toLowerCase().split(/[-_]/);
+  const englishIdea = language === 'en' ? await extractIdeaWithTagger(text, signal) : null;
+  const { title, sentences } = englishIdea ?? extractIdeaWithRules(text, language);
+  return sentences.length > 0 ? { title, sentences: removeRepetitions(sentences) } : wholeText;
 }
 
-/** The most important sentences that fit in a summary, once each, in their spoken order. */
-function selectSentences(sentences: readonly ScoredSentence[]): string[] {
-  const candidates = sentences
-    .map((sentence, index) => ({
-      index,
-      text: shortenText(sentence.text, MAX_SUMMARY_LENGTH),
-      importance: calculateImportance(sentence, index),
-    }))
-    .sort((left, right) => right.importance - left.importance);
-
-  const selection: typeof candidates = [];
-  let remainingLength = MAX_SUMMARY_LENGTH;
-  for (const candidate of candidates) {
-    if (candidate.text.length > remainingLength || selection.some(({ text }) => text === candidate.text)) continue;
-    selection.push(candidate);
-    remainingLength -= candidate.text.length + ' '.length;
-  }
-  return selection.sort((left, right) => left.index - right.index).map(({ text }) => text);
-}
-
-/** Distills a memo or typed idea. It only removes words, so every name and number in the result is the speaker's. */
-export function summarizeTranscript(transcript: string, locale: string): { title: string; summary: string } {
-  const rules = getLanguageRules(locale);
-  const extractedSentences = removeDigressions(extractSentences(transcript, rules), rules);
-  const sentences = scoreSentences(
-    extractedSentences.length > 0 ? extractedSentences : [{ text: sanitizeText(transcript), marker: null }],
-    rules,
-  );
-  return {
-    title: proposeTitle(sentences, rules) || FALLBACK_TITLE,
-    summary: selectSentences(sentences)
-      .join(' ')
-      .replace(/(?<=[。！？]) /g, ''),
-  };
+/**
+ * Distills a memo or typed idea. It only removes words, so every name and number in the result is the speaker's.
+ * `transcript` must not be blank, and `locale` is a BCP 47 tag. Aborting rejects with the signal's reason.
+ */
+export async function summarizeTranscript(
+  transcript: string,
+  locale: string,
+  signal?: AbortSignal,
+): Promise<{ title: string; summary: string }> {
+  const idea = await extractIdea(splitIntoLines(transcript), locale, signal);
+  signal?.throwIfAborted();
+  const title = formatTitle(idea.title);
+  const sentences = selectSentences(idea.sentences.map(formatSentence), title);
+  return { title, summary: sentences.join(' ').replace(/(?<=[。！？]) /g, '') };
 }

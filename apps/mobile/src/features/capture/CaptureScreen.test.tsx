@@ -29,6 +29,11 @@ const waitForRecorder = ({ device }, status) => waitFor(() => expect(device.audi
 const waitForRoute = ({ runtime }, name) => waitFor(() => expect(runtime.navigation.getCurrentRoute().name).toBe(name));
 const listIdeas = ({ store }) => [...store.getState().ideas.values()];
 
+async function saveIdea(context) {
+  await pressButton('Save idea');
+  await waitForRoute(context, 'IdeaDetail');
+}
+
 async function startRecording(context) {
   const app = await openCapture(context);
   await waitForRecorder(context, 'recording');
@@ -49,8 +54,7 @@ describe('recording', () => {
     const context = createContext();
     await recordMemo(context);
     await fireEvent.changeText(screen.getByDisplayValue(SPOKEN_TEXT), 'Um, skip the mat and load the barbell.');
-    await pressButton('Save idea');
-    await waitForRoute(context, 'IdeaDetail');
+    await saveIdea(context);
     expect(listIdeas(context)).toMatchObject([
       {
         title: 'Skip the mat and load the barbell',
@@ -145,7 +149,7 @@ describe('a memo without a transcript', () => {
     context.device.audio.transcriptionResult = { status: 'unavailable', reason: 'unsupportedLocale' };
     await recordMemo(context);
     await fireEvent.changeText(screen.getByPlaceholderText('Type your idea'), 'Skip the mat');
-    await pressButton('Save idea');
+    await saveIdea(context);
     expect(listIdeas(context)).toMatchObject([{ transcript: 'Skip the mat', memo: { durationMs: 20_000 } }]);
   });
 
@@ -207,7 +211,7 @@ describe('typing', () => {
     context.device.system.clock.setCurrentTime('2027-01-20T09:00:00Z');
     await openCapture(context, { mode: 'text', postSlotId: postSlot.id });
     await fireEvent.changeText(await screen.findByLabelText('Your idea'), 'Skip the mat');
-    await pressButton('Save idea');
+    await saveIdea(context);
     const { weekPlans } = selectActiveBrand(context.store.getState());
     expect(findPostSlot(weekPlans, postSlot.id).ideaId).toBe(listIdeas(context)[0].id);
   });
@@ -223,7 +227,7 @@ describe('a draft that is opened in the second brand', () => {
     const context = createContext({ brands, profile, account: buildAccount({ tier }), captureDraft: TYPED_DRAFT });
     await openCapture(context);
     await screen.findByText(`Saves to ${expectedBrandName}, on this phone`);
-    await pressButton('Save idea');
+    await saveIdea(context);
     expect(context.store.getState().brands.get(listIdeas(context)[0].brandId).name).toBe(expectedBrandName);
   });
 });
@@ -232,7 +236,7 @@ describe('the free limit', () => {
   it('counts a saved idea', async () => {
     const context = createContext();
     await recordMemo(context);
-    await pressButton('Save idea');
+    await saveIdea(context);
     expect(context.store.getState().lifetimeCounts.ideaCount).toBe(1);
   });
 
@@ -246,7 +250,7 @@ describe('the free limit', () => {
   it('does not block a draft that was started earlier', async () => {
     const context = createContext({ lifetimeCounts: USED_FREE_IDEAS, captureDraft: TYPED_DRAFT });
     await openCapture(context);
-    await pressButton('Save idea');
+    await saveIdea(context);
     expect(listIdeas(context)).toHaveLength(1);
   });
 });

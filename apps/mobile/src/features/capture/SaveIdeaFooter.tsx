@@ -4,7 +4,7 @@ import { commonStyles } from '../../design-system/commonStyles.ts';
 import { ErrorText } from '../../design-system/ErrorText.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
-import type { Action } from '../../design-system/useActionRunner.ts';
+import { usePendingAction } from '../../design-system/usePendingAction.ts';
 import { findIdeaTextProblem } from '../../domain/ideaText.ts';
 import { useAppState } from '../../store/useAppState.ts';
 import { useTargetBrand } from './useTargetBrand.ts';
@@ -14,7 +14,7 @@ type SaveIdeaFooterProps = {
   note?: string;
   isDisabled?: boolean;
   secondaryButton?: ReactNode;
-  onSave: Action;
+  onSave: () => Promise<void>;
 };
 
 /** A length error shows here, because the end of a long text is far off the screen. */
@@ -25,6 +25,7 @@ export function SaveIdeaFooter({
   secondaryButton,
   onSave,
 }: SaveIdeaFooterProps): ReactNode {
+  const { isPending: isSaving, startAction: saveIdea } = usePendingAction(onSave);
   const targetBrand = useTargetBrand();
   const hasSeveralBrands = useAppState(({ brands }) => brands.size > 1);
   const visibleNote = hasSeveralBrands ? `Saves to ${targetBrand.name}, on this phone` : note;
@@ -44,7 +45,8 @@ export function SaveIdeaFooter({
         <Button
           label="Save idea"
           isDisabled={isDisabled || problem !== null}
-          onPress={onSave}
+          isLoading={isSaving}
+          onPress={saveIdea}
           style={commonStyles.fill}
         />
       </Row>

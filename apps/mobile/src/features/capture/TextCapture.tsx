@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../design-system/layout.ts';
 import { Screen } from '../../design-system/Screen.tsx';
 import { useTheme } from '../../design-system/theme.tsx';
-import type { Action } from '../../design-system/useActionRunner.ts';
 import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
 import { CaptureBanner } from './CaptureBanner.tsx';
 import { DraftTextField } from './DraftTextField.tsx';
@@ -13,7 +12,7 @@ import { SlotPrompt } from './SlotPrompt.tsx';
 import type { CaptureSession } from './useCaptureSession.ts';
 import { usePostSlot } from './usePostSlot.ts';
 
-type TextCaptureProps = { header: ReactNode; session: CaptureSession; onSave: Action };
+type TextCaptureProps = { header: ReactNode; session: CaptureSession; onSave: () => Promise<void> };
 
 export function TextCapture({ header, session, onSave }: TextCaptureProps): ReactNode {
   const { colors } = useTheme();

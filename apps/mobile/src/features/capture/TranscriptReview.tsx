@@ -42,7 +42,7 @@ type TranscriptReviewProps = {
   memo: Memo;
   onClose: Action;
   onRedo: Action;
-  onSave: Action;
+  onSave: () => Promise<void>;
 };
 
 export function TranscriptReview({ session, draft, memo, onClose, onRedo, onSave }: TranscriptReviewProps): ReactNode {

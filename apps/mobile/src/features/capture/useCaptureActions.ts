@@ -17,7 +17,7 @@ type CaptureActions = {
   selectMode: (mode: CaptureMode) => Promise<void>;
   redoRecording: () => Promise<void>;
   closeCapture: () => Promise<void>;
-  saveIdea: () => void;
+  saveIdea: () => Promise<void>;
 };
 
 /** The actions that end a recording or a draft. Each asks before it deletes the user's work. */
@@ -65,13 +65,12 @@ export function useCaptureActions(session: CaptureSession): CaptureActions {
       if (navigation.isFocused()) navigation.goBack();
     },
 
-    saveIdea: () => {
-      const { captureDraft, profile } = runtime.store.getState();
-      if (!captureDraft) return;
-      if (targetBrand.id !== profile?.activeBrandId) switchBrand(runtime, targetBrand.id);
-      saveDraftAsIdea(runtime, captureDraft);
+    saveIdea: async () => {
+      if (targetBrand.id !== runtime.store.getState().profile?.activeBrandId) switchBrand(runtime, targetBrand.id);
+      const ideaId = await saveDraftAsIdea(runtime);
+      if (ideaId === null || !navigation.isFocused()) return;
       playHaptic('success');
-      navigation.dispatch(StackActions.replace('IdeaDetail', { ideaId: captureDraft.ideaId }));
+      navigation.dispatch(StackActions.replace('IdeaDetail', { ideaId }));
     },
   };
 }

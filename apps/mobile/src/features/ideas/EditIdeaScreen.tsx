@@ -10,12 +10,13 @@ import { PageSheet } from '../../design-system/PageSheet.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { Text } from '../../design-system/Text.tsx';
 import { TextField } from '../../design-system/TextField.tsx';
+import { usePendingAction } from '../../design-system/usePendingAction.ts';
 import type { Idea } from '../../domain/idea.ts';
 import { findIdeaTextProblem } from '../../domain/ideaText.ts';
-import { summarizeTranscript } from '../../domain/summary/summarizeTranscript.ts';
 import { setIdeaText } from '../../operations/ideas/updateIdea.ts';
 import { useRuntime } from '../../operations/useRuntime.ts';
 import { useAppState } from '../../store/useAppState.ts';
+import { useAutomaticSummary } from './useAutomaticSummary.ts';
 
 type LabeledFieldProps = ComponentProps<typeof TextField> & { note?: string };
 
@@ -38,48 +39,39 @@ function LabeledField({ note, ...fieldProps }: LabeledFieldProps): ReactNode {
 function EditIdeaForm({ idea }: { idea: Idea }): ReactNode {
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const createSummary = (text: string): string => summarizeTranscript(text, idea.locale).summary;
-  const [title, setTitle] = useState(idea.title);
-  const [summary, setSummary] = useState(idea.summary);
+  const [editedTitle, setEditedTitle] = useState<string | null>(null);
+  const title = editedTitle ?? idea.title;
   const [transcript, setTranscript] = useState(idea.transcript);
   // Until the user edits the summary, it follows the transcript, so a sentence deleted there is no longer sent.
-  const [isSummaryEdited, setIsSummaryEdited] = useState(() => idea.summary !== createSummary(idea.transcript));
+  const [editedSummary, setEditedSummary] = useState(idea.isSummaryEdited ? idea.summary : null);
+  const isSummaryEdited = editedSummary !== null;
+  const transcriptProblem = findIdeaTextProblem('transcript', transcript);
+  const automaticSummary = useAutomaticSummary(idea, transcript, !isSummaryEdited && transcriptProblem === null);
+  const summary = editedSummary ?? automaticSummary.latestSummary;
 
   const hasChanges = title !== idea.title || summary !== idea.summary || transcript !== idea.transcript;
   const allowLeaving = useDiscardPrompt(hasChanges, 'Discard your changes?');
   const problems = {
     title: findIdeaTextProblem('title', title),
     summary: findIdeaTextProblem('summary', summary),
-    transcript: findIdeaTextProblem('transcript', transcript),
+    transcript: transcriptProblem,
   };
 
-  function editSummary(text: string): void {
-    setSummary(text);
-    setIsSummaryEdited(true);
-  }
-
-  function editTranscript(text: string): void {
-    setTranscript(text);
-    if (!isSummaryEdited && findIdeaTextProblem('transcript', text) === null) setSummary(createSummary(text));
-  }
-
-  function resetSummary(): void {
-    setSummary(createSummary(transcript));
-    setIsSummaryEdited(false);
-  }
-
-  function saveChanges(): void {
-    setIdeaText(runtime, idea.id, { title, summary, transcript });
+  const { isPending: isSaving, startAction: saveChanges } = usePendingAction(async () => {
+    const currentSummary = editedSummary ?? (await automaticSummary.getCurrentSummary());
+    // The user can discard the changes while the summary is calculated.
+    if (!navigation.isFocused()) return;
+    setIdeaText(runtime, idea.id, { title, summary: currentSummary, isSummaryEdited, transcript });
     allowLeaving();
     navigation.goBack();
-  }
+  });
 
   const canSave = hasChanges && Object.values(problems).every((problem) => problem === null);
   return (
     <PageSheet
       title="Edit idea"
       contentStyle={styles.content}
-      footer={<Button label="Save" isDisabled={!canSave} onPress={saveChanges} />}
+      footer={<Button label="Save" isDisabled={!canSave} isLoading={isSaving} onPress={saveChanges} />}
     >
       <LabeledField
         accessibilityLabel="Title"
@@ -88,7 +80,8 @@ function EditIdeaForm({ idea }: { idea: Idea }): ReactNode {
         enterKeyHint="done"
         value={title}
         errorMessage={problems.title}
-        onChangeText={setTitle}
+        readOnly={isSaving}
+        onChangeText={setEditedTitle}
       />
       <View style={styles.field}>
         <LabeledField
@@ -96,11 +89,12 @@ function EditIdeaForm({ idea }: { idea: Idea }): ReactNode {
           note="Hooks and scripts are written from this."
           value={summary}
           errorMessage={problems.summary}
-          onChangeText={editSummary}
+          readOnly={isSaving}
+          onChangeText={setEditedSummary}
         />
         {isSummaryEdited && problems.transcript === null && (
           <Row>
-            <Chip icon={RefreshCw} label="Distill it again" onPress={resetSummary} />
+            <Chip icon={RefreshCw} label="Distill it again" onPress={() => setEditedSummary(null)} />
           </Row>
         )}
       </View>
@@ -109,7 +103,8 @@ function EditIdeaForm({ idea }: { idea: Idea }): ReactNode {
         note="This stays on your phone."
         value={transcript}
         errorMessage={problems.transcript}
-        onChangeText={editTranscript}
+        readOnly={isSaving}
+        onChangeText={setTranscript}
       />
     </PageSheet>
   );

@@ -82,14 +82,28 @@ it('removes a sentence from the summary when it is deleted from the transcript',
   const { getIdea } = await openIdea(buildIdea({ transcript, summary: transcript }));
   await editField('What you wrote', 'Skip the mat.');
   await pressButton('Save');
-  expect(getIdea().summary).toBe('Skip the mat.');
+  await waitFor(() => expect(getIdea().summary).toBe('Skip the mat.'));
 });
 
 it('keeps a summary that the user wrote when the transcript changes', async () => {
-  const { getIdea } = await openIdea(buildIdea({ summary: 'My own words.' }));
+  const { getIdea } = await openIdea(buildIdea({ summary: 'My own words.', isSummaryEdited: true }));
   await editField('What you wrote', 'Skip the mat.');
   await pressButton('Save');
   expect(getIdea().summary).toBe('My own words.');
+});
+
+it('remembers that the user wrote the summary', async () => {
+  const { getIdea } = await openIdea();
+  await editField('Distilled idea', 'My own words.');
+  await pressButton('Save');
+  expect(getIdea()).toMatchObject({ summary: 'My own words.', isSummaryEdited: true });
+});
+
+it('replaces the user’s summary on "Distill it again"', async () => {
+  await openIdea(buildIdea({ transcript: 'Um, skip the mat.', summary: 'My own words.', isSummaryEdited: true }));
+  await pressButton('Edit');
+  await pressButton('Distill it again');
+  await waitFor(() => expect(screen.getByLabelText('Distilled idea')).toHaveDisplayValue('Skip the mat.'));
 });
 
 it('refuses a summary over the limit', async () => {

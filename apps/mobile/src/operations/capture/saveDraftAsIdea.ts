@@ -1,22 +1,30 @@
 import type { CaptureDraft } from '../../domain/captureDraft.ts';
-import { sanitizeTranscript } from '../../domain/ideaText.ts';
+import { findIdeaTextProblem, sanitizeTranscript } from '../../domain/ideaText.ts';
 import { summarizeTranscript } from '../../domain/summary/summarizeTranscript.ts';
 import { selectProfile } from '../../store/selectors.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { getSpeechLocale } from '../getSpeechLocale.ts';
 import { attachIdeaToSlot } from '../planning/attachIdeaToSlot.ts';
 
-/** The draft is deleted last, so a failed write loses nothing, and saving again counts the idea once. */
-export function saveDraftAsIdea(runtime: AppRuntime, draft: CaptureDraft): void {
+/**
+ * Resolves to the idea's id, or to null when the user discards or invalidates the draft while it is summarized.
+ * The draft is deleted last, so a failed write loses nothing, and saving again counts the idea once.
+ */
+export async function saveDraftAsIdea(runtime: AppRuntime): Promise<string | null> {
   const { store, services } = runtime;
+  const draft = store.getState().captureDraft;
+  if (!draft || findIdeaTextProblem('transcript', draft.text) !== null) return null;
   const { ideaId, text, memo } = draft;
-  const savedIdea = store.getState().ideas.get(ideaId);
+  const brandId = selectProfile(store.getState()).activeBrandId;
   const locale = getSpeechLocale(runtime);
   const transcript = sanitizeTranscript(text);
+  const { title, summary } = await summarizeTranscript(transcript, locale);
+  if (store.getState().captureDraft !== draft) return saveDraftAsIdea(runtime);
 
+  const savedIdea = store.getState().ideas.get(ideaId);
   store.saveRecord('ideas', {
     id: ideaId,
-    brandId: selectProfile(store.getState()).activeBrandId,
+    brandId,
     seriesId: null,
     createdAt: services.clock.getCurrentTime().toISOString(),
     videoHooks: [],
@@ -25,7 +33,10 @@ export function saveDraftAsIdea(runtime: AppRuntime, draft: CaptureDraft): void 
     cuts: [],
     filmSlots: [],
     ...savedIdea,
-    ...summarizeTranscript(transcript, locale),
+    title,
+    isTitleEdited: false,
+    summary,
+    isSummaryEdited: false,
     locale,
     transcript,
     memo,
@@ -36,6 +47,7 @@ export function saveDraftAsIdea(runtime: AppRuntime, draft: CaptureDraft): void 
     });
   }
   finishDraftSave(runtime, draft);
+  return ideaId;
 }
 
 /** For a draft whose idea is stored. */

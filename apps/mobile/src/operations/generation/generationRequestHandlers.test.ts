@@ -2,9 +2,10 @@ import { generateScriptRoute, generateVideoHooksRoute } from '@creator/contracts
 import { buildAccount } from '../../../../../dev/fakes/records/buildAccount.ts';
 import { buildScriptedIdea, buildVideoHook, SAMPLE_BEATS } from '../../../../../dev/fakes/records/buildScript.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
-import { GENERATED_BEAT, stubGeneration } from '../../../test/stubGeneration.ts';
+import { GENERATED_BEAT, GENERATED_TITLE, stubGeneration } from '../../../test/stubGeneration.ts';
 import { NICHE_LIBRARY } from '../../domain/niches/nicheLibrary.ts';
 import { getLatestDeck } from '../../domain/videoHook.ts';
+import { setIdeaText } from '../ideas/updateIdea.ts';
 import { saveBeats } from '../scripts/updateScript.ts';
 import { generationRequestHandlers } from './generationRequestHandlers.ts';
 
@@ -120,4 +121,27 @@ it('sends the video hook with the placeholder that was filled in the script', as
   const { runHandler, api } = setUpHandlers({ videoHooks: [buildVideoHook({ text: 'Do [your number] reps.' })] });
   await runHandler('rewriteScript', { baseBeats: [{ ...GENERATED_BEAT, spokenText: 'Do 17 reps.' }] });
   expect(api.listRequests(generateScriptRoute)[0].body.videoHook.text).toBe('Do 17 reps.');
+});
+
+describe('the idea’s title', () => {
+  const newIdeaFields = { title: 'From the memo', videoHooks: [], scripts: [] };
+
+  it('is replaced by the first deck', async () => {
+    const { runHandler, getIdea } = setUpHandlers(newIdeaFields);
+    await runHandler('generateVideoHooks');
+    expect(getIdea().title).toBe(GENERATED_TITLE);
+  });
+
+  it('is kept by a later deck', async () => {
+    const { runHandler, getIdea } = setUpHandlers({ ...newIdeaFields, videoHooks: [buildVideoHook()] });
+    await runHandler('generateVideoHooks');
+    expect(getIdea().title).toBe('From the memo');
+  });
+
+  it('is kept when the user edits it during the request', async () => {
+    const { runHandler, getIdea, api, runtime } = setUpHandlers(newIdeaFields);
+    stubGeneration(api, () => setIdeaText(runtime, getIdea().id, { ...getIdea(), title: 'My own title' }));
+    await runHandler('generateVideoHooks');
+    expect(getIdea().title).toBe('My own title');
+  });
 });

@@ -1,5 +1,6 @@
 import { generateVideoHooksRoute } from '@creator/contracts/generationApi';
 import { rankBrandVideoHookTypes } from '../../domain/insights/rankBrandVideoHookTypes.ts';
+import { sanitizeText } from '../../domain/sanitizeText.ts';
 import type { VideoHook } from '../../domain/videoHook.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import type { RequestOutcome } from '../request-queue/createRequestQueue.ts';
@@ -36,7 +37,11 @@ export async function sendVideoHooksRequest(
         typeResults,
       }));
   });
-  store.updateRecord('ideas', idea.id, ({ videoHooks }) => {
+  store.updateRecord('ideas', idea.id, (currentIdea) => {
+    const { videoHooks, scripts, isTitleEdited } = currentIdea;
+    // The phone can only quote the memo, so the model's title is better. An idea in progress keeps its familiar one.
+    if (result.data.title !== null && !isTitleEdited && videoHooks.length === 0 && scripts.length === 0)
+      currentIdea.title = sanitizeText(result.data.title);
     for (const videoHook of videoHooks) {
       if (videoHook.state === 'new') videoHook.state = 'skipped';
     }

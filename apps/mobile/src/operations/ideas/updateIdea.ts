@@ -19,10 +19,18 @@ function updateIdea({ store }: AppRuntime, ideaId: string, changes: Partial<Idea
   }
 }
 
-export function setIdeaText(runtime: AppRuntime, ideaId: string, { title, summary, transcript }: IdeaText): void {
+export function setIdeaText(
+  runtime: AppRuntime,
+  ideaId: string,
+  { title, summary, isSummaryEdited, transcript }: IdeaText & Pick<Idea, 'isSummaryEdited'>,
+): void {
+  const idea = runtime.store.getState().ideas.get(ideaId);
+  if (!idea) return;
   updateIdea(runtime, ideaId, {
     title: sanitizeText(title),
+    isTitleEdited: idea.isTitleEdited || title !== idea.title,
     summary: sanitizeText(summary),
+    isSummaryEdited,
     transcript: sanitizeTranscript(transcript),
   });
 }

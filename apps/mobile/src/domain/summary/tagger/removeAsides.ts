@@ -1,0 +1,43 @@
+import { splitAfter } from './splitAfter.ts';
+import { joinTokens } from './splitIntoWords.ts';
+import type { TaggedWord } from './tagWords.ts';
+
+/** Above one half, because losing part of the idea is worse than keeping a remark. */
+const MIN_ASIDE_PROBABILITY = 0.6;
+/** A clause ends where punctuation is at least this likely. */
+const MIN_BOUNDARY_PROBABILITY = 0.35;
+/** A shorter transcript is too short to show what is off its topic, so an aside in it also needs a cue. */
+const MIN_RAMBLING_WORD_COUNT = 32;
+const ASIDE_CUE_PATTERN = /^(?:oh|oops|sorry|hang on|hold on|remind me)\b/;
+const REFERENCE_PATTERN = /^(?:he|she|they|it|his|her|their)\b/;
+
+function isClauseEnd({ mark, markProbabilities }: TaggedWord): boolean {
+  return mark !== '' || 1 - markProbabilities[''] >= MIN_BOUNDARY_PROBABILITY;
+}
+
+function isAside(clause: readonly TaggedWord[]): boolean {
+  const asideWordCount = clause.reduce((sum, word) => sum + word.asideProbability, 0);
+  const contentWordCount = clause.reduce((sum, word) => sum + 1 - word.fillerProbability, 0);
+  return asideWordCount > MIN_ASIDE_PROBABILITY * contentWordCount;
+}
+
+function joinContentTokens(sentence: readonly TaggedWord[]): string {
+  return joinTokens(sentence.filter(({ fillerProbability }) => fillerProbability < 0.5));
+}
+
+/** Removes each off-topic clause. A sentence can become empty. */
+export function removeAsides(sentences: readonly TaggedWord[][]): TaggedWord[][] {
+  const isConcise = sentences.flat().length < MIN_RAMBLING_WORD_COUNT;
+  const ideaSentences = sentences.map((sentence) =>
+    isConcise && !ASIDE_CUE_PATTERN.test(joinTokens(sentence))
+      ? sentence
+      : splitAfter(sentence, isClauseEnd).flatMap((clause) => (isAside(clause) ? [] : clause)),
+  );
+
+  // An idea that would start with "she" or "it" needs the sentence that says who or what is meant.
+  const firstIndex = ideaSentences.findIndex((sentence) => joinContentTokens(sentence) !== '');
+  if (!REFERENCE_PATTERN.test(joinContentTokens(ideaSentences[firstIndex] ?? []))) return ideaSentences;
+  const isStartIntact = REFERENCE_PATTERN.test(joinContentTokens(sentences[firstIndex] ?? []));
+  const antecedentIndex = isStartIntact ? firstIndex - 1 : firstIndex;
+  return sentences.map((sentence, index) => (index === antecedentIndex ? sentence : (ideaSentences[index] ?? [])));
+}

@@ -1,0 +1,29 @@
+import { buildTaggedWords } from '../../../../test/buildTaggedWords.ts';
+import { joinSpokenWords } from '../../ideaText.ts';
+import { removeFillers } from './removeFillers.ts';
+
+const getRemainingText = (text) => joinSpokenWords(removeFillers(buildTaggedWords(text)));
+
+it.each([
+  ['a lead-in', '~Video ~idea, skip the mat.', 'skip the mat.'],
+  ['a discourse marker', 'It took ~like ten minutes.', 'It took ten minutes.'],
+  ['a restart', 'Then ~I ~was I was late.', 'Then I was late.'],
+  ['a corrected number', 'It took ~eight, ~no, six hours.', 'It took six hours.'],
+  ['a hesitation that the network missed', 'Skip uh the mat.', 'Skip the mat.'],
+  ['the comma before a filler within a phrase', 'It is, like, heavy.', 'It is heavy.'],
+])('removes %s', (_description, text, expectedText) => {
+  expect(getRemainingText(text)).toBe(expectedText);
+});
+
+it.each([
+  ['a negation', 'You should ~not stretch.'],
+  ['a number', 'Add ~twenty pounds.'],
+  ['the verb "like"', 'I ~like squats.'],
+  ['a word that is meant twice', 'Split it ~fifty fifty.'],
+])('keeps %s that the network took for a filler', (_description, text) => {
+  expect(getRemainingText(text)).toBe(text.replace('~', ''));
+});
+
+it('keeps the comma between list items', () => {
+  expect(getRemainingText('Buy eggs, um, milk.')).toBe('Buy eggs, milk.');
+});

@@ -1,0 +1,58 @@
+import { splitAfter } from './splitAfter.ts';
+import { joinTokens } from './splitIntoWords.ts';
+import type { TaggedWord } from './tagWords.ts';
+
+const MIN_FILLER_PROBABILITY = 0.6;
+/** Fillers whenever they stand between punctuation marks. */
+const PARENTHETICAL_PATTERN = /^(?:like|you know|i mean|so yeah|where was i|is (?:this|it) (?:recording|thing on))$/;
+/** Fillers where the network finds them to be. */
+const DISCOURSE_MARKERS_PATTERN =
+  /^(?:(?:like|you know|i mean|i guess|i don't know|kind of|sort of|basically|literally|honestly|actually|or whatever|or something|and stuff|ok|okay|yeah|right|well|anyway|so|and)(?: |$))+$/;
+/** Too short to be a lead-in, so it belongs to its sentence. */
+const SUBJECT_AND_VERB_PATTERN = /^i (?:do|did|make|made|have|got)$/;
+/** A whole sentence that answers the one before it. */
+const ANSWER_PATTERN = /^(?:no|nope|yes)$/;
+const CORRECTION_PATTERN = / (?:no|sorry|wait|actually)$/;
+/** After these, "like" and "kind of" often have their literal meaning. */
+const LITERAL_CONTEXT_PATTERN = /^(?:i|we|they|don't|didn't|i'd|to|what|(?:look|feel|sound|seem|taste)s?)$/;
+/** A word with one of these stays, so that the other of the pair is not left alone. */
+const ENCLOSING_MARK_PATTERN = /[()"“”]/;
+
+function isProbableFiller({ fillerProbability }: TaggedWord): boolean {
+  return fillerProbability > MIN_FILLER_PROBABILITY;
+}
+
+/** A wrong removal inside a sentence breaks it, so there `run` must also have the form of a filler. */
+function canRemoveRun(run: readonly TaggedWord[], previousWord?: TaggedWord, nextWord?: TaggedWord): boolean {
+  if (!previousWord) return !(nextWord ? SUBJECT_AND_VERB_PATTERN : ANSWER_PATTERN).test(joinTokens(run));
+  const endsWithMark = run.at(-1)?.mark !== '';
+  if (previousWord.mark !== '' && endsWithMark) return true;
+  if (DISCOURSE_MARKERS_PATTERN.test(joinTokens(run))) return !LITERAL_CONTEXT_PATTERN.test(previousWord.token);
+  const isRestart = run.some((word) => word.token === nextWord?.token && (word.isFunctionWord || endsWithMark));
+  return isRestart || CORRECTION_PATTERN.test(joinTokens(run));
+}
+
+function removeCertainFillers(sentence: readonly TaggedWord[]): TaggedWord[] {
+  return splitAfter(sentence, ({ mark }) => mark !== '')
+    .flatMap((clause) => (PARENTHETICAL_PATTERN.test(joinTokens(clause)) ? [] : clause))
+    .filter(({ token }) => token !== 'um');
+}
+
+function removeProbableFillers(words: readonly TaggedWord[]): TaggedWord[] {
+  const runs = splitAfter(words, (word, nextWord) => isProbableFiller(word) !== isProbableFiller(nextWord));
+  return runs.flatMap((run, index) =>
+    run.every(isProbableFiller) && canRemoveRun(run, runs[index - 1]?.at(-1), runs[index + 1]?.[0]) ? [] : run,
+  );
+}
+
+/** Removes hesitations, false starts, lead-ins and talk about the memo. */
+export function removeFillers(sentence: readonly TaggedWord[]): TaggedWord[] {
+  const remainingWords = new Set(removeProbableFillers(removeCertainFillers(sentence)));
+  return sentence.flatMap((word, index) => {
+    if (!remainingWords.has(word) && !ENCLOSING_MARK_PATTERN.test(word.text)) return [];
+    const nextWord = sentence[index + 1];
+    // The comma before a filler stays in "eggs, um, milk", but not in "about, um, milk".
+    const hasStrayComma = word.isFunctionWord && nextWord !== undefined && !remainingWords.has(nextWord);
+    return hasStrayComma ? { ...word, text: word.text.replace(/,$/, '') } : word;
+  });
+}
