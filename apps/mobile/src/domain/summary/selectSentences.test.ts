@@ -14,6 +14,11 @@ it('keeps the late sentence that the title is from', () => {
   expect(selectSentences([...EARLY_SENTENCES, point], 'Shopping before the sun is up')).toContain(point);
 });
 
+it('keeps the late sentence that says what the video will be', () => {
+  const plan = 'I want to film the empty store before the sun is up.';
+  expect(selectSentences([...EARLY_SENTENCES, plan], 'Ramp-up sets')).toContain(plan);
+});
+
 it('keeps the spoken order', () => {
   const sentences = ['It rained.', 'We stayed in.', 'Dana ran 5 miles.'];
   expect(selectSentences(sentences, 'Dana ran 5 miles')).toEqual(sentences);

@@ -1,7 +1,9 @@
 import { MAX_SUMMARY_LENGTH } from '@creator/contracts/limits';
 import { shortenText } from './shortenText.ts';
 
-const WEIGHTS = { title: 10, titleKeyword: 1, fact: 1.25, first: 0.75 };
+const WEIGHTS = { title: 10, plan: 2, titleKeyword: 1, fact: 1.25, first: 0.75 };
+/** English wording of the sentence that says what the video will be. */
+const PLAN_PATTERN = /\b(?:I want to|I wanna|what if)\b/i;
 /** A number, or a capitalized word that does not start the sentence. */
 const FACT_PATTERN =
   /\d| \p{Lu}\p{L}|\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|twenty|thirt|forty|fift|hundred|thousand|million)(?:t?een|t?y)?\b/u;
@@ -30,6 +32,7 @@ export function selectSentences(sentences: readonly string[], title: string): st
     let importance = centralities[index] ?? 0;
     if (sentence.toLowerCase().includes(title.toLowerCase())) importance += WEIGHTS.title;
     if (listKeywordStems(sentence).some((stem) => titleStems.includes(stem))) importance += WEIGHTS.titleKeyword;
+    if (PLAN_PATTERN.test(sentence)) importance += WEIGHTS.plan;
     if (FACT_PATTERN.test(sentence)) importance += WEIGHTS.fact;
     if (index === 0) importance += WEIGHTS.first;
     return { index, importance, text: shortenText(sentence, MAX_SUMMARY_LENGTH) };

@@ -2,8 +2,16 @@ import { splitAfter } from './splitAfter.ts';
 import { joinTokens } from './splitIntoWords.ts';
 import type { TaggedWord } from './tagWords.ts';
 
-/** Above one half, because losing part of the idea is worse than keeping a remark. */
-const MIN_ASIDE_PROBABILITY = 0.6;
+const MIN_ASIDE_PROBABILITIES = {
+  /** Above one half, because losing part of the idea is worse than keeping a remark. */
+  default: 0.75,
+  /** Removing it leaves no gap in the idea. */
+  lastSentence: 0.6,
+  /** Something must go for the summary to fit, and a doubtful remark is the least loss. */
+  overlongTranscript: 0.4,
+};
+/** A longer transcript rarely fits in a summary, even without its fillers. */
+const MAX_FITTING_WORD_COUNT = 180;
 /** A clause ends where punctuation is at least this likely. */
 const MIN_BOUNDARY_PROBABILITY = 0.35;
 /** A shorter transcript is too short to show what is off its topic, so an aside in it also needs a cue. */
@@ -15,10 +23,15 @@ function isClauseEnd({ mark, markProbabilities }: TaggedWord): boolean {
   return mark !== '' || 1 - markProbabilities[''] >= MIN_BOUNDARY_PROBABILITY;
 }
 
-function isAside(clause: readonly TaggedWord[]): boolean {
+function getMinAsideProbability(wordCount: number, isLastSentence: boolean): number {
+  if (wordCount > MAX_FITTING_WORD_COUNT) return MIN_ASIDE_PROBABILITIES.overlongTranscript;
+  return isLastSentence ? MIN_ASIDE_PROBABILITIES.lastSentence : MIN_ASIDE_PROBABILITIES.default;
+}
+
+function isAside(clause: readonly TaggedWord[], minProbability: number): boolean {
   const asideWordCount = clause.reduce((sum, word) => sum + word.asideProbability, 0);
   const contentWordCount = clause.reduce((sum, word) => sum + 1 - word.fillerProbability, 0);
-  return asideWordCount > MIN_ASIDE_PROBABILITY * contentWordCount;
+  return asideWordCount >= minProbability * contentWordCount;
 }
 
 function joinContentTokens(sentence: readonly TaggedWord[]): string {
@@ -27,12 +40,12 @@ function joinContentTokens(sentence: readonly TaggedWord[]): string {
 
 /** Removes each off-topic clause. A sentence can become empty. */
 export function removeAsides(sentences: readonly TaggedWord[][]): TaggedWord[][] {
-  const isConcise = sentences.flat().length < MIN_RAMBLING_WORD_COUNT;
-  const ideaSentences = sentences.map((sentence) =>
-    isConcise && !ASIDE_CUE_PATTERN.test(joinTokens(sentence))
-      ? sentence
-      : splitAfter(sentence, isClauseEnd).flatMap((clause) => (isAside(clause) ? [] : clause)),
-  );
+  const wordCount = sentences.flat().length;
+  const ideaSentences = sentences.map((sentence, index) => {
+    if (wordCount < MIN_RAMBLING_WORD_COUNT && !ASIDE_CUE_PATTERN.test(joinTokens(sentence))) return sentence;
+    const minProbability = getMinAsideProbability(wordCount, index === sentences.length - 1);
+    return splitAfter(sentence, isClauseEnd).flatMap((clause) => (isAside(clause, minProbability) ? [] : clause));
+  });
 
   // An idea that would start with "she" or "it" needs the sentence that says who or what is meant.
   const firstIndex = ideaSentences.findIndex((sentence) => joinContentTokens(sentence) !== '');

@@ -17,11 +17,16 @@ it.each([
 
 it.each([
   ['a negation', 'You should ~not stretch.'],
+  ['the start of the subject', '~This one is long.'],
   ['a number', 'Add ~twenty pounds.'],
   ['the verb "like"', 'I ~like squats.'],
   ['a word that is meant twice', 'Split it ~fifty fifty.'],
 ])('keeps %s that the network took for a filler', (_description, text) => {
   expect(getRemainingText(text)).toBe(text.replace('~', ''));
+});
+
+it('keeps a subject that the network joined to a lead-in', () => {
+  expect(getRemainingText('~Note, ~Jupiter is bright.')).toContain('Jupiter is bright.');
 });
 
 it('keeps the comma between list items', () => {

@@ -8,8 +8,8 @@ const PARENTHETICAL_PATTERN = /^(?:like|you know|i mean|so yeah|where was i|is (
 /** Fillers where the network finds them to be. */
 const DISCOURSE_MARKERS_PATTERN =
   /^(?:(?:like|you know|i mean|i guess|i don't know|kind of|sort of|basically|literally|honestly|actually|or whatever|or something|and stuff|ok|okay|yeah|right|well|anyway|so|and)(?: |$))+$/;
-/** Too short to be a lead-in, so it belongs to its sentence. */
-const SUBJECT_AND_VERB_PATTERN = /^i (?:do|did|make|made|have|got)$/;
+/** The start of a sentence's subject, or a subject and its verb, neither of which is a lead-in. */
+const SENTENCE_CORE_PATTERN = /^(?:this|that|the|a|my|it|i(?: (?:do|did|make|made|have|got))?)$/;
 /** A whole sentence that answers the one before it. */
 const ANSWER_PATTERN = /^(?:no|nope|yes)$/;
 const CORRECTION_PATTERN = / (?:no|sorry|wait|actually)$/;
@@ -22,14 +22,22 @@ function isProbableFiller({ fillerProbability }: TaggedWord): boolean {
   return fillerProbability > MIN_FILLER_PROBABILITY;
 }
 
+/** A run that ends in a content word has probably taken the subject, as in "Note to self, Jupiter". */
+function isLeadIn(run: readonly TaggedWord[]): boolean {
+  const { token = '', mark, isFunctionWord = false } = run.at(-1) ?? {};
+  const hasLeadInEnd = isFunctionWord || mark !== '' || DISCOURSE_MARKERS_PATTERN.test(token);
+  return hasLeadInEnd && !SENTENCE_CORE_PATTERN.test(joinTokens(run));
+}
+
 /** A wrong removal inside a sentence breaks it, so there `run` must also have the form of a filler. */
 function canRemoveRun(run: readonly TaggedWord[], previousWord?: TaggedWord, nextWord?: TaggedWord): boolean {
-  if (!previousWord) return !(nextWord ? SUBJECT_AND_VERB_PATTERN : ANSWER_PATTERN).test(joinTokens(run));
   const endsWithMark = run.at(-1)?.mark !== '';
+  const isRestart = run.some((word) => word.token === nextWord?.token && (word.isFunctionWord || endsWithMark));
+  if (isRestart) return true;
+  if (!previousWord) return nextWord ? isLeadIn(run) : !ANSWER_PATTERN.test(joinTokens(run));
   if (previousWord.mark !== '' && endsWithMark) return true;
   if (DISCOURSE_MARKERS_PATTERN.test(joinTokens(run))) return !LITERAL_CONTEXT_PATTERN.test(previousWord.token);
-  const isRestart = run.some((word) => word.token === nextWord?.token && (word.isFunctionWord || endsWithMark));
-  return isRestart || CORRECTION_PATTERN.test(joinTokens(run));
+  return CORRECTION_PATTERN.test(joinTokens(run));
 }
 
 function removeCertainFillers(sentence: readonly TaggedWord[]): TaggedWord[] {

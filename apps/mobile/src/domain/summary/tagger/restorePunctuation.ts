@@ -3,10 +3,13 @@ import { splitAfter } from './splitAfter.ts';
 import { isSentenceEnd, type PunctuationMark } from './splitIntoWords.ts';
 import type { TaggedWord } from './tagWords.ts';
 
+/** Above one half, because a wrong mark garbles a sentence more than a missing one. */
+const MIN_MARK_PROBABILITY = 0.6;
+
 function predictMark({ markProbabilities }: TaggedWord): PunctuationMark {
-  if (markProbabilities[''] > 0.5) return '';
-  if (markProbabilities['?'] > 0.5) return '?';
-  return markProbabilities[','] > markProbabilities['.'] + markProbabilities['?'] ? ',' : '.';
+  if (markProbabilities['?'] > MIN_MARK_PROBABILITY) return '?';
+  if (markProbabilities['.'] + markProbabilities['?'] > MIN_MARK_PROBABILITY) return '.';
+  return 1 - markProbabilities[''] > MIN_MARK_PROBABILITY ? ',' : '';
 }
 
 function addPredictedMark(word: TaggedWord): TaggedWord {

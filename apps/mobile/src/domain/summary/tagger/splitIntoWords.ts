@@ -13,6 +13,10 @@ export type Word = {
   mark: PunctuationMark;
 };
 
+/** The position in "dont", "thats" or "im". */
+const MISSING_APOSTROPHE_PATTERN =
+  /(?<=^(?:do|does|did|is|was|have|ca|wo|could|would)n)(?=t$)|(?<=^(?:that|there|here|what|s?he))(?=s$)|(?<=^(?:you|they))(?=re$)|(?<=^i)(?=(?:m|ve)$)/;
+
 export function isSentenceEnd({ mark }: Word): boolean {
   return mark === '.' || mark === '?';
 }
@@ -24,7 +28,7 @@ export function joinTokens(words: readonly Word[]): string {
 function getToken(text: string): string {
   const [token = ''] = /[\p{L}\p{N}](?:.*[\p{L}\p{N}])?/u.exec(text.toLowerCase().replaceAll('’', "'")) ?? [];
   if (/\d/.test(token)) return '0';
-  if (!/^(?:u+[hm]+|erm+|h+m+)$/.test(token)) return token;
+  if (!/^(?:u+[hm]+|erm+|h+m+)$/.test(token)) return token.replace(MISSING_APOSTROPHE_PATTERN, "'");
   // In capitals, as in "UM beat OSU", it is an acronym.
   return text.includes(token.toUpperCase()) ? token.toUpperCase() : 'um';
 }
