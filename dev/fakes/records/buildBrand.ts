@@ -1,5 +1,4 @@
-import type { Brand } from '../../../apps/mobile/src/domain/brand.ts';
-import { DEFAULT_CAPTION_SETTINGS } from '../../../apps/mobile/src/domain/captionSettings.ts';
+import { createEmptyBrand, type Brand } from '../../../apps/mobile/src/domain/brand.ts';
 import type { Profile } from '../../../apps/mobile/src/domain/profile.ts';
 import { createSlotTime, type PostSlot } from '../../../apps/mobile/src/domain/weekPlan.ts';
 
@@ -8,17 +7,10 @@ export const SAMPLE_BRAND_ID = '00000000-0000-4000-8000-000000000001';
 
 export function buildBrand(overrides: Partial<Brand> = {}): Brand {
   return {
-    id: SAMPLE_BRAND_ID,
-    createdAt: '2026-12-01T09:00:00.000Z',
+    ...createEmptyBrand(SAMPLE_BRAND_ID, new Date('2026-12-01T09:00:00.000Z')),
     name: 'Maya Lifts',
     niche: 'fitness',
     topics: 'Barbell basics, lifting after 35, gym myths',
-    voiceSamples: [],
-    captionSettings: DEFAULT_CAPTION_SETTINGS,
-    series: [],
-    weekPlans: [],
-    voiceSignals: [],
-    dismissedActionKeys: [],
     ...overrides,
   };
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
+import { getAdjustableProps } from './getAdjustableProps.ts';
 import { MIN_TOUCH_SIZE } from './layout.ts';
 import { useActionRunner } from './useActionRunner.ts';
 
@@ -43,14 +44,9 @@ export function ScrubArea({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          runAction(() => onStep(nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
+        {...getAdjustableProps((direction) => runAction(() => onStep(direction)))}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={[styles.area, style]}
       >

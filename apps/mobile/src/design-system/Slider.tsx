@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { applyOpacity } from './colors.ts';
+import { getAdjustableProps } from './getAdjustableProps.ts';
 import { MIN_TOUCH_SIZE } from './layout.ts';
 import { useTheme } from './theme.tsx';
 import { useActionRunner } from './useActionRunner.ts';
@@ -48,15 +49,7 @@ export function Slider({
   }
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={accessibilityLabel}
-      aria-valuetext={valueText}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => adjustValue(nativeEvent.actionName === 'increment' ? 1 : -1)}
-      style={style}
-    >
+    <View aria-label={accessibilityLabel} aria-valuetext={valueText} {...getAdjustableProps(adjustValue)} style={style}>
       <View aria-hidden>
         <SystemSlider
           {...rangeProps}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { interpolate, useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { getAdjustableProps } from '../../design-system/getAdjustableProps.ts';
 import { radii, SCREEN_MARGIN } from '../../design-system/layout.ts';
 import { useTheme } from '../../design-system/theme.tsx';
 import { isRightToLeftText } from '../../domain/isRightToLeftText.ts';
@@ -76,15 +77,11 @@ export function ScrollingScript({ prompter }: { prompter: Prompter }): ReactNode
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        accessibilityRole="adjustable"
         aria-label={`Beat ${beatIndex + 1} of ${beats.length}`}
         aria-valuetext={beats[beatIndex]?.spokenText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const newBeatIndex = beatIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
-          if (beats[newBeatIndex]) showBeat(newBeatIndex);
-        }}
+        {...getAdjustableProps((direction) => {
+          if (beats[beatIndex + direction]) showBeat(beatIndex + direction);
+        })}
         style={{ height: VISIBLE_LINE_COUNT * lineHeight }}
       >
         <View style={[StyleSheet.absoluteFill, styles.clipped]}>

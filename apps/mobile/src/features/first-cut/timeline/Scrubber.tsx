@@ -10,6 +10,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { getAdjustableProps } from '../../../design-system/getAdjustableProps.ts';
 import { radii, spacing } from '../../../design-system/layout.ts';
 import { Row } from '../../../design-system/Row.tsx';
 import { useTheme } from '../../../design-system/theme.tsx';
@@ -75,14 +76,9 @@ export function Scrubber({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        accessibilityRole="adjustable"
         aria-label="Timeline"
         aria-valuetext={`${timeText} of ${formatDuration(durationMs)}`}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          seekBy(nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP_MS : -ACCESSIBILITY_STEP_MS)
-        }
+        {...getAdjustableProps((direction) => seekBy(direction * ACCESSIBILITY_STEP_MS))}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         <Row gap={0} style={trackStyle}>
