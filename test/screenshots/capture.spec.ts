@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
+import { createCaptureDraft } from '../../apps/mobile/src/domain/captureDraft.ts';
 import { buildBrand, buildPostSlot } from '../../dev/fakes/records/buildBrand.ts';
+import { SAMPLE_PATHS } from '../../dev/fakes/records/samplePaths.ts';
 import { test } from '../browser/support/previewTest.ts';
 
 const setAudioControls = (page, controls) =>
@@ -97,6 +99,25 @@ test('recordings that end early or have no transcript', async ({ page, preview }
   await preview.pressButton('Redo');
   await preview.pressButton('Start over');
   await preview.saveScreenshot('capture-disk-full');
+});
+
+test('a recording that a crash left unfinished', async ({ page, preview }) => {
+  const recording = { audioPath: SAMPLE_PATHS.memo, isUnreadable: false };
+  await preview.openApp({ seed: { captureDraft: { ...createCaptureDraft(crypto.randomUUID(), null), recording } } });
+  await page.getByRole('tab', { name: 'Ideas' }).click();
+  await preview.pressButton('Finish it');
+  await expect(page.getByLabel('Transcript')).toHaveValue(/Everyone at my gym/);
+  await preview.saveScreenshot('capture-recovered');
+  await preview.pressButton('Close');
+  await preview.pressButton('Discard');
+  await expect(page.getByRole('button', { name: 'Close', exact: true })).toBeHidden();
+
+  await page.evaluate((draft) => window.preview.runtime.store.saveValue('captureDraft', draft), {
+    ...createCaptureDraft(crypto.randomUUID(), null),
+    recording: { ...recording, isUnreadable: true },
+  });
+  await preview.openScreen('Capture', { mode: 'voice' });
+  await preview.saveScreenshot('capture-unreadable');
 });
 
 test('typing, a week plan prompt and a draft', async ({ page, preview }) => {

@@ -12,8 +12,9 @@ import type {
   TranscriptionUnavailableReason,
 } from '../../../apps/mobile/src/device/audio/AudioServices.ts';
 import type { FileStorage } from '../../../apps/mobile/src/device/storage/StorageServices.ts';
+import { RECORDINGS_DIRECTORY, type FilePath } from '../../../apps/mobile/src/domain/filePath.ts';
 
-const RECORDING_PATH = 'cache/recording.m4a';
+const RECORDING_PATH: FilePath = `${RECORDINGS_DIRECTORY}/recording.caf`;
 const WORD_DURATION_MS = 400;
 
 type FakeLiveRecognition = {
@@ -137,7 +138,9 @@ export function createFakeAudio(files: FileStorage): { services: AudioServices; 
       if (activeListener) throw new Error('startRecording was called during another recording');
       activeListener = listener;
       controls.recorderStatus = 'recording';
+      await files.writeText(RECORDING_PATH, 'audio');
       return {
+        audioPath: RECORDING_PATH,
         pauseRecording: () => {
           controls.recorderStatus = 'paused';
         },
@@ -147,8 +150,7 @@ export function createFakeAudio(files: FileStorage): { services: AudioServices; 
         stopRecording: async () => {
           activeListener = null;
           controls.recorderStatus = 'idle';
-          await files.writeText(RECORDING_PATH, 'audio');
-          return { audioUri: files.getUri(RECORDING_PATH), durationMs: controls.recordingDurationMs };
+          return { durationMs: controls.recordingDurationMs };
         },
       };
     },

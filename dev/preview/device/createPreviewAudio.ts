@@ -35,6 +35,7 @@ function createPreviewRecorder({ services, audio }: FakeDevice, mediaLibrary: Me
       const levels = await measureLevels(mediaBytes);
       const session = await services.audioRecorder.startRecording(listener);
       audio.recordingDurationMs = 0;
+      await services.files.writeBytes(session.audioPath, mediaBytes);
       const timer = setInterval(() => {
         const levelIndex = Math.floor(audio.recordingDurationMs / LEVEL_INTERVAL_MS) % levels.length;
         audio.emitProgress(audio.recordingDurationMs + LEVEL_INTERVAL_MS, levels[levelIndex]);
@@ -44,10 +45,7 @@ function createPreviewRecorder({ services, audio }: FakeDevice, mediaLibrary: Me
         stopRecording: async () => {
           clearInterval(timer);
           await session.stopRecording();
-          return {
-            audioUri: await mediaLibrary.createRecording('memo'),
-            durationMs: levels.length * LEVEL_INTERVAL_MS,
-          };
+          return { durationMs: levels.length * LEVEL_INTERVAL_MS };
         },
       };
     },

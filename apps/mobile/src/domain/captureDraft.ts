@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { filePathSchema } from './filePath.ts';
 import { memoSchema } from './idea.ts';
 
 /** A memo or typed idea that is not saved as an idea yet. */
@@ -8,6 +9,15 @@ export const captureDraftSchema = z.object({
   /** The week plan slot that the idea will fill. */
   postSlotId: z.uuid().nullable(),
   text: z.string(),
+  /** The recorder's file, from the start of the recording until it becomes `memo`. */
+  recording: z
+    .object({
+      audioPath: filePathSchema,
+      /** The process ended during the recording, and `recoverMemoRecording` could not read the file. */
+      isUnreadable: z.boolean(),
+    })
+    .nullable()
+    .default(null),
   memo: memoSchema.nullable(),
   /** Whether the memo's words have been added to `text`. */
   isTranscribed: z.boolean(),
@@ -15,5 +25,10 @@ export const captureDraftSchema = z.object({
 export type CaptureDraft = z.infer<typeof captureDraftSchema>;
 
 export function createCaptureDraft(ideaId: string, postSlotId: string | null): CaptureDraft {
-  return { ideaId, postSlotId, text: '', memo: null, isTranscribed: false };
+  return { ideaId, postSlotId, text: '', recording: null, memo: null, isTranscribed: false };
+}
+
+/** Whether the draft's audio is still being recorded or recovered. */
+export function hasPendingRecording({ recording }: CaptureDraft): boolean {
+  return recording !== null && !recording.isUnreadable;
 }

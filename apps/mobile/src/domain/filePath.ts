@@ -5,7 +5,10 @@ export const filePathSchema = z.templateLiteral([z.enum(['documents', 'cache']),
 export type FilePath = z.infer<typeof filePathSchema>;
 
 export const IDEAS_DIRECTORY = 'documents/ideas';
-export const IDEAS_CACHE_DIRECTORY = 'cache/ideas';
+const IDEAS_CACHE_DIRECTORY = 'cache/ideas';
+/** Holds a memo while it is being recorded. expo-audio chooses the directory's name. */
+export const RECORDINGS_DIRECTORY = 'documents/ExpoAudio';
+export const MEDIA_DIRECTORIES = [IDEAS_DIRECTORY, IDEAS_CACHE_DIRECTORY, RECORDINGS_DIRECTORY] as const;
 
 /** Holds every file of an idea that cannot be regenerated: its memo, takes, word timings and exports. */
 export function getIdeaDirectory(ideaId: string): FilePath {

@@ -1,6 +1,6 @@
 import type { CaptureDraft } from './captureDraft.ts';
 import { areCutEditsEqual, type Cut, type CutExport } from './cut.ts';
-import { getIdeaDirectory, IDEAS_DIRECTORY, type FilePath } from './filePath.ts';
+import { getIdeaDirectory, IDEAS_DIRECTORY, RECORDINGS_DIRECTORY, type FilePath } from './filePath.ts';
 import type { Idea } from './idea.ts';
 import type { Post } from './post.ts';
 import type { QueuedRequest } from './queuedRequest.ts';
@@ -81,11 +81,13 @@ function listUnreferencedPaths({
   fileSizes,
 }: CleanupInput): FilePath[] {
   // Searching the serialized records finds a path in any field, including one that is added later.
-  const referencedPaths = new Set(JSON.stringify([ideas, queuedRequests]).match(/(?:documents|cache)\/[^"]+/g));
+  const referencedPaths = new Set(
+    JSON.stringify([ideas, queuedRequests, captureDraft]).match(/(?:documents|cache)\/[^"]+/g),
+  );
   const retainedDirectories = [
     ...(captureDraft ? [getIdeaDirectory(captureDraft.ideaId)] : []),
     // An unreadable record could reference any file.
-    ...(unreadableKeys.length > 0 ? [IDEAS_DIRECTORY] : []),
+    ...(unreadableKeys.length > 0 ? [IDEAS_DIRECTORY, RECORDINGS_DIRECTORY] : []),
   ];
   return [...fileSizes.keys()].filter(
     (path) => !referencedPaths.has(path) && !retainedDirectories.some((directory) => path.startsWith(`${directory}/`)),

@@ -1,7 +1,7 @@
 import type { FilePath } from './filePath.ts';
 import type { Idea } from './idea.ts';
 
-/** The byte count of every file in `IDEAS_DIRECTORY` and `IDEAS_CACHE_DIRECTORY`. */
+/** The byte count of every file in `MEDIA_DIRECTORIES`. */
 export type FileSizes = ReadonlyMap<FilePath, number>;
 
 export type MediaKind = 'takes' | 'exports' | 'memos';

@@ -1,4 +1,5 @@
 import type { AppRuntime } from './AppRuntime.ts';
+import { recoverMemoRecording } from './capture/recoverMemoRecording.ts';
 import { finishDraftSave } from './capture/saveDraftAsIdea.ts';
 import { deletePost } from './publishing/postRequests.ts';
 
@@ -34,4 +35,5 @@ export function recoverInterruptedOperations(runtime: AppRuntime): void {
     // A full disk must not prevent the launch.
     runtime.services.errorReporter.reportError(error);
   }
+  recoverMemoRecording(runtime).catch(runtime.services.errorReporter.reportError);
 }

@@ -1,6 +1,7 @@
 import { deleteAccountRoute } from '@creator/contracts/accountApi';
 import { generateScriptRoute, generateVideoHooksRoute } from '@creator/contracts/generationApi';
 import { cancelPostRoute, confirmPostRoute } from '@creator/contracts/postsApi';
+import { waitFor } from '@testing-library/react-native';
 import { createFakeDisk } from '../../../../dev/fakes/device/createFakeStorage.ts';
 import { buildBrand, buildProfile } from '../../../../dev/fakes/records/buildBrand.ts';
 import { buildLinkedAccount, buildScheduledPost } from '../../../../dev/fakes/records/buildPost.ts';
@@ -223,7 +224,10 @@ async function interruptOperation({ isNewInstall, prepare, run }, writeCount) {
     if (disk.remainingWriteCount >= 0) throw error;
   }
   const wasInterrupted = disk.remainingWriteCount < 0;
-  return { ...launchApp({ ...copyDisk(disk), remainingWriteCount: Infinity }, api), wasInterrupted };
+  const context = launchApp({ ...copyDisk(disk), remainingWriteCount: Infinity }, api);
+  // The launch recovers a recording asynchronously.
+  await waitFor(() => expect(context.store.getState().captureDraft?.recording).toBeFalsy(), { interval: 1 });
+  return { ...context, wasInterrupted };
 }
 
 it.each(Object.entries(OPERATIONS))('keeps the library consistent after any write of %s', async (_name, operation) => {

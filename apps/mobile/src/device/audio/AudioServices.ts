@@ -1,18 +1,19 @@
 import type { TimedWord } from '@creator/video-editing';
-
-export type AudioRecording = { audioUri: string; durationMs: number };
+import type { FilePath } from '../../domain/filePath.ts';
 
 export type AudioRecordingListener = {
   /** Called about every 50 ms while recording. `level` runs from 0 (silence) to 1. */
   onProgress: (progress: { durationMs: number; level: number }) => void;
-  /** The system stopped the recording, as for a phone call. `stopRecording` returns what was recorded. */
+  /** The system stopped the recording, as for a phone call. The file keeps what was recorded. */
   onInterruption: () => void;
 };
 
 export type AudioRecordingSession = {
+  /** In `RECORDINGS_DIRECTORY`. The file stays readable when the process ends before `stopRecording`. */
+  audioPath: FilePath;
   pauseRecording: () => void;
   resumeRecording: () => void;
-  stopRecording: () => Promise<AudioRecording>;
+  stopRecording: () => Promise<{ durationMs: number }>;
 };
 
 export type AudioRecorder = { startRecording: (listener: AudioRecordingListener) => Promise<AudioRecordingSession> };

@@ -9,9 +9,9 @@ import type { RecordingOutcome } from '../../operations/capture/startMemoRecordi
 import { RestoredDraftBanner } from './RestoredDraftBanner.tsx';
 import type { CaptureSession } from './useCaptureSession.ts';
 
-type BannerKind = RecordingOutcome | 'restored';
+type BannerKind = RecordingOutcome | 'restored' | 'unreadable';
 
-const BANNERS: Partial<Record<RecordingOutcome, ComponentProps<typeof StatusBanner>>> = {
+const BANNERS: Partial<Record<BannerKind, ComponentProps<typeof StatusBanner>>> = {
   interrupted: {
     severity: 'warning',
     icon: PhoneMissed,
@@ -42,10 +42,17 @@ const BANNERS: Partial<Record<RecordingOutcome, ComponentProps<typeof StatusBann
     title: 'Couldn’t record',
     message: 'A call or another app may be using the mic. Tap the dot to try again.',
   },
+  unreadable: {
+    severity: 'danger',
+    icon: CircleAlert,
+    title: 'Couldn’t recover your last memo',
+    message: 'The app closed while recording. Say it again, or type it.',
+  },
 };
 
 function getBannerKind({ draft, isDraftRestored, recordingOutcome, mode }: CaptureSession): BannerKind | null {
   if (draft?.memo?.wasInterrupted) return 'interrupted';
+  if (draft?.recording?.isUnreadable) return 'unreadable';
   const isTyping = mode === 'text' && !draft?.memo;
   if (recordingOutcome && !isTyping) return recordingOutcome;
   return isDraftRestored && (isTyping || draft?.memo) ? 'restored' : null;

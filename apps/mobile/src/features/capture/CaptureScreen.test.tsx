@@ -7,6 +7,7 @@ import { renderApp } from '../../../test/renderApp.tsx';
 import { createCaptureDraft } from '../../domain/captureDraft.ts';
 import { findPostSlot } from '../../domain/weekPlan.ts';
 import { startCapture } from '../../operations/capture/startCapture.ts';
+import { startMemoRecording } from '../../operations/capture/startMemoRecording.ts';
 import { selectActiveBrand } from '../../store/selectors.ts';
 
 const SPOKEN_TEXT = 'Um, skip the mat and load the bar.';
@@ -49,6 +50,44 @@ async function recordMemo(context) {
   return app;
 }
 
+describe('after a crash during the recording', () => {
+  async function restartDuringRecording() {
+    const { runtime, store, device } = createContext();
+    startMemoRecording(runtime, null, jest.fn());
+    await waitFor(() => expect(store.getState().captureDraft).not.toBeNull());
+    return createTestRuntime({ disk: device.disk });
+  }
+
+  async function openUnreadableRecording() {
+    const context = await restartDuringRecording();
+    context.device.composition.videoMetadata.durationMs = 0;
+    await renderApp(context.runtime);
+    await waitFor(() => expect(context.store.getState().captureDraft.recording.isUnreadable).toBe(true));
+    void startCapture(context.runtime, { mode: 'voice' });
+    return context;
+  }
+
+  it('transcribes the memo as an interrupted one', async () => {
+    const context = await restartDuringRecording();
+    context.device.audio.setSpokenText(SPOKEN_TEXT);
+    await openCapture(context);
+    expect(await screen.findByDisplayValue(SPOKEN_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText('Recording was interrupted')).toBeOnTheScreen();
+  });
+
+  it('says that an unreadable memo was not recovered', async () => {
+    await openUnreadableRecording();
+    expect(await screen.findByText('Couldn’t recover your last memo')).toBeOnTheScreen();
+  });
+
+  it('removes that message when a new recording starts', async () => {
+    const context = await openUnreadableRecording();
+    await pressButton('Start recording');
+    await waitForRecorder(context, 'recording');
+    await waitFor(() => expect(screen.queryByText('Couldn’t recover your last memo')).toBeNull());
+  });
+});
+
 describe('recording', () => {
   it('saves the edited transcript with its memo', async () => {
     const context = createContext();
@@ -82,7 +121,7 @@ describe('recording', () => {
     await pressButton('Redo');
     await screen.findByText('0:00');
     await waitForRecorder(context, 'recording');
-    expect(context.device.disk.files.size).toBe(0);
+    expect([...context.device.disk.files.keys()]).toEqual([context.store.getState().captureDraft.recording.audioPath]);
   });
 
   it('keeps the recording when the user cancels closing', async () => {
@@ -120,7 +159,7 @@ describe('recording', () => {
     await openCapture(context);
     await pressButton('Start new');
     await waitForRecorder(context, 'recording');
-    expect(context.store.getState().captureDraft).toBeNull();
+    expect(context.store.getState().captureDraft.text).toBe('');
   });
 
   it('says that the disk is full instead of recording', async () => {

@@ -34,7 +34,8 @@ export function useCaptureSession(options: CaptureOptions): CaptureSession {
   const recorder = useMemoRecorder();
   const draft = useAppState((state) => state.captureDraft);
   const [initialDraft] = useState(draft);
-  const [mode, setMode] = useState(initialDraft?.memo === null ? 'text' : options.mode);
+  const hasTypedDraft = initialDraft?.memo === null && initialDraft.text !== '';
+  const [mode, setMode] = useState(hasTypedDraft ? 'text' : options.mode);
   const [deniedPermission, setDeniedPermission] = useState<CapturePermissionKind | null>(null);
   const [recordingOutcome, setRecordingOutcome] = useState(options.recordingOutcome ?? null);
   const postSlotId = draft ? draft.postSlotId : (options.postSlotId ?? initialDraft?.postSlotId ?? null);

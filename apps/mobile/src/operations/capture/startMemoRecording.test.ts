@@ -1,4 +1,6 @@
+import { waitFor } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
+import { setDraftText } from './captureDraft.ts';
 import { startMemoRecording } from './startMemoRecording.ts';
 
 function startRecording() {
@@ -42,8 +44,28 @@ it.each([
   expect(device.disk.files.size).toBe(0);
 });
 
-it('keeps no partial file when the disk fills during the recording', async () => {
+it.each([
+  ['deletes a draft without text', '', null],
+  ['keeps the typed text', 'Skip the mat', expect.objectContaining({ text: 'Skip the mat', recording: null })],
+])('%s when the recording is discarded', async (_description, text, expectedDraft) => {
+  const { runtime, store } = createTestRuntime();
+  setDraftText(runtime, text, null);
+  const recording = startMemoRecording(runtime, null, jest.fn());
+  recording.requestStop('discarded');
+  await recording.outcome;
+  expect(store.getState().captureDraft).toEqual(expectedDraft);
+});
+
+it('stops the recorder when the draft cannot be written', async () => {
   const { device, recording } = startRecording();
+  device.disk.availableByteCount = 10;
+  await recording.outcome;
+  expect(device.audio.recorderStatus).toBe('idle');
+});
+
+it('keeps no partial file when the disk fills during the recording', async () => {
+  const { device, store, recording } = startRecording();
+  await waitFor(() => expect(store.getState().captureDraft).not.toBeNull());
   device.disk.availableByteCount = 10;
   recording.requestStop('finished');
   expect(await recording.outcome).toBe('diskFull');

@@ -2,14 +2,12 @@ import { MAX_MEMO_DURATION_MS } from '@creator/contracts/limits';
 import type { AudioRecordingSession } from '../../device/audio/AudioServices.ts';
 import { createCaptureDraft } from '../../domain/captureDraft.ts';
 import { getIdeaDirectory } from '../../domain/filePath.ts';
-import type { Memo } from '../../domain/idea.ts';
 import { resampleLevels } from '../../domain/resampleLevels.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
+import { getMemoPaths, MIN_MEMO_DURATION_MS, WAVEFORM_LEVEL_COUNT } from './memoFiles.ts';
 
 /** Enough for the longest memo and the WAV that its transcription reads. */
-const REQUIRED_BYTE_COUNT = 10_000_000;
-const MIN_MEMO_DURATION_MS = 700;
-const STORED_LEVEL_COUNT = 200;
+const REQUIRED_BYTE_COUNT = 15_000_000;
 
 type StopReason = 'finished' | 'limitReached' | 'interrupted' | 'discarded';
 
@@ -27,7 +25,10 @@ export type MemoRecording = {
   outcome: Promise<RecordingOutcome>;
 };
 
-/** Records a memo into the capture draft. It stops by itself at the time limit and on an interruption. */
+/**
+ * Records a memo into the capture draft. It stops by itself at the time limit and on an interruption.
+ * The draft references the file from the start, for `recoverMemoRecording`.
+ */
 export function startMemoRecording(
   { services, store }: AppRuntime,
   postSlotId: string | null,
@@ -45,6 +46,17 @@ export function startMemoRecording(
     requestStop = resolve;
   });
 
+  /** Keeps the draft only when it has typed text. */
+  function deleteRecording(): void {
+    if (session) files.deletePath(session.audioPath);
+    files.deletePath(directoryPath);
+    try {
+      store.saveValue('captureDraft', draft.text === '' ? null : { ...draft, recording: null });
+    } catch (error) {
+      services.errorReporter.reportError(error);
+    }
+  }
+
   async function recordMemo(): Promise<RecordingOutcome> {
     session = await services.audioRecorder.startRecording({
       onInterruption: () => requestStop('interrupted'),
@@ -54,21 +66,23 @@ export function startMemoRecording(
         if (durationMs >= MAX_MEMO_DURATION_MS) requestStop('limitReached');
       },
     });
+    try {
+      store.saveValue('captureDraft', { ...draft, recording: { audioPath: session.audioPath, isUnreadable: false } });
+    } catch (error) {
+      await session.stopRecording();
+      throw error;
+    }
+
     const stopReason = await stopRequest;
-    const { audioUri, durationMs } = await session.stopRecording();
-    const memo: Memo = {
-      audioPath: `${directoryPath}/memo.m4a`,
-      waveformPath: `${directoryPath}/memo.waveform.json`,
-      durationMs,
-      wasInterrupted: stopReason === 'interrupted',
-    };
-    await files.moveFile(audioUri, memo.audioPath);
+    const { durationMs } = await session.stopRecording();
     if (stopReason === 'discarded' || durationMs < MIN_MEMO_DURATION_MS) {
-      files.deletePath(directoryPath);
+      deleteRecording();
       return stopReason === 'discarded' ? 'discarded' : 'tooShort';
     }
-    await files.writeText(memo.waveformPath, JSON.stringify(resampleLevels(levels, STORED_LEVEL_COUNT)));
-    store.saveValue('captureDraft', { ...draft, memo });
+    const memo = { ...getMemoPaths(draft.ideaId), durationMs, wasInterrupted: stopReason === 'interrupted' };
+    await files.moveFile(files.getUri(session.audioPath), memo.audioPath);
+    await files.writeText(memo.waveformPath, JSON.stringify(resampleLevels(levels, WAVEFORM_LEVEL_COUNT)));
+    store.saveValue('captureDraft', { ...draft, recording: null, memo });
     return stopReason;
   }
 
@@ -82,7 +96,7 @@ export function startMemoRecording(
     } catch (error) {
       const outcome = isDiskFull() ? 'diskFull' : 'failed';
       if (outcome === 'failed') services.errorReporter.reportError(error);
-      files.deletePath(directoryPath);
+      deleteRecording();
       return outcome;
     } finally {
       unsubscribe();

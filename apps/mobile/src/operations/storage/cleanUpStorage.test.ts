@@ -5,6 +5,7 @@ import { buildTake } from '../../../../../dev/fakes/records/buildTake.ts';
 import { createTestRuntime } from '../../../test/createTestRuntime.ts';
 import { createCaptureDraft } from '../../domain/captureDraft.ts';
 import { buildPostSource } from '../../domain/exportedVideo.ts';
+import { RECORDINGS_DIRECTORY } from '../../domain/filePath.ts';
 import { CLEANUP_CATEGORIES } from '../../domain/planCleanup.ts';
 import { cleanUpStorage } from './cleanUpStorage.ts';
 
@@ -150,6 +151,15 @@ describe('unreferenced files', () => {
     writeFile(memoPath);
     store.saveValue('captureDraft', createCaptureDraft(otherIdeaId, null));
     expect(listDeletedFiles(['unreferencedFiles'])).toEqual([]);
+  });
+
+  it('keeps only the recording that the capture draft references', () => {
+    const { store, writeFile, listDeletedFiles } = createLibrary();
+    const recording = { audioPath: `${RECORDINGS_DIRECTORY}/referenced.caf`, isUnreadable: false };
+    writeFile(recording.audioPath);
+    writeFile(`${RECORDINGS_DIRECTORY}/unreferenced.caf`);
+    store.saveValue('captureDraft', { ...createCaptureDraft(otherIdeaId, null), recording });
+    expect(listDeletedFiles(['unreferencedFiles'])).toEqual(['unreferenced.caf']);
   });
 
   it.each([`ideas/${otherIdeaId}`, 'captureDraft', 'unreadable/captureDraft'])(

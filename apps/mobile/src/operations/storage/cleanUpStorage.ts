@@ -1,4 +1,4 @@
-import { IDEAS_CACHE_DIRECTORY, IDEAS_DIRECTORY } from '../../domain/filePath.ts';
+import { MEDIA_DIRECTORIES } from '../../domain/filePath.ts';
 import { planCleanup, type CleanupCategory, type CleanupPlan } from '../../domain/planCleanup.ts';
 import { sumFileSizes, type FileSizes } from '../../domain/storageUsage.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
@@ -7,7 +7,7 @@ export type StorageReport = { fileSizes: FileSizes; cleanupPlan: CleanupPlan; av
 
 export function readStorageReport({ store, services: { files } }: AppRuntime): StorageReport {
   const { ideas, posts, queuedRequests, captureDraft } = store.getState();
-  const fileEntries = [...files.listFiles(IDEAS_DIRECTORY), ...files.listFiles(IDEAS_CACHE_DIRECTORY)];
+  const fileEntries = MEDIA_DIRECTORIES.flatMap((directory) => files.listFiles(directory));
   const fileSizes = new Map(fileEntries.map(({ path, byteCount }) => [path, byteCount]));
   const cleanupPlan = planCleanup({
     ideas: [...ideas.values()],

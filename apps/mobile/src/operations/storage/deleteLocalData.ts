@@ -1,4 +1,4 @@
-import { IDEAS_CACHE_DIRECTORY, IDEAS_DIRECTORY } from '../../domain/filePath.ts';
+import { MEDIA_DIRECTORIES } from '../../domain/filePath.ts';
 import type { AppState } from '../../store/storeSchema.ts';
 import {
   cancelServerRecords,
@@ -37,7 +37,6 @@ export async function deleteLocalData(runtime: AppRuntime): Promise<DeletionOutc
   requestQueue.removeRequests(() => true);
   if (store.getState().account) await signOut(runtime);
   store.deleteAllExcept(['lifetimeCounts']);
-  for (const directory of [IDEAS_DIRECTORY, IDEAS_CACHE_DIRECTORY, DATA_EXPORT_DIRECTORY] as const)
-    services.files.deletePath(directory);
+  for (const directory of [...MEDIA_DIRECTORIES, DATA_EXPORT_DIRECTORY] as const) services.files.deletePath(directory);
   return 'succeeded';
 }
