@@ -36,7 +36,7 @@ it('upgrades a Pro user, and plans the new brand from its own topics', async () 
   const { runtime, store } = await createPhone({ tier: 'pro' });
   await renderApp(runtime, 'Brands');
   await pressButton('Add a brand');
-  await pressButton('Switch to Studio yearly');
+  await pressButton('Switch to Studio for $323.88 a year');
   await addBrand('Good Dog');
   await screen.findByText('2 of 5');
   expect(selectActiveBrand(store.getState()).weekPlans.at(-1).postSlots[0].prompt).toMatch(/puppy training/i);

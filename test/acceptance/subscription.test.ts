@@ -22,7 +22,7 @@ it('signs in, buys Pro and continues to the sixth idea', async () => {
   const { runtime } = await createPhone({ seed: FREE_IDEAS_USED });
   await renderApp(runtime);
   await pressButton('Record an idea');
-  await pressButton('Get Pro yearly');
+  await pressButton('Get Pro for $143.88 a year');
   await pressButton('Sign in with Apple');
   await waitForRoute(runtime, 'Capture');
 });
@@ -32,7 +32,7 @@ it('upgrades from Pro to Studio in Settings', async () => {
   await renderApp(runtime, 'Tabs', { screen: 'Settings' });
   await pressButton('Manage plan');
   await pressButton('Upgrade to Studio');
-  await pressButton('Switch to Studio yearly');
+  await pressButton('Switch to Studio for $323.88 a year');
   expect(await screen.findByText('of 1,000 generations')).toBeOnTheScreen();
 });
 
@@ -88,7 +88,7 @@ describe('an expired session', () => {
     const { runtime, device } = await createPhone({ tier: 'free' });
     await renderApp(runtime, 'Paywall', { tier: 'pro', reason: 'browsing' });
     expireSession(device);
-    await pressButton('Get Pro yearly');
+    await pressButton('Get Pro for $143.88 a year');
     await pressButton('Sign in with Apple');
     expect(await screen.findByText('You’re on Pro')).toBeOnTheScreen();
   });

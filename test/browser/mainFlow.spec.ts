@@ -91,7 +91,7 @@ test('a spoken idea becomes a captioned video and a published post', async ({ pa
 
   await test.step('buying Pro continues to Adapt, and YouTube is linked', async () => {
     await pressButton(page, 'Adapt and post');
-    await pressButton(page, 'Get Pro yearly');
+    await pressButton(page, 'Get Pro for $143.88 a year');
     await page.getByRole('button', { name: /^Review \d posts/ }).click();
     await pressButton(page, 'Link YouTube');
     await pressButton(page, 'Not made for kids');

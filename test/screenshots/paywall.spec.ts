@@ -19,11 +19,12 @@ test('paywall', async ({ page, preview, server }) => {
   await page.getByRole('tab', { name: 'Studio' }).click();
   await preview.saveScreenshot('paywall-studio');
 
-  await preview.pressButton('Get Studio yearly');
+  await preview.pressButton('Get Studio for $323.88 a year');
   await preview.saveScreenshot('paywall-pending');
+  await expect(page.getByRole('radio', { name: /Monthly/ })).toBeInViewport({ ratio: 1 });
 
   await setAccountControls(page, { purchaseStatus: 'cancelled' });
-  await preview.pressButton('Get Studio yearly');
+  await preview.pressButton('Get Studio for $323.88 a year');
   await preview.saveScreenshot('paywall-cancelled');
 
   await preview.pressButton('Restore purchases');
@@ -31,7 +32,7 @@ test('paywall', async ({ page, preview, server }) => {
 
   await setAccountControls(page, { purchaseStatus: 'purchased' });
   await page.route(`${server.url}/**`, (route) => route.abort());
-  await preview.pressButton('Get Studio yearly');
+  await preview.pressButton('Get Studio for $323.88 a year');
   await expect(page.getByText('Paid, but not active yet')).toBeVisible();
   await preview.saveScreenshot('paywall-unverified');
 });

@@ -32,21 +32,27 @@ it('shows the prices of the selected tier', async () => {
   expect(await screen.findByText('$323.88')).toBeOnTheScreen();
 });
 
+it('names the price of the selected plan on the purchase button', async () => {
+  await openPaywall();
+  await fireEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
+  expect(await screen.findByRole('button', { name: 'Get Pro for $17.99 a month' })).toBeOnTheScreen();
+});
+
 it('continues the blocked action after a purchase', async () => {
   const { tierPromise } = await openPaywall();
-  await pressButton('Get Pro yearly');
+  await pressButton('Get Pro for $143.88 a year');
   expect(await tierPromise).toBe(true);
 });
 
 it('says that a cancelled purchase was not charged', async () => {
   await openPaywall({ purchaseStatus: 'cancelled' });
-  await pressButton('Get Pro yearly');
+  await pressButton('Get Pro for $143.88 a year');
   expect(await screen.findByText('Cancelled. You weren’t charged.')).toBeOnTheScreen();
 });
 
 it('continues the blocked action when a pending purchase is approved', async () => {
   const { device, store, tierPromise } = await openPaywall({ purchaseStatus: 'pending' });
-  await pressButton('Get Pro yearly');
+  await pressButton('Get Pro for $143.88 a year');
   await screen.findByText('Waiting for approval');
   await device.account.deliverPurchase('creator_pipeline.pro.annual', store.getState().account.userId);
   expect(await tierPromise).toBe(true);
@@ -54,14 +60,14 @@ it('continues the blocked action when a pending purchase is approved', async () 
 
 it('leaves a transaction unfinished while the server does not have it', async () => {
   const { device } = await openPaywall({ isServerReachable: false });
-  await pressButton('Get Pro yearly');
+  await pressButton('Get Pro for $143.88 a year');
   await screen.findByText('Paid, but not active yet');
   expect(device.account.finishedTransactionCount).toBe(0);
 });
 
 it('verifies a paid purchase once the server is reachable', async () => {
   const { api, tierPromise } = await openPaywall({ isServerReachable: false });
-  await pressButton('Get Pro yearly');
+  await pressButton('Get Pro for $143.88 a year');
   await screen.findByText('Paid, but not active yet');
   api.stubResponse(submitTransactionRoute, PRO_ENTITLEMENT);
   await pressButton('Check again');
@@ -84,7 +90,7 @@ it('says when there is nothing to restore', async () => {
 
 it('does not offer a second purchase when a restore fails after an unverified payment', async () => {
   const { device } = await openPaywall({ isServerReachable: false });
-  await pressButton('Get Pro yearly');
+  await pressButton('Get Pro for $143.88 a year');
   await screen.findByText('Paid, but not active yet');
   device.account.isStoreAvailable = false;
   await pressButton('Restore purchases');
@@ -93,7 +99,7 @@ it('does not offer a second purchase when a restore fails after an unverified pa
 
 it('does not deny an unverified payment when sign-in is dismissed', async () => {
   const { runtime, store } = await openPaywall({ isServerReachable: false });
-  await pressButton('Get Pro yearly');
+  await pressButton('Get Pro for $143.88 a year');
   await screen.findByText('Paid, but not active yet');
   store.updateValue('account', (account) => void (account.isSessionExpired = true));
   await pressButton('Check again');

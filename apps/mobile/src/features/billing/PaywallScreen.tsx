@@ -18,6 +18,7 @@ import { Text } from '../../design-system/Text.tsx';
 import { Title } from '../../design-system/Title.tsx';
 import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import { useIsCompactHeight } from '../../design-system/useIsCompactHeight.ts';
+import { useIsLargeText } from '../../design-system/useIsLargeText.ts';
 import { getLastKnownTier } from '../../domain/account.ts';
 import type { PaywallReason } from '../../operations/billing/requireTier.ts';
 import { useTier } from '../../operations/billing/useTier.ts';
@@ -25,7 +26,7 @@ import { useAppState } from '../../store/useAppState.ts';
 import { LegalLinks } from './LegalLinks.tsx';
 import { REASON_TEXTS } from './paywallContent.ts';
 import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption.tsx';
-import { listPlans } from './planPrices.ts';
+import { formatPlanPrice, listPlans } from './planPrices.ts';
 import { PurchaseOutcomeBanner } from './PurchaseOutcomeBanner.tsx';
 import { TierFeatureList } from './TierFeatureList.tsx';
 import { usePurchase } from './usePurchase.ts';
@@ -36,6 +37,7 @@ const TIER_SEGMENTS = (['pro', 'studio'] as const).map((tier) => ({ value: tier,
 
 export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; reason: PaywallReason }>): ReactNode {
   const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const currentTier = useTier();
   const lastKnownTier = useAppState(({ account }) => getLastKnownTier(account));
   const [selectedTier, setSelectedTier] = useState(route.params.tier);
@@ -59,7 +61,8 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
       );
     const isCurrentTier = selectedTier === currentTier;
     const verb = currentTier === 'free' ? 'Get' : 'Switch to';
-    const label = `${verb} ${TIER_NAMES[selectedTier]} ${selectedPlan.billingPeriod === 'annual' ? 'yearly' : 'monthly'}`;
+    // The button names the price, because the selected option can be scrolled out of view.
+    const label = `${verb} ${TIER_NAMES[selectedTier]} for ${formatPlanPrice(selectedPlan)}`;
     return (
       <Button
         label={isCurrentTier ? 'Your current plan' : label}
@@ -90,18 +93,20 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
         </>
       }
     >
-      {/* The illustration gives way wherever it would push the prices out of view. */}
+      {/* The illustration and the heading are omitted where they would push an option out of view. */}
       {!isCompact && !hasBanner && <VideoHookFan />}
-      <View style={styles.group}>
-        <Title variant={isCompact ? 'title1' : 'largeTitle'} align="center">
-          Keep them coming
-        </Title>
-        <Text variant="callout" color="textSecondary" align="center">
-          {REASON_TEXTS[route.params.reason]}
-        </Text>
-      </View>
+      {!(isCompact && hasBanner) && (
+        <View style={styles.group}>
+          <Title variant={isCompact ? 'title1' : 'largeTitle'} align="center">
+            Keep them coming
+          </Title>
+          <Text variant="callout" color="textSecondary" align="center">
+            {REASON_TEXTS[route.params.reason]}
+          </Text>
+        </View>
+      )}
       <SegmentedControl segments={TIER_SEGMENTS} selectedValue={selectedTier} onSelect={setSelectedTier} />
-      <TierFeatureList tier={selectedTier} />
+      {!isLargeText && <TierFeatureList tier={selectedTier} />}
       <View role="radiogroup" style={styles.group}>
         {storeProducts === null &&
           [0, 1].map((index) => <Skeleton key={index} height={PLAN_OPTION_HEIGHT} borderRadius={radii.card} />)}
@@ -123,6 +128,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ tier: PaidTier; rea
           />
         ))}
       </View>
+      {isLargeText && <TierFeatureList tier={selectedTier} />}
     </Screen>
   );
 }

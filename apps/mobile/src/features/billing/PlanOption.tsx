@@ -7,8 +7,9 @@ import { OptionCard } from '../../design-system/OptionCard.tsx';
 import { Row } from '../../design-system/Row.tsx';
 import { SelectionMark } from '../../design-system/SelectionMark.tsx';
 import { Text } from '../../design-system/Text.tsx';
+import { CONTROL_MAX_FONT_SCALE } from '../../design-system/typography.ts';
 import { useServices } from '../../device/useServices.ts';
-import { calculateSavingPercentage, formatMonthlyEquivalent, type Plan } from './planPrices.ts';
+import { BILLING_PERIOD_LABELS, calculateSavingPercentage, formatMonthlyEquivalent, type Plan } from './planPrices.ts';
 
 export const PLAN_OPTION_HEIGHT = 74;
 
@@ -32,7 +33,7 @@ export function PlanOption({ plan, monthlyPlan, isSelected, onSelect }: PlanOpti
           <Text variant="headline">{isAnnual ? 'Yearly' : 'Monthly'}</Text>
           {savingPercentage > 0 && <Badge label={`Save ${savingPercentage}%`} tint="success" />}
         </Row>
-        <Text variant="footnote" color="textSecondary">
+        <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
           {isAnnual ? `${formatMonthlyEquivalent(plan, getDeviceLocale())} a month` : 'Billed each month'}
         </Text>
       </View>
@@ -40,8 +41,8 @@ export function PlanOption({ plan, monthlyPlan, isSelected, onSelect }: PlanOpti
         <Text variant="title2" align="right">
           {plan.displayPrice}
         </Text>
-        <Text variant="footnote" color="textSecondary" align="right">
-          {isAnnual ? 'a year' : 'a month'}
+        <Text variant="footnote" color="textSecondary" align="right" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+          {BILLING_PERIOD_LABELS[plan.billingPeriod]}
         </Text>
       </View>
     </OptionCard>

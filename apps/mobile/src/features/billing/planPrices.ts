@@ -1,8 +1,11 @@
-import { PRODUCTS, type Product } from '@creator/contracts/products';
+import { PRODUCTS, type BillingPeriod, type Product } from '@creator/contracts/products';
 import type { PaidTier } from '@creator/contracts/tiers';
 import type { StoreProduct } from '../../device/account/AccountServices.ts';
 
 export type Plan = Product & StoreProduct;
+
+/** The words that follow a price. */
+export const BILLING_PERIOD_LABELS: Record<BillingPeriod, string> = { annual: 'a year', monthly: 'a month' };
 
 /** The tier's plans that the App Store offers, annual first. */
 export function listPlans(storeProducts: StoreProduct[], tier: PaidTier): Plan[] {
@@ -13,6 +16,11 @@ export function listPlans(storeProducts: StoreProduct[], tier: PaidTier): Plan[]
         .map((storeProduct) => ({ ...product, ...storeProduct })),
     )
     .sort((left, right) => right.price - left.price);
+}
+
+/** Such as "$143.88 a year", with no-break spaces. */
+export function formatPlanPrice({ displayPrice, billingPeriod }: Plan): string {
+  return `${displayPrice} ${BILLING_PERIOD_LABELS[billingPeriod]}`.replaceAll(' ', '\u00A0');
 }
 
 export function formatMonthlyEquivalent({ price, currencyCode }: StoreProduct, locale: string): string {
