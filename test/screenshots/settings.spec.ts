@@ -198,3 +198,18 @@ test('settings without an account', async ({ page, preview }) => {
   await preview.openScreen('ProfileAnswer');
   await preview.saveScreenshot('error-boundary');
 });
+
+test('storage while its files are listed', async ({ page, preview }) => {
+  await preview.openApp({ seed: {} });
+  // `listFiles` is synchronous and cannot be delayed, so the screenshot shows a copy of the DOM from its first call.
+  await page.evaluate(() => {
+    window.preview.runtime.services.files.listFiles = () => {
+      window.loadingBody ??= document.body.cloneNode(true);
+      return [];
+    };
+  });
+  await preview.openScreen('Storage');
+  await expect(page.getByText('Nothing to clean up')).toBeVisible();
+  await page.evaluate(() => document.body.replaceWith(window.loadingBody));
+  await preview.saveScreenshot('settings-storage-loading');
+});
