@@ -13,6 +13,8 @@ export default {
   passWithNoTests: true,
   // An acceptance test runs its own server, so PostgreSQL's connection limit bounds this too.
   maxWorkers: Math.min(4, availableParallelism()),
+  // Reading a global in Jest's sandbox is slow, and the memo model reads `Math` millions of times.
+  sandboxInjectedGlobals: ['Math'],
   preset: 'jest-expo/ios',
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '<rootDir>/apps/mobile/test/environment.js',

@@ -1,8 +1,8 @@
-import { splitIntoWords } from '../src/domain/summary/tagger/splitIntoWords.ts';
+import { splitIntoWords } from '../src/domain/summary/english/splitIntoWords.ts';
 
 const FUNCTION_WORDS = ['about', 'i', 'is', 'the', 'was'];
 
-/** The words of `text` as if the network had tagged each `~word` as a filler and each `^word` as an aside. */
+/** The words of `text` as if the model had tagged each `~word` as a filler and each `^word` as an aside. */
 export function buildTaggedWords(text) {
   return splitIntoWords(text).map((word) => ({
     ...word,

@@ -4,6 +4,7 @@ import { createFakeAccount, type FakeAccountControls } from './createFakeAccount
 import { createFakeAudio, type FakeAudioControls } from './createFakeAudio.ts';
 import { createFakeCamera, type FakeCameraControls } from './createFakeCamera.tsx';
 import { createFakeComposition, type FakeCompositionControls } from './createFakeComposition.tsx';
+import { createFakeInference } from './createFakeInference.ts';
 import { createFakeNotificationCenter, type FakeNotificationControls } from './createFakeNotificationCenter.ts';
 import { createFakeSharing, type FakeSharingControls } from './createFakeSharing.ts';
 import { createFakeDisk, createFakeStorage, type FakeDisk } from './createFakeStorage.ts';
@@ -50,6 +51,7 @@ export function createFakeDevice({
       ...camera.services,
       ...composition.services,
       ...notificationCenter.services,
+      ...createFakeInference(),
     },
     disk,
     system: system.controls,

@@ -2,6 +2,7 @@ import type { AccountServices } from './account/AccountServices.ts';
 import type { AudioServices } from './audio/AudioServices.ts';
 import type { CameraServices } from './camera/CameraServices.ts';
 import type { CompositionServices } from './composition/CompositionServices.ts';
+import type { InferenceServices } from './inference/InferenceServices.ts';
 import type { NotificationServices } from './notifications/NotificationServices.ts';
 import type { SharingServices } from './sharing/SharingServices.ts';
 import type { StorageServices } from './storage/StorageServices.ts';
@@ -19,6 +20,7 @@ export type Services = AccountServices &
   AudioServices &
   CameraServices &
   CompositionServices &
+  InferenceServices &
   NotificationServices &
   SharingServices &
   StorageServices &

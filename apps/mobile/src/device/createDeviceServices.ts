@@ -2,6 +2,7 @@ import { createAccountServices } from './account/createAccountServices.ts';
 import { createAudioServices } from './audio/createAudioServices.ts';
 import { createCameraServices } from './camera/createCameraServices.ts';
 import { createCompositionServices } from './composition/createCompositionServices.ts';
+import { createInferenceServices } from './inference/createInferenceServices.ts';
 import { createNotificationServices } from './notifications/createNotificationServices.ts';
 import type { AppConfiguration, Services } from './Services.ts';
 import { createSharingServices } from './sharing/createSharingServices.ts';
@@ -18,6 +19,7 @@ export function createDeviceServices(configuration: AppConfiguration & { sentryD
     ...createAudioServices(),
     ...createCameraServices(),
     ...createCompositionServices(),
+    ...createInferenceServices(),
     ...createSharingServices(),
     ...createNotificationServices(),
   };

@@ -3,7 +3,7 @@ import { formatCount } from './formatCount.ts';
 import type { Idea } from './idea.ts';
 import { sanitizeText } from './sanitizeText.ts';
 
-export type IdeaText = Pick<Idea, 'title' | 'summary' | 'transcript'>;
+type IdeaText = Pick<Idea, 'title' | 'summary' | 'transcript'>;
 
 const MAX_LENGTHS: Record<keyof IdeaText, number> = {
   title: MAX_IDEA_TITLE_LENGTH,

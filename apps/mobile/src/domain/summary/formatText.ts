@@ -1,10 +1,11 @@
 import { shortenText } from './shortenText.ts';
 
-const MAX_PROPOSED_TITLE_LENGTH = 80;
+export const MAX_PROPOSED_TITLE_LENGTH = 80;
 /** Punctuation, an emoji or a URL. */
 const COMPLETE_END_PATTERN = /(?:[^\p{L}\p{M}\p{N}%]|(?:https?:\/\/|www\.)\S+)$/u;
 const UNSPACED_END_PATTERN = /[\u3040-\u30FF\u3400-\u9FFF]$/;
 const QUOTATION_MARK_PATTERN = /["“”]/g;
+const INCHES_PATTERN = /\d["”] /;
 
 /** A URL, or a first word with a capital inside such as "iPhone", keeps its spelling. */
 function capitalizeText(text: string): string {
@@ -19,7 +20,7 @@ export function formatSentence(sentence: string): string {
 
 /** `phrase` is part of a sentence, so it can end inside a quotation or parentheses. */
 export function formatTitle(phrase: string): string {
-  const isQuotationOpen = (phrase.match(QUOTATION_MARK_PATTERN) ?? []).length % 2 === 1;
+  const isQuotationOpen = (phrase.match(QUOTATION_MARK_PATTERN) ?? []).length % 2 === 1 && !INCHES_PATTERN.test(phrase);
   const text = (isQuotationOpen ? phrase.replace(QUOTATION_MARK_PATTERN, '') : phrase)
     .replace(/ \([^)]*$/, '')
     .replace(/[.,;:。]$/, '');

@@ -1,7 +1,7 @@
 import { MAX_SUMMARY_LENGTH } from '@creator/contracts/limits';
 import { shortenText } from './shortenText.ts';
 
-const WEIGHTS = { title: 10, plan: 2, titleKeyword: 1, fact: 1.25, first: 0.75 };
+const WEIGHTS = { title: 6, plan: 2, fact: 1.25, first: 0.75 };
 /** English wording of the sentence that says what the video will be. */
 const PLAN_PATTERN = /\b(?:I want to|I wanna|what if)\b/i;
 /** A number, or a capitalized word that does not start the sentence. */
@@ -30,8 +30,8 @@ export function selectSentences(sentences: readonly string[], title: string): st
   const centralities = calculateCentralities(sentences.map(listKeywordStems));
   const candidates = sentences.map((sentence, index) => {
     let importance = centralities[index] ?? 0;
-    if (sentence.toLowerCase().includes(title.toLowerCase())) importance += WEIGHTS.title;
-    if (listKeywordStems(sentence).some((stem) => titleStems.includes(stem))) importance += WEIGHTS.titleKeyword;
+    for (const stem of listKeywordStems(sentence))
+      if (titleStems.includes(stem)) importance += WEIGHTS.title / titleStems.length;
     if (PLAN_PATTERN.test(sentence)) importance += WEIGHTS.plan;
     if (FACT_PATTERN.test(sentence)) importance += WEIGHTS.fact;
     if (index === 0) importance += WEIGHTS.first;

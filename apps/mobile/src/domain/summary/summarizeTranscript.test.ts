@@ -1,8 +1,11 @@
 import { createTextSchema } from '@creator/contracts/primitives';
+import { multiplyMatrixByVector } from '../../../../../dev/fakes/device/multiplyMatrixByVector.ts';
 import { summarizeTranscript } from './summarizeTranscript.ts';
 
-const getSummary = async (transcript, locale = 'en-US') => (await summarizeTranscript(transcript, locale)).summary;
-const getTitle = async (transcript, locale = 'en-US') => (await summarizeTranscript(transcript, locale)).title;
+const summarizeText = (transcript, locale = 'en-US', signal = undefined) =>
+  summarizeTranscript({ multiplyMatrixByVector }, transcript, locale, signal);
+const getSummary = async (transcript, locale) => (await summarizeText(transcript, locale)).summary;
+const getTitle = async (transcript, locale) => (await summarizeText(transcript, locale)).title;
 
 describe('summary', () => {
   it.each([
@@ -47,7 +50,7 @@ describe('summary', () => {
 
   it('rejects when it is aborted', async () => {
     const controller = new AbortController();
-    const result = summarizeTranscript('Skip the mat.', 'en-US', controller.signal);
+    const result = summarizeText('Skip the mat.', 'en-US', controller.signal);
     controller.abort(new Error('aborted'));
     await expect(result).rejects.toThrow('aborted');
   });
@@ -180,6 +183,18 @@ describe('title', () => {
     ],
   ])('is found by the rules of %s', async (locale, transcript, expectedTitle) => {
     expect(await getTitle(transcript, locale)).toBe(expectedTitle);
+  });
+
+  it.each([
+    ['Mac & cheese from 3 stores. Rank them blind with my kids.', /mac & cheese/i],
+    ['I tried camping at -20°F last week. Show the frozen water bottle first.', /-20°F/],
+  ])('keeps the symbol in "%s"', async (transcript, expectedPattern) => {
+    expect(await getTitle(transcript)).toMatch(expectedPattern);
+  });
+
+  it('does not reverse the speaker’s opinion', async () => {
+    const title = await getTitle('I don’t think you should buy a house in your twenties. Renting keeps you mobile.');
+    expect(title).not.toMatch(/^(?:why )?you should buy/i);
   });
 
   it('keeps a question mark', async () => {

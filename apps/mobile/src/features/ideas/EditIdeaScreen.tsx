@@ -61,7 +61,7 @@ function EditIdeaForm({ idea }: { idea: Idea }): ReactNode {
     const currentSummary = editedSummary ?? (await automaticSummary.getCurrentSummary());
     // The user can discard the changes while the summary is calculated.
     if (!navigation.isFocused()) return;
-    setIdeaText(runtime, idea.id, { title, summary: currentSummary, isSummaryEdited, transcript });
+    setIdeaText(runtime, idea.id, { title: editedTitle, summary: currentSummary, isSummaryEdited, transcript });
     allowLeaving();
     navigation.goBack();
   });

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useActionRunner } from '../../design-system/useActionRunner.ts';
+import { useServices } from '../../device/useServices.ts';
 import type { Idea } from '../../domain/idea.ts';
 import { summarizeTranscript } from '../../domain/summary/summarizeTranscript.ts';
 
@@ -13,6 +14,7 @@ type AutomaticSummary = {
 
 /** Summarizes `transcript` whenever it changes while `isEnabled`. */
 export function useAutomaticSummary(idea: Idea, transcript: string, isEnabled: boolean): AutomaticSummary {
+  const services = useServices();
   const runAction = useActionRunner();
   const [result, setResult] = useState({
     transcript: idea.isSummaryEdited ? null : idea.transcript,
@@ -25,7 +27,7 @@ export function useAutomaticSummary(idea: Idea, transcript: string, isEnabled: b
     const controller = new AbortController();
     async function updateResult(): Promise<void> {
       try {
-        const { summary } = await summarizeTranscript(transcript, idea.locale, controller.signal);
+        const { summary } = await summarizeTranscript(services, transcript, idea.locale, controller.signal);
         setResult({ transcript, summary });
       } catch (error) {
         if (!controller.signal.aborted) throw error;
@@ -36,10 +38,11 @@ export function useAutomaticSummary(idea: Idea, transcript: string, isEnabled: b
       clearTimeout(timeout);
       controller.abort();
     };
-  }, [isEnabled, isCurrent, transcript, idea.locale, runAction]);
+  }, [isEnabled, isCurrent, transcript, idea.locale, services, runAction]);
 
   return {
     latestSummary: result.summary,
-    getCurrentSummary: async () => (isCurrent ? result : await summarizeTranscript(transcript, idea.locale)).summary,
+    getCurrentSummary: async () =>
+      (isCurrent ? result : await summarizeTranscript(services, transcript, idea.locale)).summary,
   };
 }

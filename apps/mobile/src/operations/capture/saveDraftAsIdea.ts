@@ -4,6 +4,7 @@ import { summarizeTranscript } from '../../domain/summary/summarizeTranscript.ts
 import { selectProfile } from '../../store/selectors.ts';
 import type { AppRuntime } from '../AppRuntime.ts';
 import { getSpeechLocale } from '../getSpeechLocale.ts';
+import { improveIdeaTitle } from '../ideas/improveIdeaTitle.ts';
 import { attachIdeaToSlot } from '../planning/attachIdeaToSlot.ts';
 
 /**
@@ -18,7 +19,7 @@ export async function saveDraftAsIdea(runtime: AppRuntime): Promise<string | nul
   const brandId = selectProfile(store.getState()).activeBrandId;
   const locale = getSpeechLocale(runtime);
   const transcript = sanitizeTranscript(text);
-  const { title, summary } = await summarizeTranscript(transcript, locale);
+  const { title, summary, isTitleInferred } = await summarizeTranscript(services, transcript, locale);
   if (store.getState().captureDraft !== draft) return saveDraftAsIdea(runtime);
 
   const savedIdea = store.getState().ideas.get(ideaId);
@@ -47,6 +48,7 @@ export async function saveDraftAsIdea(runtime: AppRuntime): Promise<string | nul
     });
   }
   finishDraftSave(runtime, draft);
+  if (isTitleInferred) improveIdeaTitle(runtime, ideaId).catch(services.errorReporter.reportError);
   return ideaId;
 }
 

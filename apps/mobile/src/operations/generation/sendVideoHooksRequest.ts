@@ -39,7 +39,7 @@ export async function sendVideoHooksRequest(
   });
   store.updateRecord('ideas', idea.id, (currentIdea) => {
     const { videoHooks, scripts, isTitleEdited } = currentIdea;
-    // The phone can only quote the memo, so the model's title is better. An idea in progress keeps its familiar one.
+    // The server's model writes better titles than the phone's. An idea in progress keeps its familiar one.
     if (result.data.title !== null && !isTitleEdited && videoHooks.length === 0 && scripts.length === 0)
       currentIdea.title = sanitizeText(result.data.title);
     for (const videoHook of videoHooks) {

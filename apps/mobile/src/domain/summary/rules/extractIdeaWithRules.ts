@@ -1,10 +1,11 @@
 import { countWords } from '@creator/contracts/scripts';
 import { sanitizeText } from '../../sanitizeText.ts';
 import { splitIntoSentences } from '../../splitIntoSentences.ts';
-import { MAX_SENTENCE_WORD_COUNT, MAX_TITLE_WORD_COUNT, type ExtractedIdea } from '../ExtractedIdea.ts';
+import { MAX_SENTENCE_WORD_COUNT, type ExtractedIdea } from '../ExtractedIdea.ts';
 import { getLanguageRules, type LanguageRules } from './getLanguageRules.ts';
 
 const MIN_TITLE_WORD_COUNT = 4;
+const MAX_TITLE_WORD_COUNT = 14;
 const CLAUSE_PUNCTUATION_PATTERN = /[,;:] | [—–-] |[，、；：]/g;
 
 function listSentences(transcript: string, rules: LanguageRules): string[] {

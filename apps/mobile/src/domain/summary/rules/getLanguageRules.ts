@@ -1,4 +1,4 @@
-/** What summarizing needs to know about a language that the tagger was not trained on. */
+/** What summarizing needs to know about a language that the memo model was not trained on. */
 export type LanguageRules = {
   /** Words without meaning, with the comma after them. Global. */
   fillerPattern: RegExp;
